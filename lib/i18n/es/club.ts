@@ -1,0 +1,3 @@
+import type { club as english } from '../en/club';
+
+export const club: typeof english = {};

@@ -1,0 +1,3 @@
+import type { deletion as english } from '../en/deletion';
+
+export const deletion: typeof english = {};

@@ -1,0 +1,3 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {};

@@ -1,0 +1,3 @@
+import type { legal as english } from '../en/legal';
+
+export const legal: typeof english = {};

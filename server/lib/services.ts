@@ -1,0 +1,56 @@
+import type { KeyObject } from 'node:crypto';
+
+import type { Db } from './database/tables';
+
+export interface Database {
+  db: Db;
+  /** Hears NOTIFY on a channel. `onGap` fires once listening resumes after messages may have been missed. */
+  listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
+  /** Resolves once every NOTIFY committed before the call has reached the listeners. */
+  caughtUp(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+  /** Erases the mail to an address that this server itself still holds. */
+  forget(address: string): Promise<void>;
+}
+
+export interface Push {
+  id: string;
+  token: string;
+  platform: 'ios' | 'android';
+  title: string;
+  message: string;
+  data: Record<string, string>;
+}
+
+export interface PushSender {
+  /** Resolves to the ids of the pushes whose token is no longer valid. */
+  send(pushes: Push[]): Promise<string[]>;
+}
+
+export interface Settings {
+  signingKey: KeyObject;
+  rateLimitFactor: number;
+  publicUrl?: string;
+  operatorContact?: string;
+}
+
+/** Everything that the app needs from outside. */
+export interface Services {
+  database: Database;
+  clock: () => Date;
+  /** Null when this server cannot send mail. */
+  mailer: Mailer | null;
+  /** Null without a push gateway. */
+  pushSender: PushSender | null;
+  settings: Settings;
+}

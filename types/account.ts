@@ -1,0 +1,161 @@
+import * as z from 'zod';
+
+import { membershipStatusSchema, roleSchema } from './clubs';
+import { endpoint, nothing } from './endpoint';
+import { failsWith, instantSchema } from './fields';
+import { notificationPrefsSchema } from './notifications';
+import { displayNameInput, languageSchema, levelSchema, personSchema } from './people';
+
+/** bcrypt ignores whatever follows, so longer passwords are refused instead of cut. */
+const PASSWORD_MAX_BYTES = 72;
+
+export const fitsPasswordHash = (password: string) =>
+  new TextEncoder().encode(password).length <= PASSWORD_MAX_BYTES;
+
+export const emailInput = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'required')
+  .max(254)
+  .regex(z.regexes.html5Email, 'bad_email')
+  .regex(/@.+\./, 'bad_email');
+
+const newPasswordInput = z
+  .string()
+  .normalize()
+  .min(8)
+  .refine(fitsPasswordHash, failsWith('password_too_long'));
+
+const codeInput = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'bad_code');
+
+export const userSchema = personSchema.extend({
+  email: z.string(),
+  level: levelSchema,
+  language: languageSchema,
+  emailProven: z.boolean(),
+  hasPassword: z.boolean(),
+  invitesFromConnectionsOnly: z.boolean(),
+  notificationPrefs: notificationPrefsSchema,
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+const signInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const meSchema = z.object({
+  user: userSchema,
+  memberships: z.array(
+    z.object({
+      clubId: z.string(),
+      clubName: z.string(),
+      timeZone: z.string(),
+      role: roleSchema,
+      status: membershipStatusSchema,
+    }),
+  ),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const accountEndpoints = {
+  signUp: endpoint({
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create an account with a password',
+    access: 'public',
+    input: z.object({
+      email: emailInput,
+      password: newPasswordInput,
+      displayName: displayNameInput,
+      level: levelSchema.optional(),
+      language: languageSchema.optional(),
+    }),
+    reply: signInSchema,
+    status: 201,
+    topics: [],
+  }),
+  signIn: endpoint({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'public',
+    input: z.object({ email: emailInput, password: z.string().normalize().min(1, 'required') }),
+    reply: signInSchema,
+    topics: [],
+  }),
+  code: endpoint({
+    method: 'POST',
+    path: '/auth/code',
+    summary:
+      'Without `code`, mail a one-time code (202). With it, sign in; a new address needs `displayName`',
+    access: 'public',
+    input: z.object({
+      email: emailInput,
+      code: codeInput.optional(),
+      displayName: displayNameInput.optional(),
+      language: languageSchema.optional(),
+    }),
+    reply: z.union([
+      signInSchema.extend({ passwordDropped: z.boolean() }),
+      z.object({ sent: z.literal(true) }),
+    ]),
+    topics: [],
+  }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'Revoke this token',
+    access: 'user',
+    input: nothing,
+    reply: nothing,
+    topics: [],
+  }),
+  me: endpoint({
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user and their memberships',
+    access: 'user',
+    input: nothing,
+    reply: meSchema,
+    topics: ['me', 'club'],
+  }),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change name, level, language or preferences',
+    access: 'user',
+    input: z
+      .object({
+        displayName: displayNameInput,
+        level: levelSchema,
+        language: languageSchema,
+        invitesFromConnectionsOnly: z.boolean(),
+        notificationPrefs: notificationPrefsSchema.partial(),
+      })
+      .partial(),
+    reply: userSchema,
+    topics: ['me'],
+  }),
+  setPassword: endpoint({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set a password and end other sign-ins. Needs the current one, unless just signed in by code',
+    access: 'user',
+    input: z.object({ currentPassword: z.string().normalize().optional(), password: newPasswordInput }),
+    reply: userSchema,
+    topics: ['me'],
+  }),
+  proveEmail: endpoint({
+    method: 'POST',
+    path: '/me/email-proof',
+    summary: 'Prove the address with a code from POST /auth/code, keeping the password',
+    access: 'user',
+    input: z.object({ code: codeInput }),
+    reply: userSchema,
+    topics: ['me'],
+  }),
+};

@@ -1,0 +1,135 @@
+import * as z from 'zod';
+
+import { endpoint, nothing } from './endpoint';
+import { failsWith, idSchema, line, pageInput, pageOf, paragraphs, searchText } from './fields';
+
+export const roleSchema = z.enum(['member', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const membershipStatusSchema = z.enum(['pending', 'active', 'rejected', 'left']);
+export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
+
+export const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
+export type Weekday = z.infer<typeof weekdaySchema>;
+
+/** A time of day as people type it ("8", "8.30", "0830"), cleaned to HH:mm. 24:00 is the end of the day. */
+export const clockTimeInput = z
+  .string()
+  .trim()
+  .overwrite((time) =>
+    time.replace(/^(\d\d?)(?:[:.,h ]?(\d\d))?$/, (_, hours: string, minutes = '00') => {
+      return `${hours.padStart(2, '0')}:${minutes}`;
+    }),
+  )
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'bad_clock_time');
+
+const openingHoursSchema = z.partialRecord(
+  weekdaySchema,
+  z
+    .tuple([clockTimeInput, clockTimeInput])
+    .refine(([open, close]) => open < close, failsWith('overnight_hours')),
+);
+export type OpeningHours = z.infer<typeof openingHoursSchema>;
+
+/** The zone's id as the platform spells it, or null when it is no IANA zone. */
+function knownTimeZone(typed: string) {
+  if (!/^[a-z]/i.test(typed)) return null;
+  try {
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
+    // Intl swaps some current ids for older aliases, so only its letter case is taken.
+    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
+  } catch {
+    return null;
+  }
+}
+
+const timeZoneInput = z
+  .string()
+  .trim()
+  .overwrite((typed) => knownTimeZone(typed.replaceAll(' ', '_')) ?? '')
+  .min(1, 'bad_time_zone');
+
+export const clubSettingsInput = z.object({
+  name: line(3, 60),
+  timeZone: timeZoneInput,
+  description: paragraphs(),
+  address: paragraphs(),
+  rules: paragraphs(),
+  slotMinutes: z.literal([30, 60]),
+  minSlots: z.int().min(1).max(48),
+  maxSlots: z.int().min(1).max(48),
+  cancelCutoffHours: z.int().min(0).max(8760),
+  bookAheadDays: z.int().min(1).max(3650),
+  openingHours: openingHoursSchema,
+});
+
+export const clubSchema = clubSettingsInput.extend({
+  id: z.string(),
+  timeZone: z.string(),
+  createdBy: z.string(),
+});
+export type Club = z.infer<typeof clubSchema>;
+
+export const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
+export type ClubListing = z.infer<typeof clubListingSchema>;
+
+export const clubIdInput = z.object({ clubId: idSchema });
+export const membershipReplySchema = z.object({ status: membershipStatusSchema });
+
+export const clubEndpoints = {
+  search: endpoint({
+    method: 'GET',
+    path: '/clubs',
+    summary: 'Search clubs by any part of the name',
+    access: 'user',
+    input: pageInput.extend({ q: searchText.default('') }),
+    reply: pageOf(clubListingSchema),
+    topics: ['club'],
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/clubs',
+    summary: 'Create a club and become its admin',
+    access: 'user',
+    input: clubSettingsInput.partial().required({ name: true, timeZone: true }),
+    reply: clubSchema,
+    status: 201,
+    topics: ['me', 'club'],
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/clubs/:clubId',
+    summary: 'The club with its hours and booking settings',
+    access: 'member',
+    input: clubIdInput,
+    reply: clubSchema,
+    topics: ['club'],
+  }),
+  join: endpoint({
+    method: 'POST',
+    path: '/clubs/:clubId/join',
+    summary: 'Ask to join',
+    access: 'user',
+    input: clubIdInput,
+    reply: membershipReplySchema,
+    topics: ['me'],
+  }),
+  leave: endpoint({
+    method: 'POST',
+    path: '/clubs/:clubId/leave',
+    summary: 'Leave the club, or withdraw a request to join it',
+    access: 'user',
+    input: clubIdInput,
+    reply: membershipReplySchema,
+    topics: ['me'],
+  }),
+  close: endpoint({
+    method: 'DELETE',
+    path: '/clubs/:clubId',
+    summary: 'Close the club, as its sole member',
+    access: 'admin',
+    input: clubIdInput,
+    reply: nothing,
+    topics: ['me'],
+  }),
+};

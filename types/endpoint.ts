@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+import type { Topic } from './topics';
+
+/** Who may call: anyone, any signed-in user, an active member of the club, or one of its admins. */
+export type Access = 'public' | 'user' | 'member' | 'admin';
+
+/**
+ * One API route, read by the server, the client and the OpenAPI document.
+ * `input` holds every value: those named in `path` travel there, the rest in the query (GET) or the body.
+ */
+export interface Endpoint<
+  Input extends z.ZodType = z.ZodType,
+  Reply extends z.ZodType = z.ZodType,
+  Caller extends Access = Access,
+> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: Caller;
+  input: Input;
+  reply: Reply;
+  /** Status of a success, when it is not 200. */
+  status?: 201 | 202;
+  /** A read goes stale when one of these topics changes; a write makes them stale. */
+  topics: readonly Topic[];
+}
+
+export const endpoint = <Input extends z.ZodType, Reply extends z.ZodType, Caller extends Access>(
+  definition: Endpoint<Input, Reply, Caller>,
+) => definition;
+
+/** What a caller passes to an endpoint. */
+export type InputOf<E extends Endpoint> = z.input<E['input']>;
+/** What the server's handler receives: the input, cleaned and with defaults filled in. */
+export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
+export type ReplyOf<E extends Endpoint> = z.output<E['reply']>;
+
+/** The input or reply of an endpoint that has none. */
+export const nothing = z.object({});
+
+export const pathParameters = (path: string) =>
+  path
+    .split('/')
+    .filter((segment) => segment.startsWith(':'))
+    .map((segment) => segment.slice(1));

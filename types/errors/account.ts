@@ -1,0 +1,23 @@
+export const accountErrors = {
+  bad_email: 'Enter an e-mail address like name@example.com',
+  email_taken: 'That address already has an account. Sign in, or ask for a one-time code',
+  name_reserved: 'That name is reserved. Choose another',
+  name_needed: 'Tell us your name to finish creating your account',
+  password_too_long: 'That password is too long: use at most 72 plain characters, fewer with accents',
+  wrong_password: 'Wrong e-mail or password',
+  wrong_current_password: 'That is not your current password',
+  bad_code: 'Enter the 6 digits from the e-mail',
+  wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one',
+  codes_off: 'This server cannot send e-mail, so one-time codes are off. Use your password',
+  mail_down: 'The e-mail could not be sent. Try again later, or use your password',
+
+  bad_time_zone: 'Choose a time zone such as Europe/Madrid',
+  bad_clock_time: 'Enter a time such as 08:30',
+  overnight_hours: 'Closing must be after opening and no later than 24:00. Overnight hours are not supported',
+  min_above_max: 'The longest booking cannot be shorter than the shortest',
+  last_admin: 'A club needs an admin. Make another member admin first',
+  not_pending: 'That request has already been answered or withdrawn',
+  not_active: 'That person is not an active member',
+  club_has_members: 'A club can only be closed by its sole member',
+  bad_successor: 'Choose another active member of that club as its admin',
+};

@@ -1,0 +1,4 @@
+export const bookingErrors = {
+  slot_taken: 'Slot just taken',
+  session_full: 'Session full',
+};

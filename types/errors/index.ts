@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import { accountErrors } from './account';
+import { bookingErrors } from './booking';
+import { commonErrors } from './common';
+import { eventErrors } from './events';
+import { matchErrors } from './matches';
+import { mediaErrors } from './media';
+import { socialErrors } from './social';
+
+/** The English sentence of every error code, for the API's `message` and the app's English texts. */
+export const errorSentences = {
+  ...commonErrors,
+  ...accountErrors,
+  ...bookingErrors,
+  ...matchErrors,
+  ...socialErrors,
+  ...eventErrors,
+  ...mediaErrors,
+};
+export type ErrorCode = keyof typeof errorSentences;
+
+export const isErrorCode = (value: unknown): value is ErrorCode =>
+  typeof value === 'string' && Object.hasOwn(errorSentences, value);
+
+export type ErrorParams = Record<string, unknown>;
+
+export const problemSchema = z.object({
+  code: z.string().refine(isErrorCode),
+  params: z.record(z.string(), z.unknown()).optional(),
+});
+
+/** Why something is refused. `params.field` names the form field at fault, when there is one. */
+export interface Problem {
+  code: ErrorCode;
+  params?: ErrorParams;
+}
+
+export const errorReplySchema = z.object({ error: problemSchema.extend({ message: z.string() }) });
+
+export const inEnglish = ({ code, params }: Problem) =>
+  errorSentences[code].replace(/%\{(\w+)\}/g, (_, name: string) => String(params?.[name]));
