@@ -1,0 +1,33 @@
+import pg from 'pg';
+
+import type { Database } from '../services';
+import { columnParsers } from './columnParsers';
+import { NotificationListener } from './notificationListener';
+import { queryBuilderOn } from './queryBuilder';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export function postgresDatabase(url: string): Database {
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    options: '-c timezone=UTC -c jit=off',
+    types: { getTypeParser: (oid: number) => columnParsers[oid] ?? pg.types.getTypeParser(oid) },
+  };
+  const pool = new pg.Pool(config);
+  // A lost connection fails the query that uses it. Unheard, the same error would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  const listener = new NotificationListener(config);
+
+  return {
+    db: queryBuilderOn(pool),
+    listen: (channel, onMessage, onGap) => listener.listen({ channel, onMessage, onGap }),
+    caughtUp: () => listener.caughtUp(),
+    async close() {
+      await listener.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { openTestDatabase } from '../support/database';
+
+let database;
+beforeAll(async () => {
+  database = await openTestDatabase();
+});
+afterAll(() => database.close());
+
+test('columns are read the same way on both engines', async () => {
+  const { rows } = await sql`
+    select ${'2030-06-01T10:00:00+02:00'}::timestamptz as starts_at, ${'2030-06-01'}::date as day, count(*) as total,
+      ${Buffer.from([0, 255])}::bytea as bytes, array[${'2030-06-01T08:00:00Z'}::timestamptz] as instants
+  `.execute(database.db);
+
+  expect(rows).toEqual([
+    {
+      startsAt: '2030-06-01T08:00:00.000Z',
+      day: '2030-06-01',
+      total: 1,
+      bytes: Buffer.from([0, 255]),
+      instants: ['2030-06-01T08:00:00.000Z'],
+    },
+  ]);
+});
+
+test('a failed transaction stores nothing and leaves the connection usable', async () => {
+  await sql`create table notes (id integer primary key)`.execute(database.db);
+  const twice = database.db.transaction().execute(async (transaction) => {
+    await transaction.insertInto('notes').values({ id: 1 }).execute();
+    await transaction.insertInto('notes').values({ id: 1 }).execute();
+  });
+
+  await expect(twice).rejects.toMatchObject({ code: '23505' });
+  const inserted = await database.db.insertInto('notes').values({ id: 1 }).executeTakeFirst();
+  expect(inserted.numInsertedOrUpdatedRows).toBe(1n);
+});
+
+test('listeners have heard every committed message, and no other, once caught up', async () => {
+  const heard = [];
+  await database.listen(
+    'test_channel',
+    (payload) => heard.push(payload),
+    () => {},
+  );
+  const notify = (db, payload) => sql`select pg_notify('test_channel', ${payload})`.execute(db);
+
+  const rolledBack = database.db.transaction().execute(async (transaction) => {
+    await notify(transaction, 'rolled back');
+    throw new Error('refused');
+  });
+  await expect(rolledBack).rejects.toThrow('refused');
+  for (let round = 0; round < 50; round++) {
+    await database.db.transaction().execute((transaction) => notify(transaction, `${round}`));
+    await database.caughtUp();
+    expect(heard).toHaveLength(round + 1);
+  }
+});
