@@ -1,0 +1,70 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { it } from 'date-fns/locale/it';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Language } from '@/types/people';
+
+import { translators } from './translator';
+
+export const dateLocales = { en: enGB, es, it };
+
+/** An instant, or a calendar day written YYYY-MM-DD. */
+type When = string | number | Date;
+
+const isDay = (when: When): when is string => typeof when === 'string' && when.length === 10;
+
+const NEAR_DAYS: Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+/** Every way in which the app writes a date or a time. `now` decides what is "today" and this year. */
+export function timeFormats(timeZone: string, language: Language, now: When) {
+  const { t } = translators[language];
+  const options = { locale: dateLocales[language] };
+  const write = (when: When, pattern: string) =>
+    isDay(when)
+      ? format(parseISO(when), pattern, options)
+      : formatInTimeZone(when, timeZone, pattern, options);
+
+  const dayOf = (when: When) => write(when, 'yyyy-MM-dd');
+  const today = dayOf(now);
+  const time = (instant: When) => write(instant, 'HH:mm');
+  const date = (when: When) =>
+    write(when, dayOf(when).slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  const day = (when: When) => {
+    const near = NEAR_DAYS[differenceInCalendarDays(parseISO(dayOf(when)), parseISO(today))];
+    return near ? t(`common.${near}`) : date(when);
+  };
+  const dayTime = (instant: When) => `${day(instant)}, ${time(instant)}`;
+  const timeRange = (start: When, end: When) => `${time(start)}–${time(end).replace('00:00', '24:00')}`;
+
+  return {
+    timeZone,
+    today,
+    dayOf,
+    time,
+    timeRange,
+    date,
+    day,
+    dayTime,
+    dateTime: (instant: When) => `${date(instant)}, ${time(instant)}`,
+    span: (start: When, end: When) =>
+      dayOf(start) === dayOf(new Date(end).getTime() - 1)
+        ? `${day(start)}, ${timeRange(start, end)}`
+        : `${dayTime(start)} – ${dayTime(end)}`,
+    dayMonth: (when: When) => write(when, 'd MMM'),
+    weekday: (when: When) => write(when, 'EEE'),
+    month: (when: When) => write(when, 'LLLL yyyy'),
+    duration: (minutes: number) =>
+      [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+        .filter(Boolean)
+        .join(' '),
+  };
+}
+export type TimeFormats = ReturnType<typeof timeFormats>;

@@ -1,0 +1,37 @@
+import { I18n } from 'i18n-js';
+
+import type { Problem } from '@/types/errors';
+import { isFormerMember, type Language, type Person } from '@/types/people';
+
+import { en } from './en';
+import { es } from './es';
+import { it } from './it';
+
+type Plural = { one: string; other: string };
+
+type KeysOf<Texts> = {
+  [Key in keyof Texts & string]: Texts[Key] extends string | Plural ? Key : `${Key}.${KeysOf<Texts[Key]>}`;
+}[keyof Texts & string];
+
+export type TextKey = KeysOf<typeof en>;
+export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;
+
+const i18n = new I18n({ en, es, it });
+// One pass, so that a name which looks like a placeholder stays as it was typed.
+i18n.interpolate = (_, text, values) =>
+  text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name] ?? ''));
+
+function translatorFor(language: Language) {
+  const t: Translate = (key, values) => i18n.t(key, { ...values, locale: language });
+  return {
+    language,
+    t,
+    explain: ({ code, params }: Problem) => t(`errors.${code}`, params),
+    /** A person who is missing from a reply has deleted their account too. */
+    nameOf: (person: Pick<Person, 'displayName'> | null | undefined) =>
+      !person || isFormerMember(person) ? t('common.formerMember') : person.displayName,
+  };
+}
+
+export const translators = { en: translatorFor('en'), es: translatorFor('es'), it: translatorFor('it') };
+export type Translator = (typeof translators)[Language];

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { AccentName } from '@/lib/theme/colors';
+import { type Language, languageSchema } from '@/types/people';
+
+interface Preferences {
+  language: Language;
+  accent: AccentName;
+}
+
+const phoneLanguage = () =>
+  getLocales()
+    .map(({ languageCode }) => languageSchema.safeParse(languageCode).data)
+    .find(Boolean) ?? 'en';
+
+/** Choices that belong to this phone and outlast a sign-out. Change them with `usePreferences.setState`. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ language: phoneLanguage(), accent: 'sand' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
