@@ -1,1 +1,19 @@
-export const eventErrors = {};
+export const eventErrors = {
+  event_in_past: 'Choose a start that is still to come',
+  deadline_after_start: 'Registration must close no later than the start',
+  capacity_below_registered: 'The capacity cannot go below the %{count} already registered',
+  event_format_fixed: 'The format and team size cannot change while there are registrations',
+  event_cancelled: 'This event was cancelled',
+  event_started: 'This event has already started',
+  registration_closed: 'Registration for this event is closed',
+  not_registered: 'You are not registered for this event',
+  team_needed: 'This event is for teams: choose one of yours',
+  individual_event: 'This event is for individual players, not teams',
+  captain_only: 'Only the captain can do that',
+  wrong_team_size: 'This event needs a team of exactly %{size}, and this one has %{count}',
+  player_already_entered: 'Someone in this team is already in this event with another team',
+  team_too_big: 'A team holds at most %{max}, counting those yet to answer',
+  too_many_teams: 'You can captain at most %{max} teams. Delete one first',
+  team_invite_gone: 'That team invitation is no longer open',
+  news_picture_gone: 'That picture is no longer available. Choose it again',
+};

@@ -1,1 +1,69 @@
-export interface EventTables {}
+import type { Generated } from 'kysely';
+
+import type { EventFormat, EventStatus, EventType, RegistrationStatus } from '@/types/events';
+import type { TeamMemberStatus } from '@/types/teams';
+
+import type { Instant } from './columns';
+
+export interface EventTables {
+  events: {
+    id: Generated<string>;
+    clubId: string;
+    type: EventType;
+    title: string;
+    description: string;
+    place: string;
+    feeNote: string;
+    startsAt: Instant;
+    endsAt: Instant;
+    capacity: number;
+    format: EventFormat;
+    teamSize: number | null;
+    registrationDeadline: Instant;
+    status: Generated<EventStatus>;
+    createdAt: Instant;
+  };
+  teams: {
+    id: Generated<string>;
+    clubId: string;
+    name: string;
+    captainId: string;
+    createdAt: Instant;
+  };
+  /** The captain, the members and those invited. */
+  teamMembers: {
+    teamId: string;
+    userId: string;
+    /** Drawn afresh on accepting, so it orders the members by how long they have stood. */
+    seq: Generated<number>;
+    status: TeamMemberStatus;
+  };
+  /** One entry in an event: a player, or a team. */
+  registrations: {
+    id: Generated<string>;
+    /** The order of the waitlist. */
+    seq: Generated<number>;
+    eventId: string;
+    teamId: string | null;
+    status: RegistrationStatus;
+    createdAt: Instant;
+    /** When the entry got its place, at once or from the waitlist. */
+    registeredAt: Instant | null;
+    promoted: Generated<boolean>;
+  };
+  /** Who plays for an entry: one row for a player's own, the line-up for a team's. */
+  registrationPlayers: {
+    registrationId: string;
+    userId: string;
+  };
+  news: {
+    id: Generated<string>;
+    seq: Generated<number>;
+    clubId: string;
+    authorId: string;
+    title: string;
+    body: string;
+    imageId: string | null;
+    publishedAt: Instant;
+  };
+}

@@ -1,0 +1,52 @@
+import type { Problem } from '@/types/errors';
+import type { EventFields, EventSummary, MyRegistration } from '@/types/events';
+
+const HOUR_MS = 3_600_000;
+
+type Timing = Pick<EventSummary, 'status' | 'start' | 'registrationDeadline'>;
+type Standing = Pick<MyRegistration, 'status' | 'promotedAt'>;
+
+const hasPassed = (instant: string, now: Date) => now.getTime() >= Date.parse(instant);
+
+/** What is wrong with an event's fields taken together. */
+export function eventFieldsProblem(event: EventFields): Problem | null {
+  if (event.end <= event.start) return { code: 'end_before_start', params: { field: 'end' } };
+  if (event.registrationDeadline > event.start) {
+    return { code: 'deadline_after_start', params: { field: 'registrationDeadline' } };
+  }
+  if (event.format === 'team' && event.teamSize === null) {
+    return { code: 'required', params: { field: 'teamSize' } };
+  }
+  return null;
+}
+
+/** Why an event's entries no longer change at all. */
+export function frozenProblem(event: Timing, now: Date): Problem | null {
+  if (event.status === 'cancelled') return { code: 'event_cancelled' };
+  return hasPassed(event.start, now) ? { code: 'event_started' } : null;
+}
+
+export function registrationProblem(event: Timing, now: Date): Problem | null {
+  const closed = event.status === 'closed' || hasPassed(event.registrationDeadline, now);
+  return frozenProblem(event, now) ?? (closed ? { code: 'registration_closed' } : null);
+}
+
+/** The club's cutoff binds an entry that has a place, unless the place reached it inside the cutoff. */
+export function withdrawalDeadline(event: Timing, entry: Standing, cutoffHours: number) {
+  const cutoff = Date.parse(event.start) - cutoffHours * HOUR_MS;
+  const promotedLate = entry.promotedAt !== null && Date.parse(entry.promotedAt) > cutoff;
+  return entry.status === 'waitlisted' || promotedLate ? event.start : new Date(cutoff).toISOString();
+}
+
+export function withdrawalProblem(
+  event: Timing,
+  entry: Standing,
+  cutoffHours: number,
+  now: Date,
+): Problem | null {
+  const late = now.getTime() > Date.parse(withdrawalDeadline(event, entry, cutoffHours));
+  return frozenProblem(event, now) ?? (late ? { code: 'past_cutoff', params: { hours: cutoffHours } } : null);
+}
+
+export const placesLeft = (event: Pick<EventSummary, 'capacity' | 'registeredCount'>) =>
+  event.capacity - event.registeredCount;
