@@ -1,1 +1,21 @@
-export const socialErrors = {};
+export const socialErrors = {
+  not_yourself: 'Choose a member other than yourself',
+  cannot_connect: 'You cannot connect with this member right now',
+  cannot_invite: '%{name} cannot be invited right now',
+  already_invited: '%{name} already has an invitation to this',
+  invitee_playing: '%{name} is already playing',
+  daily_sends_reached: 'You can send %{max} requests and invitations a day. Try again tomorrow',
+  invitation_needs_booking: 'Choose the session to invite to',
+  invitation_needs_time: 'Choose either one of your bookings or a time to propose',
+  invitation_in_past: 'Choose a time that is still to come',
+  invitation_too_far: 'Choose a time within the next %{days} days',
+  invitation_booking_over: 'That booking has started or was cancelled',
+  invitation_other_format: 'You already proposed a match in the other format for that time',
+  invitation_expired: 'This invitation has expired',
+  invitation_withdrawn: 'This invitation was withdrawn',
+  invitation_answered: 'This invitation has already been answered',
+  invitation_not_accepted: 'Accept the invitation before you book a court for it',
+  invitation_has_court: 'That match already has a court',
+  link_expired: 'This invite link has expired. Ask for a new one',
+  link_revoked: 'This invite link is no longer in use. Ask for a new one',
+};

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+
+import { membershipReplySchema } from './clubs';
+import { endpoint, nothing } from './endpoint';
+import { idSchema, instantSchema, pageInput, pageOf, queryFlag } from './fields';
+import { personSchema } from './people';
+
+const inviteLinkSchema = z.object({
+  id: z.string(),
+  /** The link is the web app's /join/{token}. */
+  token: z.string(),
+  createdBy: personSchema,
+  /** Whether it lets people in without an admin's approval, as things stand. */
+  approves: z.boolean(),
+  uses: z.number(),
+  expiresAt: instantSchema,
+});
+export type InviteLink = z.infer<typeof inviteLinkSchema>;
+
+const linkPreviewSchema = z.object({
+  clubId: z.string(),
+  clubName: z.string(),
+  state: z.enum(['open', 'expired', 'revoked']),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
+const tokenInput = z.object({ token: z.string().trim().toLowerCase().max(100) });
+
+export const inviteLinkEndpoints = {
+  create: endpoint({
+    method: 'POST',
+    path: '/invite-links',
+    summary: 'Make a link that invites people to the club. Only an admin may set `approves`',
+    access: 'member',
+    input: z.object({ approves: z.boolean().default(false), days: z.int().min(1).max(90).default(14) }),
+    reply: inviteLinkSchema,
+    status: 201,
+    topics: ['inviteLinks'],
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/invite-links',
+    summary: "The caller's working links, newest first. An admin may ask for `everyone`'s",
+    access: 'member',
+    input: pageInput.extend({ everyone: queryFlag.default(false) }),
+    reply: pageOf(inviteLinkSchema),
+    topics: ['inviteLinks', 'members'],
+  }),
+  revoke: endpoint({
+    method: 'DELETE',
+    path: '/invite-links/:linkId',
+    summary: 'Revoke a link, as its maker or an admin',
+    access: 'member',
+    input: z.object({ linkId: idSchema }),
+    reply: nothing,
+    topics: ['inviteLinks', 'audit'],
+  }),
+  preview: endpoint({
+    method: 'GET',
+    path: '/join/:token',
+    summary: 'Which club a link invites to, and whether it still works',
+    access: 'public',
+    input: tokenInput,
+    reply: linkPreviewSchema,
+    topics: ['inviteLinks'],
+  }),
+  follow: endpoint({
+    method: 'POST',
+    path: '/join/:token',
+    summary: 'Ask to join the club that a link invites to',
+    access: 'user',
+    input: tokenInput,
+    reply: membershipReplySchema.extend({ clubId: z.string() }),
+    topics: ['me'],
+  }),
+};
