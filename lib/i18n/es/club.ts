@@ -1,3 +1,46 @@
 import type { club as english } from '../en/club';
 
-export const club: typeof english = {};
+export const club: typeof english = {
+  section: 'Sección del club',
+  sections: {
+    news: 'Noticias',
+    info: 'Info',
+    members: 'Miembros',
+  },
+  about: 'Sobre el club',
+  courts: 'Pistas',
+  noCourts: 'Aún no hay pistas',
+  hours: 'Horario',
+  closed: 'Cerrado',
+  timeZone: 'Horas de %{zone}',
+  rules: 'Normas',
+  bookingLength: 'Una reserva dura %{length}',
+  cutoff: 'Cancela hasta %{hours} h antes del inicio',
+  noCutoff: 'Cancela en cualquier momento antes del inicio',
+  edit: 'Editar club',
+  fields: {
+    name: 'Nombre del club',
+    description: 'Descripción',
+    address: 'Dirección',
+    publicHint: 'Quien busca un club ve su nombre, descripción y dirección.',
+    rulesHint: 'Solo los miembros ven las normas.',
+  },
+  news: {
+    latest: 'Última noticia',
+    emptyTitle: 'Aún no hay noticias',
+    emptyMessage: 'Lo que publique la administración del club aparecerá aquí.',
+    pictureOf: 'Imagen de %{title}',
+    create: 'Publicar noticia',
+    edit: 'Editar noticia',
+    title: 'Titular',
+    body: 'Texto',
+    picture: 'Imagen (opcional)',
+    addPicture: 'Añadir una imagen',
+    removePicture: 'Quitar la imagen',
+    publish: 'Publicar',
+    published: 'Publicada para todo el club',
+    delete: 'Eliminar noticia',
+    deleteTitle: '¿Eliminar esta noticia?',
+    deleteMessage: 'Desaparecerá para todo el mundo, con su imagen.',
+  },
+};

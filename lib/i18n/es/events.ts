@@ -2,7 +2,104 @@ import type { eventErrors as englishErrors } from '@/types/errors/events';
 
 import type { events as english } from '../en/events';
 
-export const events: typeof english = {};
+export const events: typeof english = {
+  upcoming: 'Próximos',
+  past: 'Pasados',
+  period: 'Qué eventos mostrar',
+  event: 'Evento',
+  next: 'Próximo evento',
+  types: {
+    tournament: 'Torneo',
+    camp: 'Campus',
+    training: 'Entreno',
+  },
+  formats: {
+    individual: 'Individual',
+    team: 'Por equipos',
+  },
+  teamsOf: 'Equipos de %{size}',
+  placesTaken: '%{taken} de %{capacity} plazas ocupadas',
+  waiting: '%{count} en espera',
+  registerBy: 'Cierre de inscripción: %{when}',
+  badges: {
+    registered: 'Tienes plaza',
+    waitlisted: 'En espera, n.º %{position}',
+    cancelled: 'Cancelado',
+    closed: 'Cerrado',
+    full: 'Completo',
+    placesLeft: {
+      one: 'Queda 1 plaza',
+      other: 'Quedan %{count} plazas',
+    },
+  },
+  empty: {
+    upcoming: 'Aún no hay nada previsto',
+    upcomingMessage: 'Los torneos, campus y entrenos aparecen aquí en cuanto el club los anuncia.',
+    past: 'No hay eventos pasados',
+    pastMessage: 'Los eventos pasan aquí cuando terminan.',
+  },
+  registrations: 'Inscripciones',
+  waitlist: 'Lista de espera',
+  noRegistrations: 'No hay inscripciones.',
+  register: 'Inscribirme',
+  registerTeam: 'Inscribir un equipo',
+  joinWaitlist: 'Unirme a la lista de espera',
+  registered: 'Inscripción hecha',
+  waitlisted: 'Estás en lista de espera. Cuando te toque una plaza libre, será tuya',
+  bindingTitle: '¿Inscripción definitiva?',
+  binding:
+    'El plazo del club es de %{hours} h antes del inicio y ya ha pasado, así que no podrás darte de baja.',
+  playingFor: 'Tu equipo: %{team}',
+  withdraw: 'Darme de baja',
+  withdrawTeam: 'Retirar el equipo',
+  withdrawBy: 'Límite para la baja: %{when}',
+  withdrawTitle: '¿Dejar %{title}?',
+  withdrawMessage: 'Si vuelves a inscribirte, irás al final de la cola.',
+  stayIn: 'Seguir dentro',
+  withdrawn: 'Inscripción retirada',
+  captainWithdraws: 'Solo quien capitanea el equipo puede retirarlo',
+  chooseTeam: 'Elige un equipo',
+  noTeamFits:
+    'Necesitas capitanear un equipo de exactamente %{size}. Crea uno y vuelve cuando el resto haya aceptado.',
+  admin: {
+    create: 'Nuevo evento',
+    edit: 'Editar evento',
+    publish: 'Publicar evento',
+    published: 'Evento publicado',
+    type: 'Tipo',
+    title: 'Título',
+    description: 'Descripción (opcional)',
+    place: 'Lugar (opcional)',
+    feeNote: 'Nota sobre el precio (opcional)',
+    feeHint: 'Por ejemplo: 10 por persona, se paga en recepción',
+    start: {
+      day: 'Día de inicio',
+      time: 'Hora de inicio',
+    },
+    end: {
+      day: 'Día de fin',
+      time: 'Hora de fin',
+    },
+    registrationDeadline: {
+      day: 'Día de cierre',
+      time: 'Hora de cierre',
+    },
+    closesEarly: 'Cerrar la inscripción antes del inicio',
+    format: 'Formato',
+    teamSize: 'Personas por equipo',
+    capacity: {
+      individual: 'Plazas, en personas',
+      team: 'Plazas, en equipos',
+    },
+    changesTold: 'Si cambian los detalles, se avisa a quienes tienen plaza o están en espera.',
+    close: 'Cerrar la inscripción',
+    reopen: 'Reabrir la inscripción',
+    cancel: 'Cancelar evento',
+    cancelTitle: '¿Cancelar este evento?',
+    cancelMessage: 'Se avisará a quienes tienen plaza o están en espera. No se puede deshacer.',
+    keep: 'Mantenerlo',
+  },
+};
 
 export const eventErrors: typeof englishErrors = {
   event_in_past: 'Elige un inicio que aún no haya pasado',

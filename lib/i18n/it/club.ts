@@ -1,3 +1,46 @@
 import type { club as english } from '../en/club';
 
-export const club: typeof english = {};
+export const club: typeof english = {
+  section: 'Sezione del club',
+  sections: {
+    news: 'Notizie',
+    info: 'Info',
+    members: 'Membri',
+  },
+  about: 'Il club',
+  courts: 'Campi',
+  noCourts: 'Ancora nessun campo',
+  hours: 'Orari di apertura',
+  closed: 'Chiuso',
+  timeZone: 'Orari di %{zone}',
+  rules: 'Regolamento',
+  bookingLength: 'Una prenotazione dura %{length}',
+  cutoff: 'Disdici fino a %{hours} h prima dell’inizio',
+  noCutoff: 'Disdici quando vuoi prima dell’inizio',
+  edit: 'Modifica club',
+  fields: {
+    name: 'Nome del club',
+    description: 'Descrizione',
+    address: 'Indirizzo',
+    publicHint: 'Chi cerca un club ne vede nome, descrizione e indirizzo.',
+    rulesHint: 'Solo i membri vedono il regolamento.',
+  },
+  news: {
+    latest: 'Ultima notizia',
+    emptyTitle: 'Ancora nessuna notizia',
+    emptyMessage: 'Qui compare ciò che pubblica chi amministra il club.',
+    pictureOf: 'Immagine per %{title}',
+    create: 'Pubblica notizia',
+    edit: 'Modifica notizia',
+    title: 'Titolo',
+    body: 'Testo',
+    picture: 'Immagine (facoltativa)',
+    addPicture: 'Aggiungi un’immagine',
+    removePicture: 'Togli l’immagine',
+    publish: 'Pubblica',
+    published: 'Pubblicata per tutto il club',
+    delete: 'Elimina notizia',
+    deleteTitle: 'Eliminare questa notizia?',
+    deleteMessage: 'Sparirà per chiunque, insieme alla sua immagine.',
+  },
+};

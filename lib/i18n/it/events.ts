@@ -2,7 +2,104 @@ import type { eventErrors as englishErrors } from '@/types/errors/events';
 
 import type { events as english } from '../en/events';
 
-export const events: typeof english = {};
+export const events: typeof english = {
+  upcoming: 'In arrivo',
+  past: 'Passati',
+  period: 'Quali eventi mostrare',
+  event: 'Evento',
+  next: 'Prossimo evento',
+  types: {
+    tournament: 'Torneo',
+    camp: 'Camp',
+    training: 'Allenamento',
+  },
+  formats: {
+    individual: 'Individuale',
+    team: 'A squadre',
+  },
+  teamsOf: 'Squadre da %{size}',
+  placesTaken: '%{taken} posti occupati su %{capacity}',
+  waiting: '%{count} in attesa',
+  registerBy: 'Chiusura iscrizioni: %{when}',
+  badges: {
+    registered: 'Ci sei',
+    waitlisted: 'In attesa, n. %{position}',
+    cancelled: 'Annullato',
+    closed: 'Chiuso',
+    full: 'Completo',
+    placesLeft: {
+      one: '1 posto libero',
+      other: '%{count} posti liberi',
+    },
+  },
+  empty: {
+    upcoming: 'Ancora niente in programma',
+    upcomingMessage: 'Tornei, camp e allenamenti compaiono qui appena il club li annuncia.',
+    past: 'Nessun evento passato',
+    pastMessage: 'Gli eventi finiscono qui una volta conclusi.',
+  },
+  registrations: 'Iscrizioni',
+  waitlist: 'Lista d’attesa',
+  noRegistrations: 'Non ci sono iscrizioni.',
+  register: 'Iscriviti',
+  registerTeam: 'Iscrivi una squadra',
+  joinWaitlist: 'Mettiti in lista d’attesa',
+  registered: 'Iscrizione fatta',
+  waitlisted: 'Sei in lista d’attesa. Quando si libera un posto per te, è tuo',
+  bindingTitle: 'Iscrizione definitiva?',
+  binding:
+    'Il termine del club è %{hours} h prima dell’inizio ed è già passato, quindi non potrai ritirarti.',
+  playingFor: 'La tua squadra: %{team}',
+  withdraw: 'Ritirati',
+  withdrawTeam: 'Ritira la squadra',
+  withdrawBy: 'Ritiro entro: %{when}',
+  withdrawTitle: 'Ritirarsi da %{title}?',
+  withdrawMessage: 'Se ti iscrivi di nuovo, riparti dal fondo della lista.',
+  stayIn: 'Resta',
+  withdrawn: 'Iscrizione ritirata',
+  captainWithdraws: 'Solo chi guida la squadra può ritirarla',
+  chooseTeam: 'Scegli una squadra',
+  noTeamFits:
+    'Devi guidare una squadra di esattamente %{size}. Creane una e torna quando gli inviti saranno accettati.',
+  admin: {
+    create: 'Nuovo evento',
+    edit: 'Modifica evento',
+    publish: 'Pubblica evento',
+    published: 'Evento pubblicato',
+    type: 'Tipo',
+    title: 'Titolo',
+    description: 'Descrizione (facoltativa)',
+    place: 'Luogo (facoltativo)',
+    feeNote: 'Nota sulla quota (facoltativa)',
+    feeHint: 'Per esempio: 10 a persona, da pagare in segreteria',
+    start: {
+      day: 'Giorno di inizio',
+      time: 'Ora di inizio',
+    },
+    end: {
+      day: 'Giorno di fine',
+      time: 'Ora di fine',
+    },
+    registrationDeadline: {
+      day: 'Giorno di chiusura',
+      time: 'Ora di chiusura',
+    },
+    closesEarly: 'Chiudi le iscrizioni prima dell’inizio',
+    format: 'Formula',
+    teamSize: 'Persone per squadra',
+    capacity: {
+      individual: 'Posti, in persone',
+      team: 'Posti, in squadre',
+    },
+    changesTold: 'Se i dettagli cambiano, avvisiamo chi ha un posto o è in attesa.',
+    close: 'Chiudi le iscrizioni',
+    reopen: 'Riapri le iscrizioni',
+    cancel: 'Annulla evento',
+    cancelTitle: 'Annullare questo evento?',
+    cancelMessage: 'Avviseremo chi ha un posto o è in attesa. Non si può tornare indietro.',
+    keep: 'Mantienilo',
+  },
+};
 
 export const eventErrors: typeof englishErrors = {
   event_in_past: 'Scegli un inizio che non sia già passato',
