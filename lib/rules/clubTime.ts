@@ -1,0 +1,77 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+import type { TimeRange } from '@/types/bookings';
+import type { Weekday } from '@/types/clubs';
+
+import { MINUTE_MS } from './ranges';
+
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const OFFSETS_KEPT = 10_000;
+const WEEKDAYS_FROM_SUNDAY = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
+/** The minutes since midnight of an HH:mm time. */
+export const minutesIntoDay = (clock: string) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
+
+// Every booking asks for the same few offsets, and each costs two Intl calls.
+const knownOffsets = new Map<string, number>();
+
+// Only the offset is taken from date-fns-tz: its wall times pass through the device's own zone,
+// and come out an hour wrong around that zone's clock changes.
+function offsetAt(time: number, timeZone: string) {
+  const key = `${timeZone} ${Math.floor(time / MINUTE_MS)}`;
+  let offset = knownOffsets.get(key);
+  if (offset === undefined) {
+    const signed = formatInTimeZone(time, timeZone, 'xxx');
+    offset = (signed.startsWith('-') ? -1 : 1) * minutesIntoDay(signed.slice(1)) * MINUTE_MS;
+    if (knownOffsets.size >= OFFSETS_KEPT) knownOffsets.clear();
+    knownOffsets.set(key, offset);
+  }
+  return offset;
+}
+
+function wallTime(instant: string | Date, timeZone: string) {
+  const time = new Date(instant).getTime();
+  return new Date(time + offsetAt(time, timeZone)).toISOString();
+}
+
+/** The club-local day of an instant, as YYYY-MM-DD. */
+export const dayOf = (instant: string | Date, timeZone: string) => wallTime(instant, timeZone).slice(0, 10);
+
+/** What the club's clock shows at an instant, as HH:mm. */
+export const clockOf = (instant: string | Date, timeZone: string) =>
+  wallTime(instant, timeZone).slice(11, 16);
+
+export const shiftDay = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (first: string, last: string) => (Date.parse(last) - Date.parse(first)) / DAY_MS;
+
+export const weekdayOf = (day: string): Weekday => WEEKDAYS_FROM_SUNDAY[new Date(day).getUTCDay()] ?? 'sun';
+
+/**
+ * When the club's clock shows `clock` (00:00 to 24:00) on a day.
+ * A repeated time means its first showing; a skipped time moves on by the length of the skip.
+ */
+export function instantAt(day: string, clock: string, timeZone: string) {
+  const wall = Date.parse(day) + minutesIntoDay(clock) * MINUTE_MS;
+  const offsetBefore = offsetAt(wall - DAY_MS, timeZone);
+  const offsetAfter = offsetAt(wall + DAY_MS, timeZone);
+  const offset = [offsetBefore, offsetAfter].find((guess) => offsetAt(wall - guess, timeZone) === guess);
+  return new Date(wall - (offset ?? offsetBefore)).toISOString();
+}
+
+export const dayRange = (day: string, timeZone: string): TimeRange => ({
+  start: instantAt(day, '00:00', timeZone),
+  end: instantAt(day, '24:00', timeZone),
+});
+
+/** The club-local days that a range touches. One that ends at midnight stays out of the next day. */
+export function daysTouched({ start, end }: TimeRange, timeZone: string) {
+  const first = dayOf(start, timeZone);
+  const last = dayOf(new Date(Date.parse(end) - 1), timeZone);
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => shiftDay(first, index));
+}
+
+/** The same wall-clock time some days later, also across a clock change. */
+export const sameTimeAfterDays = (instant: string, days: number, timeZone: string) =>
+  instantAt(shiftDay(dayOf(instant, timeZone), days), clockOf(instant, timeZone), timeZone);

@@ -1,0 +1,25 @@
+import type { TimeRange } from '@/types/bookings';
+
+export const MINUTE_MS = 60_000;
+
+export const overlaps = (one: TimeRange, other: TimeRange) => one.start < other.end && other.start < one.end;
+
+export const minutesOf = ({ start, end }: TimeRange) => (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
+
+export const minutesAfter = (instant: string, minutes: number) =>
+  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+
+export const hasPassed = (instant: string, now: Date) => Date.parse(instant) <= now.getTime();
+
+export const byStart = (one: TimeRange, other: TimeRange) => Date.parse(one.start) - Date.parse(other.start);
+
+/** The parts of a range that none of the others covers, in order. */
+export function uncoveredParts(range: TimeRange, others: TimeRange[]): TimeRange[] {
+  const parts: TimeRange[] = [];
+  let start = range.start;
+  for (const other of others.filter((candidate) => overlaps(candidate, range)).sort(byStart)) {
+    if (other.start > start) parts.push({ start, end: other.start });
+    if (other.end > start) start = other.end;
+  }
+  return start < range.end ? [...parts, { start, end: range.end }] : parts;
+}

@@ -1,0 +1,55 @@
+import type { TimeRange } from '@/types/bookings';
+import type { Club } from '@/types/clubs';
+import type { Slot } from '@/types/courts';
+
+import { clockOf, dayRange, instantAt, weekdayOf } from './clubTime';
+import { minutesAfter, minutesOf, overlaps } from './ranges';
+
+export type SlotSettings = Pick<Club, 'timeZone' | 'openingHours' | 'slotMinutes'>;
+
+/** From opening to closing on a day, or null when the club is closed. */
+export function openRange({ timeZone, openingHours }: SlotSettings, day: string): TimeRange | null {
+  const hours = openingHours[weekdayOf(day)];
+  if (!hours) return null;
+  const close = instantAt(day, hours[1], timeZone);
+  // A closing time that the clocks skip just before midnight would land in the next day.
+  const midnight = instantAt(day, '24:00', timeZone);
+  return { start: instantAt(day, hours[0], timeZone), end: close < midnight ? close : midnight };
+}
+
+function slotOver(range: TimeRange, day: string, timeZone: string): Slot {
+  const label = clockOf(range.start, timeZone);
+  return { ...range, label, repeated: instantAt(day, label, timeZone) !== range.start };
+}
+
+const steps = (first: string, count: number, minutes: number): TimeRange[] =>
+  Array.from({ length: count }, (_, index) => ({
+    start: minutesAfter(first, index * minutes),
+    end: minutesAfter(first, (index + 1) * minutes),
+  }));
+
+/** The slots of a day. They step from opening in elapsed minutes, and a last part slot is dropped. */
+export function slotsOfDay(club: SlotSettings, day: string): Slot[] {
+  const open = openRange(club, day);
+  if (!open) return [];
+  const count = Math.floor(minutesOf(open) / club.slotMinutes);
+  return steps(open.start, count, club.slotMinutes).map((range) => slotOver(range, day, club.timeZone));
+}
+
+/** The rows, in step with the day's slots, that a grid needs to show bookings outside those slots. */
+export function closedSlotsUnder(bookings: TimeRange[], club: SlotSettings, day: string): Slot[] {
+  const { slotMinutes, timeZone } = club;
+  const slots = slotsOfDay(club, day);
+  const whole = dayRange(day, timeZone);
+  const anchor = slots[0]?.start ?? whole.start;
+  const rowsBefore = Math.ceil(minutesOf({ start: whole.start, end: anchor }) / slotMinutes);
+  const rowsAfter = Math.ceil(minutesOf({ start: anchor, end: whole.end }) / slotMinutes);
+  return steps(minutesAfter(anchor, -rowsBefore * slotMinutes), rowsBefore + rowsAfter, slotMinutes)
+    .map(({ start, end }) => ({
+      start: start < whole.start ? whole.start : start,
+      end: end > whole.end ? whole.end : end,
+    }))
+    .filter((row) => !slots.some((slot) => slot.start === row.start))
+    .filter((row) => bookings.some((booking) => overlaps(booking, row)))
+    .map((row) => slotOver(row, day, timeZone));
+}

@@ -1,0 +1,135 @@
+import * as z from 'zod';
+
+import { blockSchema } from './blocks';
+import { bookingSchema, bookingsHitSchema, courtTimeSchema, reasonInput, timeRangeSchema } from './bookings';
+import { clubIdInput, clubSchema, clubSettingsInput } from './clubs';
+import { endpoint, nothing } from './endpoint';
+import { daySchema, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
+
+export const courtSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  surface: z.string().nullable(),
+  active: z.boolean(),
+});
+export type Court = z.infer<typeof courtSchema>;
+
+export const slotSchema = timeRangeSchema.extend({
+  /** The start on the club's clock, as HH:mm. */
+  label: z.string(),
+  /** The clocks went back, and this is the second time that they show `label`. */
+  repeated: z.boolean(),
+});
+export type Slot = z.infer<typeof slotSchema>;
+
+/** One club-local day, the same for every member. */
+export const availabilitySchema = z.object({
+  date: z.string(),
+  timeZone: z.string(),
+  slots: z.array(slotSchema),
+  /** Rows that nobody can book, under the bookings that were kept outside the opening hours. */
+  closedSlots: z.array(slotSchema),
+  /** The active courts, and any other that has a booking that day. */
+  courts: z.array(courtSchema),
+  bookings: z.array(bookingSchema),
+  blocks: z.array(blockSchema),
+});
+export type Availability = z.infer<typeof availabilitySchema>;
+
+export const freeCourtSchema = courtTimeSchema.extend({ courtName: z.string(), date: z.string() });
+export type FreeCourt = z.infer<typeof freeCourtSchema>;
+
+export const courtInput = z.object({ name: line(1, 40), surface: line(0, 40).nullish() });
+const courtIdInput = z.object({ courtId: idSchema });
+
+/** The bookings that a change leaves out of place are kept, unless it says to cancel them. */
+const cancelChoice = { cancelBookings: z.boolean().default(false), reason: reasonInput.optional() };
+
+export const courtEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/courts',
+    summary: 'All courts, in the order that they were added',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(courtSchema),
+    topics: ['club'],
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/courts',
+    summary: 'Add a court',
+    access: 'admin',
+    input: courtInput,
+    reply: courtSchema,
+    status: 201,
+    topics: ['club', 'grid', 'audit'],
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/courts/:courtId',
+    summary: 'Rename a court, or take it out of use and back',
+    access: 'admin',
+    input: courtIdInput.extend({
+      ...courtInput.partial().shape,
+      active: z.boolean().optional(),
+      ...cancelChoice,
+    }),
+    reply: courtSchema,
+    topics: ['club', 'grid', 'bookings', 'audit'],
+  }),
+  previewDeactivation: endpoint({
+    method: 'POST',
+    path: '/courts/:courtId/preview',
+    summary: 'The bookings that are left on a court if it goes out of use',
+    access: 'admin',
+    input: courtIdInput,
+    reply: bookingsHitSchema,
+    topics: [],
+  }),
+  availability: endpoint({
+    method: 'GET',
+    path: '/courts/availability',
+    summary: 'The slots, courts, bookings and blocks of one day',
+    access: 'member',
+    input: z.object({ date: daySchema }),
+    reply: availabilitySchema,
+    topics: ['grid'],
+  }),
+  nextFree: endpoint({
+    method: 'GET',
+    path: '/courts/next-free',
+    summary: 'The soonest free times of a given length within two weeks, one court for each',
+    access: 'member',
+    input: z.object({
+      minutes: queryInteger(1, 2880),
+      from: instantInput.optional(),
+      limit: queryInteger(1, 50).default(10),
+    }),
+    reply: pageOf(freeCourtSchema),
+    topics: ['grid', 'bookings'],
+  }),
+};
+
+const clubChangesInput = clubIdInput.extend(clubSettingsInput.partial().shape);
+
+export const clubSettingsEndpoints = {
+  preview: endpoint({
+    method: 'POST',
+    path: '/clubs/:clubId/preview',
+    summary: 'The bookings that would no longer fit these hours and booking settings',
+    access: 'admin',
+    input: clubChangesInput,
+    reply: bookingsHitSchema,
+    topics: [],
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/clubs/:clubId',
+    summary: 'Change the club, its hours or its booking settings',
+    access: 'admin',
+    input: clubChangesInput.extend(cancelChoice),
+    reply: clubSchema,
+    topics: ['me', 'club', 'grid', 'bookings', 'audit'],
+  }),
+};

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import { bookingSchema, timeRangeSchema } from './bookings';
+import { endpoint } from './endpoint';
+import { eventSummarySchema } from './events';
+import { daySchema, pageInput, pageOf, queryFlag } from './fields';
+import { personSchema } from './people';
+
+/** `id` is that of the booking, the invitation or the event. */
+const entry = timeRangeSchema.extend({ id: z.string() });
+
+export const scheduleEntrySchema = z.discriminatedUnion('kind', [
+  entry.extend({ kind: z.literal('booking'), booking: bookingSchema }),
+  /** An agreed match that has no court yet, so it ends as it starts. `players` are the others. */
+  entry.extend({
+    kind: z.literal('invitation'),
+    format: z.enum(['singles', 'doubles']),
+    players: z.array(personSchema),
+  }),
+  entry.extend({ kind: z.literal('registration'), event: eventSummarySchema }),
+]);
+export type ScheduleEntry = z.infer<typeof scheduleEntrySchema>;
+
+export const scheduleEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/schedule',
+    summary: 'Your bookings, owned and joined, your agreed matches and your event registrations',
+    access: 'member',
+    input: pageInput.extend({
+      when: z
+        .enum(['upcoming', 'past'])
+        .optional()
+        .describe('Not ended, soonest first, or ended, latest first. Upcoming, unless days are given'),
+      from: daySchema.optional().describe('The first club-local day'),
+      to: daySchema.optional().describe('The last club-local day'),
+      bookingsOnly: queryFlag.default(false),
+    }),
+    reply: pageOf(scheduleEntrySchema),
+    topics: ['bookings', 'invitations', 'events'],
+  }),
+};
