@@ -1,1 +1,21 @@
-export const matchErrors = {};
+export const matchErrors = {
+  side_size: 'Each side has 1 player in singles and 2 in doubles. Check side %{side}',
+  player_twice: '%{name} appears twice in this match',
+  player_inactive: '%{name} is not an active member of the club',
+  player_unknown: 'Player %{position} of side %{side} is not a member of the club',
+  recorder_not_playing: 'You can only record a match that you played in',
+  set_count: 'A match has 1 to %{max} sets',
+  set_incomplete: 'Set %{set} needs both scores',
+  set_out_of_range: 'Set %{set}: each score is a whole number from 0 to %{max}',
+  set_tied: 'Set %{set} is tied at %{points}–%{points}. A set needs a winner',
+  sets_level: 'Both sides won the same number of sets. Add the deciding set',
+  played_in_future: 'A match cannot be played in the future',
+  possible_duplicate: 'A match with these players and this score is already recorded',
+  opponent_only: 'Only an opponent of the player who recorded this match can confirm or dispute it',
+  recorder_only: 'Only the player who recorded this match can withdraw it',
+  match_already_confirmed: 'This match is already confirmed. Only a club admin can void it',
+  match_under_dispute: 'This match is disputed. A club admin will rule on it',
+  match_already_void: 'This match is void',
+  own_match_ruling: 'You played in this match, so another admin must rule on it',
+  void_needs_reason: 'Give a reason for voiding a confirmed match',
+};
