@@ -1,0 +1,90 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { useConnection } from '@/store/useConnection';
+import { useCurrentClub } from '@/store/useCurrentClub';
+import { useSession } from '@/store/useSession';
+import { type Endpoint, type InputOf, pathParameters, type ReplyOf } from '@/types/endpoint';
+import { errorReplySchema, type Problem } from '@/types/errors';
+
+import { ApiError } from './ApiError';
+import { forgetEverything } from './forgetEverything';
+import { serverOrigin } from './serverOrigin';
+
+const TIMEOUT_MS = 10_000;
+const GATEWAY_FAILURES = [502, 503, 504];
+/** The Date header counts whole seconds and takes time to arrive, so a smaller difference is noise. */
+const CLOCK_NOISE_MS = 5000;
+
+export const bearer = (token: string | null) => (token ? { Authorization: `Bearer ${token}` } : undefined);
+
+// A web page in place of data is a Wi-Fi login page or a proxy answering for the server.
+const cameFromServer = ({ status, headers }: AxiosResponse) =>
+  !GATEWAY_FAILURES.includes(status) &&
+  !(status < 400 && String(headers['content-type']).includes('text/html'));
+
+function noteReply({ headers }: AxiosResponse) {
+  const { clockOffset } = useConnection.getState();
+  const measured = Date.parse(String(headers.date)) - Date.now();
+  const hasDrifted = Math.abs(measured - clockOffset) > CLOCK_NOISE_MS;
+  useConnection.setState({ reachable: true, clockOffset: hasDrifted ? measured : clockOffset });
+}
+
+function refusalIn({ status, data }: AxiosResponse): Problem {
+  const refusal = errorReplySchema.safeParse(data).data?.error;
+  if (refusal) return { code: refusal.code, params: refusal.params };
+  return { code: status === 413 ? 'too_large' : 'server_fault' };
+}
+
+/** Sends a request under /api as the signed-in user. Rejects with an `ApiError`. */
+export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const { token } = useSession.getState();
+  const response = await axios
+    .request<Reply>({
+      baseURL: `${serverOrigin()}/api`,
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+      ...request,
+      headers: { ...bearer(token), ...request.headers },
+    })
+    .catch(() => null);
+
+  if (!response || !cameFromServer(response)) {
+    useConnection.setState({ reachable: false });
+    throw new ApiError({ code: 'unreachable' });
+  }
+  noteReply(response);
+  if (response.status < 400) return response.data;
+
+  const problem = refusalIn(response);
+  // A late refusal of an earlier token must not end a newer sign-in.
+  if (problem.code === 'signed_out' && token && token === useSession.getState().token) {
+    void forgetEverything({ wasRevoked: true });
+  }
+  throw new ApiError(problem);
+}
+
+interface CallOptions {
+  /** The club to act in, when it is not the current one. */
+  clubId?: string | null;
+  idempotencyKey?: string;
+}
+
+/** Calls an endpoint. Values that its path names travel there, the rest in the query or the body. */
+export function call<E extends Endpoint>(
+  { method, path }: E,
+  input: InputOf<E>,
+  { clubId = useCurrentClub.getState().clubId, idempotencyKey }: CallOptions = {},
+) {
+  const values: Record<string, unknown> = Object.assign({}, input);
+  let url = path;
+  for (const name of pathParameters(path)) {
+    url = url.replace(`:${name}`, encodeURIComponent(String(values[name])));
+    delete values[name];
+  }
+  return send<ReplyOf<E>>({
+    method,
+    url,
+    [method === 'GET' ? 'params' : 'data']: values,
+    headers: { 'X-Club-Id': clubId ?? undefined, 'Idempotency-Key': idempotencyKey },
+  });
+}

@@ -1,0 +1,17 @@
+import { Image } from 'expo-image';
+
+import { tokenStorage } from '@/lib/device/tokenStorage';
+import { onSignOut, wipePersonalData } from '@/store/personal';
+import { useSession } from '@/store/useSession';
+
+import { queryClient } from './queryClient';
+
+onSignOut(tokenStorage.erase);
+onSignOut(() => queryClient.clear());
+onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
+
+/** Returns to sign-in and leaves nothing of the member on this phone. */
+export function forgetEverything({ wasRevoked = false } = {}) {
+  useSession.setState({ token: null, userId: null, wasRevoked });
+  return wipePersonalData();
+}

@@ -1,0 +1,84 @@
+import { type FetchStatus, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+
+import type { ErrorCode } from '@/types/errors';
+import type { Topic } from '@/types/topics';
+
+import { type ApiError, problemOf } from './ApiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+/** After one of these, what was cached must no longer be shown. */
+const ACCESS_LOST: ErrorCode[] = ['not_found', 'forbidden', 'not_a_member', 'admins_only'];
+
+/** Changes that a request in flight may have missed, to apply again once its reply is in. */
+const missedChanges = new WeakMap<object, (() => void)[]>();
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (ACCESS_LOST.includes(problemOf(error).code)) query.setState({ data: undefined });
+    },
+    onSettled(_data, error, query) {
+      const changes = missedChanges.get(query) ?? [];
+      missedChanges.delete(query);
+      if (!error) for (const change of changes) change();
+    },
+  }),
+  // Nothing waits in a queue for the network: a failure shows at once, and the connection watcher refetches.
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      refetchOnWindowFocus: false,
+      staleTime: 30_000,
+      gcTime: 24 * 3_600_000,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+function repeatAfterReply(query: { state: { fetchStatus: FetchStatus } }, change: () => void) {
+  if (query.state.fetchStatus === 'fetching')
+    missedChanges.set(query, [...(missedChanges.get(query) ?? []), change]);
+}
+
+const invalidate = (predicate: (query: Query) => boolean) =>
+  queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+
+/** A request in flight is left to finish and then repeated, so a stream of changes cannot starve a slow phone. */
+function refresh(predicate: (query: Query) => boolean) {
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    repeatAfterReply(query, () => void invalidate((other) => other === query));
+  }
+  return invalidate(predicate);
+}
+
+/** Refetches what is on screen of these topics, and marks the rest of them stale. */
+export const refreshTopics = (topics: readonly Topic[]) =>
+  refresh((query) => query.meta?.topics.some((topic) => topics.includes(topic)) ?? false);
+
+export const refreshEverything = () => refresh(() => true);
+
+/** Changes cached data without making it count as fresher. `update` must be safe to apply twice. */
+export function patchQuery<Data>(queryKey: QueryKey, update: (data: Data) => Data) {
+  const query = queryClient.getQueryCache().find<Data>({ queryKey });
+  if (!query) return;
+  const patch = () => {
+    if (query.state.data !== undefined) query.setState({ data: update(query.state.data) });
+  };
+  patch();
+  repeatAfterReply(query, patch);
+}
+
+/** Records that the live channel had kept everything that is not stale up to date until `time`. */
+export function confirmCurrentUntil(time: number) {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const { data, isInvalidated, dataUpdatedAt } = query.state;
+    if (data !== undefined && !isInvalidated && dataUpdatedAt < time) query.setState({ dataUpdatedAt: time });
+  }
+}

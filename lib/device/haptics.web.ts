@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { select: still, success: still, warning: still };

@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react';
+import type * as z from 'zod';
+
+import { ApiError } from '@/lib/client/ApiError';
+import type { Problem } from '@/types/errors';
+import { check, type FieldProblems, fieldProblemsOf } from '@/types/errors/fieldProblems';
+
+/** The field that a dotted path such as `sets.0.a` belongs to. */
+const fieldOf = (path: string) => path.split('.')[0] ?? path;
+
+/** A form in plain state, checked by the same schema as the request that it ends in. */
+export function useForm<Schema extends z.ZodType, Values extends object>(schema: Schema, initial: Values) {
+  const [saved, setSaved] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const [problems, setProblems] = useState<FieldProblems>({});
+  const [isSubmitting, setSubmitting] = useState(false);
+  const isBusy = useRef(false);
+
+  function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
+    setValues((current) => ({ ...current, [name]: value }));
+    setProblems((current) =>
+      Object.fromEntries(
+        Object.entries(current).filter(([path]) => fieldOf(path) !== name && fieldOf(path) in values),
+      ),
+    );
+  }
+
+  const firstProblem = (matches: (field: string) => boolean): Problem | undefined =>
+    Object.entries(problems).find(([path]) => matches(fieldOf(path)))?.[1];
+
+  /** Checks the values and saves them. Resolves to whether that worked; a refusal lands in `problems`. */
+  async function submit(save: (value: z.output<Schema>) => unknown) {
+    if (isBusy.current) return false;
+    const checked = check(schema, values);
+    setProblems(checked.ok ? {} : checked.problems);
+    if (!checked.ok) return false;
+    isBusy.current = true;
+    setSubmitting(true);
+    try {
+      await save(checked.value);
+      setSaved(values);
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const pinned = fieldProblemsOf(error.problem);
+      setProblems(Object.keys(pinned).length > 0 ? pinned : { '': error.problem });
+      return false;
+    } finally {
+      isBusy.current = false;
+      setSubmitting(false);
+    }
+  }
+
+  return {
+    values,
+    set,
+    /** Props for a text field. */
+    field: <Name extends keyof Values & string>(name: Name) => ({
+      value: values[name],
+      onChangeText: (value: Values[Name]) => set(name, value),
+      problem: firstProblem((field) => field === name),
+    }),
+    problems,
+    /** What went wrong that belongs under no field. */
+    problem: firstProblem((field) => !(field in values)),
+    submit,
+    isSubmitting,
+    /** Whether leaving would lose something. Not while saving, which may itself end in leaving. */
+    isDirty: !isSubmitting && JSON.stringify(values) !== JSON.stringify(saved),
+    reset(next: Values = saved) {
+      setSaved(next);
+      setValues(next);
+      setProblems({});
+    },
+  };
+}

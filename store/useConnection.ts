@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+interface Connection {
+  /** Whether the last request reached the server. */
+  reachable: boolean;
+  /** Milliseconds by which the server's clock is ahead of the phone's. */
+  clockOffset: number;
+}
+
+export const useConnection = create<Connection>(() => ({ reachable: true, clockOffset: 0 }));
+
+export const serverNow = () => new Date(Date.now() + useConnection.getState().clockOffset);
