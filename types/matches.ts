@@ -79,6 +79,8 @@ export const matchEndpoints = {
       sets: z.array(setScoreSchema),
       playedAt: instantInput.optional(),
       allowDuplicate: z.boolean().default(false),
+      bookingId: idSchema.optional().describe("The caller's booking that this is a result of"),
+      invitationId: idSchema.optional().describe("The caller's invitation that this is a result of"),
     }),
     reply: matchSchema,
     status: 201,

@@ -1,6 +1,8 @@
 import type { Problem } from '@/types/errors';
 import type { MatchFormat, SetScore, Side } from '@/types/matches';
 
+import { hasPassed } from './ranges';
+
 export const MAX_SETS = 9;
 export const MAX_POINTS = 99;
 
@@ -80,6 +82,9 @@ export function isUsualSet({ a, b }: SetScore) {
   const [high, lead] = [Math.max(a, b), Math.abs(a - b)];
   return high === 21 || high === 15 ? lead >= 2 : high > 15 && lead === 2;
 }
+
+export const playedAtProblem = (playedAt: string | undefined, now: Date): Problem | null =>
+  playedAt && !hasPassed(playedAt, now) ? { code: 'played_in_future', params: { field: 'playedAt' } } : null;
 
 interface Result extends Lineup {
   sets: readonly SetScore[];

@@ -16,8 +16,12 @@ export const schema = sql`
     played_at timestamptz not null,
     recorded_by uuid not null references users,
     recorded_at timestamptz not null,
-    confirms_at timestamptz not null
+    confirms_at timestamptz not null,
+    booking_id uuid,
+    invitation_id uuid
   );
+  create index on matches (booking_id) where booking_id is not null;
+  create index on matches (invitation_id) where invitation_id is not null;
   create index on matches (club_id, played_at, seq);
   create index on matches (club_id, confirms_at) where status = 'pending';
   create index on matches (club_id, played_at, seq) where status = 'disputed';

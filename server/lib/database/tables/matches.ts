@@ -17,6 +17,9 @@ export interface MatchTables {
     recordedBy: string;
     recordedAt: Instant;
     confirmsAt: Instant;
+    /** The booking and the invitation that the result was filled in from, if any. */
+    bookingId: string | null;
+    invitationId: string | null;
   };
   /** Seats count from 1, side A first. The last three columns repeat the match's, to index a player's history. */
   matchPlayers: {
