@@ -1,0 +1,36 @@
+import type { BlockPlan } from '@/types/blocks';
+import type { TimeRange } from '@/types/bookings';
+import type { Problem } from '@/types/errors';
+
+import { dayOf, daysBetween, sameTimeAfterDays } from './clubTime';
+import { hasPassed, minutesOf } from './ranges';
+
+const BLOCK_DAYS_MAX = 731;
+const REPEAT_WEEKS_MAX = 104;
+
+export type BlockTimes = Pick<BlockPlan, 'start' | 'end' | 'weeklyUntil'>;
+
+const weeksRepeated = ({ start, weeklyUntil }: BlockTimes, timeZone: string) =>
+  weeklyUntil ? Math.floor(daysBetween(dayOf(start, timeZone), weeklyUntil) / 7) : 0;
+
+export function blockProblem(times: BlockTimes, timeZone: string, now: Date): Problem | null {
+  if (times.end <= times.start) return { code: 'end_before_start', params: { field: 'end' } };
+  if (hasPassed(times.end, now)) return { code: 'slot_past', params: { field: 'end' } };
+  const days = times.weeklyUntil ? 6 : BLOCK_DAYS_MAX;
+  if (minutesOf(times) > days * 24 * 60) return { code: 'block_too_long', params: { field: 'end', days } };
+  const weeks = weeksRepeated(times, timeZone);
+  if (weeks < 0) return { code: 'repeat_before_start', params: { field: 'weeklyUntil' } };
+  return weeks > REPEAT_WEEKS_MAX
+    ? { code: 'repeat_too_long', params: { field: 'weeklyUntil', weeks: REPEAT_WEEKS_MAX } }
+    : null;
+}
+
+/** Each time that a block applies. A weekly one keeps its wall-clock times across a clock change. */
+export function blockRanges(times: BlockTimes, timeZone: string): TimeRange[] {
+  const repeats = Array.from({ length: weeksRepeated(times, timeZone) }, (_, index) => ({
+    start: sameTimeAfterDays(times.start, 7 * (index + 1), timeZone),
+    end: sameTimeAfterDays(times.end, 7 * (index + 1), timeZone),
+  }));
+  // A repeat inside the hour that the clocks skip is empty.
+  return [{ start: times.start, end: times.end }, ...repeats.filter(({ start, end }) => start < end)];
+}
