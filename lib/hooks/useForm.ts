@@ -54,10 +54,10 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
   return {
     values,
     set,
-    /** Props for a text field. */
+    /** Props for a field of the kit. */
     field: <Name extends keyof Values & string>(name: Name) => ({
       value: values[name],
-      onChangeText: (value: Values[Name]) => set(name, value),
+      onChange: (value: Values[Name]) => set(name, value),
       problem: firstProblem((field) => field === name),
     }),
     problems,

@@ -1,1 +1,32 @@
-export const device = {};
+export const device = {
+  offline: {
+    today: 'Offline – last updated %{time}',
+    earlier: 'Offline – last updated %{time}, %{date}',
+    nothingSaved: 'Offline – nothing saved yet',
+  },
+  openSettings: 'Open Settings',
+  photo: {
+    title: 'Profile photo',
+    change: 'Change your profile photo',
+    choose: 'Choose a photo',
+    take: 'Take a photo',
+    remove: 'Remove the photo',
+    saved: 'Photo saved',
+    removed: 'Photo removed',
+  },
+  denied: {
+    library:
+      'The app may not open your photos, so nothing was changed. Allow photo access in Settings to choose one.',
+    camera:
+      'The app may not use the camera, so nothing was changed. Allow camera access in Settings to take a photo.',
+  },
+  push: {
+    denied: 'Notifications are off on this phone, so reminders and invitations only reach your inbox.',
+    dismiss: 'Hide this message',
+    channel: 'Club activity',
+  },
+  crash: {
+    title: 'Ball in the net',
+    message: 'Something went wrong on this screen. Your bookings and matches are safe.',
+  },
+};

@@ -2,7 +2,39 @@ import type { mediaErrors as englishErrors } from '@/types/errors/media';
 
 import type { device as english } from '../en/device';
 
-export const device: typeof english = {};
+export const device: typeof english = {
+  offline: {
+    today: 'Sin conexión – última actualización %{time}',
+    earlier: 'Sin conexión – última actualización %{time}, %{date}',
+    nothingSaved: 'Sin conexión – aún no hay nada guardado',
+  },
+  openSettings: 'Abrir Ajustes',
+  photo: {
+    title: 'Foto de perfil',
+    change: 'Cambiar tu foto de perfil',
+    choose: 'Elegir una foto',
+    take: 'Hacer una foto',
+    remove: 'Quitar la foto',
+    saved: 'Foto guardada',
+    removed: 'Foto quitada',
+  },
+  denied: {
+    library:
+      'La app no tiene acceso a tus fotos, así que no ha cambiado nada. Permítelo en Ajustes para elegir una.',
+    camera:
+      'La app no tiene acceso a la cámara, así que no ha cambiado nada. Permítelo en Ajustes para hacer una foto.',
+  },
+  push: {
+    denied:
+      'Las notificaciones están desactivadas en este móvil: los recordatorios y las invitaciones solo llegan a tu bandeja.',
+    dismiss: 'Ocultar este aviso',
+    channel: 'Actividad del club',
+  },
+  crash: {
+    title: 'Bola a la red',
+    message: 'Algo ha fallado en esta pantalla. Tus reservas y partidos están a salvo.',
+  },
+};
 
 export const mediaErrors: typeof englishErrors = {
   server_not_set: 'Esta versión de la app no tiene una dirección de servidor segura (HTTPS)',

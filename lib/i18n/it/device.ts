@@ -2,7 +2,39 @@ import type { mediaErrors as englishErrors } from '@/types/errors/media';
 
 import type { device as english } from '../en/device';
 
-export const device: typeof english = {};
+export const device: typeof english = {
+  offline: {
+    today: 'Offline – ultimo aggiornamento %{time}',
+    earlier: 'Offline – ultimo aggiornamento %{time}, %{date}',
+    nothingSaved: 'Offline – ancora nessun dato salvato',
+  },
+  openSettings: 'Apri Impostazioni',
+  photo: {
+    title: 'Foto del profilo',
+    change: 'Cambia la tua foto del profilo',
+    choose: 'Scegli una foto',
+    take: 'Scatta una foto',
+    remove: 'Rimuovi la foto',
+    saved: 'Foto salvata',
+    removed: 'Foto rimossa',
+  },
+  denied: {
+    library:
+      'L’app non ha accesso alle tue foto, quindi non è cambiato nulla. Consentilo nelle Impostazioni per sceglierne una.',
+    camera:
+      'L’app non ha accesso alla fotocamera, quindi non è cambiato nulla. Consentilo nelle Impostazioni per scattare una foto.',
+  },
+  push: {
+    denied:
+      'Le notifiche sono disattivate su questo telefono: promemoria e inviti arrivano solo nella tua casella.',
+    dismiss: 'Nascondi questo avviso',
+    channel: 'Attività del club',
+  },
+  crash: {
+    title: 'Palla in rete',
+    message: 'Qualcosa è andato storto in questa schermata. Le tue prenotazioni e partite sono al sicuro.',
+  },
+};
 
 export const mediaErrors: typeof englishErrors = {
   server_not_set: 'Questa versione dell’app non ha un indirizzo sicuro (HTTPS) per il server',

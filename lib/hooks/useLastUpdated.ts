@@ -1,0 +1,24 @@
+import { notifyManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { queryClient } from '@/lib/client/queryClient';
+import { useConnection } from '@/store/useConnection';
+
+const subscribe = (onChange: () => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** While a grid is open its age is what matters; otherwise the oldest thing in use speaks for the rest. */
+function lastUpdate() {
+  const shown = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined });
+  const grids = shown.filter(({ meta }) => meta?.topics.includes('grid'));
+  return Math.min(...(grids.length > 0 ? grids : shown).map(({ state }) => state.dataUpdatedAt));
+}
+
+/** When the data on screen was last known to be current, by the server's clock; null when there is none. */
+export function useLastUpdated() {
+  const time = useSyncExternalStore(subscribe, lastUpdate);
+  const clockOffset = useConnection((connection) => connection.clockOffset);
+  return Number.isFinite(time) ? time + clockOffset : null;
+}
