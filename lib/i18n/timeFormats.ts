@@ -1,11 +1,10 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { it } from 'date-fns/locale/it';
 import { parseISO } from 'date-fns/parseISO';
 
+import { clockOf, dayOf as clubDayOf, daysBetween } from '@/lib/rules/clubTime';
 import type { Language } from '@/types/people';
 
 import { translators } from './translator';
@@ -23,22 +22,18 @@ const NEAR_DAYS: Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>> = {
   1: 'tomorrow',
 };
 
-/** Every way in which the app writes a date or a time. `now` decides what is "today" and this year. */
-export function timeFormats(timeZone: string, language: Language, now: When) {
+/** Every way in which the app writes a date or a time. A date outside the year of `today` shows its year. */
+export function timeFormats(timeZone: string, language: Language, today: string) {
   const { t } = translators[language];
   const options = { locale: dateLocales[language] };
-  const write = (when: When, pattern: string) =>
-    isDay(when)
-      ? format(parseISO(when), pattern, options)
-      : formatInTimeZone(when, timeZone, pattern, options);
+  const dayOf = (when: When) => (isDay(when) ? when : clubDayOf(new Date(when), timeZone));
+  const write = (when: When, pattern: string) => format(parseISO(dayOf(when)), pattern, options);
 
-  const dayOf = (when: When) => write(when, 'yyyy-MM-dd');
-  const today = dayOf(now);
-  const time = (instant: When) => write(instant, 'HH:mm');
+  const time = (instant: When) => clockOf(new Date(instant), timeZone);
   const date = (when: When) =>
     write(when, dayOf(when).slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
   const day = (when: When) => {
-    const near = NEAR_DAYS[differenceInCalendarDays(parseISO(dayOf(when)), parseISO(today))];
+    const near = NEAR_DAYS[daysBetween(today, dayOf(when))];
     return near ? t(`common.${near}`) : date(when);
   };
   const dayTime = (instant: When) => `${day(instant)}, ${time(instant)}`;

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ServerImage } from '@/components/app/ServerImage';
+import { avatarPastels, colors, fonts, radius } from '@/lib/theme';
+import { isFormerMember, type Person } from '@/types/people';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const initialsOf = (name: string) =>
+  name
+    .split(' ')
+    .slice(0, 2)
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase();
+
+const pastelOf = ({ id }: Person) => avatarPastels[id.charCodeAt(id.length - 1) % avatarPastels.length];
+
+interface Props {
+  person: Person;
+  size?: 26 | 32 | 48 | 64 | 96;
+}
+
+/** Decorative, like an icon: show the name beside it. */
+export function Avatar({ person, size = 32 }: Props) {
+  const gone = isFormerMember(person);
+  const backgroundColor = gone ? colors.raised : pastelOf(person);
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      {gone ? (
+        <Icon name="person" size={size / 2} tone="muted" />
+      ) : (
+        <Text
+          tone="onAccent"
+          allowFontScaling={false}
+          style={[styles.initials, { fontSize: size * 0.4, lineHeight: size * 0.5 }]}
+        >
+          {initialsOf(person.displayName)}
+        </Text>
+      )}
+      {person.photoUrl && <ServerImage path={person.photoUrl} alt="" style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  initials: { fontFamily: fonts.strong },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space } from '@/lib/theme';
+
+import { Button } from './Button';
+import { cardSurface } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Action } from './types';
+import { useTinted } from './useTinted';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, title, message, action }: Props) {
+  const tinted = useTinted('accent');
+  return (
+    <View style={styles.card}>
+      <View style={[styles.disc, tinted]}>
+        <Icon name={icon} size={28} tone="accent" />
+      </View>
+      <Text variant="heading" center role="heading" style={styles.words}>
+        {title}
+      </Text>
+      {message ? (
+        <Text variant="small" tone="secondary" center style={styles.words}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardSurface, alignItems: 'center', gap: space.sm, padding: space.xl },
+  disc: { padding: 14, marginBottom: space.xs, borderRadius: radius.pill },
+  words: { alignSelf: 'stretch' },
+  action: { marginTop: space.sm, maxWidth: '100%', paddingHorizontal: space.xl },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useText } from '@/lib/i18n';
+import { colors, radius } from '@/lib/theme';
+import type { Problem } from '@/types/errors';
+
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  problem?: Problem | null;
+}
+
+/** A label above a control, and its hint or error below. */
+export function Field({ label, hint, problem, children }: Partial<FieldProps> & { children: ReactNode }) {
+  const { explain } = useText();
+  return (
+    <View style={styles.field}>
+      {label ? (
+        <Text variant="smallStrong" tone="secondary">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {problem ? (
+        <Text variant="caption" tone="danger" role="alert" aria-live="polite">
+          {explain(problem)}
+        </Text>
+      ) : hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export const inputSurface = {
+  minHeight: 52,
+  flexDirection: 'row',
+  alignItems: 'center',
+  backgroundColor: colors.card,
+  borderColor: colors.inputEdge,
+  borderWidth: 1,
+  borderRadius: radius.input,
+} as const;
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,99 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner } from '@/components/app/OfflineBanner';
+import { colors, COLUMN_WIDTH, space, useAccent } from '@/lib/theme';
+
+import { Column, Fill } from './Layout';
+import { ScrollPadding } from './scrollPadding';
+import { useRefreshControl } from './useRefreshControl';
+
+const FLOATING_CLEARANCE = 72;
+
+export interface FrameProps {
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** False around a list or a grid, which scrolls by itself. */
+  scroll?: boolean;
+  /** Uses the whole window instead of a centred column. */
+  wide?: boolean;
+  onRefresh?: () => unknown;
+  children?: ReactNode;
+}
+
+interface Props extends FrameProps {
+  header?: ReactNode;
+  /** A tab bar already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+}
+
+/** What every screen shares: the page, the safe areas, the column, scrolling and the keyboard. */
+export function Frame({
+  header,
+  aboveTabs,
+  footer,
+  floating,
+  scroll = true,
+  wide,
+  onRefresh,
+  children,
+}: Props) {
+  const { accent } = useAccent();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const refreshControl = useRefreshControl(onRefresh);
+  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const margin = wide ? 0 : Math.max(0, (width - COLUMN_WIDTH) / 2);
+  const column = { marginHorizontal: margin };
+  const padding = {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl + (floating ? FLOATING_CLEARANCE : 0),
+  };
+
+  return (
+    <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: homeBar }]}>
+      <LinearGradient colors={[`${accent}00`, `${accent}12`]} style={styles.wash} />
+      <View style={column}>{header}</View>
+      <OfflineBanner />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Fill>
+          <ScrollPadding value={padding}>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                refreshControl={refreshControl}
+                contentContainerStyle={[styles.content, padding, column]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <Fill style={column}>{children}</Fill>
+            )}
+          </ScrollPadding>
+          {floating ? <View style={column}>{floating}</View> : null}
+        </Fill>
+        {footer ? (
+          <Column gap="sm" style={[styles.footer, column]}>
+            {footer}
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  wash: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '45%', pointerEvents: 'none' },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  left: ReactNode;
+  right: ReactNode;
+  /** The room kept on each side of the title, so that it is centred. */
+  sideWidth: number;
+}
+
+export function Header({ title, left, right, sideWidth }: Props) {
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={[styles.side, { minWidth: sideWidth }]}>{left}</View>
+        <Text
+          variant="cardTitle"
+          role="heading"
+          center
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[styles.side, styles.right, { minWidth: sideWidth }]}>{right}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 50, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  side: { flexDirection: 'row', alignItems: 'center' },
+  right: { justifyContent: 'flex-end' },
+  title: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { Column } from './Layout';
+import { ScrollPadding } from './scrollPadding';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactNode;
+  keyOf: (item: Item) => string;
+  /** Tells apart rows of different shapes, such as section heads, so that each kind is recycled alone. */
+  typeOf?: (item: Item) => string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+}
+
+export function List<Item>(props: ListProps<Item>) {
+  const { items, renderItem, keyOf, typeOf, header, footer, empty, onRefresh, onEndReached } = props;
+  const padding = use(ScrollPadding);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListFooterComponent={<>{footer}</>}
+      ListEmptyComponent={<>{empty}</>}
+      onEndReached={onEndReached}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={KEEP_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padding}
+    />
+  );
+}
+
+// Rows that arrive above the first one should show, rather than grow the list out of sight.
+const KEEP_AT_TOP = { disabled: true };
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.md },
+  item: { paddingBottom: space.sm },
+});

@@ -1,0 +1,112 @@
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useText } from '@/lib/i18n';
+import { radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { weekdaySchema } from '@/types/clubs';
+
+import type { DayChoice } from './DaySheet';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends DayChoice {
+  /** Days that get a dot. */
+  marked?: readonly string[];
+}
+
+const monthOf = (day: string) => day.slice(0, 7);
+const NoHeader = () => null;
+
+/** The library lays out the month; the head and the days are ours, for the theme, the language and the labels. */
+export function MonthCalendar({ value, onChange, min, max, marked }: Props) {
+  const { t } = useText();
+  const { accent } = useAccent();
+  const time = useClubTime();
+  const [month, setMonth] = useState(monthOf(value || time.today));
+  const firstDay = `${month}-01`;
+  const turn = (months: number) => setMonth(lightFormat(addMonths(parseISO(firstDay), months), 'yyyy-MM'));
+
+  function renderDay({ date }: { date?: DateData }) {
+    if (!date) return null;
+    const day = date.dateString;
+    const chosen = day === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={chosen}
+        aria-label={time.date(day)}
+        disabled={Boolean((min && day < min) || (max && day > max))}
+        onPress={() => onChange(day)}
+        style={[styles.day, chosen && { backgroundColor: accent }]}
+      >
+        <Text variant="strong" tabular tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}>
+          {date.day}
+        </Text>
+        {!chosen && marked?.includes(day) && <View style={[styles.dot, { backgroundColor: accent }]} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <Row spread>
+        <IconButton
+          icon="chevron-back"
+          label={t('common.previousMonth')}
+          disabled={min !== undefined && month <= monthOf(min)}
+          onPress={() => turn(-1)}
+        />
+        <Text variant="cardTitle" aria-live="polite">
+          {time.month(firstDay)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('common.nextMonth')}
+          disabled={max !== undefined && month >= monthOf(max)}
+          onPress={() => turn(1)}
+        />
+      </Row>
+      <View aria-hidden style={styles.weekdays}>
+        {weekdaySchema.options.map((weekday) => (
+          <Text key={weekday} variant="caption" tone="muted" center style={styles.weekday}>
+            {t(`common.weekdays.${weekday}`).slice(0, 3)}
+          </Text>
+        ))}
+      </View>
+      <Calendar
+        key={month}
+        initialDate={firstDay}
+        firstDay={1}
+        hideExtraDays
+        customHeader={NoHeader}
+        dayComponent={renderDay}
+        theme={calendarTheme}
+        style={styles.calendar}
+      />
+    </View>
+  );
+}
+
+const calendarTheme = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', paddingVertical: space.sm },
+  weekday: { flex: 1 },
+  // Room for six weeks, so that the arrows stay in place from month to month.
+  calendar: { minHeight: 6 * TOUCH_TARGET, paddingLeft: 0, paddingRight: 0 },
+  day: {
+    alignSelf: 'stretch',
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+  },
+  dot: { position: 'absolute', bottom: 5, width: 5, height: 5, borderRadius: radius.pill },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, space } from '@/lib/theme';
+
+import { ToastHost } from './Toast';
+
+interface Props {
+  label: string;
+  /** Called for a tap on the scrim, Android's back button and Escape. */
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrim under a sheet or dialog. Its content stays above the keyboard. */
+export function Overlay({ label, onClose, style, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useText } from '@/lib/i18n';
+import { radius, space, useAccent } from '@/lib/theme';
+import type { Person } from '@/types/people';
+
+import { Avatar } from './Avatar';
+import { cardSurface } from './Card';
+import { Icon } from './Icon';
+import { Fill } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  person: Person;
+  detail?: string;
+  leading?: ReactNode;
+  /** Beside the pressable part, so it may be a button. */
+  trailing?: ReactNode;
+  /** Buttons on a line of their own. */
+  actions?: ReactNode;
+  /** Makes the row a checkbox. */
+  selected?: boolean;
+  /** Without a surface of its own, for use inside a card. */
+  plain?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function PersonRow(props: Props) {
+  const { person, detail, leading, trailing, actions, selected, plain, disabled, onPress } = props;
+  const { nameOf } = useText();
+  const { accent } = useAccent();
+  const checkable = selected !== undefined;
+  const content = (
+    <>
+      {leading}
+      <Avatar person={person} />
+      <Fill>
+        <Text variant="strong" numberOfLines={2}>
+          {nameOf(person)}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Fill>
+      {checkable && (
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          tone={selected ? 'accent' : 'muted'}
+        />
+      )}
+    </>
+  );
+  return (
+    <View style={[!plain && styles.surface, selected && { borderColor: accent }]}>
+      <View style={styles.line}>
+        {onPress ? (
+          <Touchable
+            role={checkable ? 'checkbox' : 'button'}
+            aria-checked={selected}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={styles.person}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.person}>{content}</View>
+        )}
+        {trailing ? <View>{trailing}</View> : null}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    ...cardSurface,
+    borderRadius: radius.input,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  person: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+  actions: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+});

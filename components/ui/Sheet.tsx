@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useText } from '@/lib/i18n';
+import { colors, COLUMN_WIDTH, radius, space } from '@/lib/theme';
+
+import { DiscardDialog } from './DiscardDialog';
+import { IconButton } from './IconButton';
+import { Column, Fill, Row } from './Layout';
+import { Overlay } from './Overlay';
+import { ScrollPadding } from './scrollPadding';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** False around a list, which scrolls by itself. */
+  scroll?: boolean;
+  /** Asks before closing. */
+  unsaved?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet(props: Props) {
+  return props.visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }: Props) {
+  const { t } = useText();
+  const { bottom } = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const close = () => (unsaved ? setAsking(true) : onClose());
+
+  return (
+    <Overlay label={title} onClose={close} style={styles.bottom}>
+      <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: bottom }]}>
+        <Row spread style={styles.head}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={close} />
+        </Row>
+        <ScrollPadding value={styles.padding}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.padding, styles.spaced]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <Fill>{children}</Fill>
+          )}
+        </ScrollPadding>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </View>
+      <DiscardDialog visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    backgroundColor: colors.page,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  tall: { flexGrow: 1 },
+  head: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  padding: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  spaced: { gap: space.md },
+  footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,54 @@
+import { Text as NativeText, type TextProps, StyleSheet } from 'react-native';
+
+import { fonts, type Tone, useTones } from '@/lib/theme';
+
+export type TextVariant = keyof typeof variants;
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  center?: boolean;
+  /** Digits of equal width, for scores, ratings and times. */
+  tabular?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'text', center, tabular, style, ...props }: Props) {
+  const color = useTones()[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles.text,
+        variants[variant],
+        { color },
+        center && styles.center,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const capitals = { fontFamily: fonts.sport, textTransform: 'uppercase', letterSpacing: 0.4 } as const;
+
+const variants = StyleSheet.create({
+  display: { ...capitals, fontSize: 28, lineHeight: 32 },
+  title: { ...capitals, fontSize: 24, lineHeight: 28 },
+  heading: { ...capitals, fontSize: 18, lineHeight: 24 },
+  cardTitle: { ...capitals, fontSize: 16, lineHeight: 22 },
+  overline: { ...capitals, fontSize: 13, lineHeight: 18 },
+  figure: { fontFamily: fonts.sport, fontSize: 28, lineHeight: 34, fontVariant: ['tabular-nums'] },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  strong: { fontFamily: fonts.strong, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  smallStrong: { fontFamily: fonts.strong, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 14 },
+});
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

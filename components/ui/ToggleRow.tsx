@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet, Switch } from 'react-native';
+
+import { colors, TOUCH_TARGET, useAccent } from '@/lib/theme';
+
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+// The web's switch takes the colour of its "on" thumb from a prop of its own.
+const thumb = { thumbColor: colors.onDanger, activeThumbColor: colors.onDanger };
+
+export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
+  const { accent } = useAccent();
+  return (
+    <Row gap="md">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
+        <Text variant="strong">{label}</Text>
+        {hint ? (
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </Pressable>
+      <Switch
+        {...thumb}
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.inputEdge, true: accent }}
+        ios_backgroundColor={colors.inputEdge}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

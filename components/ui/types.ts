@@ -1,0 +1,17 @@
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+}
+
+/** A control that picks one of several options. */
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}
