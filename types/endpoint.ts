@@ -44,3 +44,15 @@ export const pathParameters = (path: string) =>
     .split('/')
     .filter((segment) => segment.startsWith(':'))
     .map((segment) => segment.slice(1));
+
+/** Splits an input into the filled-in path and the values that travel in the query or the body. */
+export function addressOf({ path }: Endpoint, input: unknown) {
+  const values: Record<string, unknown> = Object.assign({}, input);
+  const inPath = pathParameters(path);
+  return {
+    url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(values[name]))),
+    values: Object.fromEntries(
+      Object.entries(values).filter(([name, value]) => value !== undefined && !inPath.includes(name)),
+    ),
+  };
+}

@@ -50,7 +50,7 @@ export const memberEndpoints = {
       status: membershipStatusSchema.exclude(['pending']).optional(),
       role: roleSchema.optional(),
     }),
-    reply: memberSchema,
+    reply: memberSchema.pick({ role: true, status: true }),
     topics: ['members', 'me', 'audit'],
   }),
   waiting: endpoint({

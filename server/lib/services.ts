@@ -54,3 +54,6 @@ export interface Services {
   pushSender: PushSender | null;
   settings: Settings;
 }
+
+/** Timed work. It finds what is due from rows, so it is safe to run at any time, on any number of servers. */
+export type Job = (services: Services) => Promise<unknown>;

@@ -30,6 +30,7 @@ export const schema = sql`
     wins integer not null default 0,
     losses integer not null default 0,
     invited_by uuid references users,
+    turned_away boolean not null default false,
     joined_at timestamptz,
     primary key (club_id, user_id),
     check (rated_matches = wins + losses),

@@ -34,7 +34,11 @@ export interface ClubTables {
     ratedMatches: Generated<number>;
     wins: Generated<number>;
     losses: Generated<number>;
+    lastChange: Generated<number>;
+    lastRatedAt: Instant | null;
     invitedBy: string | null;
+    /** An admin rejected or removed them, and none has approved them since. */
+    turnedAway: Generated<boolean>;
     joinedAt: Instant | null;
   };
   /** A profile photo has a user and no club; a news picture has a club and no user. */

@@ -1,0 +1,11 @@
+import { listAudit } from '@/server/lib/audit/audit';
+import type { Routes } from '@/server/lib/http/routes';
+import { countWaiting, updateMember } from '@/server/lib/members/administration';
+import { auditEndpoints } from '@/types/audit';
+import { memberEndpoints } from '@/types/members';
+
+export function adminRoutes(routes: Routes) {
+  routes.clubWrite(memberEndpoints.update, updateMember);
+  routes.clubRead(memberEndpoints.waiting, countWaiting);
+  routes.clubRead(auditEndpoints.list, listAudit);
+}

@@ -1,0 +1,51 @@
+import type { Routes } from '@/server/lib/http/routes';
+
+import { adminRoutes } from './admin';
+import { authRoutes } from './auth';
+import { blockRoutes } from './blocks';
+import { bookingRoutes } from './bookings';
+import { clubRoutes } from './clubs';
+import { connectionRoutes } from './connections';
+import { courtRoutes } from './courts';
+import { deviceRoutes } from './devices';
+import { eventRoutes } from './events';
+import { imageRoutes } from './images';
+import { invitationRoutes } from './invitations';
+import { inviteLinkRoutes } from './inviteLinks';
+import { matchRoutes } from './matches';
+import { meRoutes } from './me';
+import { memberRoutes } from './members';
+import { newsRoutes } from './news';
+import { notificationRoutes } from './notifications';
+import { rankingRoutes } from './ranking';
+import { safetyRoutes } from './safety';
+import { scheduleRoutes } from './schedule';
+import { teamRoutes } from './teams';
+
+const resources: ((routes: Routes) => void | Promise<void>)[] = [
+  adminRoutes,
+  authRoutes,
+  blockRoutes,
+  bookingRoutes,
+  clubRoutes,
+  connectionRoutes,
+  courtRoutes,
+  deviceRoutes,
+  eventRoutes,
+  imageRoutes,
+  invitationRoutes,
+  inviteLinkRoutes,
+  matchRoutes,
+  meRoutes,
+  memberRoutes,
+  newsRoutes,
+  notificationRoutes,
+  rankingRoutes,
+  safetyRoutes,
+  scheduleRoutes,
+  teamRoutes,
+];
+
+export async function mountResources(routes: Routes) {
+  for (const mount of resources) await mount(routes);
+}

@@ -1,0 +1,74 @@
+import { clearInterval, setInterval } from 'node:timers';
+
+import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import type { RawData, WebSocket } from 'ws';
+import * as z from 'zod';
+
+import { readToken } from '@/server/lib/accounts/tokens';
+import { type Hub, sendEvent } from '@/server/lib/live/hub';
+import type { Settings } from '@/server/lib/services';
+import { closeCodes } from '@/types/live';
+
+const MAX_MESSAGE_BYTES = 4096;
+const SIGN_IN_WITHIN_MS = 5_000;
+const HEARTBEAT_MS = 25_000;
+const UNSIGNED_SOCKETS_PER_ADDRESS = 1000;
+
+const clientMessageSchema = z.object({ token: z.string(), type: z.string() }).partial();
+
+function readMessage(data: RawData) {
+  try {
+    return clientMessageSchema.parse(JSON.parse(data.toString()));
+  } catch {
+    return {};
+  }
+}
+
+export async function liveChannel(api: FastifyInstance, hub: Hub, settings: Settings) {
+  await api.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+
+  const awaitingPong = new WeakSet<WebSocket>();
+  const heartbeat = setInterval(() => {
+    for (const socket of api.websocketServer.clients) {
+      if (awaitingPong.has(socket)) socket.terminate();
+      else socket.ping();
+      awaitingPong.add(socket);
+    }
+  }, HEARTBEAT_MS).unref();
+  api.addHook('onClose', async () => clearInterval(heartbeat));
+
+  const unsigned = new Map<string, number>();
+  const countUnsigned = (address: string, step: number) => {
+    const count = (unsigned.get(address) ?? 0) + step;
+    if (count === 0) unsigned.delete(address);
+    else unsigned.set(address, count);
+    return count;
+  };
+
+  api.get<{ Params: { clubId: string } }>('/clubs/:clubId/live', { websocket: true }, (socket, request) => {
+    const { ip } = request;
+    const deadline = setTimeout(() => socket.terminate(), SIGN_IN_WITHIN_MS);
+    const stopWaiting = () => {
+      clearTimeout(deadline);
+      countUnsigned(ip, -1);
+    };
+    socket.once('close', stopWaiting);
+    if (countUnsigned(ip, 1) > UNSIGNED_SOCKETS_PER_ADDRESS * settings.rateLimitFactor) {
+      return socket.terminate();
+    }
+
+    socket.on('pong', () => awaitingPong.delete(socket));
+    socket.once('message', (first) => {
+      const signedIn = readToken(settings, readMessage(first).token);
+      if (!signedIn) return socket.close(closeCodes.signedOut);
+      socket.off('close', stopWaiting);
+      stopWaiting();
+      socket.on(
+        'message',
+        (data) => readMessage(data).type === 'ping' && sendEvent(socket, { type: 'pong' }),
+      );
+      void hub.admit(socket, request.params.clubId.toLowerCase(), signedIn);
+    });
+  });
+}

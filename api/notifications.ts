@@ -1,0 +1,9 @@
+import type { Routes } from '@/server/lib/http/routes';
+import { countUnread, listInbox, markRead } from '@/server/lib/notifications/inbox';
+import { notificationEndpoints } from '@/types/notifications';
+
+export function notificationRoutes(routes: Routes) {
+  routes.user(notificationEndpoints.list, listInbox);
+  routes.user(notificationEndpoints.unread, countUnread);
+  routes.user(notificationEndpoints.markRead, markRead);
+}

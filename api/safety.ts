@@ -1,0 +1,3 @@
+import type { Routes } from '@/server/lib/http/routes';
+
+export function safetyRoutes(routes: Routes) {}

@@ -1,0 +1,56 @@
+import type { FastifyInstance } from 'fastify';
+import type * as z from 'zod';
+
+import type { Club } from '@/types/clubs';
+import { addressOf, type Endpoint } from '@/types/endpoint';
+
+export interface DemoPerson {
+  id: string;
+  displayName: string;
+  email: string;
+  token: string;
+}
+
+/** What each area needs to fill the demo club through the real routes. */
+export interface Demo {
+  app: FastifyInstance;
+  club: Club;
+  /** The admin login. */
+  admin: DemoPerson;
+  /** The member login, who should find something on every screen. */
+  member: DemoPerson;
+  /** The other active members, strongest first. */
+  others: DemoPerson[];
+  /** The real time. Seed nothing after it. */
+  today: Date;
+  /** Sets the server's clock, to act in the past: the club is 150 days old. It is `today` when an area begins. */
+  travelTo(instant: Date | string): void;
+  call: ReturnType<typeof callerOf>;
+}
+
+export const callerOf =
+  (app: FastifyInstance) =>
+  async <Input extends z.ZodType, Reply extends z.ZodType>(
+    person: Pick<DemoPerson, 'token'> | null,
+    endpoint: Endpoint<Input, Reply>,
+    input: z.input<Input>,
+  ) => {
+    const { url, values } = addressOf(endpoint, input);
+    const query = Object.fromEntries(Object.entries(values).map(([name, value]) => [name, String(value)]));
+    const response = await app.inject({
+      method: endpoint.method,
+      url: `/api${url}`,
+      headers: person ? { authorization: `Bearer ${person.token}` } : {},
+      ...(endpoint.method === 'GET' ? { query } : { payload: values }),
+    });
+    if (response.statusCode >= 300)
+      throw new Error(`${endpoint.method} ${url} was refused: ${response.body}`);
+    return response.json<z.output<Reply>>();
+  };
+
+/** The item at `index`, going round the list as often as needed. */
+export function cycle<Item>(items: readonly Item[], index: number) {
+  const item = items[index % items.length];
+  if (item === undefined) throw new Error('The list is empty');
+  return item;
+}

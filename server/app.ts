@@ -1,0 +1,69 @@
+import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+
+import { mountResources } from '@/api';
+import { liveChannel } from '@/api/live';
+
+import { Callers } from './lib/accounts/callers';
+import { replyWithError } from './lib/http/errors';
+import { acceptJson } from './lib/http/input';
+import { documentApi } from './lib/http/openapi';
+import { createRateLimits } from './lib/http/rateLimits';
+import { Routes } from './lib/http/routes';
+import { Hub } from './lib/live/hub';
+import { hearSignals } from './lib/live/signals';
+import { notFound } from './lib/refusal';
+import type { Services } from './lib/services';
+import { sweep } from './lib/sweep';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Does the timed work that is due. */
+    sweep(): Promise<void>;
+  }
+}
+
+const MAX_JSON_BYTES = 100_000;
+
+/** The API, not yet listening. */
+export async function buildApp(
+  services: Services,
+  options: FastifyServerOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: replyWithError,
+    // Addresses hold searched names and invite tokens, which must not reach the log.
+    logController: new LogController({ disableRequestLogging: true }),
+    ...options,
+  });
+  const feed = await hearSignals(services.database);
+  const callers = new Callers(services, feed);
+
+  app.setErrorHandler(replyWithError);
+  // Phones set their own clock by this header, so it must come from the clock that decides.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('date', services.clock().toUTCString());
+    done();
+  });
+  app.decorate('sweep', () => sweep(services, app.log));
+
+  for (const path of ['/health', '/api/health']) {
+    app.get(path, async (_request, reply) => {
+      await services.database.caughtUp();
+      return reply.header('cache-control', 'no-store').send({ status: 'ok' });
+    });
+  }
+
+  app.register(
+    async (api) => {
+      acceptJson(api);
+      api.setNotFoundHandler(() => Promise.reject(notFound()));
+      await documentApi(api);
+      await liveChannel(api, new Hub(services, callers, feed, app.log), services.settings);
+      const limits = await createRateLimits(api, services.settings.rateLimitFactor);
+      await mountResources(new Routes(api, services, limits, feed, callers));
+    },
+    { prefix: '/api' },
+  );
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../services';
+
+export const bookingJobs: Job[] = [];

@@ -1,0 +1,51 @@
+import { releaseBookings } from '../booking/departure';
+import { announce, reviewAccess } from '../changes';
+import type { ClubChange, MemberChange } from '../context';
+import { releaseEventsAndTeams } from '../events/departure';
+import { findMembership, hasOtherAdmin, otherMembers, setMembership } from '../members/membershipRows';
+import { refusal } from '../refusal';
+import { releaseSocialTies } from '../social/departure';
+
+/** The clean-up that leaving, removal and account deletion share. Rating and history stay. */
+export async function departFromClub(change: ClubChange, userId: string, { turnedAway = false } = {}) {
+  await setMembership(change, userId, { status: 'left', role: 'member', turnedAway });
+  await releaseSocialTies(change, userId);
+  await releaseBookings(change, userId);
+  await releaseEventsAndTeams(change, userId);
+  await change.db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('clubId', '=', change.club.id)
+    .execute();
+}
+
+export async function leaveClub(change: ClubChange & { userId: string }) {
+  const { userId } = change;
+  const membership = await findMembership(change, userId);
+  if (!membership) throw refusal('not_a_member');
+  if (membership.role === 'admin' && !(await hasOtherAdmin(change, userId))) throw refusal('last_admin');
+  if (membership.status === 'active') await departFromClub(change, userId);
+  else await setMembership(change, userId, { status: 'left', invitedBy: null });
+  return { status: 'left' } as const;
+}
+
+/** Deletes the club with everything in it. */
+export async function closeClub(change: ClubChange) {
+  const { db, club } = change;
+  const people = await db
+    .deleteFrom('memberships')
+    .where('clubId', '=', club.id)
+    .returning('userId')
+    .execute();
+  await db.deleteFrom('clubs').where('id', '=', club.id).execute();
+  for (const { userId } of people) reviewAccess(change, userId);
+  announce(change, ['club']);
+}
+
+export async function closeAsSoleMember(change: MemberChange) {
+  if (await otherMembers(change, change.userId).select('userId').limit(1).executeTakeFirst()) {
+    throw refusal('club_has_members');
+  }
+  await closeClub(change);
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Job } from '../services';
+
+export const notificationJobs: Job[] = [];

@@ -1,0 +1,49 @@
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import * as z from 'zod';
+
+import type { Page, PageInput } from '@/types/fields';
+
+import { refusal } from './refusal';
+
+export interface Order {
+  /** Columns (`table.column`) or expressions, never null, that together are unique. */
+  by: readonly (string | Expression<unknown>)[];
+  direction: 'asc' | 'desc';
+}
+
+function readCursor(cursor: string, length: number) {
+  try {
+    return z
+      .array(z.string())
+      .length(length)
+      .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw refusal('bad_value', { field: 'cursor' });
+  }
+}
+
+const positionSchema = z.object({ pagePosition: z.string() });
+
+/** One page of a query. The cursor is the last row's sort key, so rows added meanwhile shift nothing. */
+export async function paginate<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  { cursor, limit }: PageInput,
+  { by, direction }: Order,
+): Promise<Page<Row>> {
+  const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : sql`(${key})`));
+  const position = sql`json_build_array(${sql.join(keys.map((key) => sql`${key}::text`))})::text`;
+  let page = query.limit(limit + 1);
+  for (const key of keys) page = page.orderBy(key, direction);
+  if (cursor) {
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    page = page.where(
+      sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(readCursor(cursor, keys.length))})`,
+    );
+  }
+
+  const rows = await page.$if(true, (all) => all.select(position.as('pagePosition'))).execute();
+  const items = rows.slice(0, limit);
+  if (rows.length <= limit) return { items, nextCursor: null };
+  const { pagePosition } = positionSchema.parse(items.at(-1));
+  return { items, nextCursor: Buffer.from(pagePosition).toString('base64url') };
+}

@@ -1,0 +1,3 @@
+import type { ClubChange } from '../context';
+
+export async function releaseSocialTies(change: ClubChange, userId: string) {}
