@@ -1,16 +1,18 @@
 import { defineConfig } from 'vitest/config';
 
-function suites(mode: string) {
-  if (mode === 'ops') return ['ops'];
-  return process.env.TEST_ENGINE === 'postgres' ? ['api', 'races'] : ['rules', 'api'];
-}
-
-export default defineConfig(({ mode }) => ({
-  resolve: { alias: { '@': import.meta.dirname } },
-  test: {
-    include: suites(mode).map((suite) => `tests/${suite}/**/*.test.ts`),
-    // These only catch a hang. No test passes or fails on speed.
-    testTimeout: mode === 'ops' ? 600_000 : 120_000,
-    hookTimeout: mode === 'ops' ? 600_000 : 120_000,
-  },
-}));
+export default defineConfig(({ mode }) => {
+  const isOps = mode === 'ops';
+  const onPostgres = mode === 'postgres' || process.env.TEST_ENGINE === 'postgres';
+  const suites = isOps ? ['ops'] : onPostgres ? ['api', 'races'] : ['rules', 'api'];
+  // This only catches a hang. No test passes or fails on speed.
+  const timeout = isOps ? 600_000 : 120_000;
+  return {
+    resolve: { alias: { '@': import.meta.dirname } },
+    test: {
+      include: suites.map((suite) => `tests/${suite}/**/*.test.ts`),
+      env: { TEST_ENGINE: onPostgres ? 'postgres' : 'memory' },
+      testTimeout: timeout,
+      hookTimeout: timeout,
+    },
+  };
+});

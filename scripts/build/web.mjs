@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+import { ROOT, run } from './run.mjs';
+
+const SOURCE_FOLDERS = ['app', 'assets', 'components', 'lib', 'public', 'store', 'types'];
+const SOURCE_FILE = /^(package-lock\.json|(app|babel|metro)\.config\.\w+)$/;
+const COMPRESSIBLE = /\.(html|js|css|json|ttf|svg|ico)$/;
+const OUTPUT = path.join(ROOT, 'dist/web');
+const STAMP = '.sources';
+
+async function filesIn(folder) {
+  if (!existsSync(folder)) return [];
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => path.join(entry.parentPath, entry.name));
+}
+
+async function sourcesHash() {
+  const inFolders = await Promise.all(SOURCE_FOLDERS.map((folder) => filesIn(path.join(ROOT, folder))));
+  const inRoot = (await readdir(ROOT))
+    .filter((name) => SOURCE_FILE.test(name))
+    .map((name) => path.join(ROOT, name));
+  const hash = createHash('sha256');
+  for (const file of [...inRoot, ...inFolders.flat()].sort()) {
+    hash.update(path.relative(ROOT, file)).update(await readFile(file));
+  }
+  return hash.digest('hex');
+}
+
+async function precompress(file) {
+  const content = await readFile(file);
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, { params }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
+}
+
+/** Exports the web app to dist/web, unless what is there was built from the same sources. */
+export async function buildWeb() {
+  const hash = await sourcesHash();
+  const stamp = path.join(OUTPUT, STAMP);
+  if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return;
+
+  console.error('Building the web app. The first time takes a minute or two…');
+  // A running server keeps the old build until the new one is whole.
+  const draftName = `dist/web-${process.pid}`;
+  const draft = path.join(ROOT, draftName);
+  run(`node node_modules/expo/bin/cli export --platform web --output-dir ${draftName}`, {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  });
+  await Promise.all((await filesIn(draft)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
+  await writeFile(path.join(draft, STAMP), hash);
+  await rm(OUTPUT, { recursive: true, force: true });
+  await rename(draft, OUTPUT);
+}

@@ -1,0 +1,94 @@
+import { createSecretKey } from 'node:crypto';
+
+import { buildApp } from '../app';
+import { hasPublicAddress, isEncrypted, isLoopback, type Config } from '../config';
+import { offerBackups } from '../lib/backup/whileRunning';
+import { migrate } from '../lib/database/migrate';
+import { tidyEmbedded } from '../lib/database/upkeep';
+import { outboxFolder } from '../lib/dataFolder/layout';
+import { signingSecret } from '../lib/dataFolder/secret';
+import { outboxMailer } from '../lib/mail/outbox';
+import { smtpMailer } from '../lib/mail/smtp';
+import { explain } from '../lib/operatorError';
+import { repeat } from '../lib/repeat';
+import type { Database, Mailer, Services } from '../lib/services';
+import { drain, listen, serverOptions } from '../listener';
+import { addSite } from '../site';
+import { databaseName, withStorage } from '../storage';
+
+const SWEEP_PAUSE_MS = 5000;
+const UPKEEP_PAUSE_MS = 60_000;
+const SOUND_SECRET_LENGTH = 32;
+
+export interface ServeOptions {
+  webRoot?: string;
+  /** Runs while the data folder is held and its database is not yet open. */
+  onceClaimed?: () => Promise<void>;
+  beforeListening?: (services: Services) => Promise<void>;
+}
+
+function mailerFor(config: Config): Mailer | null {
+  if (config.SMTP_URL && config.MAIL_FROM) return smtpMailer(config.SMTP_URL, config.MAIL_FROM);
+  const isPublic = !isLoopback(config.HOST) || (isEncrypted(config) && hasPublicAddress(config));
+  if (!isPublic) return outboxMailer(outboxFolder(config.DATA_DIR), console.log);
+  console.warn('Sign-in by e-mailed code is off. Set SMTP_URL and MAIL_FROM to turn it on.');
+  return null;
+}
+
+async function servicesFor(config: Config, database: Database): Promise<Services> {
+  const secret = config.JWT_SECRET ?? (await signingSecret(config.DATA_DIR));
+  if (secret.length < SOUND_SECRET_LENGTH)
+    console.warn(`JWT_SECRET should have ${SOUND_SECRET_LENGTH} characters.`);
+  return {
+    database,
+    clock: () => new Date(),
+    mailer: mailerFor(config),
+    pushSender: null,
+    settings: {
+      signingKey: createSecretKey(secret, 'utf8'),
+      rateLimitFactor: config.RATE_LIMIT_FACTOR,
+      publicUrl: config.PUBLIC_URL,
+      operatorContact: config.OPERATOR_CONTACT,
+    },
+  };
+}
+
+/** Ctrl-C under npm arrives twice, from the terminal and from npm, so repeats are ignored. */
+function stopSignal(): AbortSignal {
+  const controller = new AbortController();
+  for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => controller.abort());
+  return controller.signal;
+}
+
+/** Serves until the process is told to stop. */
+export async function serve(
+  config: Config,
+  { webRoot, onceClaimed, beforeListening }: ServeOptions,
+): Promise<void> {
+  const options = await serverOptions(config);
+  await withStorage(
+    config,
+    async ({ database, claim }) => {
+      if (claim) offerBackups(claim.control, database.db, config.DATA_DIR);
+      await migrate(database.db).catch(explain(`Cannot prepare ${databaseName(config)}`));
+      const services = await servicesFor(config, database);
+      await beforeListening?.(services);
+      const app = await buildApp(services, options);
+      try {
+        await addSite(app, { webRoot, encrypted: isEncrypted(config) });
+        const signal = stopSignal();
+        console.log(
+          `Beach Volleyball Club${webRoot ? '' : ' (API only)'} is ready at ${await listen(app, config)}`,
+        );
+        const timing = { signal, onError: (err: unknown) => app.log.error({ err }, 'timed work failed') };
+        await Promise.all([
+          repeat(() => app.sweep(), { ...timing, pauseMs: SWEEP_PAUSE_MS }),
+          claim && repeat(() => tidyEmbedded(database.db), { ...timing, pauseMs: UPKEEP_PAUSE_MS }),
+        ]);
+      } finally {
+        await drain(app);
+      }
+    },
+    onceClaimed,
+  );
+}

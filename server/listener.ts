@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
+
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+
+import type { Config } from './config';
+import { errorCode, explain, OperatorError } from './lib/operatorError';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+const DRAIN_TIMEOUT_MS = 8000;
+
+export async function readCertificate({ TLS_CERT, TLS_KEY }: Config) {
+  if (!TLS_CERT || !TLS_KEY) return undefined;
+  const pair = {
+    cert: await readFile(TLS_CERT).catch(explain('Cannot read TLS_CERT')),
+    key: await readFile(TLS_KEY).catch(explain('Cannot read TLS_KEY')),
+  };
+  try {
+    createSecureContext(pair);
+  } catch (error) {
+    explain('TLS_CERT and TLS_KEY must be a PEM certificate and its own key')(error);
+  }
+  return pair;
+}
+
+export async function serverOptions(config: Config): Promise<FastifyServerOptions> {
+  const proxies = config.TRUST_PROXY;
+  const https = await readCertificate(config);
+  return {
+    // Requests are not logged: their addresses hold invite tokens and members' searches.
+    logger: { level: 'warn' },
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
+    ...(https && { https }),
+  };
+}
+
+/** Starts listening, and returns the address to open. */
+export async function listen(app: FastifyInstance, { HOST, PORT, PUBLIC_URL }: Config): Promise<string> {
+  const address = await app.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+    if (errorCode(error) === 'EADDRINUSE')
+      throw new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
+    return explain(`Cannot listen on HOST ${HOST} and PORT ${PORT}`)(error);
+  });
+  return PUBLIC_URL ? `${PUBLIC_URL} (listening on ${address})` : address;
+}
+
+/** Lets requests under way finish, and cuts off those that take too long. */
+export async function drain(app: FastifyInstance): Promise<void> {
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await app.close().finally(() => clearTimeout(deadline));
+}

@@ -1,0 +1,48 @@
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** Files under these folders have a hash of their content in their name. */
+const HASHED_FILE = /^(_expo|assets)\//;
+const TOP_LEVEL_FILE = /^[\w-]+\.\w+$/;
+
+interface SiteOptions {
+  /** The web build. Without it, only the API is served. */
+  webRoot?: string;
+  /** Whether browsers reach this server over TLS, its own or a proxy's. */
+  encrypted: boolean;
+}
+
+async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, { root, serve: false, preCompressed: true, dotfiles: 'ignore' });
+  app.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) => {
+    const file = request.params['*'];
+    if (file === 'api' || file.startsWith('api/')) return reply.callNotFound();
+    if (HASHED_FILE.test(file)) return reply.sendFile(file, { maxAge: '365d', immutable: true });
+    // Any other address is a screen, which the app itself routes.
+    return reply.sendFile(TOP_LEVEL_FILE.test(file) ? file : 'index.html');
+  });
+}
+
+/** Adds what a browser needs to the API: security headers, and the web app. */
+export async function addSite(app: FastifyInstance, { webRoot, encrypted }: SiteOptions): Promise<void> {
+  await app.register(helmet, {
+    strictTransportSecurity: encrypted && { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page, and a picked photo is a blob or data address.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  if (webRoot) await serveWebApp(app, webRoot);
+}
