@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import { endpoint } from './endpoint';
-import { idSchema, instantInput, instantSchema, line, pageInput, pageOf } from './fields';
+import { failsWith, idSchema, instantInput, instantSchema, line, pageInput, pageOf } from './fields';
+import { matchFormatSchema } from './matches';
 import { personSchema } from './people';
 
 export const INVITEES_MAX = 20;
 export const NOTE_MAX = 200;
 
 const kindSchema = z.enum(['session', 'match']);
-const formatSchema = z.enum(['singles', 'doubles']);
 const statusSchema = z.enum(['pending', 'accepted', 'declined', 'withdrawn', 'expired']);
 
 const invitationSchema = z.object({
@@ -18,7 +18,7 @@ const invitationSchema = z.object({
   from: personSchema,
   to: personSchema,
   /** Null for a session. */
-  format: formatSchema.nullable(),
+  format: matchFormatSchema.nullable(),
   start: instantSchema,
   /** This, `bookingId` and `courtName` are null while a match has no court. */
   end: instantSchema.nullable(),
@@ -27,6 +27,8 @@ const invitationSchema = z.object({
   note: z.string(),
   /** Who plays so far: the booking's owner and players, or the inviter and all who accepted. */
   players: z.array(personSchema),
+  /** Whether every place is taken. */
+  full: z.boolean(),
   /** The result that was recorded for it. */
   matchId: z.string().nullable(),
   createdAt: instantSchema,
@@ -37,7 +39,7 @@ const occasionInput = z.object({
   kind: kindSchema,
   bookingId: idSchema.optional(),
   proposedAt: instantInput.optional().describe('For a match without a booking'),
-  format: formatSchema.default('doubles').describe('For a match'),
+  format: matchFormatSchema.default('doubles').describe('For a match'),
   note: line(0, NOTE_MAX).default(''),
 });
 export type OccasionInput = z.output<typeof occasionInput>;
@@ -60,7 +62,12 @@ export const invitationEndpoints = {
     path: '/invitations/batch',
     summary: 'Invite several members at once: all of them, or none',
     access: 'member',
-    input: occasionInput.extend({ userIds: z.array(idSchema).min(1).max(INVITEES_MAX) }),
+    input: occasionInput.extend({
+      userIds: z
+        .array(idSchema)
+        .max(INVITEES_MAX)
+        .refine((userIds) => userIds.length > 0, failsWith('nobody_invited')),
+    }),
     reply: pageOf(invitationSchema),
     status: 201,
     topics: ['invitations'],
@@ -68,12 +75,17 @@ export const invitationEndpoints = {
   list: endpoint({
     method: 'GET',
     path: '/invitations',
-    summary: "The caller's invitations, sent and received: newest first, or in order of play with `when`",
+    summary: "The caller's invitations, sent and received: newest first, or in order of play with a `view`",
     access: 'member',
     input: pageInput.extend({
       box: z.enum(['received', 'sent']).optional(),
       status: statusSchema.optional(),
-      when: z.enum(['upcoming', 'past']).optional(),
+      view: z
+        .enum(['current', 'earlier', 'waiting'])
+        .optional()
+        .describe(
+          '`current` ones started under a day ago or are to come. `waiting` ones need an answer, a court or a result',
+        ),
       bookingId: idSchema.optional(),
     }),
     reply: pageOf(invitationSchema),

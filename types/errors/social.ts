@@ -1,5 +1,6 @@
 export const socialErrors = {
   not_yourself: 'Choose a member other than yourself',
+  nobody_invited: 'Choose at least one member',
   cannot_connect: 'You cannot connect with this member right now',
   cannot_invite: '%{name} cannot be invited right now',
   already_invited: '%{name} already has an invitation to this',

@@ -1,11 +1,10 @@
 export const social = {
   directory: {
     search: 'Search members',
-    allLevels: 'All levels',
+    everyone: 'All members',
     onlyConnections: 'My connections',
     emptyTitle: 'Nobody found',
     emptyMessage: 'Try another name or fewer filters, or invite someone to the club.',
-    standing: '%{level} · %{rating}',
   },
   picker: {
     done: { one: 'Choose 1 member', other: 'Choose %{count} members' },
@@ -28,6 +27,7 @@ export const social = {
     withdraw: 'Withdraw request',
     withdrawTo: 'Withdraw the request to %{name}',
     wantsToConnect: 'Wants to connect',
+    requests: 'Requests to connect',
     requestSent: 'Request sent',
     nowConnected: 'You and %{name} are connected',
     remove: 'Remove connection',
@@ -59,10 +59,8 @@ export const social = {
     sent: 'Sent',
     earlier: 'Show earlier ones',
     upcoming: 'Show upcoming ones',
-    waiting: 'Waiting for you',
     occasion: { session: 'Open session', singles: 'Singles match', doubles: 'Doubles match' },
     from: 'Invited you',
-    to: 'Invited by you',
     noCourt: 'No court yet',
     status: {
       pending: 'No answer yet',
@@ -75,7 +73,6 @@ export const social = {
     acceptFrom: 'Accept the invitation from %{name}',
     declineFrom: 'Decline the invitation from %{name}',
     accepted: 'You are in. It is in your schedule',
-    withdraw: 'Withdraw',
     withdrawTo: 'Withdraw the invitation to %{name}',
     callOff: 'Call off',
     callOffTitle: 'Call it off with %{name}?',
@@ -101,7 +98,6 @@ export const social = {
     who: 'Who',
     chooseMembers: 'Choose members',
     removeInvitee: 'Take %{name} off the invitation',
-    nobodyChosen: 'Choose at least one member',
     format: 'Format',
     singles: 'Singles',
     doubles: 'Doubles',

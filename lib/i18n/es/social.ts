@@ -5,11 +5,10 @@ import type { social as english } from '../en/social';
 export const social: typeof english = {
   directory: {
     search: 'Buscar miembros',
-    allLevels: 'Todos los niveles',
+    everyone: 'Todo el club',
     onlyConnections: 'Mis contactos',
     emptyTitle: 'No hay nadie',
     emptyMessage: 'Prueba con otro nombre o con menos filtros, o invita a alguien al club.',
-    standing: '%{level} · %{rating}',
   },
   picker: {
     done: { one: 'Elegir 1 persona', other: 'Elegir %{count} personas' },
@@ -32,6 +31,7 @@ export const social: typeof english = {
     withdraw: 'Retirar solicitud',
     withdrawTo: 'Retirar la solicitud a %{name}',
     wantsToConnect: 'Quiere conectar contigo',
+    requests: 'Solicitudes de contacto',
     requestSent: 'Solicitud enviada',
     nowConnected: '%{name} ya está en tus contactos',
     remove: 'Quitar de mis contactos',
@@ -63,10 +63,8 @@ export const social: typeof english = {
     sent: 'Enviadas',
     earlier: 'Ver las anteriores',
     upcoming: 'Ver las próximas',
-    waiting: 'Esperan tu respuesta',
     occasion: { session: 'Sesión abierta', singles: 'Partido individual', doubles: 'Partido de dobles' },
     from: 'Te ha invitado',
-    to: 'Invitación tuya',
     noCourt: 'Aún sin pista',
     status: {
       pending: 'Sin respuesta',
@@ -79,7 +77,6 @@ export const social: typeof english = {
     acceptFrom: 'Aceptar la invitación de %{name}',
     declineFrom: 'Rechazar la invitación de %{name}',
     accepted: '¡Juegas! Ya está en tu agenda',
-    withdraw: 'Retirar',
     withdrawTo: 'Retirar la invitación a %{name}',
     callOff: 'Anular',
     callOffTitle: '¿Anular el partido con %{name}?',
@@ -105,7 +102,6 @@ export const social: typeof english = {
     who: 'Quién',
     chooseMembers: 'Elegir miembros',
     removeInvitee: 'Quitar a %{name} de la invitación',
-    nobodyChosen: 'Elige al menos a una persona',
     format: 'Formato',
     singles: 'Individual',
     doubles: 'Dobles',
@@ -210,6 +206,7 @@ export const social: typeof english = {
 
 export const socialErrors: typeof englishErrors = {
   not_yourself: 'Elige a otra persona del club',
+  nobody_invited: 'Elige al menos a una persona',
   cannot_connect: 'Ahora no puedes conectar con esta persona',
   cannot_invite: 'Ahora no se puede invitar a %{name}',
   already_invited: '%{name} ya tiene una invitación para esto',

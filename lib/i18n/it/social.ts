@@ -5,11 +5,10 @@ import type { social as english } from '../en/social';
 export const social: typeof english = {
   directory: {
     search: 'Cerca membri',
-    allLevels: 'Tutti i livelli',
+    everyone: 'Tutto il club',
     onlyConnections: 'I miei contatti',
     emptyTitle: 'Nessun risultato',
     emptyMessage: 'Prova con un altro nome o con meno filtri, oppure invita qualcuno nel club.',
-    standing: '%{level} · %{rating}',
   },
   picker: {
     done: { one: 'Scegli 1 persona', other: 'Scegli %{count} persone' },
@@ -32,6 +31,7 @@ export const social: typeof english = {
     withdraw: 'Ritira la richiesta',
     withdrawTo: 'Ritira la richiesta a %{name}',
     wantsToConnect: 'Vuole aggiungerti ai contatti',
+    requests: 'Richieste di contatto',
     requestSent: 'Richiesta inviata',
     nowConnected: '%{name} ora è tra i tuoi contatti',
     remove: 'Rimuovi dai contatti',
@@ -64,10 +64,8 @@ export const social: typeof english = {
     sent: 'Inviati',
     earlier: 'Mostra i precedenti',
     upcoming: 'Mostra i prossimi',
-    waiting: 'Aspettano te',
     occasion: { session: 'Sessione aperta', singles: 'Partita di singolo', doubles: 'Partita di doppio' },
     from: 'Ti invita',
-    to: 'Invito tuo',
     noCourt: 'Ancora senza campo',
     status: {
       pending: 'In attesa',
@@ -80,7 +78,6 @@ export const social: typeof english = {
     acceptFrom: 'Accetta l’invito di %{name}',
     declineFrom: 'Rifiuta l’invito di %{name}',
     accepted: 'Si gioca! È nella tua agenda',
-    withdraw: 'Ritira',
     withdrawTo: 'Ritira l’invito a %{name}',
     callOff: 'Disdici',
     callOffTitle: 'Disdire la partita con %{name}?',
@@ -106,7 +103,6 @@ export const social: typeof english = {
     who: 'Chi',
     chooseMembers: 'Scegli i membri',
     removeInvitee: 'Togli %{name} dall’invito',
-    nobodyChosen: 'Scegli almeno una persona',
     format: 'Formato',
     singles: 'Singolo',
     doubles: 'Doppio',
@@ -212,6 +208,7 @@ export const social: typeof english = {
 
 export const socialErrors: typeof englishErrors = {
   not_yourself: 'Scegli un’altra persona del club',
+  nobody_invited: 'Scegli almeno una persona',
   cannot_connect: 'Al momento non puoi entrare in contatto con questa persona',
   cannot_invite: 'Al momento non puoi invitare %{name}',
   already_invited: '%{name} ha già un invito per questa occasione',

@@ -1,0 +1,70 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { openMember } from '@/components/members/MemberRow';
+import { Avatar } from '@/components/ui/Avatar';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSuggestions } from '@/lib/hooks/useConnections';
+import { prefetchMemberProfile } from '@/lib/hooks/useDirectory';
+import { useText } from '@/lib/i18n';
+import { colors, radius, space } from '@/lib/theme';
+import type { Suggestion } from '@/types/connections';
+
+import { ConnectionButtons } from './ConnectionButtons';
+
+/** A strip of members worth connecting with. It shows nothing while there are none. */
+export function SuggestedMembers() {
+  const { t } = useText();
+  const suggestions = useSuggestions().data?.items ?? [];
+  if (suggestions.length === 0) return null;
+  return (
+    <>
+      <SectionHead title={t('social.suggestions.title')} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+        {suggestions.map((suggestion) => (
+          <SuggestionCard key={suggestion.user.id} {...suggestion} />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
+  const { t, nameOf } = useText();
+  return (
+    <View style={styles.card}>
+      <Touchable
+        style={styles.member}
+        onPressIn={() => prefetchMemberProfile(user.id)}
+        onPress={() => openMember(user.id)}
+      >
+        <Avatar person={user} size={48} />
+        <Text variant="strong" center numberOfLines={1}>
+          {nameOf(user)}
+        </Text>
+        <Text variant="caption" tone="muted" center tabular>
+          {`${t(`common.levels.${level}`)} · ${rating}`}
+        </Text>
+        <Text variant="caption" tone="partner" center>
+          {t(`social.suggestions.${reason}`, { count })}
+        </Text>
+      </Touchable>
+      <ConnectionButtons person={user} status={null} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: space.sm },
+  card: {
+    width: 156,
+    padding: space.md,
+    gap: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  member: { flexGrow: 1, alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { connectionEndpoints, type ConnectionStatus } from '@/types/connections';
+
+import { usePagedRead, useRead, useWrite } from './useEndpoint';
+
+export const useConnections = (status: ConnectionStatus) =>
+  usePagedRead(connectionEndpoints.list, { status });
+
+/** The ids of the member's connections; empty until they have loaded. */
+export function useConnectedIds(): ReadonlySet<string> {
+  const userIds = useRead(connectionEndpoints.ids, {}).data?.userIds;
+  return useMemo(() => new Set(userIds), [userIds]);
+}
+
+export const useSuggestions = () => useRead(connectionEndpoints.suggestions, {});
+export const useRequestConnection = () => useWrite(connectionEndpoints.request);
+export const useEndConnection = () => useWrite(connectionEndpoints.end);

@@ -1,0 +1,69 @@
+import type { Booking } from '@/types/bookings';
+import type { Invitation } from '@/types/invitations';
+import type { MatchFormat } from '@/types/matches';
+import type { ScheduleEntry } from '@/types/schedule';
+
+import { hasJoined } from './openSessions';
+import { hasPassed, minutesAfter, overlaps } from './ranges';
+
+/** How many players a match has room for, besides the inviter. */
+export const MATCH_PLACES: Record<MatchFormat, number> = { singles: 1, doubles: 3 };
+
+/** How long a match without a court is taken to last. */
+const ASSUMED_MINUTES = 60;
+
+/** The owner invites to anything; a joined player only to an open session. */
+export const mayInviteTo = (booking: Booking, userId: string, kind: Invitation['kind']) =>
+  booking.owner.id === userId || (kind === 'session' && booking.isOpenSession && hasJoined(booking, userId));
+
+/** An unanswered invitation expires at its start, whether or not that has been stored yet. */
+export const statusAt = ({ status, start }: Pick<Invitation, 'status' | 'start'>, now: Date) =>
+  status === 'pending' && hasPassed(start, now) ? 'expired' : status;
+
+export type NextStep = 'bookCourt' | 'seeBooking' | 'recordResult' | 'seeResult';
+
+/** What the players of an accepted invitation can do next. */
+export function nextStep(invitation: Invitation, now: Date): NextStep | null {
+  if (invitation.status !== 'accepted') return null;
+  if (invitation.matchId) return 'seeResult';
+  if (hasPassed(invitation.start, now)) return 'recordResult';
+  return invitation.bookingId ? 'seeBooking' : 'bookCourt';
+}
+
+const playingTime = ({ start, end }: { start: string; end: string | null }) => ({
+  start,
+  end: end && end > start ? end : minutesAfter(start, ASSUMED_MINUTES),
+});
+
+/** The first entry of the invitee's schedule that falls in the invitation's time. */
+export const clashWith = (invitation: Invitation, schedule: ScheduleEntry[]) =>
+  schedule.find(
+    (entry) =>
+      entry.id !== invitation.bookingId &&
+      entry.id !== invitation.id &&
+      overlaps(playingTime(entry), playingTime(invitation)),
+  );
+
+/** One member's invitations to one game. `lead` stands for them all, and is accepted if any is. */
+export interface Occasion {
+  key: string;
+  lead: Invitation;
+  invitations: Invitation[];
+}
+
+/** Gathers invitations by game, in the order given. Of several to one invitee, the newest counts. */
+export function byOccasion(invitations: Invitation[]): Occasion[] {
+  const games = new Map<string, Map<string, Invitation>>();
+  for (const invitation of invitations) {
+    const key = [invitation.from.id, invitation.format, invitation.bookingId ?? invitation.start].join();
+    const invitees = games.get(key) ?? new Map<string, Invitation>();
+    const earlier = invitees.get(invitation.to.id);
+    if (!earlier || earlier.createdAt <= invitation.createdAt) invitees.set(invitation.to.id, invitation);
+    games.set(key, invitees);
+  }
+  return [...games].flatMap(([key, invitees]) => {
+    const latest = [...invitees.values()];
+    const lead = latest.find(({ status }) => status === 'accepted') ?? latest[0];
+    return lead ? [{ key, lead, invitations: latest }] : [];
+  });
+}
