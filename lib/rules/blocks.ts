@@ -1,9 +1,12 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+
 import type { BlockPlan } from '@/types/blocks';
 import type { TimeRange } from '@/types/bookings';
 import type { Problem } from '@/types/errors';
 
-import { dayOf, daysBetween, sameTimeAfterDays } from './clubTime';
-import { hasPassed, minutesOf } from './ranges';
+import { dayOf, dayRange, daysBetween, sameTimeAfterDays } from './clubTime';
+import { hasPassed, minutesAfter, minutesOf } from './ranges';
+import { openRange, type SlotSettings, slotsOfDay } from './slots';
 
 const BLOCK_DAYS_MAX = 731;
 const REPEAT_WEEKS_MAX = 104;
@@ -33,4 +36,19 @@ export function blockRanges(times: BlockTimes, timeZone: string): TimeRange[] {
   }));
   // A repeat inside the hour that the clocks skip is empty.
   return [{ start: times.start, end: times.end }, ...repeats.filter(({ start, end }) => start < end)];
+}
+
+/** From the slot under way to the end of the slot some hours from now, or without hours to closing time. */
+export function closureFromNow(club: SlotSettings, now: Date, hours?: number): TimeRange {
+  const today = dayOf(now, club.timeZone);
+  const slots = slotsOfDay(club, today);
+  const slotAt = (instant: string) => slots.find(({ start, end }) => start < instant && instant <= end);
+  const thisMinute = startOfMinute(now).toISOString();
+  const start = slotAt(minutesAfter(thisMinute, 1))?.start ?? thisMinute;
+  if (hours) {
+    const later = minutesAfter(thisMinute, hours * 60);
+    return { start, end: slotAt(later)?.end ?? later };
+  }
+  const closing = openRange(club, today)?.end;
+  return { start, end: closing && closing > thisMinute ? closing : dayRange(today, club.timeZone).end };
 }
