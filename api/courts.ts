@@ -1,3 +1,39 @@
-import type { Routes } from '@/server/lib/http/routes';
+import { availabilityOf, nextFreeCourts } from '@/server/lib/booking/availability';
+import { previewSettings, updateSettings } from '@/server/lib/booking/clubSettings';
+import { addCourt, listCourts, previewDeactivation, updateCourt } from '@/server/lib/booking/courts';
+import { findClub } from '@/server/lib/clubs/clubRows';
+import type { ClubReading } from '@/server/lib/context';
+import { RawReply, type Routes, serialise } from '@/server/lib/http/routes';
+import { clubMemory } from '@/server/lib/live/memory';
+import { notFound } from '@/server/lib/refusal';
+import { type Availability, clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 
-export function courtRoutes(routes: Routes) {}
+const REMEMBERED_DAYS = 500;
+
+export function courtRoutes(routes: Routes) {
+  const remembered = clubMemory<{ day: Availability; reply: RawReply }>(routes.feed, 'grid', REMEMBERED_DAYS);
+  const recallDay = ({ db, club: { id } }: ClubReading, date: string) =>
+    remembered(id, date, async () => {
+      // The request's own copy of the club may be from before the change that made the day stale.
+      const club = await findClub(db, id);
+      if (!club) throw notFound();
+      const day = await availabilityOf(db, club, date);
+      return { day, reply: new RawReply(Buffer.from(serialise(courtEndpoints.availability, day))) };
+    });
+
+  routes.clubRead(
+    courtEndpoints.availability,
+    async (reading, { date }) => (await recallDay(reading, date)).reply,
+  );
+  routes.clubRead(courtEndpoints.nextFree, (reading, input) =>
+    nextFreeCourts(reading, input, async (date) => (await recallDay(reading, date)).day),
+  );
+
+  routes.clubRead(courtEndpoints.list, listCourts);
+  routes.clubWrite(courtEndpoints.create, addCourt);
+  routes.clubWrite(courtEndpoints.update, updateCourt);
+  routes.clubRead(courtEndpoints.previewDeactivation, previewDeactivation);
+
+  routes.clubRead(clubSettingsEndpoints.preview, previewSettings);
+  routes.clubWrite(clubSettingsEndpoints.update, updateSettings);
+}

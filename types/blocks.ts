@@ -8,16 +8,7 @@ import {
   timeRangeSchema,
 } from './bookings';
 import { endpoint } from './endpoint';
-import {
-  daySchema,
-  failsWith,
-  idSchema,
-  instantInput,
-  instantSchema,
-  line,
-  pageInput,
-  pageOf,
-} from './fields';
+import { daySchema, failsWith, idSchema, instantInput, line, pageInput, pageOf } from './fields';
 
 /** A removed block appears once more, in `slot.changed`, as `cancelled`. */
 export const blockSchema = reservationSchema.extend({
@@ -28,14 +19,14 @@ export const blockSchema = reservationSchema.extend({
 });
 export type Block = z.infer<typeof blockSchema>;
 
-/** What is left of the blocks made in one step. `start` and `end` are those of the next one. */
+/** What is left of the blocks made in one step. A weekly series has the times of its next week. */
 export const blockSeriesSchema = timeRangeSchema.extend({
   id: z.string(),
   nextBlockId: z.string(),
   reason: z.string(),
   courtNames: z.array(z.string()),
   count: z.number(),
-  lastStart: instantSchema,
+  weeklyUntil: z.string().nullable(),
 });
 export type BlockSeries = z.infer<typeof blockSeriesSchema>;
 

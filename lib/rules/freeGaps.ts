@@ -1,41 +1,35 @@
-import type { CourtTime, TimeRange } from '@/types/bookings';
+import type { CourtTime } from '@/types/bookings';
 import type { Availability, Court, FreeCourt } from '@/types/courts';
 
 import { allowedDurations, type BookingSettings } from './booking';
-import { hasPassed, minutesAfter, overlaps } from './ranges';
+import { byStart, hasPassed, minutesOf, overlaps } from './ranges';
 
 type Day = Pick<Availability, 'date' | 'slots' | 'courts'> & { bookings: CourtTime[]; blocks: CourtTime[] };
 
-function isFree(day: Day, court: Court, range: TimeRange, now: Date) {
-  const inTheWay = (taken: CourtTime) => taken.courtId === court.id && overlaps(taken, range);
-  return (
-    court.active &&
-    !hasPassed(range.start, now) &&
-    day.slots.some(({ start }) => start === range.start) &&
-    day.slots.some(({ end }) => end === range.end) &&
-    !day.bookings.some(inTheWay) &&
-    !day.blocks.some(inTheWay)
-  );
+/** The times on one court where a booking of that length fits. */
+function gapsOn(court: Court, day: Day, minutes: number, now: Date): FreeCourt[] {
+  if (!court.active) return [];
+  const taken = [...day.bookings, ...day.blocks].filter(({ courtId }) => courtId === court.id);
+  return day.slots
+    .flatMap((first, index) => {
+      const last = day.slots[index + minutes / minutesOf(first) - 1];
+      return last ? [{ start: first.start, end: last.end }] : [];
+    })
+    .filter((range) => !hasPassed(range.start, now) && !taken.some((other) => overlaps(other, range)))
+    .map((range) => ({ ...range, courtId: court.id, courtName: court.name, date: day.date }));
 }
-
-const lasting = (start: string, minutes: number) => ({ start, end: minutesAfter(start, minutes) });
 
 /** The lengths, in minutes, that can be booked on a court from a slot's start. */
 export function durationsThatFit(club: BookingSettings, day: Day, courtId: string, start: string, now: Date) {
   const court = day.courts.find(({ id }) => id === courtId);
   return allowedDurations(club).filter(
-    (minutes) => court && isFree(day, court, lasting(start, minutes), now),
+    (minutes) => court && gapsOn(court, day, minutes, now).some((gap) => gap.start === start),
   );
 }
 
 /** Every court and start on a day where a booking of that length fits, soonest first. */
-export const freeGaps = (day: Day, minutes: number, now: Date): FreeCourt[] =>
-  day.slots.flatMap(({ start }) => {
-    const range = lasting(start, minutes);
-    return day.courts
-      .filter((court) => isFree(day, court, range, now))
-      .map(({ id, name }) => ({ ...range, courtId: id, courtName: name, date: day.date }));
-  });
+export const freeGaps = (day: Day, minutes: number, now: Date) =>
+  day.courts.flatMap((court) => gapsOn(court, day, minutes, now)).sort(byStart);
 
 /** The same gaps, nearest to a wanted start first, and on the wanted court before the others. */
 export function nearestGaps(day: Day, wanted: Omit<CourtTime, 'end'>, minutes: number, now: Date) {

@@ -27,6 +27,7 @@ export const schema = sql`
     is_open_session boolean not null default false,
     players_needed integer not null default 3 check (players_needed between 1 and 7),
     series_id uuid,
+    weekly_until date,
     reason text,
     reason_by uuid references users,
     created_at timestamptz not null,

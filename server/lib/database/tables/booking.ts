@@ -25,6 +25,7 @@ export interface BookingTables {
     isOpenSession: Generated<boolean>;
     playersNeeded: Generated<number>;
     seriesId: string | null;
+    weeklyUntil: string | null;
     /** Why the court is blocked, or why an admin cancelled the booking; `reasonBy` wrote it. */
     reason: string | null;
     reasonBy: string | null;

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import { timeProblem } from '@/lib/rules/booking';
+import type { Club } from '@/types/clubs';
+import type { clubSettingsEndpoints } from '@/types/courts';
+import type { ParsedInputOf } from '@/types/endpoint';
+
+import { audit } from '../audit/audit';
+import { announce } from '../changes';
+import { clubColumns } from '../clubs/clubs';
+import type { ClubReading, MemberChange } from '../context';
+import { describeHit } from './bookingRows';
+import { cancelAsAdmin } from './cancelling';
+import { tellWatchersOfFreeTime } from './watches';
+
+/** The upcoming bookings that fit today's settings and not the new ones. One kept earlier stays kept. */
+async function bookingsOutOfPlace({ db, club, now, nowIso }: ClubReading, changed: Club) {
+  const times = await db
+    .selectFrom('reservations')
+    .select(['startsAt as start', 'endsAt as end', sql<string[]>`json_agg(id)`.as('ids')])
+    .where((where) => where.and({ clubId: club.id, kind: 'booking', status: 'confirmed' }))
+    .where('startsAt', '>', nowIso)
+    .groupBy(['startsAt', 'endsAt'])
+    .execute();
+  return times
+    .filter((time) => timeProblem(changed, time, now) && !timeProblem(club, time, now))
+    .flatMap(({ ids }) => ids);
+}
+
+export async function previewSettings(
+  reading: ClubReading,
+  { clubId: _, ...changes }: ParsedInputOf<typeof clubSettingsEndpoints.preview>,
+) {
+  const changed = { ...reading.club, ...changes };
+  // Refuses settings that could not be saved.
+  clubColumns(changed);
+  return describeHit(reading, await bookingsOutOfPlace(reading, changed));
+}
+
+export async function updateSettings(
+  change: MemberChange,
+  { clubId, cancelBookings, reason, ...changes }: ParsedInputOf<typeof clubSettingsEndpoints.update>,
+) {
+  const club = { ...change.club, ...changes };
+  await change.db.updateTable('clubs').set(clubColumns(club)).where('id', '=', clubId).execute();
+  const changed = { ...change, club };
+  if (cancelBookings) {
+    const cancelled = await cancelAsAdmin(changed, await bookingsOutOfPlace(change, club), reason);
+    await tellWatchersOfFreeTime(changed, cancelled);
+  }
+  await audit(change, 'club.changed', {}, reason);
+  announce(change, ['me', 'club', 'grid']);
+  return club;
+}
