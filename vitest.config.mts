@@ -11,6 +11,7 @@ export default defineConfig(({ mode }) => {
     test: {
       include: suites.map((suite) => `tests/${suite}/**/*.test.ts`),
       env: { TEST_ENGINE: onPostgres ? 'postgres' : 'memory' },
+      globalSetup: isOps || onPostgres ? 'tests/support/ensurePostgres.ts' : [],
       testTimeout: timeout,
       hookTimeout: timeout,
     },

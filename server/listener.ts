@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createSecureContext } from 'node:tls';
 
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
@@ -45,8 +46,9 @@ export async function listen(app: FastifyInstance, { HOST, PORT, PUBLIC_URL }: C
   return PUBLIC_URL ? `${PUBLIC_URL} (listening on ${address})` : address;
 }
 
-/** Lets requests under way finish, and cuts off those that take too long. */
+/** Lets requests under way finish, but does not wait for good on a client that has gone quiet. */
 export async function drain(app: FastifyInstance): Promise<void> {
-  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
-  await app.close().finally(() => clearTimeout(deadline));
+  // A kept-alive connection would otherwise stay open after its last reply.
+  const closer = setInterval(() => app.server.closeIdleConnections(), 100);
+  await Promise.race([app.close(), sleep(DRAIN_TIMEOUT_MS)]).finally(() => clearInterval(closer));
 }

@@ -1,3 +1,4 @@
+import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -5,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 /** Files under these folders have a hash of their content in their name. */
 const HASHED_FILE = /^(_expo|assets)\//;
 const TOP_LEVEL_FILE = /^[\w-]+\.\w+$/;
+const OWN_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 interface SiteOptions {
   /** The web build. Without it, only the API is served. */
@@ -44,5 +46,8 @@ export async function addSite(app: FastifyInstance, { webRoot, encrypted }: Site
       },
     },
   });
-  if (webRoot) await serveWebApp(app, webRoot);
+  if (webRoot) return serveWebApp(app, webRoot);
+  // In development, Expo serves the web app from another port.
+  const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
+  await app.register(cors, { origin: OWN_MACHINE, methods, exposedHeaders: ['date'] });
 }

@@ -24,15 +24,15 @@ export interface FolderClaim {
 
 async function withSocketAddress<Result>(
   dataDir: string,
-  use: (address: string) => Promise<Result>,
+  work: (address: string) => Promise<Result>,
 ): Promise<Result> {
   const folder = await realpath(dataDir);
   if (process.platform === 'win32')
-    return use(`\\\\.\\pipe\\${createHash('sha256').update(folder).digest('hex')}`);
+    return work(`\\\\.\\pipe\\${createHash('sha256').update(folder).digest('hex')}`);
   // A socket's path is limited to about 100 bytes, which a data folder's may exceed.
   const shortcut = path.join(tmpdir(), `club-${randomUUID().slice(0, 13)}`);
   await symlink(folder, shortcut);
-  return use(path.join(shortcut, SOCKET)).finally(() => rm(shortcut));
+  return work(path.join(shortcut, SOCKET)).finally(() => rm(shortcut));
 }
 
 /** A connection to the process that holds the folder, if there is one. */

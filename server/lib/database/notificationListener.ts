@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 const RECONNECT_DELAY_MS = 500;
+const SILENCE_MS = 5000;
 
 interface Subscription {
   channel: string;
@@ -31,7 +32,7 @@ export class NotificationListener {
     if (!this.queuedRoundTrip) {
       this.queuedRoundTrip = this.lastRoundTrip.then(async () => {
         this.queuedRoundTrip = undefined;
-        await (await this.client)?.query('');
+        await this.roundTrip();
       });
       this.lastRoundTrip = this.queuedRoundTrip.catch(() => {});
     }
@@ -40,7 +41,14 @@ export class NotificationListener {
 
   async close(): Promise<void> {
     this.closed = true;
-    await (await this.client)?.end();
+    await (await this.client?.catch(() => undefined))?.end();
+  }
+
+  /** A connection that the network has silently dropped is ended, which fails the query and starts a new one. */
+  private async roundTrip(): Promise<void> {
+    const client = await this.client;
+    const deadline = setTimeout(() => client?.connection.stream.destroy(), SILENCE_MS);
+    await client?.query('').finally(() => clearTimeout(deadline));
   }
 
   private async connect(): Promise<pg.Client> {

@@ -12,6 +12,9 @@ export function postgresDatabase(url: string): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+    // A server that vanishes in the middle of a change must not hold its club's lock for good.
+    idle_in_transaction_session_timeout: 60_000,
     options: '-c timezone=UTC -c jit=off',
     types: { getTypeParser: (oid: number) => columnParsers[oid] ?? pg.types.getTypeParser(oid) },
   };
