@@ -16,7 +16,7 @@ export interface MatchActor {
   adminIds: readonly string[];
 }
 
-export function isOpponent(match: OpenMatch, userId: string) {
+function isOpponent(match: OpenMatch, userId: string) {
   const side = sideOf(match, userId);
   return side !== null && side !== sideOf(match, match.recordedBy);
 }
@@ -47,6 +47,10 @@ export type MatchRequest = keyof typeof MOVES_BY_REQUEST;
 
 export const moveFor = (request: MatchRequest, allowed: readonly MatchMove[]) =>
   MOVES_BY_REQUEST[request].find((move) => allowed.includes(move));
+
+/** An opponent who confirms after their partner, or after the 48 h, has what they asked for. */
+export const isRepeatedConfirmation = (request: MatchRequest, match: OpenMatch, userId: string) =>
+  request === 'confirm' && match.status === 'confirmed' && isOpponent(match, userId);
 
 /** Why a request that stands for none of the actor's moves is refused. */
 export function whyRefused(request: MatchRequest, match: OpenMatch, actor: MatchActor): ErrorCode {

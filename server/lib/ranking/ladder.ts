@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+
+import { rankPlayers } from '@/lib/rules/ladder';
+
+import type { ClubReading } from '../context';
+import type { Db } from '../database/tables';
+import { personIn } from '../people';
+
+export const LADDER_FIGURES = [
+  'rating',
+  'ratedMatches',
+  'wins',
+  'losses',
+  'lastChange',
+  'lastRatedAt',
+] as const;
+
+/** Every membership with its figures. Only the active ones are on the ladder. */
+export const selectPlayers = ({ db, club }: ClubReading) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select([...LADDER_FIGURES, personIn('users').as('user')])
+    .where('memberships.clubId', '=', club.id);
+
+/** The same for every member and at any time, so it can be kept until a rating or a member changes. */
+export const readLadder = async (reading: ClubReading) =>
+  rankPlayers(await selectPlayers(reading).where('status', '=', 'active').execute());
+
+/** Adds the person to rows that name a user, keeping their order. */
+export async function withPeople<Row extends { userId: string }>(db: Db, rows: readonly Row[]) {
+  const users = await db
+    .selectFrom('users')
+    .select(personIn('users').as('user'))
+    .where(sql<boolean>`id = any(${rows.map((row) => row.userId)}::uuid[])`)
+    .execute();
+  const people = new Map(users.map(({ user }) => [user.id, user]));
+  return rows.flatMap((row) => {
+    const user = people.get(row.userId);
+    return user ? [{ ...row, user }] : [];
+  });
+}

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+
+import {
+  bestPartners,
+  changeSince,
+  headToHead,
+  ratingHistory,
+  streakOf,
+  thinned,
+} from '@/lib/rules/progress';
+import { minutesAfter } from '@/lib/rules/ranges';
+import { MATCHES_TO_RANK } from '@/lib/rules/rating';
+import type { Progress } from '@/types/ranking';
+
+import type { MemberReading } from '../context';
+import { notFound } from '../refusal';
+import { selectPlayers, withPeople } from './ladder';
+
+const THIRTY_DAYS_IN_MINUTES = 30 * 24 * 60;
+
+const isRanked = (table: string) =>
+  sql`${sql.ref(`${table}.status`)} = 'active' and ${sql.ref(`${table}.ratedMatches`)} >= ${MATCHES_TO_RANK}`;
+
+const rankOfMember = sql<number | null>`case when ${isRanked('memberships')} then (
+  select count(*)::int + 1 from memberships as above
+  where above.club_id = memberships.club_id and ${isRanked('above')} and above.rating > memberships.rating) end`;
+
+/** A member's statistics. Someone who left keeps theirs; a deleted account has none. */
+export async function readProgress(
+  reading: MemberReading,
+  { userId }: { userId: string },
+): Promise<Progress> {
+  const { db, club, nowIso } = reading;
+  const player = await selectPlayers(reading)
+    .select(rankOfMember.as('rank'))
+    .where('userId', '=', userId)
+    .where('joinedAt', 'is not', null)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirstOrThrow(notFound);
+  const results = await db
+    .selectFrom('ratingChanges')
+    .select(['appliedAt', 'won', 'ratingBefore', 'change', 'seat', 'playerIds'])
+    .where('clubId', '=', club.id)
+    .where('userId', '=', userId)
+    .orderBy('seq')
+    .execute();
+  const chart = thinned(ratingHistory(results));
+  return {
+    ...player,
+    chart,
+    change30Days: changeSince(results, minutesAfter(nowIso, -THIRTY_DAYS_IN_MINUTES)),
+    streak: streakOf(results),
+    peak: Math.max(player.rating, ...chart.map((point) => point.rating)),
+    partners: await withPeople(db, bestPartners(results)),
+    headToHead: userId === reading.userId ? null : headToHead(results, reading.userId),
+  };
+}
