@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { blockProblem, blockRanges } from '@/lib/rules/blocks';
+import { blockProblem, blockRanges, closureFromNow } from '@/lib/rules/blocks';
 import { timeProblem } from '@/lib/rules/booking';
 import { clockOf, dayOf, dayRange, daysTouched, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { minutesAfter, minutesOf, overlaps, uncoveredParts } from '@/lib/rules/ranges';
@@ -152,5 +152,21 @@ describe('a weekly block', () => {
     [{ start: '2027-02-01T00:00:00.000Z', end: '2027-03-01T00:00:00.000Z' }, 'slot_past'],
   ])('with %o is refused as %s', (changes, code) => {
     expect(blockProblem({ ...times, ...changes }, 'Europe/Berlin', now)?.code).toBe(code);
+  });
+});
+
+describe('a closure from now', () => {
+  const club = settings({ timeZone: 'UTC' });
+  it.each([
+    ['14:20:45', undefined, '14:00', '2027-06-07T22:00'],
+    ['14:20:45', 1, '14:00', '2027-06-07T16:00'],
+    ['14:00:00', 2, '14:00', '2027-06-07T16:00'],
+    ['06:10:00', undefined, '06:10', '2027-06-07T22:00'],
+    ['22:30:00', undefined, '22:30', '2027-06-08T00:00'],
+  ])('at %s for %s hours runs from %s to %s', (time, hours, start, end) => {
+    expect(closureFromNow(club, new Date(`2027-06-07T${time}Z`), hours)).toEqual({
+      start: `2027-06-07T${start}:00.000Z`,
+      end: `${end}:00.000Z`,
+    });
   });
 });

@@ -20,7 +20,7 @@ export const courtAdmin = {
     opening: 'Opening hours',
     zone: 'Times are club time (%{zone}).',
     closed: 'Closed',
-    open: 'Open',
+    openThatDay: 'Open that day',
     opens: 'Opens',
     closes: 'Closes',
     sameEveryDay: 'Use these hours every day',
@@ -51,6 +51,7 @@ export const courtAdmin = {
     weeklyFact: 'Weekly until %{date}',
     reasonHint: 'Members see this in the grid.',
     noReason: 'Blocked',
+    usualReasons: 'Usual reasons',
     reasons: {
       upkeep: 'Maintenance',
       training: 'Training',

@@ -55,14 +55,18 @@ async function layOut({ db, club, now }: ClubReading, plan: BlockPlan) {
       staying.filter((other) => other.courtId === courtId),
     ).map((part) => ({ ...part, courtId })),
   );
-  if (parts.length === 0 || (!isSeries && staying.some(({ kind }) => kind === 'block'))) {
-    throw refusal('slot_taken', { bookings: [], alreadyBlocked: true });
-  }
-  return { parts, bookingIds: inTheWay.filter((taken) => !stays(taken)).map(({ id }) => id) };
+  return {
+    parts,
+    bookingIds: inTheWay.filter((taken) => !stays(taken)).map(({ id }) => id),
+    isBlockedAlready: parts.length === 0 || (!isSeries && staying.some(({ kind }) => kind === 'block')),
+  };
 }
 
-export const previewBlock = async (reading: ClubReading, plan: BlockPlan) =>
-  describeHit(reading, (await layOut(reading, plan)).bookingIds);
+export async function previewBlock(reading: ClubReading, plan: BlockPlan) {
+  const { bookingIds, isBlockedAlready } = await layOut(reading, plan);
+  if (isBlockedAlready) throw refusal('already_blocked');
+  return describeHit(reading, bookingIds);
+}
 
 const auditedBlocks = (first: CourtTime, blocks: CourtTime[]) => ({
   start: first.start,
@@ -80,8 +84,8 @@ export async function createBlocks(
   { reason, cancelBookings, ...plan }: ParsedInputOf<typeof blockEndpoints.create>,
 ) {
   const { db, club, userId, nowIso } = change;
-  const { parts, bookingIds } = await layOut(change, plan);
-  if (bookingIds.length > 0 && !cancelBookings)
+  const { parts, bookingIds, isBlockedAlready } = await layOut(change, plan);
+  if (isBlockedAlready || (bookingIds.length > 0 && !cancelBookings))
     throw refusal('slot_taken', await describeHit(change, bookingIds));
   const cancelled = await cancelAsAdmin(change, bookingIds, reason);
 

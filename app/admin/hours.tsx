@@ -1,0 +1,1 @@
+export { HoursEditor as default } from '@/components/courtAdmin/HoursEditor';

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DayField } from '@/components/ui/DayField';
+import { Column, Row } from '@/components/ui/Layout';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { TimeField } from '@/components/ui/TimeField';
+import { toast } from '@/components/ui/Toast';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useNewBlock } from '@/lib/hooks/useBlocks';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useForm } from '@/lib/hooks/useForm';
+import { useClub } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
+import { useText } from '@/lib/i18n';
+import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
+import type { Court } from '@/types/courts';
+
+import { ALL_COURTS, blockFormIn, type BlockSuggestion, firstBlockValues } from './blockForm';
+import { BookingsHitSheet } from './BookingsHitSheet';
+import { SaveFooter } from './SaveFooter';
+
+const USUAL_REASONS = ['upkeep', 'training', 'tournament'] as const;
+
+interface Props {
+  courts: Court[];
+  suggestion: BlockSuggestion;
+  onClose: () => void;
+}
+
+export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
+  const { t } = useText();
+  const { today } = useClubTime();
+  const club = useClub();
+  const now = useNow();
+  const [initial] = useState(() => firstBlockValues(club, now, suggestion));
+  const form = useForm(blockFormIn(club.timeZone), initial);
+  const block = useNewBlock(() => {
+    toast(t('courtAdmin.blocks.added'));
+    onClose();
+  });
+  const { firstDay, lastDay, weeklyUntil, isWeekly } = form.values;
+
+  function moveTo(day: string) {
+    const shift = daysBetween(firstDay, day);
+    form.set('firstDay', day);
+    form.set('lastDay', shiftDay(lastDay, shift));
+    if (weeklyUntil <= day) form.set('weeklyUntil', shiftDay(weeklyUntil, shift));
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('courtAdmin.blocks.add')}
+      onClose={onClose}
+      unsaved={JSON.stringify(form.values) !== JSON.stringify(initial)}
+      footer={
+        <SaveFooter
+          label={t('courtAdmin.blocks.confirm')}
+          form={form}
+          onPress={() => form.submit(block.start)}
+        />
+      }
+    >
+      <SelectField
+        label={t('courtAdmin.blocks.court')}
+        options={[
+          { value: ALL_COURTS, label: t('courtAdmin.blocks.allCourts') },
+          ...courts.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        {...form.field('courtId')}
+      />
+      <Column gap="xs">
+        <TextField
+          label={t('common.reason')}
+          placeholder={t('courtAdmin.blocks.reasonHint')}
+          {...form.field('reason')}
+        />
+        <ChipGroup
+          scroll
+          hideLabel
+          label={t('courtAdmin.blocks.usualReasons')}
+          options={USUAL_REASONS.map((key) => t(`courtAdmin.blocks.reasons.${key}`)).map((label) => ({
+            label,
+            value: label,
+          }))}
+          {...form.field('reason')}
+          problem={undefined}
+        />
+      </Column>
+      <Row equal>
+        <DayField label={t('courtAdmin.blocks.firstDay')} min={today} value={firstDay} onChange={moveTo} />
+        <TimeField label={t('courtAdmin.blocks.startTime')} {...form.field('start')} />
+      </Row>
+      <Row equal>
+        <DayField label={t('courtAdmin.blocks.lastDay')} min={firstDay} {...form.field('lastDay')} />
+        <TimeField endOfDay label={t('courtAdmin.blocks.endTime')} {...form.field('end')} />
+      </Row>
+      <ToggleRow label={t('courtAdmin.blocks.weekly')} {...form.field('isWeekly')} />
+      {isWeekly && (
+        <DayField label={t('courtAdmin.blocks.weeklyUntil')} min={firstDay} {...form.field('weeklyUntil')} />
+      )}
+      {block.waiting && <BookingsHitSheet waiting={block.waiting} cause="block" />}
+    </Sheet>
+  );
+}

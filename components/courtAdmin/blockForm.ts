@@ -1,0 +1,59 @@
+import * as z from 'zod';
+
+import { clockOf, dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { hasPassed, minutesAfter } from '@/lib/rules/ranges';
+import { type SlotSettings, slotsOfDay } from '@/lib/rules/slots';
+import { blockReasonInput } from '@/types/blocks';
+
+export const ALL_COURTS = 'all';
+const WEEKS_SUGGESTED = 8;
+
+/** `start` and `end` are the times of day, so that the server's refusals land under their fields. */
+export const blockFormIn = (timeZone: string) =>
+  z
+    .object({
+      courtId: z.string(),
+      firstDay: z.string(),
+      start: z.string(),
+      lastDay: z.string(),
+      end: z.string(),
+      isWeekly: z.boolean(),
+      weeklyUntil: z.string(),
+      reason: blockReasonInput,
+    })
+    .transform(({ courtId, firstDay, start, lastDay, end, isWeekly, weeklyUntil, reason }) => ({
+      ...(courtId === ALL_COURTS ? { allCourts: true } : { courtId }),
+      start: instantAt(firstDay, start, timeZone),
+      end: instantAt(lastDay, end, timeZone),
+      weeklyUntil: isWeekly ? weeklyUntil : undefined,
+      reason,
+    }));
+
+export interface BlockSuggestion {
+  courtId?: string;
+  start?: string;
+}
+
+function nextSlotStart(club: SlotSettings, now: Date) {
+  const today = dayOf(now, club.timeZone);
+  const slots = [today, shiftDay(today, 1)].flatMap((day) => slotsOfDay(club, day));
+  return slots.find(({ start }) => !hasPassed(start, now))?.start ?? now.toISOString();
+}
+
+/** One slot: the suggested one, or else the next. */
+export function firstBlockValues(club: SlotSettings, now: Date, suggestion: BlockSuggestion) {
+  const { timeZone } = club;
+  const start = suggestion.start ?? nextSlotStart(club, now);
+  const end = minutesAfter(start, club.slotMinutes);
+  const firstDay = dayOf(start, timeZone);
+  return {
+    courtId: suggestion.courtId ?? ALL_COURTS,
+    firstDay,
+    start: clockOf(start, timeZone),
+    lastDay: dayOf(minutesAfter(end, -1), timeZone),
+    end: clockOf(end, timeZone).replace('00:00', '24:00'),
+    isWeekly: false,
+    weeklyUntil: shiftDay(firstDay, 7 * WEEKS_SUGGESTED),
+    reason: '',
+  };
+}

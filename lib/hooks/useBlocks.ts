@@ -1,0 +1,19 @@
+import { blockEndpoints } from '@/types/blocks';
+import type { InputOf } from '@/types/endpoint';
+
+import { usePagedRead, useWrite } from './useEndpoint';
+import { usePreviewedChange } from './usePreviewedChange';
+
+export const useBlockSeries = () => usePagedRead(blockEndpoints.series, {});
+export const useBlocksOfSeries = (seriesId: string) => usePagedRead(blockEndpoints.list, { seriesId });
+export const useRemoveBlock = () => useWrite(blockEndpoints.remove);
+
+export function useNewBlock(onSaved: () => void) {
+  const preview = useWrite(blockEndpoints.preview);
+  const create = useWrite(blockEndpoints.create);
+  return usePreviewedChange<InputOf<typeof blockEndpoints.create>>(
+    preview.mutateAsync,
+    create.mutateAsync,
+    onSaved,
+  );
+}
