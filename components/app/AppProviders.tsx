@@ -1,14 +1,19 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
+import { PhoneAlerts } from '@/components/notifications/PhoneAlerts';
 import { queryClient } from '@/lib/client/queryClient';
 import { restoreSession } from '@/lib/client/session';
+import { pushService } from '@/lib/device/pushService';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
+import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 
 function SignedInWork({ token }: { token: string }) {
   useAccountSync(token);
-  return null;
+  // Alerts are asked for once there is a club to hear from, when the question makes sense.
+  const hasClub = useCurrentClub(({ me, clubId }) => me !== null && clubId !== null);
+  return hasClub && pushService.isAvailable ? <PhoneAlerts /> : null;
 }
 
 /** Server data, the saved session and the live channel, for everything inside. */

@@ -3,7 +3,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import { type Endpoint, type InputOf, pathParameters, type ReplyOf } from '@/types/endpoint';
+import { addressOf, type Endpoint, type InputOf, type ReplyOf } from '@/types/endpoint';
 import { errorReplySchema, type Problem } from '@/types/errors';
 
 import { ApiError } from './ApiError';
@@ -17,11 +17,6 @@ const CLOCK_NOISE_MS = 5000;
 
 export const bearer = (token: string | null) => (token ? { Authorization: `Bearer ${token}` } : undefined);
 
-// A web page in place of data is a Wi-Fi login page or a proxy answering for the server.
-const cameFromServer = ({ status, headers }: AxiosResponse) =>
-  !GATEWAY_FAILURES.includes(status) &&
-  !(status < 400 && String(headers['content-type']).includes('text/html'));
-
 function noteReply({ headers }: AxiosResponse) {
   const { clockOffset } = useConnection.getState();
   const measured = Date.parse(String(headers.date)) - Date.now();
@@ -33,6 +28,13 @@ function refusalIn({ status, data }: AxiosResponse): Problem {
   const refusal = errorReplySchema.safeParse(data).data?.error;
   if (refusal) return { code: refusal.code, params: refusal.params };
   return { code: status === 413 ? 'too_large' : 'server_fault' };
+}
+
+function isAnsweredByServer(response: AxiosResponse) {
+  // The server itself says 503 when only its mail is down, and then names that cause.
+  if (GATEWAY_FAILURES.includes(response.status)) return refusalIn(response).code === 'mail_down';
+  // A web page in place of data is a Wi-Fi login page.
+  return response.status >= 400 || !String(response.headers['content-type']).includes('text/html');
 }
 
 /** Sends a request under /api as the signed-in user. Rejects with an `ApiError`. */
@@ -48,7 +50,7 @@ export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
     })
     .catch(() => null);
 
-  if (!response || !cameFromServer(response)) {
+  if (!response || !isAnsweredByServer(response)) {
     useConnection.setState({ reachable: false });
     throw new ApiError({ code: 'unreachable' });
   }
@@ -71,16 +73,12 @@ interface CallOptions {
 
 /** Calls an endpoint. Values that its path names travel there, the rest in the query or the body. */
 export function call<E extends Endpoint>(
-  { method, path }: E,
+  endpoint: E,
   input: InputOf<E>,
   { clubId = useCurrentClub.getState().clubId, idempotencyKey }: CallOptions = {},
 ) {
-  const values: Record<string, unknown> = Object.assign({}, input);
-  let url = path;
-  for (const name of pathParameters(path)) {
-    url = url.replace(`:${name}`, encodeURIComponent(String(values[name])));
-    delete values[name];
-  }
+  const { method } = endpoint;
+  const { url, values } = addressOf(endpoint, input);
   return send<ReplyOf<E>>({
     method,
     url,

@@ -4,12 +4,15 @@ import { buildSettings } from '@/lib/device/buildSettings';
 import { useConnection } from '@/store/useConnection';
 import { useOfflineCache } from '@/store/useOfflineCache';
 import { useSession } from '@/store/useSession';
+import type { Topic } from '@/types/topics';
 
 import { queryClient } from './queryClient';
 
 const SAVE_DELAY_MS = 300;
 /** Android reads a stored value through a 2 MB window, and a character takes up to three bytes. */
 const MAX_CHARACTERS = 600_000;
+const GRIDS_KEPT_FIRST = 8;
+const LADDERS_KEPT_FIRST = 4;
 
 /** Another version's replies may have another shape, and another user's are not ours to show. */
 const owner = () => `${buildSettings.version} ${useSession.getState().userId}`;
@@ -24,22 +27,22 @@ function sizeOf({ state: { data }, queryHash }: Query) {
   return size + 2 * queryHash.length + 500;
 }
 
-/** The account, the club and the grid come first, then the newest of the rest, while there is room. */
+/** The account and the clubs come first, then the latest grids and ladders, then the newest of the rest. */
 function worthSaving() {
-  const isEssential = ({ meta }: Query) => Number(meta?.topics.some((topic) => topic === 'club'));
-  const isGrid = ({ meta }: Query) => Number(meta?.topics.includes('grid'));
   const answered = queryClient
     .getQueryCache()
-    .findAll({ predicate: ({ state }) => state.data !== undefined });
-  answered.sort(
-    (a, b) =>
-      isEssential(b) - isEssential(a) ||
-      isGrid(b) - isGrid(a) ||
-      b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-  );
+    .findAll({ predicate: ({ state }) => state.data !== undefined })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const about = (topic: Topic) => answered.filter(({ meta }) => meta?.topics.includes(topic));
+  const byWorth = new Set([
+    ...answered.filter(({ meta }) => meta?.isVital),
+    ...about('grid').slice(0, GRIDS_KEPT_FIRST),
+    ...about('ranking').slice(0, LADDERS_KEPT_FIRST),
+    ...answered,
+  ]);
   const kept = new Set<Query>();
   let room = MAX_CHARACTERS;
-  for (const query of answered) {
+  for (const query of byWorth) {
     if (sizeOf(query) > room) continue;
     room -= sizeOf(query);
     kept.add(query);

@@ -8,7 +8,8 @@ import { type ApiError, problemOf } from './ApiError';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { topics: readonly Topic[] };
+    /** The app cannot start offline without a vital reply. */
+    queryMeta: { topics: readonly Topic[]; isVital?: boolean };
   }
 }
 
@@ -51,7 +52,7 @@ const invalidate = (predicate: (query: Query) => boolean) =>
   queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
 
 /** A request in flight is left to finish and then repeated, so a stream of changes cannot starve a slow phone. */
-function refresh(predicate: (query: Query) => boolean) {
+export function refreshWhere(predicate: (query: Query) => boolean) {
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
     repeatAfterReply(query, () => void invalidate((other) => other === query));
   }
@@ -60,9 +61,9 @@ function refresh(predicate: (query: Query) => boolean) {
 
 /** Refetches what is on screen of these topics, and marks the rest of them stale. */
 export const refreshTopics = (topics: readonly Topic[]) =>
-  refresh((query) => query.meta?.topics.some((topic) => topics.includes(topic)) ?? false);
+  refreshWhere((query) => query.meta?.topics.some((topic) => topics.includes(topic)) ?? false);
 
-export const refreshEverything = () => refresh(() => true);
+export const refreshEverything = () => refreshWhere(() => true);
 
 /** Changes cached data without making it count as fresher. `update` must be safe to apply twice. */
 export function patchQuery<Data>(queryKey: QueryKey, update: (data: Data) => Data) {

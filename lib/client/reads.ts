@@ -1,13 +1,15 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { hashKey, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
+import { accountEndpoints } from '@/types/account';
+import { clubEndpoints } from '@/types/clubs';
 import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 import type { Page } from '@/types/fields';
 
 import { call } from './call';
-import { patchQuery, queryClient } from './queryClient';
+import { patchQuery, queryClient, refreshWhere } from './queryClient';
 
 /** Whose data a read is. */
 export interface Scope {
@@ -22,8 +24,11 @@ export const currentScope = (): Scope => ({
 
 export const needsClub = ({ access }: Endpoint) => access === 'member' || access === 'admin';
 
+const VITAL_READS: Endpoint[] = [accountEndpoints.me, clubEndpoints.get];
+const SHAPES = ['whole', 'paged'] as const;
+
 /** The one key factory: no reply can be shown to another user or in another club. */
-const keyOf = (shape: 'whole' | 'paged', endpoint: Endpoint, input: unknown, scope: Scope) => [
+const keyOf = (shape: (typeof SHAPES)[number], endpoint: Endpoint, input: unknown, scope: Scope) => [
   scope.userId,
   needsClub(endpoint) ? scope.clubId : null,
   endpoint.path,
@@ -35,7 +40,7 @@ export const readOptions = <E extends Endpoint>(endpoint: E, input: InputOf<E>, 
   queryOptions({
     queryKey: keyOf('whole', endpoint, input, scope),
     queryFn: (): Promise<ReplyOf<E>> => call(endpoint, input, scope),
-    meta: { topics: endpoint.topics },
+    meta: { topics: endpoint.topics, isVital: VITAL_READS.includes(endpoint) },
   });
 
 export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
@@ -57,6 +62,12 @@ export const pagedOptions = <Input extends z.ZodType, Item>(
 /** Loads a read ahead of its screen. A failure shows there, if it is still one by then. */
 export function prefetch<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
   queryClient.query(readOptions(endpoint, input)).catch(() => {});
+}
+
+/** Refetches one read, whole or paged. */
+export function refreshRead<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
+  const hashes = SHAPES.map((shape) => hashKey(keyOf(shape, endpoint, input, currentScope())));
+  return refreshWhere(({ queryHash }) => hashes.includes(queryHash));
 }
 
 /**

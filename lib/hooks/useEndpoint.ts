@@ -10,7 +10,7 @@ import { useSession } from '@/store/useSession';
 import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 
 export { refreshTopics } from '@/lib/client/queryClient';
-export { patchRead, prefetch } from '@/lib/client/reads';
+export { patchRead, prefetch, refreshRead } from '@/lib/client/reads';
 
 interface ReadOptions {
   enabled?: boolean;

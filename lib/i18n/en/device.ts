@@ -22,7 +22,6 @@ export const device = {
   },
   push: {
     denied: 'Notifications are off on this phone, so reminders and invitations only reach your inbox.',
-    dismiss: 'Hide this message',
     channel: 'Club activity',
   },
   crash: {

@@ -27,7 +27,6 @@ export const device: typeof english = {
   push: {
     denied:
       'Las notificaciones están desactivadas en este móvil: los recordatorios y las invitaciones solo llegan a tu bandeja.',
-    dismiss: 'Ocultar este aviso',
     channel: 'Actividad del club',
   },
   crash: {

@@ -27,7 +27,6 @@ export const device: typeof english = {
   push: {
     denied:
       'Le notifiche sono disattivate su questo telefono: promemoria e inviti arrivano solo nella tua casella.',
-    dismiss: 'Nascondi questo avviso',
     channel: 'Attività del club',
   },
   crash: {

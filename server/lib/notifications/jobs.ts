@@ -1,3 +1,5 @@
+import { deliverPushes } from '../push/delivery';
 import type { Job } from '../services';
+import { sendReminders } from './reminders';
 
-export const notificationJobs: Job[] = [];
+export const notificationJobs: Job[] = [sendReminders, deliverPushes];

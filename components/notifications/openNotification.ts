@@ -1,0 +1,56 @@
+import { type Href, router } from 'expo-router';
+
+import { toast, toastProblem } from '@/components/ui/Toast';
+import { problemOf } from '@/lib/client/ApiError';
+import { markRead } from '@/lib/hooks/useInbox';
+import { switchClub } from '@/lib/hooks/useMe';
+import { currentText } from '@/lib/i18n';
+import { clockOf, dayOf } from '@/lib/rules/clubTime';
+import { useCurrentClub } from '@/store/useCurrentClub';
+import type { AlertData } from '@/types/devices';
+import type { NotificationType } from '@/types/notifications';
+
+/** Types whose screen is not the one of the booking, match, event, team or post that they name. */
+const FIXED_SCREENS: Partial<Record<NotificationType, Href>> = {
+  'membership.requested': '/admin/members',
+  'membership.approved': '/',
+  'membership.promoted': '/admin',
+  'member.reported': '/admin/reports',
+  'team.invited': '/invitations',
+  'team.removed': '/teams',
+};
+
+function screenOf(about: AlertData, timeZone: string): Href {
+  const fixed = FIXED_SCREENS[about.type];
+  if (fixed) return fixed;
+  if (about.type.startsWith('connection.')) return `/member/${about.actorId}`;
+  if (about.type === 'slot.freed' && about.start) {
+    return {
+      pathname: '/courts',
+      params: { date: dayOf(about.start, timeZone), time: clockOf(about.start, timeZone) },
+    };
+  }
+  if (about.invitationId && about.type !== 'invitation.courtBooked') {
+    return { pathname: '/invitations', params: { invitationId: about.invitationId } };
+  }
+  if (about.bookingId) return `/booking/${about.bookingId}`;
+  if (about.matchId) return `/match/${about.matchId}`;
+  if (about.eventId) return `/event/${about.eventId}`;
+  if (about.teamId) return `/team/${about.teamId}`;
+  if (about.newsId) return `/news/${about.newsId}`;
+  return '/inbox';
+}
+
+/** Opens a notification's subject in its own club. */
+export async function openNotification(about: AlertData) {
+  if (about.id) markRead(about.id);
+  try {
+    await switchClub(about.clubId);
+  } catch (error) {
+    return toastProblem(problemOf(error));
+  }
+  const { club } = useCurrentClub.getState();
+  if (club?.id !== about.clubId) return toast(currentText().t('notifications.leftClub'), 'danger');
+  // A change of club or role redraws the navigator, which has to happen before it is used.
+  setTimeout(() => router.navigate(screenOf(about, club.timeZone)));
+}
