@@ -37,13 +37,14 @@ async function layOut({ db, club, now }: ClubReading, plan: BlockPlan) {
     courts.map(({ id }) => ({ ...range, courtId: id })),
   );
 
+  // `offset 0` keeps this a search of the overlap index for each time; as a plain join it scans the table.
   const { rows: inTheWay } = await sql<CourtTime & { id: string; kind: 'booking' | 'block' }>`
-    select distinct taken.id, kind, taken.court_id, taken.starts_at as start, taken.ends_at as "end"
-    from ${asTable(wanted)} join reservations as taken
-      on taken.court_id = wanted.court_id and status = 'confirmed'
-      and tstzrange(taken.starts_at, taken.ends_at) && tstzrange(wanted.starts_at, wanted.ends_at)`.execute(
-    db,
-  );
+    select distinct taken.* from ${asTable(wanted)}, lateral (
+      select id, kind, court_id, starts_at as start, ends_at as "end" from reservations
+      where court_id = wanted.court_id and status = 'confirmed'
+        and tstzrange(starts_at, ends_at) && tstzrange(wanted.starts_at, wanted.ends_at)
+      offset 0
+    ) as taken order by start`.execute(db);
 
   // Closing everything for rain must not fail on one court's own block, so a series fits around those.
   const isSeries = plan.allCourts || plan.weeklyUntil !== undefined;

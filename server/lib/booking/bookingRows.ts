@@ -83,9 +83,10 @@ export const confirmedDuring = ({ start, end }: TimeRange) =>
   sql<boolean>`status = 'confirmed' and starts_at > ${earliestStartFor(start)} and starts_at < ${end}
     and ends_at > ${start}`;
 
+/** `ids` come soonest first. */
 export const describeHit = async (reading: ClubReading, ids: string[]): Promise<BookingsHit> => ({
   total: ids.length,
-  bookings: await bookingsById(reading, ids).limit(BOOKINGS_HIT_SHOWN).execute(),
+  bookings: await bookingsById(reading, ids.slice(0, BOOKINGS_HIT_SHOWN)).execute(),
 });
 
 /** What a notification says about a booking. */

@@ -21,6 +21,7 @@ async function bookingsOutOfPlace({ db, club, now, nowIso }: ClubReading, change
     .where((where) => where.and({ clubId: club.id, kind: 'booking', status: 'confirmed' }))
     .where('startsAt', '>', nowIso)
     .groupBy(['startsAt', 'endsAt'])
+    .orderBy('startsAt')
     .execute();
   return times
     .filter((time) => timeProblem(changed, time, now) && !timeProblem(club, time, now))

@@ -47,6 +47,7 @@ async function bookingsLeftOn({ db, club, nowIso }: ClubReading, courtId: string
     .where((where) => where.and({ clubId: club.id, courtId, kind: 'booking', status: 'confirmed' }))
     .where('startsAt', '>', earliestStartFor(nowIso))
     .where('endsAt', '>', nowIso)
+    .orderBy('startsAt')
     .execute();
   return rows.map(({ id }) => id);
 }
