@@ -50,6 +50,7 @@ const variables = z.object({
   TLS_KEY: z.string().optional(),
   TRUST_PROXY: trustedProxies.default(0),
   PUSH_GATEWAY_URL: webAddress.optional(),
+  APP_ID: z.string().default('club.beachvolleyball.app'),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number above 0').positive().default(1),
   OPERATOR_CONTACT: z.string().max(500, 'must be at most 500 characters').optional(),
 });

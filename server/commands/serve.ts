@@ -10,6 +10,7 @@ import { signingSecret } from '../lib/dataFolder/secret';
 import { outboxMailer } from '../lib/mail/outbox';
 import { smtpMailer } from '../lib/mail/smtp';
 import { explain } from '../lib/operatorError';
+import { pushGateway } from '../lib/push/gateway';
 import { repeat } from '../lib/repeat';
 import type { Database, Mailer, Services } from '../lib/services';
 import { drain, listen, serverOptions } from '../listener';
@@ -43,7 +44,7 @@ async function servicesFor(config: Config, database: Database): Promise<Services
     database,
     clock: () => new Date(),
     mailer: mailerFor(config),
-    pushSender: null,
+    pushSender: config.PUSH_GATEWAY_URL ? pushGateway(config.PUSH_GATEWAY_URL, config.APP_ID) : null,
     settings: {
       signingKey: createSecretKey(secret, 'utf8'),
       rateLimitFactor: config.RATE_LIMIT_FACTOR,

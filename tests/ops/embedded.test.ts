@@ -7,7 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { openDatabase } from '@/server/lib/database/open';
 import { tidyEmbedded } from '@/server/lib/database/upkeep';
 
-import { scratchFolder } from './support/program';
+import { emptyStorage, eventually, launch, scratchFolder } from './support/program';
 
 async function openOnDisk() {
   const dataDir = path.join(scratchFolder(), 'database');
@@ -58,4 +58,22 @@ test('upkeep reclaims dead rows, refreshes statistics and checkpoints', async ()
   expect(after.bytes).toBeLessThan(before.bytes / 10);
   expect(after.knownRows).toBe(100);
   expect(after.checkpoint).not.toBe(before.checkpoint);
+});
+
+test('on a full disk the server stops and says why, and starts again with all that it acknowledged', async () => {
+  const storage = await emptyStorage();
+  const preload = JSON.stringify(path.resolve('tests/ops/support/fullDisk.cjs'));
+  const server = await launch({ ...storage, NODE_OPTIONS: `--require ${preload}` });
+  const { admin, club } = await server.foundClub();
+  process.kill(server.pid, 'SIGUSR2');
+  await eventually(() => expect(server.output.stdout).toContain('The disk is full.'));
+
+  await expect(admin.must('PATCH', `/clubs/${club.id}`, { name: 'Never saved' })).rejects.toThrow();
+
+  expect(await server.ended).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('disk of DATA_DIR is full'),
+  });
+  const restarted = await launch(storage);
+  expect((await restarted.as(admin).must('GET', '/clubs')).items).toMatchObject([{ name: club.name }]);
 });

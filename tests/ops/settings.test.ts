@@ -10,6 +10,7 @@ test('with no settings, the server is private to its machine', () => {
     HOST: '127.0.0.1',
     DATA_DIR: path.resolve('data'),
     TRUST_PROXY: 0,
+    APP_ID: 'club.beachvolleyball.app',
     RATE_LIMIT_FACTOR: 1,
   });
 });

@@ -65,6 +65,7 @@ export async function launch(env: Env, args: string[] = [], program?: string) {
     port: new URL(origin).port,
     pid: child.pid,
     output,
+    ended,
     stop,
     signUp,
     nobody: clientOf(origin),
