@@ -64,16 +64,16 @@ test('on a full disk the server stops and says why, and starts again with all th
   const storage = await emptyStorage();
   const preload = JSON.stringify(path.resolve('tests/ops/support/fullDisk.cjs'));
   const server = await launch({ ...storage, NODE_OPTIONS: `--require ${preload}` });
-  const { admin, club } = await server.foundClub();
+  const ana = await server.signUp('Ana');
   process.kill(server.pid, 'SIGUSR2');
   await eventually(() => expect(server.output.stdout).toContain('The disk is full.'));
 
-  await expect(admin.must('PATCH', `/clubs/${club.id}`, { name: 'Never saved' })).rejects.toThrow();
+  await expect(ana.must('PATCH', '/me', { displayName: 'Never saved' })).rejects.toThrow();
 
   expect(await server.ended).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('disk of DATA_DIR is full'),
   });
   const restarted = await launch(storage);
-  expect((await restarted.as(admin).must('GET', '/clubs')).items).toMatchObject([{ name: club.name }]);
+  expect((await restarted.as(ana).must('GET', '/me')).user.displayName).toBe('Ana');
 });
