@@ -1,10 +1,10 @@
 import type { Problem } from '@/types/errors';
-import type { MatchFormat, SetScore, Side } from '@/types/matches';
-import type { Person } from '@/types/people';
+import type { Match, MatchFormat, SetScore, Side } from '@/types/matches';
+import { isFormerMember, type Person } from '@/types/people';
 
 import { clockOf, dayOf, instantAt } from './clubTime';
-import { scoreProblem, setProblem } from './matchResult';
-import { MINUTE_MS } from './ranges';
+import { scoreProblem, setProblem, sideOf } from './matchResult';
+import { hasPassed, MINUTE_MS, minutesAfter } from './ranges';
 
 export const PLAYED_STEP_MINUTES = 15;
 
@@ -22,6 +22,9 @@ export interface MatchDraft {
   played: { day: string; time: string } | null;
 }
 
+/** What a result is filled in from. */
+export type DraftSource = Partial<Record<'bookingId' | 'invitationId' | 'rematchOf', string>>;
+
 export type OpenSeat = 'partner' | 'opponent' | 'secondOpponent';
 
 const OPEN_SEATS: Record<MatchFormat, Record<Side, OpenSeat[]>> = {
@@ -33,10 +36,12 @@ export const seatsOnSide = (format: MatchFormat, side: Side) => OPEN_SEATS[forma
 
 export const openSeats = (format: MatchFormat) => [...OPEN_SEATS[format].A, ...OPEN_SEATS[format].B];
 
+const playable = (person?: Person) => (person && !isFormerMember(person) ? person : null);
+
 /** Seats the recorder's fellow players in the order partner, opponent, opponent. */
-export function draftWith(format: MatchFormat, others: readonly (Person | null)[]): MatchDraft {
+export function draftWith(format: MatchFormat, others: readonly Person[]): MatchDraft {
   const seats: MatchDraft['seats'] = { partner: null, opponent: null, secondOpponent: null };
-  openSeats(format).forEach((seat, index) => (seats[seat] = others[index] ?? null));
+  openSeats(format).forEach((seat, index) => (seats[seat] = playable(others[index])));
   return { format, seats, sets: [BLANK_SET], played: null };
 }
 
@@ -99,3 +104,36 @@ export function playedAround(instant: string | Date, timeZone: string) {
 
 export const playedAtOf = ({ played }: MatchDraft, timeZone: string) =>
   played ? instantAt(played.day, played.time, timeZone) : undefined;
+
+/** The same sides again, seen from the recorder's. */
+export function rematchDraft(match: Match, recorderId: string) {
+  const isTeammate = (person: Person) => sideOf(match, person.id) === sideOf(match, recorderId);
+  const others = match.players.filter((person) => person.id !== recorderId);
+  return draftWith(match.format, [...others.filter(isTeammate), ...others.filter((one) => !isTeammate(one))]);
+}
+
+interface Occasion {
+  players: readonly Person[];
+  start: string;
+  format?: MatchFormat | null;
+}
+
+/** The players and the time of a booking or an invitation. Two players with no format named played singles. */
+export function occasionDraft(
+  { players, start, format }: Occasion,
+  recorderId: string,
+  timeZone: string,
+  now: Date,
+) {
+  const others = players.filter((person) => person.id !== recorderId);
+  return {
+    ...draftWith(format ?? (others.length === 1 ? 'singles' : 'doubles'), others),
+    played: hasPassed(start, now) ? playedAround(start, timeZone) : null,
+  };
+}
+
+/** A score that was typed over an hour ago was not played "just now", so it takes the time of typing. */
+export function resumedDraft(draft: MatchDraft, editedAt: string, timeZone: string, now: Date) {
+  const isDated = !draft.played && !draft.sets.every(isBlank) && hasPassed(minutesAfter(editedAt, 60), now);
+  return isDated ? { ...draft, played: playedAround(editedAt, timeZone) } : draft;
+}

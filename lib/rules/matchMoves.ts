@@ -37,16 +37,15 @@ export function movesFor(match: OpenMatch, { userId, adminIds }: MatchActor): Ma
   return match.status === 'disputed' ? ['uphold', 'void'] : ['void'];
 }
 
-/** The three routes, and the moves that each stands for. */
-const MOVES_BY_REQUEST = {
-  confirm: ['confirm', 'uphold'],
-  dispute: ['dispute'],
-  void: ['withdraw', 'void'],
-} satisfies Record<string, MatchMove[]>;
-export type MatchRequest = keyof typeof MOVES_BY_REQUEST;
-
-export const moveFor = (request: MatchRequest, allowed: readonly MatchMove[]) =>
-  MOVES_BY_REQUEST[request].find((move) => allowed.includes(move));
+/** The route through which each move is asked for. */
+export const REQUEST_OF = {
+  confirm: 'confirm',
+  uphold: 'confirm',
+  dispute: 'dispute',
+  withdraw: 'void',
+  void: 'void',
+} as const satisfies Record<MatchMove, string>;
+export type MatchRequest = (typeof REQUEST_OF)[MatchMove];
 
 /** An opponent who confirms after their partner, or after the 48 h, has what they asked for. */
 export const isRepeatedConfirmation = (request: MatchRequest, match: OpenMatch, userId: string) =>

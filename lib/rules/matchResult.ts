@@ -2,11 +2,12 @@ import type { Problem } from '@/types/errors';
 import type { MatchFormat, SetScore, Side } from '@/types/matches';
 
 import { hasPassed } from './ranges';
+import { sidesOf } from './rating';
 
 export const MAX_SETS = 9;
-export const MAX_POINTS = 99;
+const MAX_POINTS = 99;
 
-export const SIDE_SIZE: Record<MatchFormat, number> = { singles: 1, doubles: 2 };
+const SIDE_SIZE: Record<MatchFormat, number> = { singles: 1, doubles: 2 };
 
 export interface Lineup {
   teamA: readonly string[];
@@ -15,12 +16,17 @@ export interface Lineup {
 
 export const seatsOf = ({ teamA, teamB }: Lineup) => [...teamA, ...teamB];
 
+export function lineupOf(playerIds: readonly string[]) {
+  const { A, B } = sidesOf(playerIds);
+  return { teamA: A, teamB: B };
+}
+
 export function sideOf({ teamA, teamB }: Lineup, userId: string): Side | null {
   if (teamA.includes(userId)) return 'A';
   return teamB.includes(userId) ? 'B' : null;
 }
 
-export const teamOf = (lineup: Lineup, side: Side) => (side === 'A' ? lineup.teamA : lineup.teamB);
+const teamOf = (lineup: Lineup, side: Side) => (side === 'A' ? lineup.teamA : lineup.teamB);
 
 /** What the club knows of a player; undefined for a stranger. */
 export type MemberLookup = (userId: string) => { name: string; active: boolean } | undefined;

@@ -64,3 +64,14 @@ export function fairestSplit<Player extends Pick<RatedPlayer, 'rating'>>(players
     })
     .reduce((best, split) => (imbalance(split) < imbalance(best) ? split : best));
 }
+
+/** What each player would gain by a win and drop by a loss, by user id. */
+export function stakesOf(players: readonly RatedPlayer[]) {
+  const ifBWins = rateMatch(players, 'B');
+  return new Map(
+    rateMatch(players, 'A').map(({ userId, change }, seat) => {
+      const outcomes = [change, ifBWins[seat]?.change ?? 0];
+      return [userId, { win: Math.max(...outcomes), loss: Math.min(...outcomes) }];
+    }),
+  );
+}

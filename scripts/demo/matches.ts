@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { lineupOf } from '@/lib/rules/matchResult';
 import { sidesOf } from '@/lib/rules/rating';
 import { matchEndpoints, type SetScore } from '@/types/matches';
 
@@ -31,9 +32,9 @@ function playSets(chanceForA: number, random: () => number) {
 
 /** The first player records the result. */
 function record({ call }: Demo, players: DemoPerson[], sets: SetScore[]) {
-  const { A, B } = sidesOf(players.map((player) => player.id));
+  const lineup = lineupOf(players.map((player) => player.id));
   const format = players.length === 2 ? 'singles' : 'doubles';
-  return call(cycle(players, 0), matchEndpoints.record, { format, teamA: A, teamB: B, sets });
+  return call(cycle(players, 0), matchEndpoints.record, { format, ...lineup, sets });
 }
 
 async function playSeason(demo: Demo) {

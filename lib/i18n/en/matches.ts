@@ -49,7 +49,6 @@ export const matches = {
     changes: 'Rating changes',
     changesIfConfirmed: 'If confirmed now',
     working: 'K %{k} × (%{score} − %{expected}) = %{change}',
-    movement: 'Rating %{from} to %{to}',
     formula:
       'Change = K × (result − expected score), rounded. A win is 1 and a loss 0. K is 40 for a player’s first five matches, then 24.',
     expectation: 'The expected score comes from each side’s average rating: %{a} against %{b}.',
@@ -105,7 +104,6 @@ export const matches = {
   },
   history: {
     title: 'Match history',
-    recent: 'Recent matches',
     emptyTitle: 'No matches yet',
     emptyOwn: 'Record your first result to start your rating.',
     emptyOther: 'Their results will show here.',

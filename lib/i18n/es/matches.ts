@@ -54,7 +54,6 @@ export const matches: typeof english = {
     changes: 'Cambios de puntuación',
     changesIfConfirmed: 'Si se confirma ahora',
     working: 'K %{k} × (%{score} − %{expected}) = %{change}',
-    movement: 'Puntuación de %{from} a %{to}',
     formula:
       'Cambio = K × (resultado − resultado esperado), redondeado. Ganar vale 1 y perder 0. K es 40 en los cinco primeros partidos y después 24.',
     expectation: 'El resultado esperado sale de la puntuación media de cada lado: %{a} contra %{b}.',
@@ -114,7 +113,6 @@ export const matches: typeof english = {
   },
   history: {
     title: 'Historial de partidos',
-    recent: 'Últimos partidos',
     emptyTitle: 'Aún no hay partidos',
     emptyOwn: 'Registra tu primer resultado para estrenar tu puntuación.',
     emptyOther: 'Sus resultados aparecerán aquí.',

@@ -53,7 +53,6 @@ export const matches: typeof english = {
     changes: 'Variazioni di rating',
     changesIfConfirmed: 'Se confermata ora',
     working: 'K %{k} × (%{score} − %{expected}) = %{change}',
-    movement: 'Rating da %{from} a %{to}',
     formula:
       'Variazione = K × (risultato − risultato atteso), arrotondata. Una vittoria vale 1, una sconfitta 0. K è 40 nelle prime cinque partite, poi 24.',
     expectation: 'Il risultato atteso viene dal rating medio di ogni lato: %{a} contro %{b}.',
@@ -113,7 +112,6 @@ export const matches: typeof english = {
   },
   history: {
     title: 'Storico partite',
-    recent: 'Ultime partite',
     emptyTitle: 'Ancora nessuna partita',
     emptyOwn: 'Registra il tuo primo risultato per far partire il rating.',
     emptyOther: 'I suoi risultati compariranno qui.',

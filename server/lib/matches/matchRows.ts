@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import { type MatchActor, movesFor } from '@/lib/rules/matchMoves';
-import { sideOf } from '@/lib/rules/matchResult';
-import { type RatedPlayer, rateMatch, sidesOf } from '@/lib/rules/rating';
+import { lineupOf, sideOf } from '@/lib/rules/matchResult';
+import { type RatedPlayer, rateMatch } from '@/lib/rules/rating';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { Page, PageInput } from '@/types/fields';
 import type { Match, matchEndpoints, MatchStep, RatingWorking } from '@/types/matches';
@@ -16,11 +16,6 @@ import { notFound } from '../refusal';
 /** The user ids of a row of `matches`, by seat. */
 export const playerIdsOfMatch = sql<string[]>`(
   select array_agg(user_id order by seat) from match_players where match_id = matches.id)`;
-
-export function lineupOf(playerIds: readonly string[]) {
-  const { A, B } = sidesOf(playerIds);
-  return { teamA: A, teamB: B };
-}
 
 const seatsOfMatch = sql<(RatedPlayer & { person: Person })[]>`(
   select json_agg(json_build_object(

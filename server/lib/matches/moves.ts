@@ -1,7 +1,7 @@
 import {
   isRepeatedConfirmation,
   type MatchRequest,
-  moveFor,
+  REQUEST_OF,
   refereesOf,
   whyRefused,
 } from '@/lib/rules/matchMoves';
@@ -55,7 +55,7 @@ export const answerMatch =
   (request: MatchRequest) => async (change: MemberChange, input: { matchId: string; reason?: string }) => {
     await confirmOverdue(change);
     const match = await getMatch(change, input);
-    const move = moveFor(request, match.moves);
+    const move = match.moves.find((allowed) => REQUEST_OF[allowed] === request);
     if (move) {
       await makeMove(change, match, move, input.reason || null);
       return getMatch(change, input);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { HOURS_TO_ANSWER } from '@/lib/rules/matchMoves';
 import {
   isSameResult,
+  lineupOf,
   lineupProblem,
   playedAtProblem,
   scoreProblem,
@@ -18,7 +19,7 @@ import { announce } from '../changes';
 import type { MemberChange } from '../context';
 import { notify } from '../notifications/notify';
 import { Refusal, refusal } from '../refusal';
-import { getMatch, lineupOf, playerIdsOfMatch } from './matchRows';
+import { getMatch, playerIdsOfMatch } from './matchRows';
 
 const DUPLICATE_WINDOW_MINUTES = 120;
 

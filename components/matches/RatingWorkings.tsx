@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { signed } from '@/components/ranking/figures';
+import { openPlayer } from '@/components/ranking/openPlayer';
+import { RatingChange } from '@/components/ranking/RatingChange';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import { sideOf } from '@/lib/rules/matchResult';
+import { averageOf, sidesOf } from '@/lib/rules/rating';
+import type { Match } from '@/types/matches';
+
+/** Each player's change, with the numbers to check it by hand. */
+export function RatingWorkings({ match }: { match: Match }) {
+  const { t, language } = useText();
+  const viewerId = useMe().user.id;
+  const decimal = (value: number) =>
+    value.toLocaleString(language, { maximumFractionDigits: 3, useGrouping: false });
+  const { A, B } = sidesOf(match.workings.map((working) => working.ratingBefore));
+
+  return (
+    <Card
+      title={t(match.status === 'confirmed' ? 'matches.detail.changes' : 'matches.detail.changesIfConfirmed')}
+    >
+      {match.players.map((person, seat) => {
+        const working = match.workings[seat];
+        if (!working) return null;
+        const { ratingBefore, expected, k, change } = working;
+        const score = Number(sideOf(match, person.id) === match.winner);
+        return (
+          <PersonRow
+            key={person.id}
+            person={person}
+            plain
+            detail={t('matches.detail.working', {
+              k,
+              score,
+              expected: decimal(expected),
+              change: signed(change),
+            })}
+            onPress={openPlayer(person, viewerId)}
+            trailing={
+              <Column accessible style={styles.figures}>
+                <RatingChange change={change} variant="heading" />
+                <Text
+                  variant="caption"
+                  tone="muted"
+                  tabular
+                >{`${ratingBefore} → ${ratingBefore + change}`}</Text>
+              </Column>
+            }
+          />
+        );
+      })}
+      <Text variant="caption" tone="muted">
+        {t('matches.detail.formula')}{' '}
+        {t('matches.detail.expectation', { a: decimal(averageOf(A)), b: decimal(averageOf(B)) })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { gap: 0, alignItems: 'flex-end' } });

@@ -1,0 +1,134 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toast';
+import { haptics } from '@/lib/device/haptics';
+import { type DraftStart, useMatchDraft } from '@/lib/hooks/useMatchDraft';
+import { useRecordMatch } from '@/lib/hooks/useMatches';
+import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useText } from '@/lib/i18n';
+import { type MatchDraft, playedAtOf, readScore, seatedPlayers } from '@/lib/rules/matchDraft';
+import { lineupOf, playedAtProblem, setsWon } from '@/lib/rules/matchResult';
+import type { SetScore } from '@/types/matches';
+
+import { DuplicateSheet } from './DuplicateSheet';
+import { LineupFields } from './LineupFields';
+import { PlayedFields } from './PlayedFields';
+import { SetFields } from './SetFields';
+
+const FORMATS = ['doubles', 'singles'] as const;
+
+export function RecordMatchForm({ start }: { start: DraftStart }) {
+  const { t } = useText();
+  const { user } = useMe();
+  const { timeZone } = useClub();
+  const now = useNow();
+  const isOnline = useOnline();
+  const { draft, source, isResumed, edit, discard, startOver } = useMatchDraft(start);
+  const record = useRecordMatch();
+  const [hasTried, setTried] = useState(false);
+
+  const players = seatedPlayers(draft, user);
+  const score = readScore(draft.sets);
+  const playedAt = playedAtOf(draft, timeZone);
+  const timeProblem = playedAtProblem(playedAt, now);
+  const refusal = record.error?.problem;
+  const duplicateId = refusal?.code === 'possible_duplicate' ? String(refusal.params?.matchId) : null;
+
+  function change(changes: Partial<MatchDraft>) {
+    edit(changes);
+    if (refusal) record.reset();
+  }
+
+  function reset() {
+    startOver();
+    setTried(false);
+    record.reset();
+  }
+
+  function leaveFor(matchId: string) {
+    discard();
+    record.reset();
+    router.replace(`/match/${matchId}`);
+  }
+
+  function save(allowDuplicate: boolean) {
+    setTried(true);
+    if (!players || score.problem || timeProblem) return haptics.warning();
+    const result = { format: draft.format, ...lineupOf(players.map(({ id }) => id)), sets: score.sets };
+    const { bookingId, invitationId } = source;
+    record.mutateAsync({ ...result, playedAt, allowDuplicate, bookingId, invitationId }).then(
+      (match) => {
+        haptics.success();
+        toast(t('matches.record.saved'));
+        leaveFor(match.id);
+      },
+      () => haptics.warning(),
+    );
+  }
+
+  const footer = (
+    <>
+      {hasTried && !players && <Notice tone="danger" message={t('matches.record.missingPlayers')} />}
+      {!isOnline && (
+        <Notice tone="muted" icon="cloud-offline-outline" message={t('matches.record.offline')} />
+      )}
+      {isOnline && !duplicateId && <FormError problem={refusal} />}
+      {!score.problem && <Outcome sets={score.sets} />}
+      <Button
+        label={t('matches.record.save')}
+        loading={record.isPending}
+        disabled={!isOnline}
+        onPress={() => save(false)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('matches.record.title')} backTo="/ranking" footer={footer}>
+      {isResumed && (
+        <Notice
+          tone="muted"
+          message={t('matches.record.resumed')}
+          action={{ label: t('matches.record.startOver'), onPress: reset }}
+        />
+      )}
+      <Segments
+        label={t('matches.record.format')}
+        options={FORMATS.map((value) => ({ value, label: t(`matches.formats.${value}`) }))}
+        value={draft.format}
+        onChange={(format) => change({ format })}
+      />
+      <LineupFields draft={draft} onChange={(seats) => change({ seats })} marksEmptySeats={hasTried} />
+      <SetFields sets={draft.sets} onChange={(sets) => change({ sets })} isStrict={hasTried} />
+      <PlayedFields played={draft.played} onChange={(played) => change({ played })} problem={timeProblem} />
+      {duplicateId && (
+        <DuplicateSheet
+          matchId={duplicateId}
+          onSame={() => leaveFor(duplicateId)}
+          onAnother={() => save(true)}
+          onClose={record.reset}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Says who won, which catches a score typed into the wrong column. */
+function Outcome({ sets }: { sets: SetScore[] }) {
+  const { t } = useText();
+  const { A, B } = setsWon(sets);
+  return (
+    <Text variant="cardTitle" tone={A > B ? 'accent' : 'partner'} center aria-live="polite">
+      {t(A > B ? 'matches.record.won' : 'matches.record.lost', { score: `${A}–${B}` })}
+    </Text>
+  );
+}

@@ -1,0 +1,142 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { InputBox } from '@/components/ui/InputBox';
+import { Column, Fill, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/lib/i18n';
+import {
+  BLANK_SET,
+  cleanScore,
+  enteredSets,
+  readScore,
+  scoreOf,
+  type TypedSet,
+  typedSetProblem,
+} from '@/lib/rules/matchDraft';
+import { isUsualSet, MAX_SETS } from '@/lib/rules/matchResult';
+import { fonts, useTones } from '@/lib/theme';
+
+const SIDE_OF = { a: 'A', b: 'B' } as const;
+
+interface Props {
+  sets: TypedSet[];
+  onChange: (sets: TypedSet[]) => void;
+  /** After a try at saving, a missing score is an error too. */
+  isStrict: boolean;
+}
+
+export function SetFields({ sets, onChange, isStrict }: Props) {
+  const { t } = useText();
+  const tones = useTones();
+  const inputs = useRef(new Map<string, TextInput | null>());
+  const [focused, setFocused] = useState<string>();
+  const [addedIndex, setAddedIndex] = useState<number>();
+  const { problem } = readScore(sets);
+
+  function type(index: number, side: keyof TypedSet, typed: string) {
+    const score = cleanScore(typed);
+    onChange(sets.map((set, other) => (other === index ? { ...set, [side]: score } : set)));
+    const next = side === 'a' ? { index, side: 'b' as const } : { index: index + 1, side: 'a' as const };
+    if (score.length === 2 && sets[next.index]?.[next.side] === '')
+      inputs.current.get(`${next.index}${next.side}`)?.focus();
+  }
+
+  function remarksOn(set: TypedSet, index: number) {
+    const score = scoreOf(set);
+    // "21–2" may be on its way to "21–23".
+    const isTyping = (['a', 'b'] as const).some(
+      (side) => focused === `${index}${side}` && set[side].length < 2,
+    );
+    const isJudged = isStrict ? index < enteredSets(sets).length : score !== null && !isTyping;
+    return {
+      problem: isJudged ? typedSetProblem(set, index) : null,
+      hint: score && !isTyping && !isUsualSet(score) ? t('matches.record.unusual') : undefined,
+    };
+  }
+
+  function scoreBox(set: TypedSet, index: number, side: keyof TypedSet, invalid: boolean) {
+    const key = `${index}${side}`;
+    const isAhead = scoreOf(set) && Number(set[side]) > Number(set[side === 'a' ? 'b' : 'a']);
+    return (
+      <Fill>
+        <InputBox
+          ref={(input) => void inputs.current.set(key, input)}
+          aria-label={t('matches.record.points', {
+            set: index + 1,
+            side: t(`matches.record.sides.${SIDE_OF[side]}`),
+          })}
+          value={set[side]}
+          onChangeText={(typed) => type(index, side, typed)}
+          onFocus={() => setFocused(key)}
+          onBlur={() => setFocused(undefined)}
+          autoFocus={side === 'a' && index === addedIndex}
+          invalid={invalid}
+          inputMode="numeric"
+          selectTextOnFocus
+          placeholder="–"
+          style={[styles.score, isAhead && { color: side === 'a' ? tones.accent : tones.partner }]}
+        />
+      </Fill>
+    );
+  }
+
+  return (
+    <Field problem={problem?.code === 'sets_level' && (isStrict || !focused) ? problem : null}>
+      <Column gap="sm">
+        {sets.map((set, index) => {
+          const remarks = remarksOn(set, index);
+          return (
+            <Field key={index} {...remarks}>
+              <Row>
+                <View style={styles.edge}>
+                  <Text variant="overline" tone="secondary">
+                    {t('matches.record.set', { set: index + 1 })}
+                  </Text>
+                </View>
+                {scoreBox(set, index, 'a', remarks.problem !== null)}
+                {scoreBox(set, index, 'b', remarks.problem !== null)}
+                <View style={styles.edge}>
+                  {sets.length > 1 && (
+                    <IconButton
+                      icon="close"
+                      tone="muted"
+                      label={t('matches.record.removeSet', { set: index + 1 })}
+                      onPress={() => onChange(sets.filter((_, other) => other !== index))}
+                    />
+                  )}
+                </View>
+              </Row>
+            </Field>
+          );
+        })}
+        {sets.length < MAX_SETS && (
+          <Button
+            label={t('matches.record.addSet')}
+            icon="add"
+            variant="plain"
+            compact
+            onPress={() => {
+              setAddedIndex(sets.length);
+              onChange([...sets, BLANK_SET]);
+            }}
+          />
+        )}
+      </Column>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { minWidth: 44 },
+  score: {
+    fontFamily: fonts.sport,
+    fontSize: 28,
+    textAlign: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: 8,
+  },
+});

@@ -1,0 +1,87 @@
+import { RecentMatches } from '@/components/matches/MatchHistory';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { useMe } from '@/lib/hooks/useMe';
+import { useProgress } from '@/lib/hooks/useRanking';
+import { useText } from '@/lib/i18n';
+import { successRate } from '@/lib/rules/ladder';
+import type { Progress } from '@/types/ranking';
+
+import { percent } from './figures';
+import { HeadToHead } from './HeadToHead';
+import { openPlayer } from './openPlayer';
+import { RatingChart } from './RatingChart';
+import { RatingHeadline } from './RatingHeadline';
+
+/** A player's rating, statistics and latest matches, for their profile. */
+export function PlayerProgress({ userId }: { userId: string }) {
+  const { t } = useText();
+  const query = useProgress(userId);
+  return (
+    <QueryView query={query}>
+      {(progress) => (
+        <Column>
+          <Card title={t('matches.progress.rating')}>
+            <RatingHeadline progress={progress} />
+            <RatingChart points={progress.chart} />
+          </Card>
+          <Statistics progress={progress} />
+          <HeadToHead progress={progress} />
+          {progress.partners.length > 0 && <BestPartners partners={progress.partners} />}
+          <RecentMatches userId={userId} />
+        </Column>
+      )}
+    </QueryView>
+  );
+}
+
+function Statistics({ progress }: { progress: Progress }) {
+  const { t } = useText();
+  const { wins, losses, ratedMatches, streak, peak } = progress;
+  return (
+    <Column gap="sm">
+      <Row equal>
+        <Tile value={wins} label={t('matches.progress.wins')} />
+        <Tile value={losses} label={t('matches.progress.losses')} />
+        <Tile value={percent(successRate(progress))} label={t('matches.progress.successRate')} />
+      </Row>
+      {ratedMatches > 0 && (
+        <Row equal>
+          <Tile
+            value={Math.abs(streak)}
+            label={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak')}
+            tone={streak > 0 ? 'success' : 'text'}
+          />
+          <Tile value={peak} label={t('matches.progress.peak')} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function BestPartners({ partners }: Pick<Progress, 'partners'>) {
+  const { t } = useText();
+  const viewerId = useMe().user.id;
+  return (
+    <Card title={t('matches.progress.partners')}>
+      {partners.map(({ user, ...tally }) => (
+        <PersonRow
+          key={user.id}
+          person={user}
+          plain
+          detail={t('matches.progress.tally', tally)}
+          onPress={openPlayer(user, viewerId)}
+          trailing={
+            <Text variant="heading" tabular>
+              {percent(successRate(tally))}
+            </Text>
+          }
+        />
+      ))}
+    </Card>
+  );
+}

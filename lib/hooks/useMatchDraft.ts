@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import {
+  type DraftSource,
+  draftWith,
+  type MatchDraft,
+  occasionDraft,
+  rematchDraft,
+  resumedDraft,
+} from '@/lib/rules/matchDraft';
+import { keepDraft, useMatchDrafts } from '@/store/useMatchDrafts';
+import { bookingEndpoints } from '@/types/bookings';
+
+import { useRead } from './useEndpoint';
+import { useInvitation } from './useInvitations';
+import { useMatchResult } from './useMatches';
+import { useClub, useMe } from './useMe';
+import { useNow } from './useNow';
+
+export interface DraftStart {
+  draft: MatchDraft;
+  source: DraftSource;
+  isResumed: boolean;
+}
+
+const idOf = ({ invitationId, bookingId, rematchOf }: DraftSource) => invitationId ?? bookingId ?? rematchOf;
+
+const BLANK_START: DraftStart = { draft: draftWith('doubles', []), source: {}, isResumed: false };
+
+/** What the form opens with: the unsaved draft if there is one for this source, else the source's players. */
+export function useDraftStart(source: DraftSource) {
+  const { bookingId = '', invitationId, rematchOf } = source;
+  const { user } = useMe();
+  const { id: clubId, timeZone } = useClub();
+  const now = useNow();
+  const { byClub, restored } = useMatchDrafts();
+  const booking = useRead(bookingEndpoints.get, { bookingId }, { enabled: bookingId !== '' });
+  const invitation = useInvitation(invitationId);
+  const played = useMatchResult(rematchOf);
+
+  function findStart(): DraftStart | undefined {
+    const kept = byClub[clubId];
+    if (kept && (!idOf(source) || idOf(source) === idOf(kept.source))) {
+      return { ...kept, draft: resumedDraft(kept.draft, kept.editedAt, timeZone, now), isResumed: true };
+    }
+    if (!idOf(source)) return BLANK_START;
+    const booked = booking.data && {
+      ...booking.data,
+      players: [booking.data.owner, ...booking.data.players],
+    };
+    const occasion = invitationId ? invitation.data : booked;
+    const draft = occasion
+      ? occasionDraft(occasion, user.id, timeZone, now)
+      : played.data && rematchDraft(played.data, user.id);
+    return draft && { draft, source, isResumed: false };
+  }
+
+  const { error, refetch } = invitationId ? invitation : bookingId ? booking : played;
+  // Once open, the form stays open, even if its source can no longer be read.
+  const [start, setStart] = useState<DraftStart>();
+  const found = start ?? (restored ? findStart() : undefined);
+  if (found !== start) setStart(found);
+  return { data: found, error, refetch };
+}
+
+/** The form's values. Every edit is also kept on the phone, until `discard`. */
+export function useMatchDraft(start: DraftStart) {
+  const { id: clubId } = useClub();
+  const now = useNow();
+  const [current, setCurrent] = useState(start);
+  return {
+    ...current,
+    edit(changes: Partial<MatchDraft>) {
+      const draft = { ...current.draft, ...changes };
+      setCurrent({ ...current, draft });
+      keepDraft(clubId, { draft, source: current.source, editedAt: now.toISOString() });
+    },
+    discard: () => keepDraft(clubId, undefined),
+    startOver() {
+      keepDraft(clubId, undefined);
+      setCurrent(BLANK_START);
+    },
+  };
+}
