@@ -2,6 +2,8 @@ import type { RatingWorking, Side } from '@/types/matches';
 
 import { type RatedPlayer, rateMatch, sideOfSeat } from './rating';
 
+const MATCHES_PER_PAUSE = 1000;
+
 /** A confirmed match in the ledger. The arrays go by seat. */
 export interface LedgerEntry {
   matchId: string;
@@ -67,23 +69,27 @@ export class RatingTable {
 /**
  * Rates the `later` matches again as if `voided` had never been, starting from today's figures.
  * Returns only the ledger rows and the players that come out differently.
+ * It awaits `pause` now and then, so that a long ledger does not hold up other work.
  */
-export function replayWithout(
+export async function replayWithout(
   voided: LedgerEntry,
   later: readonly LedgerEntry[],
   today: readonly RatingState[],
+  pause: () => Promise<void>,
 ) {
   const table = new RatingTable(today);
   table.takeBack(voided);
   for (const entry of later) table.takeBack(entry);
 
-  const rewritten = later.flatMap((entry) => {
+  const rewritten = [];
+  for (const [index, entry] of later.entries()) {
+    if (index % MATCHES_PER_PAUSE === 0) await pause();
     const workings = table.apply(entry);
-    const isUnchanged = workings.every(
-      ({ ratingBefore, k }, seat) => ratingBefore === entry.ratingsBefore[seat] && k === entry.kFactors[seat],
+    const differs = workings.some(
+      ({ ratingBefore, k }, seat) => ratingBefore !== entry.ratingsBefore[seat] || k !== entry.kFactors[seat],
     );
-    return isUnchanged ? [] : [{ matchId: entry.matchId, ...ledgerColumns(workings) }];
-  });
+    if (differs) rewritten.push({ matchId: entry.matchId, ...ledgerColumns(workings) });
+  }
 
   const moved = today
     .map((before) => ({ before, after: table.of(before.userId) }))

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import {
@@ -86,7 +88,8 @@ async function replayClubWithout({ db, club }: ClubReading, matchId: string) {
         from memberships where club_id = ${club.id}) as state) as members`.execute(db);
   const [voided, ...later]: LedgerEntry[] = JSON.parse(rows[0]?.ledger ?? '[]');
   const members: RatingState[] = JSON.parse(rows[0]?.members ?? '[]');
-  return voided ? { playerIds: voided.playerIds, ...replayWithout(voided, later, members) } : null;
+  if (!voided) return null;
+  return { playerIds: voided.playerIds, ...(await replayWithout(voided, later, members, setImmediate)) };
 }
 
 /** Takes a confirmed match out of the ledger, and rates the later ones as if it had never been. */

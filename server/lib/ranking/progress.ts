@@ -4,6 +4,7 @@ import {
   bestPartners,
   changeSince,
   headToHead,
+  type RatedResult,
   ratingHistory,
   streakOf,
   thinned,
@@ -25,25 +26,29 @@ const rankOfMember = sql<number | null>`case when ${isRanked('memberships')} the
   select count(*)::int + 1 from memberships as above
   where above.club_id = memberships.club_id and ${isRanked('above')} and above.rating > memberships.rating) end`;
 
+// As JSON text, a thousand results cost a fraction of what as many rows do.
+const ledgerOfMember = sql<string | null>`(
+  select json_agg(result)::text from (
+    select
+      to_char(applied_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "appliedAt",
+      won, rating_before as "ratingBefore", change, seat, player_ids as "playerIds"
+    from rating_changes
+    where club_id = memberships.club_id and user_id = memberships.user_id
+    order by seq) as result)`;
+
 /** A member's statistics. Someone who left keeps theirs; a deleted account has none. */
 export async function readProgress(
   reading: MemberReading,
   { userId }: { userId: string },
 ): Promise<Progress> {
-  const { db, club, nowIso } = reading;
-  const player = await selectPlayers(reading)
-    .select(rankOfMember.as('rank'))
+  const { db, nowIso } = reading;
+  const { ledger, ...player } = await selectPlayers(reading)
+    .select([rankOfMember.as('rank'), ledgerOfMember.as('ledger')])
     .where('userId', '=', userId)
     .where('joinedAt', 'is not', null)
     .where('deletionRequestedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound);
-  const results = await db
-    .selectFrom('ratingChanges')
-    .select(['appliedAt', 'won', 'ratingBefore', 'change', 'seat', 'playerIds'])
-    .where('clubId', '=', club.id)
-    .where('userId', '=', userId)
-    .orderBy('seq')
-    .execute();
+  const results: RatedResult[] = JSON.parse(ledger ?? '[]');
   const chart = thinned(ratingHistory(results));
   return {
     ...player,
