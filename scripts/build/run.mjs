@@ -3,10 +3,10 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs a command line in the project's root, and ends this process if it fails. */
-export function run(commandLine, env = {}) {
+/** Runs a command line, and ends this process if it fails. */
+export function run(commandLine, { cwd = ROOT, env = {} } = {}) {
   const { status } = spawnSync(commandLine, {
-    cwd: ROOT,
+    cwd,
     shell: true,
     // Progress goes to stderr, which leaves stdout to whatever npm itself prints, such as a tarball's name.
     stdio: ['inherit', process.stderr, process.stderr],

@@ -49,9 +49,7 @@ export async function buildWeb() {
   const draftName = `dist/web-${process.pid}`;
   const draft = path.join(ROOT, draftName);
   run(`node node_modules/expo/bin/cli export --platform web --output-dir ${draftName}`, {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   });
   await Promise.all((await filesIn(draft)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await writeFile(path.join(draft, STAMP), hash);
