@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+
+import { berlinTime, book, on, openSession, TODAY, told, TOMORROW } from '../support/courtClub';
+import { startServer } from '../support/server';
+import { serverForFile } from '../support/suite';
+
+const server = serverForFile();
+
+async function sweepAt(hour: number | string, day: string) {
+  server.clock.set(berlinTime(hour, day));
+  await server.sweep();
+}
+
+const reminded = (people, type = 'booking.reminder') =>
+  Promise.all(people.map(async (person) => (await told(person, type)).length));
+
+const coming = async (person) => (await person.must('GET', '/me/reminders')).items;
+
+const training = (capacity: number) => ({
+  type: 'training',
+  title: 'Serve clinic',
+  description: '',
+  start: berlinTime(18),
+  end: berlinTime(20),
+  registrationDeadline: berlinTime(17),
+  capacity,
+  format: 'individual',
+});
+
+test('the owner and the players are reminded 24 hours before, once, also across a restart', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben', 'Cleo'], { courts: 1 });
+  const [ana, ben] = members;
+  const session = await openSession(ana, on(courts[0], 18));
+  await ben.must('POST', `/bookings/${session.id}/join`);
+
+  await sweepAt('17:59', TODAY);
+  expect(await reminded(members)).toEqual([0, 0, 0]);
+  await sweepAt(18, TODAY);
+  expect(await reminded(members)).toEqual([1, 1, 0]);
+
+  const restarted = await startServer({ now: berlinTime(19, TODAY), database: server.services.database });
+  await restarted.sweep();
+  await restarted.close();
+  expect(await reminded(members)).toEqual([1, 1, 0]);
+  expect((await told(ben, 'booking.reminder'))[0]).toMatchObject({
+    params: { bookingId: session.id, start: session.start },
+    names: { court: 'Court 1' },
+  });
+});
+
+test('two servers that sweep at once remind once', async () => {
+  const { members, courts } = await server.foundClub(['Ana'], { courts: 1 });
+  await book(members[0], on(courts[0], 18));
+  const other = await startServer({ now: berlinTime(18, TODAY), database: server.services.database });
+  await Promise.all([sweepAt(18, TODAY), other.sweep()]);
+  await other.close();
+  expect(await reminded(members)).toEqual([1]);
+});
+
+test('after downtime a reminder comes late, but never after the start', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben'], { courts: 1 });
+  await book(members[0], on(courts[0], 12));
+  await book(members[1], on(courts[0], 13));
+  await sweepAt(12, TOMORROW);
+  expect(await reminded(members)).toEqual([0, 1]);
+});
+
+test('there is none for a cancelled booking, a late one, a late joiner or a muted member', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben', 'Cleo', 'Dani', 'Eli'], { courts: 1 });
+  const [cancelling, late, joiner, muted, owner] = members;
+  await cancelling.must('DELETE', `/bookings/${(await book(cancelling, on(courts[0], 10))).id}`);
+  await book(muted, on(courts[0], 11));
+  await muted.must('PATCH', '/me', { notificationPrefs: { bookings: false } });
+  const session = await openSession(owner, on(courts[0], 12));
+  expect([...(await coming(cancelling)), ...(await coming(muted))]).toEqual([]);
+
+  server.clock.set(berlinTime(14, TODAY));
+  await book(late, on(courts[0], 13));
+  await joiner.must('POST', `/bookings/${session.id}/join`);
+  await server.sweep();
+  expect(await reminded(members)).toEqual([0, 0, 0, 0, 1]);
+});
+
+test('an event reminds those with a place, and not the waitlist', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Ben']);
+  const event = await admin.must('POST', '/events', training(1));
+  for (const member of members) await member.must('POST', `/events/${event.id}/register`);
+  await sweepAt(18, TODAY);
+  await sweepAt(19, TODAY);
+  expect(await reminded(members, 'event.reminder')).toEqual([1, 0]);
+});
+
+test('a phone is given the reminders that the server will write, until they are due', async () => {
+  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 1 });
+  const [ana] = members;
+  await ana.must('POST', `/events/${(await admin.must('POST', '/events', training(4))).id}/register`);
+  await book(ana, on(courts[0], 10));
+
+  const promised = await coming(ana);
+  expect(promised.map(({ dueAt }) => dueAt)).toEqual([berlinTime(10, TODAY), berlinTime(18, TODAY)]);
+  await sweepAt(18, TODAY);
+  expect((await ana.inbox()).slice(0, 2).reverse()).toMatchObject(promised.map(({ dueAt, ...rest }) => rest));
+  expect(await coming(ana)).toEqual([]);
+});
