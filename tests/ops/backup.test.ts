@@ -7,7 +7,9 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { DEMO_PASSWORD } from '@/scripts/demo/people';
-import { openDatabase } from '@/server/lib/database/open';
+import { lastMigration, migrate } from '@/server/lib/database/migrate';
+import { connectDatabase, openDatabase } from '@/server/lib/database/open';
+import { migrations } from '@/server/migrations';
 
 import { ALWAYS_OPEN, busyClub, PLAYERS } from './support/play';
 import { emptyStorage, launch, runProgram, scratchFolder } from './support/program';
@@ -97,6 +99,7 @@ test.each(['embedded', 'postgres'] as const)(
     await before.expectNothingLost(restored);
     await during.expectLedgerAddsUp(restored);
     await before.playRound(restored, 0);
+    expect((await runProgram(['restore', file, '--overwrite'], copy)).stderr).toContain('in use');
   },
 );
 
@@ -129,4 +132,30 @@ test('restore changes nothing unasked, or from a bad file, or under a running se
   const restored = await launch(storage);
   expect((await restored.as(early).send('GET', '/me')).status).toBe(200);
   expect((await restored.as(late).send('GET', '/me')).status).toBe(401);
+});
+
+test("an older release's backup is upgraded as it loads, and a newer release's database is left alone", async () => {
+  const [old, current] = [await emptyStorage('postgres'), await emptyStorage('postgres')];
+  const [first, ...later] = Object.keys(migrations);
+  const source = await connectDatabase({ url: old.DATABASE_URL });
+  await migrate(source.db, first);
+  const user = {
+    email: 'ana@example.com',
+    displayName: 'Ana',
+    searchName: 'ana',
+    createdAt: '2030-01-01T00:00:00Z',
+  };
+  await source.db.insertInto('users').values(user).execute();
+  await source.close();
+  const file = backupFile();
+
+  await runProgram(['backup', file], old);
+  expect(await runProgram(['restore', file], current)).toMatchObject(succeeded);
+
+  const { db, close } = await connectDatabase({ url: current.DATABASE_URL });
+  expect(await lastMigration(db)).toBe(later.at(-1));
+  expect(await db.selectFrom('users').select('email').execute()).toEqual([{ email: user.email }]);
+  await sql`insert into kysely_migration values ('999_future', '2999-01-01T00:00:00.000Z')`.execute(db);
+  await close();
+  expect((await runProgram([], current)).stderr).toContain('upgraded by a newer release');
 });

@@ -2,7 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { connectDatabase } from '@/server/lib/database/open';
+
 import { startCluster } from '../support/cluster';
+import { openLine } from '../support/line';
 import { ALWAYS_OPEN, busyClub, nthHour, PLAYERS } from './support/play';
 import { eventually, launch, scratchFolder } from './support/program';
 
@@ -54,4 +57,26 @@ test('PostgreSQL restarts under load: clear 503s, then recovery and a resync, on
 
   expect([...failures]).toEqual(['503 {"error":{"code":"unavailable"']);
   await club.expectNothingLost(server);
+});
+
+test('a listening connection that goes quiet is replaced, and the gap is reported', async () => {
+  const cluster = await startCluster();
+  onTestFinished(cluster.remove);
+  const url = new URL(cluster.url);
+  const line = await openLine(cluster.url);
+  url.host = new URL(line.origin).host;
+  const database = await connectDatabase({ url: url.href });
+  onTestFinished(() => database.close().finally(line.close));
+  let gaps = 0;
+  await database.listen(
+    'quiet',
+    () => {},
+    () => gaps++,
+  );
+
+  line.silence();
+
+  await expect(database.caughtUp()).rejects.toThrow(/terminated/);
+  await eventually(() => expect(gaps).toBe(1));
+  await database.caughtUp();
 });

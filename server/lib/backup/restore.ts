@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { lastMigration, migrate } from '../database/migrate';
+import { LISTENER_NAME } from '../database/postgres';
 import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { storedTables, type Batch, type Header } from './format';
@@ -13,6 +14,13 @@ async function holdsData(db: Db): Promise<boolean> {
     if (rows.length > 0) return true;
   }
   return false;
+}
+
+async function isBeingServed(db: Db): Promise<boolean> {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and application_name = ${LISTENER_NAME}
+  `.execute(db);
+  return rows.length > 0;
 }
 
 /** Tables refer to each other in circles, so their references are checked once, after the last row. */
@@ -49,6 +57,7 @@ export async function restoreBackup(
   batches: AsyncIterable<Batch>,
   { overwrite }: { overwrite: boolean },
 ): Promise<void> {
+  if (await isBeingServed(db)) throw new OperatorError('This database is in use. Stop every server first.');
   if (!overwrite && (await holdsData(db))) {
     throw new OperatorError('This database already holds data. Add --overwrite to replace all of it.');
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, readdirSync, rmSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import http from 'node:http';
 import type { Socket } from 'node:net';
@@ -12,11 +12,16 @@ import type { Db } from '../database/tables';
 import { storedSecret } from '../dataFolder/secret';
 import { writeBackup } from './write';
 
+const DRAFT_ENDING = '.backup-draft';
+
 /** Only the server can open its embedded database, so it makes the backup for the command that asks. */
 export function offerBackups(control: http.Server, db: Db, dataDir: string): void {
+  // A server killed in the middle of a backup leaves its draft behind.
+  for (const name of readdirSync(dataDir)) if (name.endsWith(DRAFT_ENDING)) rmSync(path.join(dataDir, name));
+
   control.on('request', async (_request, response) => {
     // Going through a file frees the database's one connection however slowly the asker reads.
-    const draft = path.join(dataDir, `backup-${randomUUID()}.partial`);
+    const draft = path.join(dataDir, randomUUID() + DRAFT_ENDING);
     try {
       await writeBackup(db, draft, await storedSecret(dataDir));
       await pipeline(createReadStream(draft), response);

@@ -7,6 +7,9 @@ import { queryBuilderOn } from './queryBuilder';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/** How a running server shows in pg_stat_activity. */
+export const LISTENER_NAME = 'beach-volleyball-club listener';
+
 export function postgresDatabase(url: string): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
@@ -22,7 +25,7 @@ export function postgresDatabase(url: string): Database {
   // A lost connection fails the query that uses it. Unheard, the same error would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  const listener = new NotificationListener(config);
+  const listener = new NotificationListener({ ...config, application_name: LISTENER_NAME });
 
   return {
     db: queryBuilderOn(pool),

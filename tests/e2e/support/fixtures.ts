@@ -5,7 +5,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { addSite } from '@/server/site';
 
 import { startServer, type TestServer } from '../../support/server';
-import { openLine } from './line';
+import { openLine } from '../../support/line';
 
 export { expect };
 

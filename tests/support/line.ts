@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-/** One phone's line to the server. Chromium's offline mode leaves open sockets alone; cutting this does not. */
-export async function openLine(serverOrigin: string) {
+/** A relay to a port on loopback, as a stretch of network that can fail. Chromium's offline mode spares sockets. */
+export async function openLine(address: string) {
   const sockets = new Set<net.Socket>();
   let isCut = false;
   const relay = net.createServer({ noDelay: true }, (phone) => {
     if (isCut) return phone.destroy();
     const server = net.connect({
-      port: Number(new URL(serverOrigin).port),
+      port: Number(new URL(address).port),
       host: '127.0.0.1',
       noDelay: true,
     });
@@ -32,6 +32,8 @@ export async function openLine(serverOrigin: string) {
   return {
     origin: `http://127.0.0.1:${(relay.address() as net.AddressInfo).port}`,
     cut,
+    /** Open connections go quiet without closing, as when a router forgets them. */
+    silence: () => sockets.forEach((socket) => socket.unpipe()),
     restore: () => void (isCut = false),
     close() {
       cut();
