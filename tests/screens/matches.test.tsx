@@ -1,0 +1,101 @@
+import { queryClient } from '@/lib/client/queryClient';
+
+import { playMatch, recordMatch } from '../support/matches';
+import { fireEvent, network, openApp, restartApp, screen, server, waitFor } from './support';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function typeSet(set, own, theirs) {
+  fireEvent.changeText(await screen.findByLabelText(`Set ${set}, Your side`), own);
+  await screen
+    .findByLabelText(`Set ${set}, Your side`)
+    .then((box) => waitFor(() => expect(box).toHaveDisplayValue(own)));
+  fireEvent.changeText(screen.getByLabelText(`Set ${set}, Opponents`), theirs);
+  await waitFor(() => expect(screen.getByLabelText(`Set ${set}, Opponents`)).toHaveDisplayValue(theirs));
+}
+
+test('a draft outlives going offline and a restart, and a duplicate asks before it is saved', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo']);
+  const [ana, bo] = members;
+  await recordMatch([bo, ana], '15-21');
+  await openApp(ana, '/match/new');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Singles' }));
+  await waitFor(() => expect(screen.queryByText('Add partner')).toBeNull());
+  await press('Add opponent');
+  fireEvent.press(await screen.findByText('Bo'));
+  await screen.findByLabelText(/Change player: Bo.*A win gives \+20, a loss −20/);
+  await typeSet(1, '21', '15');
+
+  network.goOffline();
+  await screen.findByText(/This result stays here/);
+  expect(screen.getByRole('button', { name: 'Save result' })).toBeDisabled();
+
+  network.goOnline();
+  await restartApp('/match/new');
+  await screen.findByText('You won 1–0');
+  await press('Save result');
+  await screen.findByText('Recorded by Bo');
+  expect((await ana.must('GET', '/matches')).items).toHaveLength(1);
+  await press('This was another match');
+  await screen.findByText(/Waiting for an opponent. It confirms itself in 4[78] h/);
+  expect((await ana.must('GET', '/matches')).items).toHaveLength(2);
+});
+
+test('a booking fills in its players and time, and Fair teams splits the two strongest', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di'], { courts: 1 });
+  const [ana, bo, cy, di] = members;
+  await playMatch(members);
+  const slot = { courtId: courts[0].id, start: '2027-03-01T09:00:00.000Z', end: '2027-03-01T10:00:00.000Z' };
+  const booking = await ana.must('POST', '/bookings', { ...slot, isOpenSession: true });
+  for (const player of [bo, cy, di]) await player.must('POST', `/bookings/${booking.id}/join`);
+  await server.clock.advance({ hours: 4 });
+  await openApp(ana, `/match/new?bookingId=${booking.id}`);
+
+  await screen.findByText(/Your chance: 56%/);
+  await press('Fair teams');
+  await screen.findByText(/Your chance: 50%/);
+  await typeSet(1, '18', '21');
+  await press('Save result');
+
+  await screen.findByText('Recorded by Ana');
+  const [match] = (await ana.must('GET', '/matches')).items;
+  expect(match).toMatchObject({
+    teamA: [ana.id, cy.id],
+    teamB: [bo.id, di.id],
+    winner: 'B',
+    playedAt: slot.start,
+  });
+});
+
+test('the ladder re-ranks from a live event without downloading it again, and opens offline', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Bo']);
+  for (let played = 0; played < 4; played++) await playMatch(members);
+  await openApp(admin, '/ranking');
+  await screen.findByLabelText(/^Provisional, Ana, .*4 matches, 1 more to rank/);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  network.requests = [];
+  await playMatch(members);
+  await screen.findByLabelText(/^Rank 1, Ana, Rating 1081, Up 13, 5 matches/);
+  expect(network.requests).not.toContain('GET /ranking');
+
+  network.goOffline();
+  await restartApp('/ranking');
+  await screen.findByLabelText(/^Rank 2, Bo/);
+});
+
+test('an opponent disputes from Home with a reason, and the card goes', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo']);
+  const { id } = await recordMatch(members);
+  await openApp(members[1]);
+
+  await screen.findByLabelText('Ana beat Bo, 21–15');
+  await press('Dispute');
+  fireEvent.changeText(await screen.findByLabelText('Reason (optional)'), 'I won');
+  await screen.findByDisplayValue('I won');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Dispute' }).at(-1));
+
+  await waitFor(() => expect(screen.queryByText('Results to confirm')).toBeNull());
+  expect(await members[0].must('GET', `/matches/${id}`)).toMatchObject({ steps: [{ reason: 'I won' }] });
+});
