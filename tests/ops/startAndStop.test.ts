@@ -72,3 +72,13 @@ test('stopping finishes the request under way, closes sockets and keeps members 
   await writeFile(path.join(storage.DATA_DIR, 'database/PG_VERSION'), '18\n');
   await expectOneLineRefusal([], storage, /holds PostgreSQL 18 data.*backup/);
 });
+
+test('stopping npm stops the server that it started', async () => {
+  const storage = await emptyStorage('postgres');
+  const server = await launch(storage, ['run', '--prefix', process.cwd(), 'api:start'], 'npm');
+
+  // This resolves only when every process that shares npm's output has ended.
+  await server.stop();
+
+  await expect(fetch(`${server.origin}/health`)).rejects.toThrow();
+});
