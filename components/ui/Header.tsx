@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 
 import { Text } from './Text';
+import { usePageTitle } from './usePageTitle';
 
 interface Props {
   title: string;
@@ -14,23 +15,22 @@ interface Props {
 }
 
 export function Header({ title, left, right, sideWidth }: Props) {
+  usePageTitle(title);
   return (
-    <>
-      <View style={styles.header}>
-        <View style={[styles.side, { minWidth: sideWidth }]}>{left}</View>
-        <Text
-          variant="cardTitle"
-          role="heading"
-          center
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <View style={[styles.side, styles.right, { minWidth: sideWidth }]}>{right}</View>
-      </View>
-    </>
+    <View style={styles.header}>
+      <View style={[styles.side, { minWidth: sideWidth }]}>{left}</View>
+      <Text
+        variant="cardTitle"
+        role="heading"
+        center
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.right, { minWidth: sideWidth }]}>{right}</View>
+    </View>
   );
 }
 

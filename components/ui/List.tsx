@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, use } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type Ref, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
@@ -19,6 +19,7 @@ export interface ListProps<Item> {
   empty?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 export function List<Item>(props: ListProps<Item>) {
@@ -27,6 +28,7 @@ export function List<Item>(props: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      ref={props.listRef}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -19,29 +19,38 @@ import { Touchable } from './Touchable';
 interface Props extends DayChoice {
   /** Days that get a dot. */
   marked?: readonly string[];
+  /** What the dot means, for screen readers. */
+  markLabel?: string;
+  onMonthChange?: (firstDay: string) => void;
 }
 
 const monthOf = (day: string) => day.slice(0, 7);
 const NoHeader = () => null;
 
 /** The library lays out the month; the head and the days are ours, for the theme, the language and the labels. */
-export function MonthCalendar({ value, onChange, min, max, marked }: Props) {
+export function MonthCalendar({ value, onChange, min, max, marked, markLabel, onMonthChange }: Props) {
   const { t } = useText();
   const { accent } = useAccent();
   const time = useClubTime();
   const [month, setMonth] = useState(monthOf(value || time.today));
   const firstDay = `${month}-01`;
-  const turn = (months: number) => setMonth(lightFormat(addMonths(parseISO(firstDay), months), 'yyyy-MM'));
+
+  function turn(months: number) {
+    const shown = lightFormat(addMonths(parseISO(firstDay), months), 'yyyy-MM');
+    setMonth(shown);
+    onMonthChange?.(`${shown}-01`);
+  }
 
   function renderDay({ date }: { date?: DateData }) {
     if (!date) return null;
     const day = date.dateString;
     const chosen = day === value;
+    const hasDot = marked?.includes(day);
     return (
       <Touchable
         role="radio"
         aria-checked={chosen}
-        aria-label={time.date(day)}
+        aria-label={hasDot && markLabel ? `${time.date(day)}, ${markLabel}` : time.date(day)}
         disabled={Boolean((min && day < min) || (max && day > max))}
         onPress={() => onChange(day)}
         style={[styles.day, chosen && { backgroundColor: accent }]}
@@ -49,7 +58,7 @@ export function MonthCalendar({ value, onChange, min, max, marked }: Props) {
         <Text variant="strong" tabular tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}>
           {date.day}
         </Text>
-        {!chosen && marked?.includes(day) && <View style={[styles.dot, { backgroundColor: accent }]} />}
+        {!chosen && hasDot && <View style={[styles.dot, { backgroundColor: accent }]} />}
       </Touchable>
     );
   }

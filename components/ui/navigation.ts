@@ -20,3 +20,13 @@ export function leaveSaved(navigate: () => void = goBack) {
   justSaved = true;
   navigate();
 }
+
+/** Opens a screen with nothing underneath it. */
+export function startOver(href: Href) {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}
+
+/** Whether a `next` parameter is an address inside the app, and so safe to follow. */
+export const isAppPath = (next: unknown): next is Href & string =>
+  typeof next === 'string' && /^\/(?![/\\])[^\s]*$/.test(next);

@@ -1,3 +1,70 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = {};
+export const profile: typeof english = {
+  settings: 'Ajustes',
+  account: 'Cuenta',
+  schedule: 'Mi agenda',
+  connections: 'Contactos',
+  invitations: 'Invitaciones',
+  teams: 'Equipos',
+  inviteFriend: 'Invitar a alguien al club',
+  more: 'Más',
+  switchClub: 'Cambiar de club o unirse a otro',
+  nameAndLevel: 'Nombre y nivel',
+  appearance: 'Apariencia',
+  accent: 'Colores',
+  accents: {
+    sand: 'Arena',
+    tide: 'Marea',
+    palm: 'Palmera',
+    coral: 'Coral',
+  },
+  otherMembers: 'Otros miembros',
+  connectionsOnly: 'Invitaciones solo de contactos',
+  connectionsOnlyHint: 'Los demás aún pueden pedirte conectar',
+  blocked: 'Miembros bloqueados',
+  about: 'Información',
+  notifications: {
+    title: 'Notificaciones',
+    intro:
+      'Lo que desactives no llegará a tu bandeja ni a tu móvil. Lo que necesite tu respuesta seguirá en Inicio.',
+    bookings: {
+      label: 'Reservas',
+      hint: 'Recordatorios, cancelaciones y quién se une a tus sesiones',
+    },
+    matches: {
+      label: 'Partidos',
+      hint: 'Resultados por confirmar y cómo acaban',
+    },
+    events: {
+      label: 'Eventos',
+      hint: 'Recordatorios, cambios y plazas de la lista de espera',
+    },
+    club: {
+      label: 'Club',
+      hint: 'Noticias, solicitudes y aprobaciones',
+    },
+    social: {
+      label: 'Miembros',
+      hint: 'Contactos, invitaciones y equipos',
+    },
+  },
+  password: {
+    change: 'Cambiar contraseña',
+    set: 'Crear una contraseña',
+    current: 'Contraseña actual',
+    currentHint: '¿La has olvidado? Vuelve a entrar con un código y deja esto vacío.',
+    new: 'Nueva contraseña',
+    effect: 'Se cerrará la sesión en tus otros dispositivos.',
+    dropped:
+      'Tu dirección ya está confirmada. Hemos quitado la contraseña anterior y cerrado las demás sesiones, por si no eran tuyas. Crea una nueva o sigue usando códigos.',
+    skip: 'Ahora no',
+    saved: 'Contraseña guardada',
+  },
+  email: {
+    title: 'Confirmar tu correo',
+    intro: 'Demuestra que %{email} es tuyo. Así conservarás la contraseña cuando entres con un código.',
+    confirm: 'Confirmar',
+    confirmed: 'Tu correo está confirmado',
+  },
+};

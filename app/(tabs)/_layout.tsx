@@ -1,0 +1,67 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { useClub } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import { colors, fonts, useAccent } from '@/lib/theme';
+
+const BAR_HEIGHT = 58;
+
+const TABS = [
+  { name: 'index', text: 'home', icon: 'home' },
+  { name: 'courts', text: 'courts', icon: 'grid' },
+  { name: 'ranking', text: 'ranking', icon: 'podium' },
+  { name: 'events', text: 'events', icon: 'trophy' },
+  { name: 'club', text: 'club', icon: 'people' },
+  { name: 'profile', text: 'profile', icon: 'person' },
+] as const;
+
+export default function TabLayout() {
+  const { t } = useText();
+  const { accent } = useAccent();
+  const { bottom } = useSafeAreaInsets();
+  const club = useClub();
+  return (
+    <Tabs
+      // Nothing chosen in one club's tabs carries over to another's.
+      key={club.id}
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ name, text, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`common.tabs.${text}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={23} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin takes back the tab's padding, which long labels need on a narrow phone.
+  label: {
+    fontFamily: fonts.strong,
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -5,
+    maxWidth: 120,
+  },
+});

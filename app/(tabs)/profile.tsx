@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+
+import { ProfilePhoto } from '@/components/photos/ProfilePhoto';
+import { PlayerProgress } from '@/components/ranking/PlayerProgress';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Fill, Row } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { Text } from '@/components/ui/Text';
+import { Shortcuts } from '@/components/ui/Shortcuts';
+import { refreshEverything } from '@/lib/client/queryClient';
+import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+
+export default function ProfileScreen() {
+  const { t } = useText();
+  const { user } = useMe();
+  const club = useClub();
+  return (
+    <TabScreen
+      title={t('common.tabs.profile')}
+      onRefresh={refreshEverything}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('profile.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
+      <Row gap="lg">
+        <ProfilePhoto />
+        <Fill gap="xs">
+          <Text variant="title">{user.displayName}</Text>
+          <Text variant="small" tone="secondary">
+            {club.name}
+          </Text>
+          <Row wrap gap="xs">
+            <Badge label={t(`common.levels.${user.level}`)} tone="partner" />
+            {club.role === 'admin' && <Badge label={t('common.admin')} />}
+          </Row>
+        </Fill>
+      </Row>
+      <Shortcuts
+        links={[
+          { icon: 'calendar', label: t('profile.schedule'), href: '/schedule' },
+          { icon: 'people', label: t('profile.connections'), href: '/connections' },
+          { icon: 'mail', label: t('profile.invitations'), href: '/invitations' },
+        ]}
+      />
+      <PlayerProgress userId={user.id} />
+      <SectionHead title={t('profile.more')} />
+      <MenuRow icon="shirt-outline" label={t('profile.teams')} onPress={() => router.push('/teams')} />
+      <MenuRow
+        icon="link-outline"
+        label={t('profile.inviteFriend')}
+        onPress={() => router.push('/invite-link')}
+      />
+      <MenuRow icon="swap-horizontal" label={t('profile.switchClub')} onPress={() => router.push('/clubs')} />
+    </TabScreen>
+  );
+}

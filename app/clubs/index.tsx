@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { ClubListingCard } from '@/components/clubs/ClubListingCard';
+import { MyClubs } from '@/components/clubs/MyClubs';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useAdmission, useMe } from '@/lib/hooks/useMe';
+import { useClubSearch } from '@/lib/hooks/useMemberships';
+import { useText } from '@/lib/i18n';
+
+export default function ClubPickerScreen() {
+  const { t } = useText();
+  const { user } = useMe();
+  const isVisitor = useAdmission() === 'visitor';
+  const [search, setSearch] = useState('');
+  const clubs = useClubSearch(search);
+
+  return (
+    <Screen
+      title={t('account.clubs.title')}
+      scroll={false}
+      backTo={isVisitor ? null : '/'}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('profile.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+      footer={
+        <Button
+          variant="outline"
+          icon="add"
+          label={t('account.clubs.create')}
+          onPress={() => router.push('/clubs/new')}
+        />
+      }
+    >
+      <PagedList
+        query={clubs}
+        keyOf={(club) => club.id}
+        renderItem={(club) => <ClubListingCard club={club} />}
+        skeleton={<Skeleton count={3} />}
+        header={
+          <>
+            {isVisitor && (
+              <>
+                <Text variant="title" tone="accent">
+                  {t('account.clubs.welcome', { name: user.displayName })}
+                </Text>
+                <Text tone="secondary">{t('account.clubs.intro')}</Text>
+              </>
+            )}
+            <MyClubs />
+            <SectionHead title={t('account.clubs.find')} />
+            <SearchField label={t('account.clubs.search')} onSearch={setSearch} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="search"
+            title={t(search ? 'account.clubs.noMatch' : 'account.clubs.none')}
+            message={t(search ? 'account.clubs.noMatchHint' : 'account.clubs.noneHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

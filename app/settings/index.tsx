@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+
+import { AccountExits } from '@/components/account/AccountExits';
+import { LanguageChips } from '@/components/account/LanguageChips';
+import { AccentPicker } from '@/components/settings/AccentPicker';
+import { PreferenceToggle } from '@/components/settings/PreferenceToggle';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { toastProblem } from '@/components/ui/Toast';
+import { useUpdateMe } from '@/lib/hooks/useAccount';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import { useCurrentClub } from '@/store/useCurrentClub';
+
+export default function SettingsScreen() {
+  const { t } = useText();
+  const { user } = useMe();
+  const club = useCurrentClub((current) => current.club);
+  const update = useUpdateMe();
+
+  return (
+    <Screen title={t('profile.settings')} backTo="/profile">
+      <MenuRow
+        icon="person-outline"
+        label={t('profile.nameAndLevel')}
+        detail={`${user.displayName} · ${t(`common.levels.${user.level}`)}`}
+        onPress={() => router.push('/settings/profile')}
+      />
+      <MenuRow
+        icon="notifications-outline"
+        label={t('profile.notifications.title')}
+        onPress={() => router.push('/settings/notifications')}
+      />
+      <MenuRow
+        icon="key-outline"
+        label={t(user.hasPassword ? 'profile.password.change' : 'profile.password.set')}
+        detail={user.email}
+        onPress={() => router.push('/settings/password')}
+      />
+      {!user.emailProven && (
+        <MenuRow
+          icon="mail-unread-outline"
+          label={t('profile.email.title')}
+          onPress={() => router.push('/settings/email')}
+        />
+      )}
+      <MenuRow
+        icon="swap-horizontal"
+        label={t('profile.switchClub')}
+        detail={club?.name}
+        onPress={() => router.push('/clubs')}
+      />
+
+      <SectionHead title={t('profile.otherMembers')} />
+      <Card>
+        <PreferenceToggle
+          label={t('profile.connectionsOnly')}
+          hint={t('profile.connectionsOnlyHint')}
+          saved={user.invitesFromConnectionsOnly}
+          change={(invitesFromConnectionsOnly) => ({ invitesFromConnectionsOnly })}
+        />
+      </Card>
+      {club && (
+        <MenuRow icon="ban-outline" label={t('profile.blocked')} onPress={() => router.push('/blocked')} />
+      )}
+
+      <SectionHead title={t('profile.appearance')} />
+      <LanguageChips
+        onChange={(language) =>
+          update.mutate({ language }, { onError: ({ problem }) => toastProblem(problem) })
+        }
+      />
+      <AccentPicker />
+
+      <SectionHead title={t('profile.about')} />
+      <MenuRow
+        icon="lock-closed-outline"
+        label={t('account.privacy')}
+        onPress={() => router.push('/privacy')}
+      />
+      <MenuRow
+        icon="document-text-outline"
+        label={t('account.terms')}
+        onPress={() => router.push('/terms')}
+      />
+
+      <SectionHead title={t('profile.account')} />
+      <AccountExits offersLeave />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ComponentProps } from 'react';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { TextField } from '@/components/ui/TextField';
+import { useText } from '@/lib/i18n';
+import { type Level, levelSchema } from '@/types/people';
+
+type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
+
+export function EmailField(props: Props) {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('account.email')}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('account.password')}
+      hint={isNew ? t('account.passwordHint') : undefined}
+      secureTextEntry
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function NameField(props: Props) {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('account.name')}
+      hint={t('account.nameHint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function CodeField(props: Props) {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('account.code.label')}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      autoFocus
+      {...props}
+    />
+  );
+}
+
+export function LevelField(props: { value: Level; onChange: (level: Level) => void }) {
+  const { t } = useText();
+  const options = levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) }));
+  return <ChipGroup label={t('common.level')} options={options} {...props} />;
+}

@@ -1,0 +1,46 @@
+import { type Href, useGlobalSearchParams, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { isAppPath, startOver } from '@/components/ui/navigation';
+import { useAdmission } from '@/lib/hooks/useMe';
+import { audienceOf, detourFor } from '@/lib/rules/routeAccess';
+import { useSession } from '@/store/useSession';
+
+import { StartingScreen } from './StartingScreen';
+
+interface Props {
+  routeName: string;
+  children: ReactNode;
+}
+
+/** Wraps every screen of the root stack, so none renders for someone who may not see it. */
+export function RouteGuard({ routeName, children }: Props) {
+  const admission = useAdmission();
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(false);
+  const audience = audienceOf(routeName);
+
+  if (audience === 'anyone') return children;
+  if (admission === 'loading') return <StartingScreen />;
+  const detour = detourFor(audience, admission);
+  if (detour)
+    return isFocused && <Detour to={detour} fromSignIn={audience === 'guests'} wasShown={wasShown} />;
+  if (!wasShown) setWasShown(true);
+  return children;
+}
+
+function Detour({ to, fromSignIn, wasShown }: { to: Href; fromSignIn: boolean; wasShown: boolean }) {
+  const here = useUnstableGlobalHref();
+  const { next } = useGlobalSearchParams();
+  const wasRevoked = useSession((session) => session.wasRevoked);
+
+  const leave = useEffectEvent(() => {
+    // A deep link or an interrupted visit resumes after sign-in. Signing out on purpose starts afresh.
+    const resumes = to === '/sign-in' && here !== '/' && (wasRevoked || !wasShown);
+    if (resumes) startOver({ pathname: '/sign-in', params: { next: here } });
+    else startOver(fromSignIn && isAppPath(next) ? next : to);
+  });
+  useEffect(() => leave(), [to]);
+
+  return null;
+}
