@@ -129,7 +129,7 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
           {rated && (
             <Chip
               label={t('matches.record.fairTeams')}
-              icon="scale-outline"
+              icon="git-compare-outline"
               onPress={() => makeFair(rated)}
             />
           )}

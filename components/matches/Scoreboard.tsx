@@ -58,7 +58,7 @@ function SideLine({ match, side, large }: { match: Match; side: Side; large?: bo
     </Row>
   ));
   const points = (
-    <Row gap="xs" wrap={isStacked}>
+    <Row gap={isStacked ? 'xs' : 'sm'} wrap={isStacked}>
       {pointsFor(match, side).map(({ own, other }, set) => (
         <Text
           key={set}

@@ -37,11 +37,21 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
   const [addedIndex, setAddedIndex] = useState<number>();
   const { problem } = readScore(sets);
 
+  function addSetTo(current: TypedSet[]) {
+    setAddedIndex(current.length);
+    onChange([...current, BLANK_SET]);
+  }
+
+  /** Two digits move on to the next empty box, and level sets bring up the decider. */
   function type(index: number, side: keyof TypedSet, typed: string) {
     const score = cleanScore(typed);
-    onChange(sets.map((set, other) => (other === index ? { ...set, [side]: score } : set)));
+    const updated = sets.map((set, other) => (other === index ? { ...set, [side]: score } : set));
+    const isWhole = score.length === 2;
+    const endsLevel = index === sets.length - 1 && readScore(updated).problem?.code === 'sets_level';
+    if (isWhole && endsLevel) return addSetTo(updated);
+    onChange(updated);
     const next = side === 'a' ? { index, side: 'b' as const } : { index: index + 1, side: 'a' as const };
-    if (score.length === 2 && sets[next.index]?.[next.side] === '')
+    if (isWhole && sets[next.index]?.[next.side] === '')
       inputs.current.get(`${next.index}${next.side}`)?.focus();
   }
 
@@ -119,10 +129,7 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
             icon="add"
             variant="plain"
             compact
-            onPress={() => {
-              setAddedIndex(sets.length);
-              onChange([...sets, BLANK_SET]);
-            }}
+            onPress={() => addSetTo(sets)}
           />
         )}
       </Column>

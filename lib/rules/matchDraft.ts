@@ -42,7 +42,7 @@ const playable = (person?: Person) => (person && !isFormerMember(person) ? perso
 export function draftWith(format: MatchFormat, others: readonly Person[]): MatchDraft {
   const seats: MatchDraft['seats'] = { partner: null, opponent: null, secondOpponent: null };
   openSeats(format).forEach((seat, index) => (seats[seat] = playable(others[index])));
-  return { format, seats, sets: [BLANK_SET], played: null };
+  return { format, seats, sets: [BLANK_SET, BLANK_SET], played: null };
 }
 
 /** Everyone by seat, the recorder first; null while a seat is empty. */

@@ -48,7 +48,7 @@ export const matches = {
     void: 'This match does not count for ratings or statistics.',
     changes: 'Rating changes',
     changesIfConfirmed: 'If confirmed now',
-    working: 'K %{k} × (%{score} − %{expected}) = %{change}',
+    working: 'K %{k} × (%{score} − %{expected}) ≈ %{change}',
     formula:
       'Change = K × (result − expected score), rounded. A win is 1 and a loss 0. K is 40 for a player’s first five matches, then 24.',
     expectation: 'The expected score comes from each side’s average rating: %{a} against %{b}.',

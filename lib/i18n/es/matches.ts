@@ -53,7 +53,7 @@ export const matches: typeof english = {
     void: 'Este partido no cuenta para la puntuación ni las estadísticas.',
     changes: 'Cambios de puntuación',
     changesIfConfirmed: 'Si se confirma ahora',
-    working: 'K %{k} × (%{score} − %{expected}) = %{change}',
+    working: 'K %{k} × (%{score} − %{expected}) ≈ %{change}',
     formula:
       'Cambio = K × (resultado − resultado esperado), redondeado. Ganar vale 1 y perder 0. K es 40 en los cinco primeros partidos y después 24.',
     expectation: 'El resultado esperado sale de la puntuación media de cada lado: %{a} contra %{b}.',

@@ -52,7 +52,7 @@ export const matches: typeof english = {
     void: 'Questa partita non conta per il rating né per le statistiche.',
     changes: 'Variazioni di rating',
     changesIfConfirmed: 'Se confermata ora',
-    working: 'K %{k} × (%{score} − %{expected}) = %{change}',
+    working: 'K %{k} × (%{score} − %{expected}) ≈ %{change}',
     formula:
       'Variazione = K × (risultato − risultato atteso), arrotondata. Una vittoria vale 1, una sconfitta 0. K è 40 nelle prime cinque partite, poi 24.',
     expectation: 'Il risultato atteso viene dal rating medio di ogni lato: %{a} contro %{b}.',
