@@ -1,18 +1,34 @@
+import { AdminEntry } from '@/components/admin/AdminEntry';
+import { FirstSteps } from '@/components/home/FirstSteps';
+import { Greeting } from '@/components/home/Greeting';
 import { PendingAnswers } from '@/components/invitations/PendingAnswers';
 import { MatchesToConfirm } from '@/components/matches/MatchesToConfirm';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { RatingCard } from '@/components/ranking/RatingCard';
+import { Shortcuts } from '@/components/ui/Shortcuts';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { refreshEverything } from '@/lib/client/queryClient';
+import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
 export default function HomeScreen() {
   const { t } = useText();
+  const isAdmin = useClub().role === 'admin';
   return (
     <TabScreen title={t('common.tabs.home')} onRefresh={refreshEverything}>
-      <PushBanner />
+      <Greeting />
+      <Shortcuts
+        links={[
+          { icon: 'grid', label: t('home.book'), href: '/courts' },
+          { icon: 'people', label: t('home.sessions'), href: '/sessions' },
+          { icon: 'calendar', label: t('profile.schedule'), href: '/schedule' },
+        ]}
+      />
+      {isAdmin && <AdminEntry />}
+      {isAdmin && <FirstSteps />}
       <MatchesToConfirm />
       <PendingAnswers />
+      <PushBanner />
       <RatingCard />
     </TabScreen>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AdminEntry } from '@/components/admin/AdminEntry';
 import { ProfilePhoto } from '@/components/photos/ProfilePhoto';
 import { PlayerProgress } from '@/components/ranking/PlayerProgress';
 import { Badge } from '@/components/ui/Badge';
@@ -7,9 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionHead } from '@/components/ui/SectionHead';
+import { Shortcuts } from '@/components/ui/Shortcuts';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
-import { Shortcuts } from '@/components/ui/Shortcuts';
 import { refreshEverything } from '@/lib/client/queryClient';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
@@ -50,14 +51,11 @@ export default function ProfileScreen() {
           { icon: 'mail', label: t('profile.invitations'), href: '/invitations' },
         ]}
       />
+      {club.role === 'admin' && <AdminEntry />}
       <PlayerProgress userId={user.id} />
       <SectionHead title={t('profile.more')} />
       <MenuRow icon="shirt-outline" label={t('profile.teams')} onPress={() => router.push('/teams')} />
-      <MenuRow
-        icon="link-outline"
-        label={t('profile.inviteFriend')}
-        onPress={() => router.push('/invite-link')}
-      />
+      <MenuRow icon="link-outline" label={t('home.invite')} onPress={() => router.push('/invite-link')} />
       <MenuRow icon="swap-horizontal" label={t('profile.switchClub')} onPress={() => router.push('/clubs')} />
     </TabScreen>
   );

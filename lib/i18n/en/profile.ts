@@ -5,7 +5,6 @@ export const profile = {
   connections: 'Connections',
   invitations: 'Invitations',
   teams: 'Teams',
-  inviteFriend: 'Invite a friend to the club',
   more: 'More',
   switchClub: 'Switch or join a club',
   nameAndLevel: 'Name and level',

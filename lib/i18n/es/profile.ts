@@ -7,7 +7,6 @@ export const profile: typeof english = {
   connections: 'Contactos',
   invitations: 'Invitaciones',
   teams: 'Equipos',
-  inviteFriend: 'Invitar a alguien al club',
   more: 'Más',
   switchClub: 'Cambiar de club o unirse a otro',
   nameAndLevel: 'Nombre y nivel',

@@ -7,7 +7,6 @@ export const profile: typeof english = {
   connections: 'Contatti',
   invitations: 'Inviti',
   teams: 'Squadre',
-  inviteFriend: 'Invita qualcuno nel club',
   more: 'Altro',
   switchClub: 'Cambia club o entra in un altro',
   nameAndLevel: 'Nome e livello',

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+
+import { Row } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { Tile } from '@/components/ui/Tile';
+import { useWaitingCounts } from '@/lib/hooks/useAdmin';
+import { useText } from '@/lib/i18n';
+
+const QUEUES = [
+  { queue: 'requests', href: '/admin/members?show=requests' },
+  { queue: 'disputes', href: '/admin/disputes' },
+  { queue: 'reports', href: '/admin/reports' },
+] as const;
+
+const SECTIONS = [
+  {
+    section: 'play',
+    pages: [
+      { page: 'courts', icon: 'grid-outline' },
+      { page: 'hours', icon: 'time-outline' },
+      { page: 'blocks', icon: 'rainy-outline' },
+      { page: 'events', icon: 'trophy-outline' },
+    ],
+  },
+  {
+    section: 'people',
+    pages: [
+      { page: 'members', icon: 'people-outline' },
+      { page: 'links', icon: 'link-outline' },
+    ],
+  },
+  {
+    section: 'club',
+    pages: [
+      { page: 'news', icon: 'newspaper-outline' },
+      { page: 'club', icon: 'information-circle-outline' },
+      { page: 'audit', icon: 'receipt-outline' },
+    ],
+  },
+] as const;
+
+export default function AdminScreen() {
+  const { t } = useText();
+  const waiting = useWaitingCounts();
+  return (
+    <Screen title={t('admin.title')} onRefresh={waiting.refetch}>
+      <SectionHead title={t('admin.sections.waiting')} />
+      <QueryView query={waiting}>
+        {(counts) => (
+          <Row equal>
+            {QUEUES.map(({ queue, href }) => (
+              <Tile
+                key={queue}
+                value={counts[queue]}
+                label={t(`admin.tiles.${queue}`)}
+                tone={counts[queue] > 0 ? 'accent' : 'muted'}
+                onPress={() => router.push(href)}
+              />
+            ))}
+          </Row>
+        )}
+      </QueryView>
+      {SECTIONS.map(({ section, pages }) => (
+        <Fragment key={section}>
+          <SectionHead title={t(`admin.sections.${section}`)} />
+          {pages.map(({ page, icon }) => (
+            <MenuRow
+              key={page}
+              icon={icon}
+              label={t(`admin.pages.${page}`)}
+              onPress={() => router.push(`/admin/${page}`)}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { PagedList } from '@/components/ui/PagedList';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useDirectory } from '@/lib/hooks/useDirectory';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import type { Member } from '@/types/members';
+
+import { type MemberChange, MemberChangeDialog } from './MemberChangeDialog';
+
+export function MemberRoster({ header }: { header: ReactNode }) {
+  const { t } = useText();
+  const { date } = useClubTime();
+  const [q, setSearch] = useState('');
+  const members = useDirectory({ q });
+  const [chosen, setChosen] = useState<Member | null>(null);
+  return (
+    <>
+      <PagedList
+        query={members}
+        keyOf={({ user }) => user.id}
+        header={
+          <>
+            {header}
+            <SearchField label={t('admin.members.search')} onSearch={setSearch} />
+          </>
+        }
+        renderItem={(member) => (
+          <PersonRow
+            person={member.user}
+            detail={member.joinedAt ? t('admin.members.since', { date: date(member.joinedAt) }) : undefined}
+            trailing={member.role === 'admin' && <Badge label={t('common.admin')} />}
+            onPress={() => setChosen(member)}
+          />
+        )}
+        empty={<EmptyState icon="search" title={t('common.noResults')} />}
+      />
+      {chosen && <MemberSheet member={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+function MemberSheet({ member: { user, role }, onClose }: { member: Member; onClose: () => void }) {
+  const { t } = useText();
+  const isMe = useMe().user.id === user.id;
+  const [change, setChange] = useState<MemberChange | null>(null);
+  const roleChange = role === 'admin' ? 'demote' : 'promote';
+
+  function openProfile() {
+    onClose();
+    router.push(`/member/${user.id}`);
+  }
+
+  return (
+    <Sheet visible title={user.displayName} onClose={onClose}>
+      <MenuRow icon="person-outline" label={t('admin.members.profile')} onPress={openProfile} />
+      <MenuRow
+        icon="shield-outline"
+        label={t(`admin.members.${roleChange}.action`)}
+        onPress={() => setChange(roleChange)}
+      />
+      {!isMe && (
+        <MenuRow
+          danger
+          icon="person-remove-outline"
+          label={t('admin.members.remove.action')}
+          onPress={() => setChange('remove')}
+        />
+      )}
+      {change && (
+        <MemberChangeDialog person={user} change={change} onDone={onClose} onClose={() => setChange(null)} />
+      )}
+    </Sheet>
+  );
+}

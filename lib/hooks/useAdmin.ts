@@ -1,0 +1,14 @@
+import { auditEndpoints } from '@/types/audit';
+import { memberEndpoints } from '@/types/members';
+
+import { usePagedRead, useRead, useWrite } from './useEndpoint';
+
+export const useWaitingCounts = () => useRead(memberEndpoints.waiting, {});
+
+export const useJoinRequests = () => usePagedRead(memberEndpoints.list, { status: 'pending' });
+
+export const useChangeMember = () => useWrite(memberEndpoints.update);
+
+export const useAuditLog = () => usePagedRead(auditEndpoints.list, {});
+
+export const useIsAlone = () => useRead(memberEndpoints.list, { limit: 2 }).data?.items.length === 1;
