@@ -120,7 +120,7 @@ export const matchEndpoints = {
     access: 'member',
     input: moveInput,
     reply: matchSchema,
-    topics: ['matches', 'audit'],
+    topics: ['matches', 'ranking', 'audit'],
   }),
   dispute: endpoint({
     method: 'POST',

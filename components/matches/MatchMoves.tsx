@@ -64,6 +64,7 @@ function MoveButton({ match, move, compact }: { match: Match; move: MatchMove; c
           title={t(`matches.moves.${move}.title`)}
           message={t(`matches.moves.${move}.message`)}
           confirmLabel={label}
+          cancelLabel={t('common.back')}
           danger={!agrees}
           reason={move === 'withdraw' ? undefined : isRated ? 'required' : 'optional'}
           loading={request.isPending}

@@ -53,7 +53,9 @@ function Statistics({ progress }: { progress: Progress }) {
         <Row equal>
           <Tile
             value={Math.abs(streak)}
-            label={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak')}
+            label={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak', {
+              count: Math.abs(streak),
+            })}
             tone={streak > 0 ? 'success' : 'text'}
           />
           <Tile value={peak} label={t('matches.progress.peak')} />

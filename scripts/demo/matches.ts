@@ -41,7 +41,7 @@ async function playSeason(demo: Demo) {
   const { club, admin, member, others, today, travelTo, call } = demo;
   const random = repeatableRandom(2115);
   // Strongest first. The last three members are newcomers, who stay provisional.
-  const regulars = [...others.slice(0, 2), admin, ...others.slice(2, 4), member, ...others.slice(4, -3)];
+  const regulars = [...others.slice(0, 2), admin, ...others.slice(2, 6), member, ...others.slice(6, -3)];
   const newcomers = others.slice(-3, -1);
 
   for (let daysAgo = SEASON_DAYS; daysAgo > 2; daysAgo--) {
