@@ -1,0 +1,117 @@
+import { PASSWORD } from '../support/client';
+import { fireEvent, network, openApp, screen, server, waitFor } from './support';
+
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+
+test('sign-in shows problems in the chosen language, keeps the form and then opens the deep link', async () => {
+  const {
+    members: [ana],
+  } = await server.foundClub(['Ana']);
+  const app = await openApp(null, '/settings/notifications');
+
+  await press('Español', 'radio');
+  await type('Correo electrónico', ana.email.toUpperCase());
+  await press('Iniciar sesión');
+  await screen.findByText('Rellena este campo');
+  await type('Contraseña', 'not my password');
+  await press('Iniciar sesión');
+  await screen.findByText('Correo o contraseña incorrectos');
+
+  await type('Contraseña', PASSWORD);
+  await press('Iniciar sesión');
+  await waitFor(() => expect(app.getPathname()).toBe('/settings/notifications'));
+});
+
+test('a visitor finds a club without its accents, withdraws, asks again and hears of the rejection', async () => {
+  const admin = await server.signUp('Admin');
+  await admin.must('POST', '/clubs', { name: 'Beach Köln', timeZone: 'Europe/Berlin' });
+  await (
+    await server.signUp('Other')
+  ).must('POST', '/clubs', { name: 'Playa Sur', timeZone: 'Europe/Madrid' });
+  const bruno = await server.signUp('Bruno');
+  const app = await openApp(bruno, '/ranking');
+
+  await screen.findByText('Playa Sur');
+  await type('Search by club name', 'koln');
+  await waitFor(() => expect(screen.queryByText('Playa Sur')).toBeNull());
+  await press('Ask to join: Beach Köln');
+  await press('Withdraw request');
+  await press('Withdraw');
+  await waitFor(() => expect(app.getPathname()).toBe('/clubs'));
+
+  await press('Ask to join: Beach Köln');
+  await screen.findByText(/The admins of Beach Köln have your request/);
+  await admin.must('PATCH', `/members/${bruno.id}`, { status: 'rejected' });
+  await screen.findByText(/Beach Köln did not accept your request/);
+});
+
+test('a member of two clubs switches from Home', async () => {
+  const {
+    club,
+    members: [ana],
+  } = await server.foundClub(['Ana']);
+  const second = await ana.must('POST', '/clubs', { name: 'Zandvoort Smash', timeZone: 'Europe/Amsterdam' });
+  await openApp(ana);
+
+  for (const { name } of [second, club]) {
+    await press(/Switch or join a club/);
+    await press(new RegExp(`^${name}\\s*(Member|Current club)`));
+    await screen.findByRole('button', { name: `${name}: Switch or join a club` });
+  }
+});
+
+test('a toggle is saved, and flips back when it cannot be', async () => {
+  const {
+    members: [ana],
+  } = await server.foundClub(['Ana']);
+  await openApp(ana, '/settings/notifications');
+  const toggle = (name: string) => screen.findByRole('switch', { name });
+
+  fireEvent(await toggle('Matches'), 'valueChange', false);
+  await waitFor(async () =>
+    expect((await ana.must('GET', '/me')).user.notificationPrefs).toMatchObject({
+      matches: false,
+      events: true,
+    }),
+  );
+
+  network.goOffline();
+  fireEvent(await toggle('Events'), 'valueChange', false);
+  await screen.findByText(/No connection to the server/);
+  await waitFor(async () => expect(await toggle('Events')).toBeChecked());
+});
+
+test('an admin promotes and removes members, and steps down only once there is another admin', async () => {
+  const {
+    admin,
+    members: [ana],
+  } = await server.foundClub(['Ana', 'Bruno']);
+  const app = await openApp(admin, '/admin/members');
+  async function change(name: string, action: string) {
+    await press(new RegExp(`^${name}`));
+    await press(action);
+    await screen.findByRole('button', { name: 'Cancel' });
+    await press(action);
+  }
+
+  await change(admin.displayName, 'Take away admin role');
+  await screen.findByText(/A club needs an admin/);
+  await press('Cancel');
+  await press('Close');
+
+  await change('Bruno', 'Remove from club');
+  await waitFor(() => expect(screen.queryByText('Bruno')).toBeNull());
+  await change('Ana', 'Make admin');
+  await screen.findByText('Ana is now an admin');
+  await change(admin.displayName, 'Take away admin role');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+  const { items } = await ana.must('GET', '/members');
+  expect(Object.fromEntries(items.map(({ user, role }) => [user.displayName, role]))).toEqual({
+    Ana: 'admin',
+    [admin.displayName]: 'member',
+  });
+});
