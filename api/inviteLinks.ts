@@ -1,3 +1,11 @@
 import type { Routes } from '@/server/lib/http/routes';
+import { createLink, findLink, followLink, listLinks, revokeLink } from '@/server/lib/inviteLinks/links';
+import { inviteLinkEndpoints } from '@/types/inviteLinks';
 
-export function inviteLinkRoutes(routes: Routes) {}
+export function inviteLinkRoutes(routes: Routes) {
+  routes.clubWrite(inviteLinkEndpoints.create, createLink);
+  routes.clubRead(inviteLinkEndpoints.list, listLinks);
+  routes.clubWrite(inviteLinkEndpoints.revoke, revokeLink);
+  routes.anyone(inviteLinkEndpoints.preview, findLink);
+  routes.userWrite(inviteLinkEndpoints.follow, followLink);
+}

@@ -1,3 +1,13 @@
 import type { Routes } from '@/server/lib/http/routes';
+import { blockMember, listBlocked, unblockMember } from '@/server/lib/safety/blocks';
+import { closeReport, listReports, reportMember } from '@/server/lib/safety/reports';
+import { safetyEndpoints } from '@/types/safety';
 
-export function safetyRoutes(routes: Routes) {}
+export function safetyRoutes(routes: Routes) {
+  routes.clubRead(safetyEndpoints.blocked, listBlocked);
+  routes.clubWrite(safetyEndpoints.block, blockMember);
+  routes.clubWrite(safetyEndpoints.unblock, unblockMember);
+  routes.clubWrite(safetyEndpoints.report, reportMember);
+  routes.clubRead(safetyEndpoints.reports, listReports);
+  routes.clubWrite(safetyEndpoints.closeReport, closeReport);
+}

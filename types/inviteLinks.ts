@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { membershipReplySchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
-import { idSchema, instantSchema, pageInput, pageOf, queryFlag } from './fields';
+import { idSchema, instantSchema, line, pageInput, pageOf, queryFlag } from './fields';
 import { personSchema } from './people';
 
 const inviteLinkSchema = z.object({
@@ -24,7 +24,7 @@ const linkPreviewSchema = z.object({
 });
 export type LinkPreview = z.infer<typeof linkPreviewSchema>;
 
-const tokenInput = z.object({ token: z.string().trim().toLowerCase().max(100) });
+const tokenInput = z.object({ token: line(1, 100).toLowerCase() });
 
 export const inviteLinkEndpoints = {
   create: endpoint({

@@ -16,7 +16,7 @@ const ASSUMED_MINUTES = 60;
 export const mayInviteTo = (booking: Booking, userId: string, kind: Invitation['kind']) =>
   booking.owner.id === userId || (kind === 'session' && booking.isOpenSession && hasJoined(booking, userId));
 
-/** An unanswered invitation expires at its start, whether or not that has been stored yet. */
+/** An unanswered invitation expires at its start, also on a screen that loaded before then. */
 export const statusAt = ({ status, start }: Pick<Invitation, 'status' | 'start'>, now: Date) =>
   status === 'pending' && hasPassed(start, now) ? 'expired' : status;
 

@@ -10,7 +10,6 @@ export const socialErrors = {
   invitation_needs_time: 'Choose either one of your bookings or a time to propose',
   invitation_in_past: 'Choose a time that is still to come',
   invitation_too_far: 'Choose a time within the next %{days} days',
-  invitation_booking_over: 'That booking has started or was cancelled',
   invitation_other_format: 'You already proposed a match in the other format for that time',
   invitation_expired: 'This invitation has expired',
   invitation_withdrawn: 'This invitation was withdrawn',

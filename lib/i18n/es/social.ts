@@ -216,7 +216,6 @@ export const socialErrors: typeof englishErrors = {
   invitation_needs_time: 'Elige una de tus reservas o propón una hora',
   invitation_in_past: 'Elige una hora que aún no haya pasado',
   invitation_too_far: 'Elige una hora dentro de los próximos %{days} días',
-  invitation_booking_over: 'Esa reserva ya ha empezado o se ha cancelado',
   invitation_other_format: 'Ya has propuesto un partido de otro formato para esa hora',
   invitation_expired: 'Esta invitación ha caducado',
   invitation_withdrawn: 'Esta invitación se ha retirado',

@@ -218,7 +218,6 @@ export const socialErrors: typeof englishErrors = {
   invitation_needs_time: 'Scegli una tua prenotazione oppure proponi un orario',
   invitation_in_past: 'Scegli un orario non ancora passato',
   invitation_too_far: 'Scegli un orario entro i prossimi %{days} giorni',
-  invitation_booking_over: 'Quella prenotazione è già iniziata o è stata annullata',
   invitation_other_format: 'Hai già proposto una partita di un altro formato per quell’orario',
   invitation_expired: 'Questo invito è scaduto',
   invitation_withdrawn: 'Questo invito è stato ritirato',

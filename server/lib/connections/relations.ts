@@ -1,8 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db } from '../database/tables';
-
-type Row = { otherId: string };
 
 /** Subquery of the ids of a member's connections. */
 export const connectionsOf = (clubId: string, userId: string) => sql<string>`(
@@ -27,15 +25,23 @@ export const invitableBy = (clubId: string, userId: string) => sql<boolean>`(
   and (not users.invites_from_connections_only or users.id in ${connectionsOf(clubId, userId)})
 )`;
 
-export async function connectedIds(db: Db, clubId: string, userId: string) {
-  const { rows } = await sql<Row>`select other_id from ${connectionsOf(clubId, userId)} others`.execute(db);
-  return rows.map((row) => row.otherId);
+async function idsIn(db: Db, subquery: RawBuilder<string>) {
+  const { rows } = await sql<{ otherId: string }>`select other_id from ${subquery} others`.execute(db);
+  return rows.map(({ otherId }) => otherId);
 }
 
+export const connectedIds = (db: Db, clubId: string, userId: string) =>
+  idsIn(db, connectionsOf(clubId, userId));
+
+export const blockedIds = (db: Db, clubId: string, userId: string) => idsIn(db, blockedWith(clubId, userId));
+
 /** Whether either of two members blocked the other. */
-export async function blockedBetween(db: Db, clubId: string, userId: string, otherId: string) {
-  const { rows } = await sql<Row>`
-    select other_id from ${blockedWith(clubId, userId)} others where other_id = ${otherId}
-  `.execute(db);
-  return rows.length > 0;
-}
+export const blockedBetween = async (db: Db, clubId: string, userId: string, otherId: string) =>
+  (await blockedIds(db, clubId, userId)).includes(otherId);
+
+/** Condition on a row with `from_id` and `to_id`: it is between these two, in either direction. */
+export const isBetween = (userId: string, otherId: string) =>
+  sql<boolean>`((from_id = ${userId} and to_id = ${otherId}) or (from_id = ${otherId} and to_id = ${userId}))`;
+
+/** Condition on a row with `from_id` and `to_id`: this member is at one end. */
+export const involves = (userId: string) => sql<boolean>`(from_id = ${userId} or to_id = ${userId})`;

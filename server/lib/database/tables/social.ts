@@ -24,7 +24,7 @@ export interface SocialTables {
     id: Generated<string>;
     seq: Generated<number>;
     kind: Invitation['kind'];
-    status: Invitation['status'];
+    status: Exclude<Invitation['status'], 'expired'>;
     bookingId: string | null;
     format: Invitation['format'];
     startsAt: Instant;
