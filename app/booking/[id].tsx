@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { BookingOverview } from '@/components/booking/BookingOverview';
+import { BookingStepButton } from '@/components/booking/BookingStepButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useBooking } from '@/lib/hooks/useBookings';
+import { useMe } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
+import { useText } from '@/lib/i18n';
+import { bookingStep } from '@/lib/rules/bookingSteps';
+
+export default function BookingScreen() {
+  const { t } = useText();
+  const query = useBooking(useLocalSearchParams<{ id: string }>().id);
+  const userId = useMe().user.id;
+  const now = useNow();
+  const booking = query.data;
+  const step = booking && bookingStep(booking, userId, now);
+  return (
+    <Screen
+      title={t(booking?.isOpenSession ? 'booking.book.openSession' : 'booking.detail.title')}
+      backTo="/courts"
+      onRefresh={query.refetch}
+      footer={booking && step && step !== 'cancel' && <BookingStepButton booking={booking} step={step} />}
+    >
+      <QueryView query={query} skeleton={<Skeleton count={2} />}>
+        {(detail) => <BookingOverview booking={detail} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+
+import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { useNextBooking } from '@/lib/hooks/useSchedule';
+import { useText } from '@/lib/i18n';
+
+import { BookingCard } from './BookingCard';
+
+export function NextBookingCard() {
+  const { t } = useText();
+  const query = useNextBooking();
+  return (
+    <Column gap="sm">
+      <SectionHead
+        title={t('booking.schedule.nextBooking')}
+        action={{ label: t('booking.schedule.title'), onPress: () => router.push('/schedule') }}
+      />
+      <QueryView query={query}>
+        {({ next }) =>
+          next ? (
+            <BookingCard booking={next} highlight="accent" />
+          ) : (
+            <MenuRow
+              icon="add-circle"
+              label={t('booking.schedule.bookCourt')}
+              detail={t('booking.schedule.noBooking')}
+              onPress={() => router.navigate('/courts')}
+            />
+          )
+        }
+      </QueryView>
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import { FactRow } from '@/components/ui/FactRow';
+import { useMe } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
+import { useText } from '@/lib/i18n';
+import { bookingStep } from '@/lib/rules/bookingSteps';
+import type { BookingDetail } from '@/types/bookings';
+import { levelSchema } from '@/types/people';
+
+import { BookingCard } from './BookingCard';
+import { JoinButton } from './JoinButton';
+
+/** An open session in a list, with how strong its players are. */
+export function SessionCard({ session }: { session: BookingDetail }) {
+  const { t } = useText();
+  const canJoin = bookingStep(session, useMe().user.id, useNow()) === 'join';
+  const people = [session.owner, ...session.players];
+  const levels = levelSchema.options.filter((level) => people.some((person) => person.level === level));
+  const ratings = people.map(({ rating }) => rating);
+  const ratingRange = [...new Set([Math.min(...ratings), Math.max(...ratings)])].join('–');
+  return (
+    <BookingCard booking={session} actions={canJoin && <JoinButton booking={session} inList />}>
+      <FactRow
+        icon="stats-chart-outline"
+        text={`${levels.map((level) => t(`common.levels.${level}`)).join(', ')} · ${ratingRange}`}
+      />
+    </BookingCard>
+  );
+}

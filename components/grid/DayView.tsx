@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView, type ViewableQuery } from '@/components/ui/QueryView';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useClub } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import type { GridPiece } from '@/lib/rules/gridLayout';
+import { COLUMN_WIDTH, space } from '@/lib/theme';
+import type { Availability, Court } from '@/types/courts';
+
+import { CourtGrid } from './CourtGrid';
+
+interface Props {
+  query: ViewableQuery<Availability>;
+  openAt?: string;
+  onPick: (court: Court, piece: GridPiece) => void;
+  onFindFree: () => void;
+}
+
+const hasCells = ({ courts, slots, closedSlots }: Availability) =>
+  courts.length > 0 && slots.length + closedSlots.length > 0;
+
+/** The grid of a day, or the reason why there is none. */
+export function DayView({ query, openAt, onPick, onFindFree }: Props) {
+  const { t } = useText();
+  const isAdmin = useClub().role === 'admin';
+  const [lastDay, setLastDay] = useState(query.data);
+  if (query.data && query.data.date !== lastDay?.date) setLastDay(query.data);
+
+  const shown = query.data ?? (query.error ? undefined : lastDay);
+  if (shown && hasCells(shown)) {
+    return <CourtGrid day={shown} loading={!query.data} openAt={query.data && openAt} onPick={onPick} />;
+  }
+
+  const reason = ({ courts }: Availability): ReactNode =>
+    courts.length === 0 ? (
+      <EmptyState
+        icon="grid-outline"
+        title={t('booking.grid.noCourts')}
+        message={t(isAdmin ? 'booking.grid.noCourtsAdmin' : 'booking.grid.noCourtsMember')}
+        action={
+          isAdmin
+            ? { label: t('booking.grid.addCourt'), onPress: () => router.push('/admin/courts') }
+            : undefined
+        }
+      />
+    ) : (
+      <EmptyState
+        icon="moon-outline"
+        title={t('booking.grid.closedDay')}
+        message={t('booking.grid.closedDayMessage')}
+        action={{ label: t('booking.nextFree.title'), onPress: onFindFree }}
+      />
+    );
+  return (
+    <ScrollView contentContainerStyle={styles.message}>
+      <QueryView query={query} skeleton={<Skeleton count={4} />}>
+        {reason}
+      </QueryView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH, padding: space.lg },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/lib/i18n';
+import { colors, radius } from '@/lib/theme';
+
+import { MAX_TEXT_SCALE } from './gridMeasures';
+
+const TAG_ROOM = 40;
+
+export function NowLine({ top }: { top: number }) {
+  return <View style={[styles.line, { top: top - 1 }]} />;
+}
+
+/** The time, at the line's left end. */
+export function NowTag({ top, time }: { top: number; time: string }) {
+  const { t } = useText();
+  return (
+    <View style={[styles.room, { top: Math.max(top, TAG_ROOM / 4) - TAG_ROOM / 2 }]}>
+      <View accessible role="img" aria-label={t('booking.grid.now', { time })} style={styles.tag}>
+        <Text variant="tiny" tone="onAccent" tabular center maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {time}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+  room: { position: 'absolute', left: 6, right: 0, height: TAG_ROOM, justifyContent: 'center' },
+  tag: { paddingVertical: 2, borderRadius: radius.pill, backgroundColor: colors.text },
+});

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { List } from '@/components/ui/List';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { Text } from '@/components/ui/Text';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useScheduleBetween } from '@/lib/hooks/useSchedule';
+import { useText } from '@/lib/i18n';
+import { daysTouched, shiftDay } from '@/lib/rules/clubTime';
+import type { ScheduleEntry } from '@/types/schedule';
+
+import { renderEntry } from './ScheduleEntryCard';
+
+export function ScheduleCalendar() {
+  const { t } = useText();
+  const time = useClubTime();
+  const [date, setDate] = useState(time.today);
+  const firstDay = `${date.slice(0, 7)}-01`;
+  const query = useScheduleBetween(firstDay, shiftDay(firstDay, 30));
+  const entries = query.data?.items ?? [];
+  const daysOf = (entry: ScheduleEntry) =>
+    entry.kind === 'invitation' ? [time.dayOf(entry.start)] : daysTouched(entry, time.timeZone);
+  const bookCourt = {
+    label: t('booking.schedule.bookCourt'),
+    onPress: () => router.navigate({ pathname: '/courts', params: { date } }),
+  };
+
+  return (
+    <List
+      header={
+        <>
+          <MonthCalendar value={date} onChange={setDate} onMonthChange={setDate} marked={entries.flatMap(daysOf)} />
+          <SectionHead title={time.day(date)} action={date >= time.today ? bookCourt : undefined} />
+        </>
+      }
+      items={entries.filter((entry) => daysOf(entry).includes(date))}
+      keyOf={({ id }) => id}
+      renderItem={renderEntry}
+      onRefresh={query.refetch}
+      empty={
+        <QueryView query={query}>{() => <Text tone="muted">{t('booking.schedule.nothingThatDay')}</Text>}</QueryView>
+      }
+    />
+  );
+}

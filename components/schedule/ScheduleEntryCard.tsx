@@ -1,0 +1,22 @@
+import { BookingCard } from '@/components/booking/BookingCard';
+import { BookingStepButton } from '@/components/booking/BookingStepButton';
+import { RegistrationCard } from '@/components/events/RegistrationCard';
+import { useMe } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
+import { bookingStep } from '@/lib/rules/bookingSteps';
+import type { ScheduleEntry } from '@/types/schedule';
+
+import { AgreedMatchCard } from './AgreedMatchCard';
+
+function ScheduleEntryCard({ entry }: { entry: ScheduleEntry }) {
+  const userId = useMe().user.id;
+  const now = useNow();
+  if (entry.kind === 'registration') return <RegistrationCard event={entry.event} />;
+  if (entry.kind === 'invitation') return <AgreedMatchCard entry={entry} />;
+  const { booking } = entry;
+  const step = bookingStep(booking, userId, now);
+  return <BookingCard booking={booking} actions={step && <BookingStepButton booking={booking} step={step} compact />} />;
+}
+
+// The key keeps a recycled row from carrying an open dialog over to another entry.
+export const renderEntry = (entry: ScheduleEntry) => <ScheduleEntryCard key={entry.id} entry={entry} />;

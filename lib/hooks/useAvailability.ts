@@ -1,0 +1,53 @@
+import { useEffect, useMemo } from 'react';
+
+import { daysTouched, shiftDay } from '@/lib/rules/clubTime';
+import { isConfirmed, withSlotChange } from '@/lib/rules/slotChanges';
+import type { Booking } from '@/types/bookings';
+import { courtEndpoints } from '@/types/courts';
+import type { SlotChanged } from '@/types/slotEvents';
+
+import { patchRead, prefetch, useRead } from './useEndpoint';
+import { onLiveEvent } from './useLiveEvent';
+import { useRefreshOnSlotChange } from './useRefreshOnSlotChange';
+
+function patchDay({ date, ...change }: Omit<SlotChanged, 'type'>) {
+  patchRead(courtEndpoints.availability, { date }, (day) => withSlotChange(day, change));
+}
+
+onLiveEvent('slot.changed', patchDay);
+
+/** Puts the reply to the member's own write in the grid, so that it shows even while the socket is down. */
+export function showInGrid(booking: Booking, timeZone: string) {
+  for (const date of daysTouched(booking, timeZone)) patchDay({ date, booking });
+}
+
+export const prefetchDay = (date: string) => prefetch(courtEndpoints.availability, { date });
+
+/** One day of the grid, kept current by the live channel. */
+export function useAvailability(date: string) {
+  const { data: cached, error, isPending, refetch } = useRead(courtEndpoints.availability, { date });
+  const data = useMemo(
+    () =>
+      cached && {
+        ...cached,
+        bookings: cached.bookings.filter(isConfirmed),
+        blocks: cached.blocks.filter(isConfirmed),
+      },
+    [cached],
+  );
+  return { data, error, isPending, refetch };
+}
+
+/** Loads the following day once this one is in, so that the two never compete on a weak signal. */
+export function useNextDayPrefetch(date: string, isLoaded: boolean) {
+  useEffect(() => {
+    if (isLoaded) prefetchDay(shiftDay(date, 1));
+  }, [date, isLoaded]);
+}
+
+export function useNextFreeCourts(minutes: number) {
+  const query = useRead(courtEndpoints.nextFree, { minutes });
+  const lastListed = query.data?.items.at(-1)?.date;
+  useRefreshOnSlotChange(courtEndpoints.nextFree, { minutes }, ({ date }) => !lastListed || date <= lastListed);
+  return query;
+}

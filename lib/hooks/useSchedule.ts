@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { hasPassed } from '@/lib/rules/ranges';
+import { PAGE_MAX } from '@/types/fields';
+import { scheduleEndpoints } from '@/types/schedule';
+
+import { usePagedRead, useRead } from './useEndpoint';
+import { useNow } from './useNow';
+
+export const useSchedule = (when: 'upcoming' | 'past') => usePagedRead(scheduleEndpoints.list, { when });
+
+/** Everything in the member's schedule from one club-local day to another. */
+export const useScheduleBetween = (from: string, to: string) =>
+  useRead(scheduleEndpoints.list, { from, to, limit: PAGE_MAX });
+
+/** More than one is loaded, so that the following one takes over when this one ends, also offline. */
+const BOOKINGS_AHEAD = 3;
+
+export function useNextBooking() {
+  const now = useNow();
+  const { data, error, isPending, refetch } = useRead(scheduleEndpoints.list, {
+    bookingsOnly: true,
+    limit: BOOKINGS_AHEAD,
+  });
+  const bookings = data?.items.flatMap((entry) => (entry.kind === 'booking' ? [entry.booking] : []));
+  const next = bookings?.find(({ end }) => !hasPassed(end, now));
+  const hasOneEnded = next !== bookings?.[0];
+  useEffect(() => {
+    if (hasOneEnded) void refetch();
+  }, [hasOneEnded, refetch]);
+  return { data: data && { next }, error, isPending, refetch };
+}

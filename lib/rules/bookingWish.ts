@@ -1,0 +1,46 @@
+import type { Booking, CourtTime } from '@/types/bookings';
+import type { Availability } from '@/types/courts';
+import type { ScheduleEntry } from '@/types/schedule';
+
+import { dayOf, daysBetween, sameTimeAfterDays } from './clubTime';
+import { playingTime } from './invitations';
+import { hasPassed, minutesOf, overlaps } from './ranges';
+
+/** A court and a start that a member has picked, with a length if they already chose one. */
+export interface Wish {
+  courtId: string;
+  courtName: string;
+  start: string;
+  minutes?: number;
+}
+
+/** What a booking is made for: an agreed match that needs a court, or members to invite next. */
+export interface BookingPurpose {
+  invitationId?: string;
+  inviteUserId?: string;
+}
+
+export const wishFor = (time: CourtTime & { courtName: string }): Wish => ({
+  courtId: time.courtId,
+  courtName: time.courtName,
+  start: time.start,
+  minutes: minutesOf(time),
+});
+
+/** The member's own booking that grants a wish. It shows that a write went through, whatever became of its reply. */
+export const grantedBy = (bookings: Booking[], wish: Wish, userId: string) =>
+  bookings.find(({ courtId, start, owner }) => courtId === wish.courtId && start === wish.start && owner.id === userId);
+
+export const isTaken = ({ bookings, blocks }: Availability, time: CourtTime) =>
+  [...bookings, ...blocks].some((taken) => taken.courtId === time.courtId && overlaps(taken, time));
+
+/** The first entry of a schedule that falls in a time, other than the match that the time is for. */
+export const clashOf = (schedule: ScheduleEntry[], time: CourtTime, { invitationId }: BookingPurpose) =>
+  schedule.find((entry) => entry.id !== invitationId && overlaps(playingTime(entry), time));
+
+/** The same weekday and wall-clock time a week on, or for an older booking, the first such time still to come. */
+export function nextWeeklyStart(start: string, now: Date, timeZone: string) {
+  const weeksAgo = Math.floor(daysBetween(dayOf(start, timeZone), dayOf(now, timeZone)) / 7);
+  const next = sameTimeAfterDays(start, 7 * Math.max(1, weeksAgo), timeZone);
+  return hasPassed(next, now) ? sameTimeAfterDays(start, 7 * (weeksAgo + 1), timeZone) : next;
+}
