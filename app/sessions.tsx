@@ -26,7 +26,12 @@ export default function OpenSessionsScreen() {
         keyOf={({ id }) => id}
         renderItem={(session) => <SessionCard session={session} />}
         header={
-          <Segments label={t('booking.schedule.view')} options={options} value={connections} onChange={setConnections} />
+          <Segments
+            label={t('booking.schedule.view')}
+            options={options}
+            value={connections}
+            onChange={setConnections}
+          />
         }
         skeleton={<Skeleton count={3} />}
         empty={

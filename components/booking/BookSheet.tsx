@@ -60,7 +60,12 @@ export function BookSheet({ wish, purpose = {}, onBooked, onClose }: Props) {
             label={t('booking.book.invite')}
             onPress={() => leaveFor({ pathname: '/invite', params: invite })}
           />
-          <Button compact variant="outline" label={t('booking.book.see')} onPress={() => leaveFor(`/booking/${booked.id}`)} />
+          <Button
+            compact
+            variant="outline"
+            label={t('booking.book.see')}
+            onPress={() => leaveFor(`/booking/${booked.id}`)}
+          />
         </Row>
       </Sheet>
     );
@@ -106,7 +111,10 @@ export function BookSheet({ wish, purpose = {}, onBooked, onClose }: Props) {
                 icon="ban"
                 label={t('booking.book.blockInstead')}
                 onPress={() =>
-                  leaveFor({ pathname: '/admin/blocks', params: { courtId: wanted.courtId, start: wanted.start } })
+                  leaveFor({
+                    pathname: '/admin/blocks',
+                    params: { courtId: wanted.courtId, start: wanted.start },
+                  })
                 }
               />
             )}

@@ -32,9 +32,14 @@ export function BookingOverview({ booking }: { booking: BookingDetail }) {
         <BookingFacts booking={booking} />
       </Card>
       {booking.cancelReason ? (
-        <Notice tone="muted" message={t('booking.detail.cancelledBecause', { reason: booking.cancelReason })} />
+        <Notice
+          tone="muted"
+          message={t('booking.detail.cancelledBecause', { reason: booking.cancelReason })}
+        />
       ) : null}
-      {joinRefusal?.code === 'session_full' && <Notice tone="partner" icon="people" message={explain(joinRefusal)} />}
+      {joinRefusal?.code === 'session_full' && (
+        <Notice tone="partner" icon="people" message={explain(joinRefusal)} />
+      )}
       <LineUp booking={booking} />
       <BookingInvitations booking={booking} />
       {everyoneOn(booking).includes(userId) && <BookingMenu booking={booking} />}

@@ -43,7 +43,13 @@ export function CancelButton({ booking, compact }: { booking: Booking; compact?:
 
   return (
     <>
-      <Button variant="dangerLine" compact={compact} label={t('booking.cancel.action')} disabled={!online} onPress={ask} />
+      <Button
+        variant="dangerLine"
+        compact={compact}
+        label={t('booking.cancel.action')}
+        disabled={!online}
+        onPress={ask}
+      />
       <ConfirmDialog
         visible={isAsking}
         danger

@@ -22,7 +22,9 @@ export function JoinButton({ booking, inList }: { booking: Booking; inList?: boo
       accessibilityLabel={inList ? t('booking.session.joinNamed', { session }) : undefined}
       loading={join.isPending}
       disabled={!online}
-      onPress={() => quickAction(join.mutateAsync({ bookingId: booking.id }), () => toast(t('booking.session.joined')))}
+      onPress={() =>
+        quickAction(join.mutateAsync({ bookingId: booking.id }), () => toast(t('booking.session.joined')))
+      }
     />
   );
 }

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { WatchButton } from '@/components/booking/WatchButton';
-import { quickAction } from '@/components/members/quickAction';
+import { RemoveBlockDialog } from '@/components/courtAdmin/RemoveBlockDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { toast } from '@/components/ui/Toast';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useRemoveBlock } from '@/lib/hooks/useCourtAdmin';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
@@ -29,15 +28,9 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
   const time = useClubTime();
   const now = useNow();
   const online = useOnline();
-  const remove = useRemoveBlock();
+  const [isRemoving, setRemoving] = useState(false);
   const mayManage = useClub().role === 'admin' && !hasPassed(block.end, now);
   const firstAhead = slots.find((slot) => overlaps(slot, block) && !hasPassed(slot.start, now));
-
-  const removeBlock = () =>
-    quickAction(remove.mutateAsync({ blockId: block.id }), () => {
-      onClose();
-      toast(t('booking.block.removed'));
-    });
 
   function manage() {
     onClose();
@@ -50,19 +43,21 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
         <FactRow icon="time-outline" text={time.span(block.start, block.end)} />
         {block.reason !== '' && <FactRow icon="information-circle-outline" text={block.reason} />}
       </Card>
-      {firstAhead && <WatchButton time={{ courtId: block.courtId, start: firstAhead.start, end: block.end }} />}
+      {firstAhead && (
+        <WatchButton time={{ courtId: block.courtId, start: firstAhead.start, end: block.end }} />
+      )}
       {mayManage && (
         <>
           <Button
             variant="dangerLine"
             label={t('booking.block.remove')}
-            loading={remove.isPending}
             disabled={!online}
-            onPress={removeBlock}
+            onPress={() => setRemoving(true)}
           />
           <Button variant="plain" label={t('booking.block.manage')} onPress={manage} />
         </>
       )}
+      {isRemoving && <RemoveBlockDialog blockId={block.id} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -47,7 +47,10 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
   const { courts, slots, closedSlots } = day;
   const rows = useMemo(() => rowsOf(slots, closedSlots), [slots, closedSlots]);
   const passed = lastEdgePassed(rows, now);
-  const viewpoint = useMemo(() => ({ text, userId, connectedIds, passed }), [text, userId, connectedIds, passed]);
+  const viewpoint = useMemo(
+    () => ({ text, userId, connectedIds, passed }),
+    [text, userId, connectedIds, passed],
+  );
 
   const measures = gridMeasures(width, courts.length, slotMinutes, fontScale);
   const { courtWidth, courtsInView, minuteHeight } = measures;
@@ -56,7 +59,8 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
   const nowTop = topOf(now.toISOString());
   const target = openAt ?? (day.date === time.today ? passed : null);
   const first = Math.max(0, Math.min(firstInView, courts.length - courtsInView));
-  const isNear = (index: number) => index >= first - COURTS_AHEAD && index < first + courtsInView + COURTS_AHEAD;
+  const isNear = (index: number) =>
+    index >= first - COURTS_AHEAD && index < first + courtsInView + COURTS_AHEAD;
 
   return (
     <PinnedFrame

@@ -73,9 +73,16 @@ export function CourtsView() {
         <PurposeBanner purpose={purpose} onDrop={dropPurpose} />
       </View>
       <DayView query={query} openAt={openAt} onPick={pickCell} onFindFree={findFree} />
-      {sheet.wish && <BookSheet wish={sheet.wish} purpose={purpose} onBooked={fulfilPurpose} onClose={close} />}
+      {sheet.wish && (
+        <BookSheet wish={sheet.wish} purpose={purpose} onBooked={fulfilPurpose} onClose={close} />
+      )}
       {sheet.block && <BlockedSheet block={sheet.block} slots={query.data?.slots ?? []} onClose={close} />}
-      <Sheet visible={Boolean(sheet.nextFree)} scroll={false} title={t('booking.nextFree.title')} onClose={close}>
+      <Sheet
+        visible={Boolean(sheet.nextFree)}
+        scroll={false}
+        title={t('booking.nextFree.title')}
+        onClose={close}
+      >
         <NextFreeCourts onPick={pickFree} />
       </Sheet>
     </>

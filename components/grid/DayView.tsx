@@ -43,7 +43,7 @@ export function DayView({ query, openAt, onPick, onFindFree }: Props) {
         message={t(isAdmin ? 'booking.grid.noCourtsAdmin' : 'booking.grid.noCourtsMember')}
         action={
           isAdmin
-            ? { label: t('booking.grid.addCourt'), onPress: () => router.push('/admin/courts') }
+            ? { label: t('booking.grid.addCourt'), onPress: () => router.push('/admin/courts?add=1') }
             : undefined
         }
       />

@@ -21,8 +21,8 @@ export function PinnedFrame(props: PinnedFrameProps) {
   const [firstOffset] = useState({ x: 0, y: top ?? 0 });
 
   const scrollToTop = useEffectEvent(() => {
- if (top !== null) vertical.current?.scrollTo({ y: top, animated: false });
-});
+    if (top !== null) vertical.current?.scrollTo({ y: top, animated: false });
+  });
   useEffect(() => scrollToTop(), [anchor]);
 
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: left } } }], {

@@ -11,8 +11,8 @@ export function PinnedFrame(props: PinnedFrameProps) {
   const scroller = useRef<HTMLDivElement>(null);
 
   const scrollToTop = useEffectEvent(() => {
- if (top !== null) scroller.current?.scrollTo({ top });
-});
+    if (top !== null) scroller.current?.scrollTo({ top });
+  });
   useLayoutEffect(() => scrollToTop(), [anchor]);
 
   return (

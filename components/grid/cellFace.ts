@@ -71,7 +71,13 @@ export function cellFace(piece: GridPiece, viewpoint: Viewpoint): CellFace {
   if (piece.kind === 'block') {
     const title = t('booking.grid.blocked');
     const { reason } = piece.block;
-    return { look: 'blocked', icon: 'ban', title, detail: reason, spoken: reason ? `${title}: ${reason}` : title };
+    return {
+      look: 'blocked',
+      icon: 'ban',
+      title,
+      detail: reason,
+      spoken: reason ? `${title}: ${reason}` : title,
+    };
   }
   const state = piece.start <= viewpoint.passed ? 'past' : piece.kind === 'slot' ? 'free' : 'closed';
   const title = t(`booking.grid.${state}`);

@@ -51,7 +51,9 @@ export function AgreedMatchCard({ entry }: { entry: Extract<ScheduleEntry, { kin
       <Card title={dayTime(entry.start)} onPress={open} actions={actions}>
         <FactRow icon="trophy-outline" text={t(`booking.schedule.${entry.format}`)} />
         <FactRow icon="people-outline" text={entry.players.map(nameOf).join(', ')} />
-        {step === 'bookCourt' && <FactRow icon="location-outline" tone="accent" text={t('booking.schedule.noCourt')} />}
+        {step === 'bookCourt' && (
+          <FactRow icon="location-outline" tone="accent" text={t('booking.schedule.noCourt')} />
+        )}
       </Card>
       {isAsking && invitation && (
         <CallOffDialog

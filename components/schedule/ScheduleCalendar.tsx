@@ -32,7 +32,13 @@ export function ScheduleCalendar() {
     <List
       header={
         <>
-          <MonthCalendar value={date} onChange={setDate} onMonthChange={setDate} marked={entries.flatMap(daysOf)} />
+          <MonthCalendar
+            value={date}
+            onChange={setDate}
+            onMonthChange={setDate}
+            marked={entries.flatMap(daysOf)}
+            markLabel={t('booking.schedule.marked')}
+          />
           <SectionHead title={time.day(date)} action={date >= time.today ? bookCourt : undefined} />
         </>
       }
@@ -41,7 +47,9 @@ export function ScheduleCalendar() {
       renderItem={renderEntry}
       onRefresh={query.refetch}
       empty={
-        <QueryView query={query}>{() => <Text tone="muted">{t('booking.schedule.nothingThatDay')}</Text>}</QueryView>
+        <QueryView query={query}>
+          {() => <Text tone="muted">{t('booking.schedule.nothingThatDay')}</Text>}
+        </QueryView>
       }
     />
   );

@@ -48,6 +48,10 @@ export function useNextDayPrefetch(date: string, isLoaded: boolean) {
 export function useNextFreeCourts(minutes: number) {
   const query = useRead(courtEndpoints.nextFree, { minutes });
   const lastListed = query.data?.items.at(-1)?.date;
-  useRefreshOnSlotChange(courtEndpoints.nextFree, { minutes }, ({ date }) => !lastListed || date <= lastListed);
+  useRefreshOnSlotChange(
+    courtEndpoints.nextFree,
+    { minutes },
+    ({ date }) => !lastListed || date <= lastListed,
+  );
   return query;
 }

@@ -16,12 +16,7 @@ onLiveEvent('slot.changed', ({ booking }) => {
 });
 
 /** These refusals mean that the grid on screen has missed a change. */
-const GRID_OUTDATED: ErrorCode[] = [
-  'slot_taken',
-  'session_full',
-  'daily_limit',
-  'booking_cancelled',
-];
+const GRID_OUTDATED: ErrorCode[] = ['slot_taken', 'session_full', 'daily_limit', 'booking_cancelled'];
 
 function useBookingWrite<Input extends z.ZodType>(endpoint: Endpoint<Input, z.ZodType<Booking>>) {
   const { timeZone } = useClub();

@@ -17,7 +17,9 @@ export function useOpenSessions(filter: InputOf<typeof bookingEndpoints.openSess
   useRefreshOnSlotChange(bookingEndpoints.openSessions, filter, ({ booking }) => {
     if (!booking) return false;
     const isJoinable = isConfirmed(booking) && booking.isOpenSession && placesLeft(booking) > 0;
-    return query.items.some(({ id }) => id === booking.id) || (isJoinable && everyoneOn(booking).some(isFollowed));
+    return (
+      query.items.some(({ id }) => id === booking.id) || (isJoinable && everyoneOn(booking).some(isFollowed))
+    );
   });
   return query;
 }

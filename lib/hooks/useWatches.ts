@@ -11,6 +11,7 @@ export function useWatch({ courtId, start, end }: CourtTime) {
   return {
     isWatched,
     isBusy: isFetching || add.isPending || remove.isPending,
-    toggle: () => (isWatched ? remove.mutateAsync({ courtId, start }) : add.mutateAsync({ courtId, start, end })),
+    toggle: (): Promise<unknown> =>
+      isWatched ? remove.mutateAsync({ courtId, start }) : add.mutateAsync({ courtId, start, end }),
   };
 }

@@ -3,7 +3,6 @@ import type { Availability } from '@/types/courts';
 import type { ScheduleEntry } from '@/types/schedule';
 
 import { dayOf, daysBetween, sameTimeAfterDays } from './clubTime';
-import { playingTime } from './invitations';
 import { hasPassed, minutesOf, overlaps } from './ranges';
 
 /** A court and a start that a member has picked, with a length if they already chose one. */
@@ -29,14 +28,18 @@ export const wishFor = (time: CourtTime & { courtName: string }): Wish => ({
 
 /** The member's own booking that grants a wish. It shows that a write went through, whatever became of its reply. */
 export const grantedBy = (bookings: Booking[], wish: Wish, userId: string) =>
-  bookings.find(({ courtId, start, owner }) => courtId === wish.courtId && start === wish.start && owner.id === userId);
+  bookings.find(
+    ({ courtId, start, owner }) => courtId === wish.courtId && start === wish.start && owner.id === userId,
+  );
 
 export const isTaken = ({ bookings, blocks }: Availability, time: CourtTime) =>
   [...bookings, ...blocks].some((taken) => taken.courtId === time.courtId && overlaps(taken, time));
 
 /** The first entry of a schedule that falls in a time, other than the match that the time is for. */
 export const clashOf = (schedule: ScheduleEntry[], time: CourtTime, { invitationId }: BookingPurpose) =>
-  schedule.find((entry) => entry.id !== invitationId && overlaps(playingTime(entry), time));
+  schedule.find(
+    (entry) => entry.id !== invitationId && (overlaps(entry, time) || entry.start === time.start),
+  );
 
 /** The same weekday and wall-clock time a week on, or for an older booking, the first such time still to come. */
 export function nextWeeklyStart(start: string, now: Date, timeZone: string) {

@@ -105,7 +105,6 @@ export const booking = {
   block: {
     title: 'Court blocked',
     remove: 'Remove this block',
-    removed: 'Block removed',
     manage: 'Manage blocks',
   },
   schedule: {
@@ -120,6 +119,7 @@ export const booking = {
     noBooking: 'No court booked',
     nothingPast: 'Nothing played yet',
     nothingThatDay: 'Nothing on this day.',
+    marked: 'you play',
     bookCourt: 'Book a court',
     singles: 'Singles match',
     doubles: 'Doubles match',

@@ -107,7 +107,6 @@ export const booking: typeof english = {
   block: {
     title: 'Pista bloqueada',
     remove: 'Quitar este bloqueo',
-    removed: 'Bloqueo quitado',
     manage: 'Gestionar bloqueos',
   },
   schedule: {
@@ -122,6 +121,7 @@ export const booking: typeof english = {
     noBooking: 'No tienes pista reservada',
     nothingPast: 'Aún no has jugado',
     nothingThatDay: 'No tienes nada este día.',
+    marked: 'juegas',
     bookCourt: 'Reservar pista',
     singles: 'Partido individual',
     doubles: 'Partido de dobles',

@@ -107,7 +107,6 @@ export const booking: typeof english = {
   block: {
     title: 'Campo bloccato',
     remove: 'Rimuovi questo blocco',
-    removed: 'Blocco rimosso',
     manage: 'Gestisci i blocchi',
   },
   schedule: {
@@ -122,6 +121,7 @@ export const booking: typeof english = {
     noBooking: 'Nessun campo prenotato',
     nothingPast: 'Non hai ancora giocato',
     nothingThatDay: 'Niente in questo giorno.',
+    marked: 'giochi',
     bookCourt: 'Prenota un campo',
     singles: 'Partita di singolo',
     doubles: 'Partita di doppio',
