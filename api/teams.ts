@@ -1,3 +1,28 @@
 import type { Routes } from '@/server/lib/http/routes';
+import { listTeams, readTeam } from '@/server/lib/teams/reading';
+import {
+  answerTeamInvite,
+  createTeam,
+  disbandTeam,
+  inviteToTeam,
+  removeFromTeam,
+  renameTeam,
+} from '@/server/lib/teams/teams';
+import { teamEndpoints } from '@/types/teams';
 
-export function teamRoutes(routes: Routes) {}
+export function teamRoutes(routes: Routes) {
+  routes.clubRead(teamEndpoints.list, listTeams);
+  routes.clubRead(teamEndpoints.get, readTeam);
+  routes.clubWrite(teamEndpoints.create, createTeam);
+  routes.clubWrite(teamEndpoints.rename, renameTeam);
+  routes.clubWrite(teamEndpoints.disband, disbandTeam);
+  routes.clubWrite(teamEndpoints.invite, inviteToTeam);
+  routes.clubWrite(teamEndpoints.removeMember, removeFromTeam);
+  routes.clubWrite(teamEndpoints.accept, (change, { teamId }) =>
+    answerTeamInvite(change, teamId, 'accepted'),
+  );
+  routes.clubWrite(teamEndpoints.decline, async (change, { teamId }) => {
+    await answerTeamInvite(change, teamId, 'declined');
+    return {};
+  });
+}

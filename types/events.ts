@@ -85,7 +85,6 @@ export const eventEndpoints = {
     access: 'member',
     input: pageInput.extend({
       when: z.enum(['upcoming', 'past']).default('upcoming'),
-      type: eventTypeSchema.optional(),
     }),
     reply: pageOf(eventSummarySchema),
     topics: ['events'],

@@ -4,16 +4,19 @@ import { endpoint, nothing } from './endpoint';
 import { idSchema, instantSchema, line, pageInput, pageOf, paragraphs } from './fields';
 import { personSchema } from './people';
 
-export const newsTextInput = z.object({ title: line(1, 100), body: paragraphs(1) });
-
-const newsFieldsInput = newsTextInput.extend({
+export const newsFieldsInput = z.object({
+  title: line(1, 100),
+  body: paragraphs(1),
   imageId: idSchema.nullish().describe('An uploaded picture; null removes the picture'),
 });
+
+export type NewsFields = z.output<typeof newsFieldsInput>;
 
 const newsSchema = z.object({
   id: z.string(),
   title: z.string(),
   body: z.string(),
+  imageId: z.string().nullable(),
   /** A path on the server's origin. Fetching it needs the bearer token. */
   imageUrl: z.string().nullable(),
   author: personSchema,

@@ -1,12 +1,13 @@
+import type { Club } from '@/types/clubs';
 import type { Problem } from '@/types/errors';
 import type { EventFields, EventSummary, MyRegistration } from '@/types/events';
 
-const HOUR_MS = 3_600_000;
+import { cancelDeadline } from './booking';
+import { hasPassed } from './ranges';
 
+type Cutoff = Pick<Club, 'cancelCutoffHours'>;
 type Timing = Pick<EventSummary, 'status' | 'start' | 'registrationDeadline'>;
 type Standing = Pick<MyRegistration, 'status' | 'promotedAt'>;
-
-const hasPassed = (instant: string, now: Date) => now.getTime() >= Date.parse(instant);
 
 /** What is wrong with an event's fields taken together. */
 export function eventFieldsProblem(event: EventFields): Problem | null {
@@ -32,20 +33,18 @@ export function registrationProblem(event: Timing, now: Date): Problem | null {
 }
 
 /** The club's cutoff binds an entry that has a place, unless the place reached it inside the cutoff. */
-export function withdrawalDeadline(event: Timing, entry: Standing, cutoffHours: number) {
-  const cutoff = Date.parse(event.start) - cutoffHours * HOUR_MS;
-  const promotedLate = entry.promotedAt !== null && Date.parse(entry.promotedAt) > cutoff;
-  return entry.status === 'waitlisted' || promotedLate ? event.start : new Date(cutoff).toISOString();
+export function withdrawalDeadline(club: Cutoff, event: Timing, entry: Standing) {
+  const cutoff = cancelDeadline(club, event.start);
+  const promotedLate = entry.promotedAt !== null && entry.promotedAt > cutoff;
+  return entry.status === 'waitlisted' || promotedLate ? event.start : cutoff;
 }
 
-export function withdrawalProblem(
-  event: Timing,
-  entry: Standing,
-  cutoffHours: number,
-  now: Date,
-): Problem | null {
-  const late = now.getTime() > Date.parse(withdrawalDeadline(event, entry, cutoffHours));
-  return frozenProblem(event, now) ?? (late ? { code: 'past_cutoff', params: { hours: cutoffHours } } : null);
+export function withdrawalProblem(club: Cutoff, event: Timing, entry: Standing, now: Date): Problem | null {
+  const late = now.toISOString() > withdrawalDeadline(club, event, entry);
+  return (
+    frozenProblem(event, now) ??
+    (late ? { code: 'past_cutoff', params: { hours: club.cancelCutoffHours } } : null)
+  );
 }
 
 export const placesLeft = (event: Pick<EventSummary, 'capacity' | 'registeredCount'>) =>

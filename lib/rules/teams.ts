@@ -12,3 +12,7 @@ export function teamEntryProblem(team: Team, userId: string, size: number | null
   const count = teamPlayers(team).length;
   return count === size ? null : { code: 'wrong_team_size', params: { size, count } };
 }
+
+/** The players and those yet to answer, who count towards the team's limit. */
+export const teamPlacesTaken = (team: Team) =>
+  team.members.filter(({ status }) => status !== 'declined').map(({ user }) => user);

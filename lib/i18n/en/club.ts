@@ -5,6 +5,7 @@ export const club = {
     info: 'Info',
     members: 'Members',
   },
+  switch: 'Switch club',
   about: 'About',
   courts: 'Courts',
   noCourts: 'No courts yet',

@@ -42,7 +42,6 @@ export const events = {
   joinWaitlist: 'Join the waitlist',
   registered: 'You are registered',
   waitlisted: 'You are on the waitlist. You get the place if one frees up for you',
-  bindingTitle: 'Register for good?',
   binding:
     'The club’s cutoff is %{hours} h before the start and has passed, so you will not be able to withdraw.',
   playingFor: 'Your team: %{team}',

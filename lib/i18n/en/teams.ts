@@ -22,7 +22,6 @@ export const teams = {
   },
   invite: 'Invite members',
   inviteSent: 'Invitations sent',
-  invitations: 'Team invitations',
   invitedBy: '%{name} invites you to this team',
   acceptLabel: 'Accept the invitation to %{team}',
   declineLabel: 'Decline the invitation to %{team}',

@@ -7,6 +7,7 @@ export const club: typeof english = {
     info: 'Info',
     members: 'Miembros',
   },
+  switch: 'Cambiar de club',
   about: 'Sobre el club',
   courts: 'Pistas',
   noCourts: 'Aún no hay pistas',

@@ -46,7 +46,6 @@ export const events: typeof english = {
   joinWaitlist: 'Unirme a la lista de espera',
   registered: 'Inscripción hecha',
   waitlisted: 'Estás en lista de espera. Cuando te toque una plaza libre, será tuya',
-  bindingTitle: '¿Inscripción definitiva?',
   binding:
     'El plazo del club es de %{hours} h antes del inicio y ya ha pasado, así que no podrás darte de baja.',
   playingFor: 'Tu equipo: %{team}',

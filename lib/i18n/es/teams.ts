@@ -25,7 +25,6 @@ export const teams: typeof english = {
   },
   invite: 'Invitar a miembros',
   inviteSent: 'Invitaciones enviadas',
-  invitations: 'Invitaciones a equipos',
   invitedBy: '%{name} te invita a este equipo',
   acceptLabel: 'Aceptar la invitación a %{team}',
   declineLabel: 'Rechazar la invitación a %{team}',

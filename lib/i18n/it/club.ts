@@ -7,6 +7,7 @@ export const club: typeof english = {
     info: 'Info',
     members: 'Membri',
   },
+  switch: 'Cambia club',
   about: 'Il club',
   courts: 'Campi',
   noCourts: 'Ancora nessun campo',

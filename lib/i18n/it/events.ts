@@ -46,7 +46,6 @@ export const events: typeof english = {
   joinWaitlist: 'Mettiti in lista d’attesa',
   registered: 'Iscrizione fatta',
   waitlisted: 'Sei in lista d’attesa. Quando si libera un posto per te, è tuo',
-  bindingTitle: 'Iscrizione definitiva?',
   binding:
     'Il termine del club è %{hours} h prima dell’inizio ed è già passato, quindi non potrai ritirarti.',
   playingFor: 'La tua squadra: %{team}',

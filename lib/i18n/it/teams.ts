@@ -25,7 +25,6 @@ export const teams: typeof english = {
   },
   invite: 'Invita membri',
   inviteSent: 'Inviti mandati',
-  invitations: 'Inviti in squadra',
   invitedBy: '%{name} ti invita in questa squadra',
   acceptLabel: 'Accetta l’invito in %{team}',
   declineLabel: 'Rifiuta l’invito in %{team}',

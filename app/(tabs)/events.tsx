@@ -1,0 +1,16 @@
+import { EventList } from '@/components/events/EventList';
+import { NewEventButton } from '@/components/events/NewEventButton';
+import { TeamsRow } from '@/components/teams/TeamsRow';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useClub } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+
+export default function EventsTab() {
+  const { t } = useText();
+  const isAdmin = useClub().role === 'admin';
+  return (
+    <TabScreen title={t('common.tabs.events')} scroll={false} floating={isAdmin && <NewEventButton />}>
+      <EventList header={<TeamsRow />} />
+    </TabScreen>
+  );
+}

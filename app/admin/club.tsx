@@ -1,0 +1,52 @@
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { leaveSaved } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
+import { useEditClubDetails } from '@/lib/hooks/useClubDetails';
+import { useForm } from '@/lib/hooks/useForm';
+import { useClub } from '@/lib/hooks/useMe';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useText } from '@/lib/i18n';
+import { clubSettingsInput } from '@/types/clubs';
+
+const detailsInput = clubSettingsInput.pick({ name: true, description: true, address: true, rules: true });
+
+export default function EditClub() {
+  const { t } = useText();
+  const { id: clubId, name, description, address, rules } = useClub();
+  const online = useOnline();
+  const edit = useEditClubDetails();
+  const form = useForm(detailsInput, { name, description, address, rules });
+
+  async function save() {
+    if (!(await form.submit((details) => edit.mutateAsync({ clubId, ...details })))) return;
+    toast(t('common.saved'));
+    leaveSaved();
+  }
+
+  const footer = (
+    <>
+      <FormError problem={form.problem} />
+      <Button label={t('common.save')} loading={form.isSubmitting} disabled={!online} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={t('club.edit')} backTo="/admin" unsaved={form.isDirty} footer={footer}>
+      <TextField label={t('club.fields.name')} {...form.field('name')} />
+      <TextField label={t('club.fields.description')} multiline {...form.field('description')} />
+      <TextField
+        label={t('club.fields.address')}
+        hint={t('club.fields.publicHint')}
+        {...form.field('address')}
+      />
+      <TextField
+        label={t('club.rules')}
+        hint={t('club.fields.rulesHint')}
+        multiline
+        {...form.field('rules')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { Row } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useCourtList } from '@/lib/hooks/useCourtAdmin';
+import { useClub } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import { weekdayOf } from '@/lib/rules/clubTime';
+import { weekdaySchema } from '@/types/clubs';
+
+export function ClubInfo({ header }: { header: ReactNode }) {
+  const { t } = useText();
+  const { description, address, role } = useClub();
+  return (
+    <>
+      {header}
+      {(description !== '' || address !== '') && (
+        <Card title={t('club.about')}>
+          {description !== '' && <Text tone="secondary">{description}</Text>}
+          {address !== '' && <FactRow icon="location-outline" text={address} />}
+        </Card>
+      )}
+      <Courts />
+      <Hours />
+      <Rules />
+      {role === 'admin' && (
+        <MenuRow icon="create-outline" label={t('club.edit')} onPress={() => router.push('/admin/club')} />
+      )}
+    </>
+  );
+}
+
+function Courts() {
+  const { t } = useText();
+  const query = useCourtList();
+  return (
+    <Card title={t('club.courts')}>
+      <QueryView query={query} skeleton={<Skeleton shape="row" count={1} />}>
+        {({ items }) => {
+          const courts = items.filter(({ active }) => active);
+          if (courts.length === 0) return <Text tone="muted">{t('club.noCourts')}</Text>;
+          return courts.map(({ id, name, surface }) => (
+            <FactRow key={id} icon="grid-outline" text={surface ? `${name} · ${surface}` : name} />
+          ));
+        }}
+      </QueryView>
+    </Card>
+  );
+}
+
+function Hours() {
+  const { t } = useText();
+  const { openingHours } = useClub();
+  const { today, timeZone } = useClubTime();
+  return (
+    <Card title={t('club.hours')}>
+      {weekdaySchema.options.map((weekday) => {
+        const isToday = weekday === weekdayOf(today);
+        const look = {
+          variant: isToday ? 'smallStrong' : 'small',
+          tone: isToday ? 'accent' : 'secondary',
+        } as const;
+        return (
+          <Row key={weekday} spread>
+            <Text {...look}>{t(`common.weekdays.${weekday}`)}</Text>
+            <Text {...look} tabular>
+              {openingHours[weekday]?.join('–') ?? t('club.closed')}
+            </Text>
+          </Row>
+        );
+      })}
+      <Text variant="caption" tone="muted">
+        {t('club.timeZone', { zone: timeZone.replace(/_/g, ' ') })}
+      </Text>
+    </Card>
+  );
+}
+
+function Rules() {
+  const { t } = useText();
+  const { duration } = useClubTime();
+  const { rules, slotMinutes, minSlots, maxSlots, cancelCutoffHours: hours } = useClub();
+  const length = [...new Set([minSlots, maxSlots])].map((slots) => duration(slots * slotMinutes)).join(' – ');
+  return (
+    <Card title={t('club.rules')}>
+      {rules !== '' && <Text tone="secondary">{rules}</Text>}
+      <FactRow icon="time-outline" text={t('club.bookingLength', { length })} />
+      <FactRow
+        icon="close-circle-outline"
+        text={hours > 0 ? t('club.cutoff', { hours }) : t('club.noCutoff')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { ClubImageField } from '@/components/photos/ClubImageField';
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useForm } from '@/lib/hooks/useForm';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useText } from '@/lib/i18n';
+import { type NewsFields, newsFieldsInput, type NewsPost } from '@/types/news';
+
+interface Props {
+  /** The post to edit; none for a new one. */
+  post?: NewsPost;
+  onSave: (fields: NewsFields) => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function NewsForm({ post, onSave, children }: Props) {
+  const { t } = useText();
+  const online = useOnline();
+  const form = useForm(newsFieldsInput, {
+    title: post?.title ?? '',
+    body: post?.body ?? '',
+    imageId: post?.imageId ?? null,
+  });
+  const footer = (
+    <>
+      <FormError problem={form.problem} />
+      <Button
+        label={t(post ? 'common.save' : 'club.news.publish')}
+        loading={form.isSubmitting}
+        disabled={!online}
+        onPress={() => form.submit(onSave)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t(post ? 'club.news.edit' : 'club.news.create')}
+      backTo="/admin/news"
+      unsaved={form.isDirty}
+      footer={footer}
+    >
+      <TextField label={t('club.news.title')} {...form.field('title')} />
+      <TextField label={t('club.news.body')} multiline {...form.field('body')} />
+      <ClubImageField label={t('club.news.picture')} {...form.field('imageId')} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ServerImage } from '@/components/app/ServerImage';
+import { Text } from '@/components/ui/Text';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useText } from '@/lib/i18n';
+import { colors, radius } from '@/lib/theme';
+import type { NewsPost } from '@/types/news';
+
+const TEASER_RATIO = 2;
+const TEASER_LINES = 3;
+
+/** A post, whole or as a teaser with a cropped picture and its first lines. */
+export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }) {
+  const { t, nameOf } = useText();
+  const { day } = useClubTime();
+  const [aspectRatio, setAspectRatio] = useState(TEASER_RATIO);
+  return (
+    <>
+      {post.imageUrl && (
+        <ServerImage
+          path={post.imageUrl}
+          accessibilityLabel={t('club.news.pictureOf', { title: post.title })}
+          onLoad={teaser ? undefined : ({ source }) => setAspectRatio(source.width / source.height)}
+          style={[styles.picture, { aspectRatio }]}
+        />
+      )}
+      <Text variant={teaser ? 'heading' : 'title'}>{post.title}</Text>
+      <Text variant="caption" tone="muted">
+        {`${day(post.publishedAt)} · ${nameOf(post.author)}`}
+      </Text>
+      {teaser ? (
+        <Text variant="small" tone="secondary" numberOfLines={TEASER_LINES}>
+          {post.body.replace(/\s+/g, ' ')}
+        </Text>
+      ) : (
+        <Text selectable>{post.body}</Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', borderRadius: radius.row, backgroundColor: colors.raised },
+});

@@ -1,0 +1,31 @@
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useForm } from '@/lib/hooks/useForm';
+import { useRenameTeam } from '@/lib/hooks/useTeams';
+import { useText } from '@/lib/i18n';
+import { type Team, teamNameInput } from '@/types/teams';
+
+export function RenameTeamSheet({ team, onClose }: { team: Team; onClose: () => void }) {
+  const { t } = useText();
+  const rename = useRenameTeam();
+  const form = useForm(teamNameInput, { name: team.name });
+
+  async function save() {
+    if (await form.submit(({ name }) => rename.mutateAsync({ teamId: team.id, name }))) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('teams.rename')}
+      unsaved={form.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} loading={form.isSubmitting} onPress={save} />}
+    >
+      <TextField label={t('teams.name')} autoFocus onSubmitEditing={save} {...form.field('name')} />
+      <FormError problem={form.problem} />
+    </Sheet>
+  );
+}

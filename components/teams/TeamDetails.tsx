@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import { goBack } from '@/components/ui/navigation';
+import { Text } from '@/components/ui/Text';
+import { toast, toastProblem } from '@/components/ui/Toast';
+import { useMe } from '@/lib/hooks/useMe';
+import { useInviteToTeam } from '@/lib/hooks/useTeams';
+import { useText } from '@/lib/i18n';
+import { teamPlacesTaken, teamPlayers } from '@/lib/rules/teams';
+import type { Person } from '@/types/people';
+import type { Team } from '@/types/teams';
+
+import { InviteToTeamButton } from './InviteToTeamButton';
+import { RenameTeamSheet } from './RenameTeamSheet';
+import { TeamExits } from './TeamExits';
+import { TeamInviteAnswer } from './TeamInviteAnswer';
+import { TeamRoster } from './TeamRoster';
+
+export function TeamDetails({ team }: { team: Team }) {
+  const { t } = useText();
+  const { user } = useMe();
+  const invite = useInviteToTeam();
+  const [renaming, setRenaming] = useState(false);
+  const isIn = teamPlayers(team).some(({ id }) => id === user.id);
+
+  const sendInvites = (people: Person[]) =>
+    invite.mutate(
+      { teamId: team.id, memberIds: people.map(({ id }) => id) },
+      { onSuccess: () => toast(t('teams.inviteSent')), onError: (error) => toastProblem(error.problem) },
+    );
+
+  return (
+    <>
+      <Text variant="display" role="heading">
+        {team.name}
+      </Text>
+      <TeamRoster team={team} />
+      {user.id === team.captainId && (
+        <>
+          <InviteToTeamButton
+            onBoard={teamPlacesTaken(team)}
+            loading={invite.isPending}
+            onPick={sendInvites}
+          />
+          <MenuRow icon="create-outline" label={t('teams.rename')} onPress={() => setRenaming(true)} />
+        </>
+      )}
+      {isIn ? (
+        <TeamExits team={team} />
+      ) : (
+        <TeamInviteAnswer team={team} onDeclined={() => goBack('/teams')} />
+      )}
+      {renaming && <RenameTeamSheet team={team} onClose={() => setRenaming(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { clubSettingsEndpoints } from '@/types/courts';
+
+import { useWrite } from './useEndpoint';
+
+export const useEditClubDetails = () => useWrite(clubSettingsEndpoints.update);

@@ -1,0 +1,10 @@
+import { newsEndpoints } from '@/types/news';
+
+import { usePagedRead, useRead, useWrite } from './useEndpoint';
+
+export const useNewsFeed = () => usePagedRead(newsEndpoints.list, { limit: 10 });
+export const useNewsPost = (newsId: string) => useRead(newsEndpoints.get, { newsId });
+
+export const usePostNews = () => useWrite(newsEndpoints.post);
+export const useEditNews = () => useWrite(newsEndpoints.edit);
+export const useDeleteNews = () => useWrite(newsEndpoints.remove);

@@ -1,0 +1,16 @@
+import { PAGE_MAX } from '@/types/fields';
+import { teamEndpoints } from '@/types/teams';
+
+import { usePagedRead, useRead, useWrite } from './useEndpoint';
+
+export const useMyTeams = () => usePagedRead(teamEndpoints.list, { limit: PAGE_MAX });
+export const useTeamInvites = () => usePagedRead(teamEndpoints.list, { status: 'pending' });
+export const useClubTeam = (teamId: string) => useRead(teamEndpoints.get, { teamId });
+
+export const useFoundTeam = () => useWrite(teamEndpoints.create);
+export const useRenameTeam = () => useWrite(teamEndpoints.rename);
+export const useDisbandTeam = () => useWrite(teamEndpoints.disband);
+export const useInviteToTeam = () => useWrite(teamEndpoints.invite);
+export const useRemoveFromTeam = () => useWrite(teamEndpoints.removeMember);
+export const useAcceptTeamInvite = () => useWrite(teamEndpoints.accept);
+export const useDeclineTeamInvite = () => useWrite(teamEndpoints.decline);
