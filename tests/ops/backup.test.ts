@@ -49,10 +49,9 @@ test('a club moves from the embedded database to PostgreSQL and back with every 
   const demo = await launch(embedded, ['demo']);
   const login = { email: 'admin@example.com', password: DEMO_PASSWORD };
   const admin = demo.as(await demo.nobody.must('POST', '/auth/login', login));
-  await admin.must('POST', '/news', { title: 'Odd text', body: AWKWARD_TEXT });
-  const withPhoto = (await admin.must('GET', '/members?limit=200')).items.find(
-    ({ user }) => user.photoUrl,
-  ).user;
+  const [{ clubId }] = (await admin.must('GET', '/me')).memberships;
+  await admin.must('PATCH', `/clubs/${clubId}`, { description: AWKWARD_TEXT });
+  const withPhoto = (await admin.must('GET', '/ranking')).ranked.find(({ user }) => user.photoUrl).user;
   const photoOn = (server) => server.as(admin).must('GET', withPhoto.photoUrl.replace(/^\/api/, ''));
   const photo = await photoOn(demo);
   await demo.stop();
