@@ -1,0 +1,56 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+
+import { told } from '../support/courtClub';
+import { serverForFile } from '../support/suite';
+
+const server = serverForFile();
+const story = { title: 'New nets', body: 'Up on Friday.' };
+
+async function uploadPicture(admin) {
+  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'orange' } })
+    .png()
+    .toBuffer();
+  return (await admin.must('POST', '/images', png, { 'content-type': 'image/png' })).id;
+}
+const pictureStatus = async (member, id) => (await member.send('GET', `/images/${id}`)).status;
+
+test('a post tells the members once, and the feed is newest first', async () => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const [ana] = members;
+  const post = await admin.must('POST', '/news', story);
+  await admin.must('PATCH', `/news/${post.id}`, { title: 'Newer nets' });
+  expect(await told(ana, 'news.published')).toMatchObject([{ params: { newsId: post.id } }]);
+  expect(await told(admin, 'news.published')).toEqual([]);
+
+  await admin.must('POST', '/news', { ...story, title: 'Party' });
+  expect((await ana.must('GET', '/news')).items).toMatchObject([
+    { title: 'Party' },
+    { title: 'Newer nets', body: story.body, imageUrl: null, author: { id: admin.id } },
+  ]);
+  expect((await ana.send('POST', '/news', story)).status).toBe(403);
+  expect((await ana.send('DELETE', `/news/${post.id}`)).status).toBe(403);
+});
+
+test('a picture goes when it is replaced, and with its post', async () => {
+  const { admin } = await server.foundClub();
+  const [first, second] = [await uploadPicture(admin), await uploadPicture(admin)];
+  const post = await admin.must('POST', '/news', { ...story, imageId: first });
+  expect((await admin.must('PATCH', `/news/${post.id}`, { body: 'Up now.' })).imageUrl).toBe(
+    `/api/images/${first}`,
+  );
+
+  await admin.must('PATCH', `/news/${post.id}`, { imageId: second });
+  expect([await pictureStatus(admin, first), await pictureStatus(admin, second)]).toEqual([404, 200]);
+  await admin.must('DELETE', `/news/${post.id}`);
+  expect(await pictureStatus(admin, second)).toBe(404);
+  expect((await admin.send('GET', `/news/${post.id}`)).status).toBe(404);
+});
+
+test("another post's or another club's picture is refused", async () => {
+  const [{ admin }, other] = [await server.foundClub(), await server.foundClub()];
+  const used = await admin.must('POST', '/news', { ...story, imageId: await uploadPicture(admin) });
+  for (const imageId of [used.imageId, await uploadPicture(other.admin)]) {
+    expect((await admin.send('POST', '/news', { ...story, imageId })).code).toBe('news_picture_gone');
+  }
+});

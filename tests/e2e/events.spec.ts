@@ -1,0 +1,81 @@
+import { enter, publishEvent } from '../support/clubEvents';
+import { expect, test } from './support/fixtures';
+
+test('acceptance 9: a waitlisted member sees their promotion and its notification', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, members } = await server.foundClub(['Ana', 'Ben', 'Cleo']);
+  const [ana, ben, cleo] = members;
+  const event = await publishEvent(admin);
+  for (const member of [ana, ben]) await enter(member, event);
+
+  const third = await openApp(cleo, '/events');
+  await third.getByRole('button', { name: /Spring open/ }).click();
+  await third.getByRole('button', { name: 'Join the waitlist' }).click();
+  await expect(third.getByText('Waitlist no. 1').last()).toBeVisible();
+
+  const first = await openApp(ana, `/event/${event.id}`);
+  await first.getByRole('button', { name: 'Withdraw' }).click();
+  await first.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(first.getByText('Registration withdrawn')).toBeVisible();
+
+  await expect(third.getByText('You’re in').last()).toBeVisible();
+  await third.getByRole('button', { name: 'Back' }).click();
+  await third.getByRole('button', { name: /Notifications, \d+ unread/ }).click();
+  await expect(third.getByText(/place.*Spring open|Spring open.*place/i).last()).toBeVisible();
+});
+
+test('an admin publishes a team event, and a new team signs up', async ({ server, openApp }) => {
+  const { admin, members } = await server.foundClub(['Ben']);
+  const captain = await openApp(admin, '/events');
+  await captain.getByRole('button', { name: 'New event' }).click();
+  await captain.getByLabel('Title').fill('Doubles night');
+  await captain.getByRole('radio', { name: 'Teams' }).click();
+  await captain.getByRole('button', { name: 'Publish event' }).click();
+
+  await captain.getByRole('button', { name: 'Register a team' }).click();
+  await captain.getByRole('dialog').getByRole('button', { name: 'My teams' }).click();
+  await captain.getByRole('button', { name: 'New team' }).click();
+  await captain.getByLabel('Team name').fill('Aces');
+  await captain.getByRole('button', { name: 'Invite members' }).click();
+  await captain.getByRole('checkbox', { name: /Ben/ }).click();
+  await captain.getByRole('dialog').getByRole('button').last().click();
+  await captain.getByRole('button', { name: 'Create team' }).click();
+  await expect(captain.getByText('No answer yet')).toBeVisible();
+
+  const mate = await openApp(members[0], '/teams');
+  await mate.getByRole('button', { name: 'Accept the invitation to Aces' }).click();
+  await expect(captain.getByText('2 players')).toBeVisible();
+
+  await captain.getByRole('button', { name: 'Back' }).click();
+  await captain.getByRole('button', { name: 'Back' }).click();
+  await captain.getByRole('button', { name: 'Register a team' }).click();
+  await captain.getByRole('dialog').getByRole('button', { name: /Aces/ }).click();
+  await expect(captain.getByText('Your team: Aces')).toBeVisible();
+});
+
+test('news reaches an open phone when it is posted, and goes when it is deleted', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const reader = await openApp(members[0], '/club');
+  await expect(reader.getByText('No news yet')).toBeVisible();
+
+  const author = await openApp(admin, '/club');
+  await author.getByRole('button', { name: 'Post news' }).click();
+  await author.getByLabel('Headline').fill('New nets');
+  await author.getByRole('button', { name: 'Publish' }).click();
+  await expect(author.getByText('Fill this in')).toBeVisible();
+  await author.getByLabel('Text', { exact: true }).fill('Up on <b>Friday</b>');
+  await author.getByRole('button', { name: 'Publish' }).click();
+  await expect(reader.getByText('Up on <b>Friday</b>')).toBeVisible();
+
+  await author.getByRole('button', { name: /New nets/ }).click();
+  await author.getByRole('button', { name: 'Edit post' }).click();
+  await author.getByRole('button', { name: 'Delete post' }).click();
+  await author.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(author.getByText('No news yet')).toBeVisible();
+  await expect(reader.getByText('No news yet')).toBeVisible();
+});
