@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import * as z from 'zod';
 
+import { TimeZoneField } from '@/components/clubs/TimeZoneField';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Segments } from '@/components/ui/Segments';
 import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
 import { useClubTime } from '@/lib/hooks/useClubTime';
@@ -29,11 +29,12 @@ const typedNumber = (number: z.ZodNumber) =>
 
 const { cancelCutoffHours, bookAheadDays } = clubSettingsInput.shape;
 const hoursForm = clubSettingsInput
-  .pick({ openingHours: true, slotMinutes: true, minSlots: true, maxSlots: true })
+  .pick({ openingHours: true, timeZone: true, slotMinutes: true, minSlots: true, maxSlots: true })
   .extend({ cancelCutoffHours: typedNumber(cancelCutoffHours), bookAheadDays: typedNumber(bookAheadDays) });
 
 const valuesOf = (club: Club) => ({
   openingHours: inWeekOrder(club.openingHours),
+  timeZone: club.timeZone,
   slotMinutes: club.slotMinutes,
   minSlots: club.minSlots,
   maxSlots: club.maxSlots,
@@ -84,9 +85,7 @@ export function HoursEditor() {
       <Column gap="sm">
         <OpeningHoursFields {...form.field('openingHours')} problems={form.problems} />
       </Column>
-      <Text variant="caption" tone="muted">
-        {t('courtAdmin.hours.zone', { zone: club.timeZone.replaceAll('_', ' ') })}
-      </Text>
+      <TimeZoneField {...form.field('timeZone')} />
 
       <SectionHead title={t('courtAdmin.hours.booking')} />
       <Field label={t('courtAdmin.hours.slotLength')}>

@@ -18,7 +18,7 @@ import { useText } from '@/lib/i18n';
 import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
 import type { Court } from '@/types/courts';
 
-import { ALL_COURTS, blockFormIn, type BlockSuggestion, firstBlockValues } from './blockForm';
+import { ALL_COURTS, blockFormIn, type BlockSuggestion, firstBlockValues, slotEndAfter } from './blockForm';
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { SaveFooter } from './SaveFooter';
 
@@ -48,6 +48,12 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
     form.set('firstDay', day);
     form.set('lastDay', shiftDay(lastDay, shift));
     if (weeklyUntil <= day) form.set('weeklyUntil', shiftDay(weeklyUntil, shift));
+  }
+
+  function startAt(time: string) {
+    form.set('start', time);
+    if (firstDay === lastDay && form.values.end <= time)
+      form.set('end', slotEndAfter(time, club.slotMinutes));
   }
 
   return (
@@ -92,7 +98,7 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
       </Column>
       <Row equal>
         <DayField label={t('courtAdmin.blocks.firstDay')} min={today} value={firstDay} onChange={moveTo} />
-        <TimeField label={t('courtAdmin.blocks.startTime')} {...form.field('start')} />
+        <TimeField label={t('courtAdmin.blocks.startTime')} {...form.field('start')} onChange={startAt} />
       </Row>
       <Row equal>
         <DayField label={t('courtAdmin.blocks.lastDay')} min={firstDay} {...form.field('lastDay')} />

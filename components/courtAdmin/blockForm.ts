@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { clockOf, dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
-import { hasPassed, minutesAfter } from '@/lib/rules/ranges';
+import { clockOf, dayOf, instantAt, minutesIntoDay, shiftDay } from '@/lib/rules/clubTime';
+import { hasPassed, MINUTE_MS } from '@/lib/rules/ranges';
 import { type SlotSettings, slotsOfDay } from '@/lib/rules/slots';
 import { blockReasonInput } from '@/types/blocks';
 
@@ -40,18 +40,24 @@ function nextSlotStart(club: SlotSettings, now: Date) {
   return slots.find(({ start }) => !hasPassed(start, now))?.start ?? now.toISOString();
 }
 
+/** The time of day one slot later, and no later than 24:00. */
+export function slotEndAfter(time: string, slotMinutes: number) {
+  const later = clockOf(new Date((minutesIntoDay(time) + slotMinutes) * MINUTE_MS), 'UTC');
+  return later > time ? later : '24:00';
+}
+
 /** One slot: the suggested one, or else the next. */
 export function firstBlockValues(club: SlotSettings, now: Date, suggestion: BlockSuggestion) {
   const { timeZone } = club;
   const start = suggestion.start ?? nextSlotStart(club, now);
-  const end = minutesAfter(start, club.slotMinutes);
+  const time = clockOf(start, timeZone);
   const firstDay = dayOf(start, timeZone);
   return {
     courtId: suggestion.courtId ?? ALL_COURTS,
     firstDay,
-    start: clockOf(start, timeZone),
-    lastDay: dayOf(minutesAfter(end, -1), timeZone),
-    end: clockOf(end, timeZone).replace('00:00', '24:00'),
+    start: time,
+    lastDay: firstDay,
+    end: slotEndAfter(time, club.slotMinutes),
     isWeekly: false,
     weeklyUntil: shiftDay(firstDay, 7 * WEEKS_SUGGESTED),
     reason: '',

@@ -18,7 +18,6 @@ export const courtAdmin = {
   hours: {
     title: 'Hours and booking',
     opening: 'Opening hours',
-    zone: 'Times are club time (%{zone}).',
     closed: 'Closed',
     openThatDay: 'Open that day',
     opens: 'Opens',

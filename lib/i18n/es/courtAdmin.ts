@@ -22,7 +22,6 @@ export const courtAdmin: typeof english = {
   hours: {
     title: 'Horario y reservas',
     opening: 'Horario de apertura',
-    zone: 'Las horas son las del club (%{zone}).',
     closed: 'Cerrado',
     openThatDay: 'Abierto ese día',
     opens: 'Abre',

@@ -22,7 +22,6 @@ export const courtAdmin: typeof english = {
   hours: {
     title: 'Orari e prenotazioni',
     opening: 'Orari di apertura',
-    zone: 'Gli orari sono quelli del club (%{zone}).',
     closed: 'Chiuso',
     openThatDay: 'Aperto quel giorno',
     opens: 'Apre',

@@ -7,6 +7,7 @@ import type { ParsedInputOf } from '@/types/endpoint';
 
 import { audit } from '../audit/audit';
 import type { ClubChange, MemberChange } from '../context';
+import { withdrawInvitationsFor } from '../invitations/bookingLinks';
 import { notify } from '../notifications/notify';
 import { Refusal, refusal } from '../refusal';
 import { bookingsById, findBooking, referencesTo } from './bookingRows';
@@ -29,6 +30,7 @@ export async function cancelBookings(
   for (const booking of bookings) {
     await notify(change, everyoneOn(booking), 'booking.cancelled', referencesTo(booking, actorId));
   }
+  await withdrawInvitationsFor(change, ids);
   publishBookings(change, bookings);
   return bookings;
 }

@@ -7,10 +7,10 @@ import type { ParsedInputOf } from '@/types/endpoint';
 import type { Person } from '@/types/people';
 
 import type { MemberChange } from '../context';
+import { attachInvitation } from '../invitations/bookingLinks';
 import { personOf } from '../people';
 import { notFound, Refusal, refusal } from '../refusal';
-import { findBooking } from './bookingRows';
-import { tellConnections } from './players';
+import { addPlayer, tellConnections } from './players';
 import { publishBookings } from './publishing';
 
 type NewBooking = Omit<ParsedInputOf<typeof bookingEndpoints.create>, 'invitationId'>;
@@ -84,7 +84,9 @@ export async function createBooking(
   let booking: Booking = { ...wanted, id, courtName, owner, players: [], status: 'confirmed', version: 1 };
   publishBookings(change, [booking]);
   if (invitationId) {
-    booking = await findBooking(change, id);
+    for (const playerId of await attachInvitation(change, invitationId, booking)) {
+      booking = await addPlayer(change, id, playerId);
+    }
   }
   if (booking.isOpenSession) await tellConnections(change, booking);
   return booking;

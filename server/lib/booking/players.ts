@@ -6,6 +6,7 @@ import type { ParsedInputOf } from '@/types/endpoint';
 
 import { blockedBetween, connectionsOf } from '../connections/relations';
 import type { ClubChange, MemberChange } from '../context';
+import { settleInvitation } from '../invitations/bookingLinks';
 import { notify } from '../notifications/notify';
 import { Refusal, refusal } from '../refusal';
 import { findBooking, referencesTo } from './bookingRows';
@@ -46,6 +47,7 @@ export async function unseatPlayer(change: ClubChange, booking: Booking, userId:
     .where('bookingId', '=', booking.id)
     .where('userId', '=', userId)
     .execute();
+  await settleInvitation(change, booking.id, userId, 'gone');
   return saveLineUp(change, booking);
 }
 
@@ -72,6 +74,7 @@ export const joinSession = (change: MemberChange, bookingId: string) => join(cha
 
 export async function joinOpenSession(change: MemberChange, { bookingId }: { bookingId: string }) {
   const booking = await join(change, bookingId, false);
+  await settleInvitation(change, bookingId, change.userId, 'joined');
   return booking;
 }
 

@@ -6,6 +6,7 @@ import type { Person } from '@/types/people';
 import type { scheduleEndpoints, ScheduleEntry } from '@/types/schedule';
 
 import type { MemberReading } from '../context';
+import { registeredEvents } from '../events/reading';
 import { paginate } from '../paging';
 import { personOf } from '../people';
 import { bookingsById } from './bookingRows';
@@ -26,6 +27,9 @@ const invitationKeys = ({ club, userId }: MemberReading) => sql`
   select 'invitation', (array_agg(id order by seq))[1], starts_at, starts_at from invitations
   where club_id = ${club.id} and (from_id = ${userId} or to_id = ${userId}) and ${IS_MATCH_WITHOUT_COURT}
   group by from_id, starts_at`;
+
+const registrationKeys = (reading: MemberReading) =>
+  sql`select 'registration', id, start, "end" from ${registeredEvents(reading)} as registered`;
 
 const matchesWithoutCourt = ({ db, userId }: MemberReading, ids: string[]) =>
   db
@@ -52,15 +56,16 @@ async function entriesOf(reading: MemberReading, keys: Key[]) {
     const ids = keys.filter((key) => key.kind === kind).map(({ id }) => id);
     return new Map((ids.length > 0 ? await query(ids).execute() : []).map((row) => [row.id, row]));
   }
-  const [bookings, matches] = await Promise.all([
+  const [bookings, matches, events] = await Promise.all([
     load('booking', (ids) => bookingsById(reading, ids)),
     load('invitation', (ids) => matchesWithoutCourt(reading, ids)),
+    load('registration', (ids) => registeredEvents(reading).where('events.id', 'in', ids)),
   ]);
   return keys.flatMap((key): ScheduleEntry[] => {
-    const [booking, match] = [bookings.get(key.id), matches.get(key.id)];
+    const [booking, match, event] = [bookings.get(key.id), matches.get(key.id), events.get(key.id)];
     if (booking) return [{ ...key, kind: 'booking', booking }];
     if (match) return [{ ...key, ...match, kind: 'invitation' }];
-    return [];
+    return event ? [{ ...key, kind: 'registration', event }] : [];
   });
 }
 
@@ -75,7 +80,7 @@ export async function readSchedule(
   }: ParsedInputOf<typeof scheduleEndpoints.list>,
 ) {
   const { db, club, nowIso } = reading;
-  const sources = bookingsOnly ? [bookingKeys] : [bookingKeys, invitationKeys];
+  const sources = bookingsOnly ? [bookingKeys] : [bookingKeys, invitationKeys, registrationKeys];
   const union = sql.join(
     sources.map((keysOf) => keysOf(reading)),
     sql` union all `,

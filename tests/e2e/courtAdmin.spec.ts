@@ -1,0 +1,89 @@
+import { book, gridOf, on, TODAY, told } from '../support/courtClub';
+import { expect, test } from './support/fixtures';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+async function pick(page, field, value) {
+  await page.getByRole('button', { name: new RegExp(`^${field}: `) }).click();
+  await page.getByRole('dialog', { name: field, exact: true }).getByRole('radio', { name: value }).click();
+}
+
+test('an admin adds a court, then takes it out of use and cancels its booking', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const page = await openApp(admin, '/admin/courts');
+  await button(page, 'Add a court').click();
+  await page.getByLabel('Name', { exact: true }).fill(' Centre  Court');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Centre Court can now be booked')).toBeVisible();
+
+  await book(members[0], on((await gridOf(admin)).courts[0], 18));
+  await page.getByRole('button', { name: /Centre Court/ }).click();
+  await page.getByRole('switch', { name: 'In use' }).click();
+  await button(page, 'Save').click();
+  const hit = page.getByRole('dialog', { name: '1 booking is affected' });
+  await expect(hit.getByText('Centre Court · Tomorrow, 18:00–19:00')).toBeVisible();
+  await button(hit, 'Cancel these and notify').click();
+  await expect(page.getByText('Out of use', { exact: true })).toBeVisible();
+  expect(await told(members[0], 'booking.cancelled')).toHaveLength(1);
+});
+
+test('closing at 20:00 shows the admin a 20:00 booking, which they keep', async ({ server, openApp }) => {
+  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 1 });
+  const late = await book(members[0], on(courts[0], 20));
+  const page = await openApp(admin, '/admin/hours');
+  await button(page, 'Tuesday: 08:00–22:00').click();
+  await pick(page, 'Closes', '07:00');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/overnight/i).first()).toBeVisible();
+
+  await pick(page, 'Closes', '20:00');
+  await button(page, 'Save').click();
+  const hit = page.getByRole('dialog', { name: '1 booking is affected' });
+  await expect(hit.getByText('Ana', { exact: true })).toBeVisible();
+  await button(hit, 'Keep them and save').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  const { slots, bookings } = await gridOf(admin);
+  expect([slots.at(-1).label, bookings]).toEqual(['19:00', [late]]);
+});
+
+test('an admin closes all courts for rain, and opens them again', async ({ server, openApp }) => {
+  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 2 });
+  await book(members[0], on(courts[1], 18, 19, TODAY));
+  const page = await openApp(admin, '/admin/blocks');
+  await button(page, 'Close all courts').click();
+  await button(page, 'Cancel these and block').click();
+  await expect(page.getByText('All courts', { exact: true })).toBeVisible();
+  const rain = courts.map((court) => ({ ...on(court, 8, 22, TODAY), reason: 'Rain' }));
+  expect(await gridOf(admin, TODAY)).toMatchObject({ bookings: [], blocks: rain });
+
+  await button(page, 'Remove all').click();
+  await button(page.getByRole('dialog', { name: 'Remove 2 blocks?' }), 'Remove').click();
+  await expect(page.getByText('Nothing is blocked')).toBeVisible();
+});
+
+test('a slot from the grid becomes a weekly block in club time, on a phone in New York', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, courts } = await server.foundClub([], { courts: 2 });
+  const { courtId, start } = on(courts[1], 18, 19, '2027-03-23');
+  const page = await openApp(admin, `/admin/blocks?courtId=${courtId}&start=${start}`, {
+    timezoneId: 'America/New_York',
+  });
+  await expect(button(page, 'Start time: 18:00')).toBeVisible();
+  await button(page, 'Block').click();
+  await expect(page.getByText('Fill this in')).toBeVisible();
+  await page.getByRole('radio', { name: 'Training' }).click();
+  await page.getByRole('switch', { name: 'Repeat every week' }).click();
+  await button(page, 'Block').click();
+
+  await button(page, 'Show all 9').click();
+  await button(page, 'Remove: Court 2, Tue 30 Mar, 18:00–19:00').click();
+  await button(page.getByRole('dialog', { name: 'Remove this block?' }), 'Remove').click();
+  await expect(page.getByText('Block removed')).toBeVisible();
+  expect((await gridOf(admin, '2027-03-30')).blocks).toEqual([]);
+  expect((await gridOf(admin, '2027-04-06')).blocks).toMatchObject([on(courts[1], 18, 19, '2027-04-06')]);
+});
