@@ -1,3 +1,6 @@
+// First, before any schema is built.
+import '@/lib/device/noEval';
+
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 

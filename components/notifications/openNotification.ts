@@ -12,7 +12,7 @@ import type { NotificationType } from '@/types/notifications';
 
 /** Types whose screen is not the one of the booking, match, event, team or post that they name. */
 const FIXED_SCREENS: Partial<Record<NotificationType, Href>> = {
-  'membership.requested': '/admin/members',
+  'membership.requested': '/admin/members?show=requests',
   'membership.approved': '/',
   'membership.promoted': '/admin',
   'member.reported': '/admin/reports',

@@ -5,7 +5,10 @@ import { keepOfflineCache } from '@/lib/client/offlineCache';
 import { queryClient } from '@/lib/client/queryClient';
 import { clubOptions, meOptions, settleCurrentClub } from '@/lib/client/session';
 import { staySynced } from '@/lib/client/staySynced';
+import { keepAppFiles } from '@/lib/device/appFiles';
 import { useCurrentClub } from '@/store/useCurrentClub';
+
+import { useOnline } from './useOnline';
 
 /** Keeps the account, its clubs and the live channel current while someone is signed in. */
 export function useAccountSync(token: string) {
@@ -15,7 +18,13 @@ export function useAccountSync(token: string) {
     queries: memberships.filter(({ status }) => status === 'active').map(({ clubId }) => clubOptions(clubId)),
   });
 
-  useEffect(keepOfflineCache, []);
+  const isOnline = useOnline();
+  useEffect(() => {
+    // It fails when the connection drops or the browser allows no service worker; the app runs on without it.
+    if (isOnline) keepAppFiles().catch(() => {});
+  }, [isOnline]);
+
+  useEffect(() => keepOfflineCache(), []);
   useEffect(
     () => queryClient.getQueryCache().subscribe(({ type }) => type === 'updated' && settleCurrentClub()),
     [],

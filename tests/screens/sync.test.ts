@@ -1,0 +1,163 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { QueryObserver } from '@tanstack/react-query';
+
+import { call } from '@/lib/client/call';
+import { restoreOfflineCache, saveOfflineCache } from '@/lib/client/offlineCache';
+import { patchQuery, queryClient, refreshTopics } from '@/lib/client/queryClient';
+import { readOptions } from '@/lib/client/reads';
+import { serverOrigin } from '@/lib/client/serverOrigin';
+import { meOptions, startSession } from '@/lib/client/session';
+import { staySynced } from '@/lib/client/staySynced';
+import { write } from '@/lib/client/write';
+import { buildSettings } from '@/lib/device/buildSettings';
+import { useConnection } from '@/store/useConnection';
+import { useSession } from '@/store/useSession';
+import { accountEndpoints } from '@/types/account';
+import { clubEndpoints } from '@/types/clubs';
+import { notificationEndpoints } from '@/types/notifications';
+
+import { network, NOW, server, setAppState } from './support';
+
+// The data layer without screens, so that its timers can be wound forward while the network stays real.
+const stops: (() => void)[] = [];
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+afterEach(() => stops.splice(0).forEach((stop) => stop()));
+
+async function until(isTrue: () => unknown) {
+  for (let tries = 0; tries < 2000 && !isTrue(); tries++) await pause(10);
+  expect(isTrue()).toBeTruthy();
+}
+
+const signIn = ({ token, id }: any) => startSession({ token, user: { id } } as any);
+
+function watch(options) {
+  const observer = new QueryObserver<any>(queryClient, options);
+  stops.push(observer.subscribe(() => {}));
+  return () => observer.getCurrentResult().data;
+}
+
+/** An admin whose unread count is on screen, and a way to raise it from another phone. */
+async function watchUnread() {
+  const { club, admin } = await server.foundClub();
+  await signIn(admin);
+  const unread = watch(readOptions(notificationEndpoints.unread, {}));
+  stops.push(staySynced(admin.token, club.id));
+  await until(() => network.isLive() && queryClient.isFetching() === 0);
+  const askToJoin = async () => (await server.signUp('Cleo')).must('POST', `/clubs/${club.id}/join`);
+  return { admin, count: () => unread().count, askToJoin };
+}
+
+test('a socket that goes silent is noticed: the app polls, and reconnects', async () => {
+  const { count, askToJoin } = await watchUnread();
+  network.silenceSocket();
+  await askToJoin();
+  jest.advanceTimersByTime(22_000);
+  expect([count(), network.socketsOpened]).toEqual([0, 1]);
+
+  jest.advanceTimersByTime(8000);
+  await until(() => count() === 1);
+  expect(network.socketsOpened).toBe(2);
+
+  network.silenceSocket(false);
+  jest.advanceTimersByTime(5000);
+  await until(network.isLive);
+  await askToJoin();
+  await until(() => count() === 2);
+});
+
+test('what happened in the background shows on return, with no gesture', async () => {
+  const { count, askToJoin } = await watchUnread();
+  setAppState('background');
+  network.silenceSocket();
+  await askToJoin();
+  expect(count()).toBe(0);
+  setAppState('active');
+  await until(() => count() === 1);
+});
+
+test('signing out elsewhere ends the session here', async () => {
+  const { admin } = await watchUnread();
+  await admin.must('POST', '/auth/logout');
+  await until(() => useSession.getState().wasRevoked);
+  expect(useSession.getState().token).toBeNull();
+});
+
+describe('a reply that was in flight during a change', () => {
+  function slowRead() {
+    const replies: ((data: string[]) => void)[] = [];
+    const queryFn = () => new Promise((resolve) => replies.push(resolve));
+    return { replies, shown: watch({ queryKey: ['slow'], queryFn, meta: { topics: ['grid'] } }) };
+  }
+
+  test('is asked for again, once however many changes came', async () => {
+    const { replies, shown } = slowRead();
+    for (let change = 0; change < 3; change++) void refreshTopics(['grid']);
+    replies[0](['old']);
+    await until(() => replies.length === 2);
+    replies[1](['new']);
+    await until(() => shown()[0] === 'new');
+    expect(replies).toHaveLength(2);
+  });
+
+  test('does not undo the newer event', async () => {
+    const { replies, shown } = slowRead();
+    patchQuery<string[]>(['slow'], (bookings) => [...new Set([...bookings, 'newer'])]);
+    replies[0](['older']);
+    await until(shown);
+    expect(shown()).toEqual(['older', 'newer']);
+  });
+});
+
+test('a double tap, and a retry after a lost reply, each take effect once', async () => {
+  const ana = await server.signUp('Ana');
+  await signIn(ana);
+  const create = (name: string) => write(clubEndpoints.create, { name, timeZone: 'UTC' });
+
+  await Promise.all([create('Tapped twice'), create('Tapped twice')]);
+  network.loseNextReply();
+  await expect(create('Retried')).rejects.toMatchObject({ problem: { code: 'unreachable' } });
+  await create('Retried');
+  expect((await ana.must('GET', '/me')).memberships).toHaveLength(2);
+
+  await create('Retried');
+  expect((await ana.must('GET', '/me')).memberships).toHaveLength(3);
+});
+
+test("a wrong password keeps the session, and a reply sets the clock to the server's", async () => {
+  const ana = await server.signUp('Ana');
+  await signIn(ana);
+  await expect(call(accountEndpoints.signIn, { email: ana.email, password: 'wrong' })).rejects.toMatchObject({
+    problem: { code: 'wrong_password' },
+  });
+  expect(useSession.getState().token).toBe(ana.token);
+  expect(new Date(Date.now() + useConnection.getState().clockOffset).toISOString()).toBe(NOW);
+});
+
+test('the offline cache is bounded, keeps the account first, and is dropped by a new version', async () => {
+  await signIn(await server.signUp('Ana'));
+  await queryClient.query(meOptions());
+  for (let page = 0; page < 20; page++) {
+    jest.advanceTimersByTime(1);
+    queryClient.setQueryData(['page', page], { text: 'x'.repeat(100_000) });
+  }
+  saveOfflineCache();
+  const restored = async () => {
+    queryClient.clear();
+    await restoreOfflineCache();
+    return queryClient.getQueryCache().getAll().length;
+  };
+
+  expect(await restored()).toBe(6);
+  expect(queryClient.getQueryData(meOptions().queryKey).user.displayName).toBe('Ana');
+  expect(queryClient.getQueryData(['page', 19])).toBeDefined();
+  const version = jest.replaceProperty(buildSettings, 'version', '2.0.0');
+  expect(await restored()).toBe(0);
+  version.restore();
+});
+
+test('a release build refuses a plain HTTP server', () => {
+  const release = jest.replaceProperty(globalThis as any, '__DEV__', false);
+  expect(serverOrigin).toThrow('HTTPS');
+  release.restore();
+});
