@@ -21,7 +21,7 @@ test('a draft outlives going offline and a restart, and a duplicate asks before 
   await openApp(ana, '/match/new');
 
   fireEvent.press(await screen.findByRole('radio', { name: 'Singles' }));
-  await waitFor(() => expect(screen.queryByText('Add partner')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Add partner').length).toBe(0));
   await press('Add opponent');
   fireEvent.press(await screen.findByText('Bo'));
   await screen.findByLabelText(/Change player: Bo.*A win gives \+20, a loss −20/);
@@ -96,6 +96,6 @@ test('an opponent disputes from Home with a reason, and the card goes', async ()
   await screen.findByDisplayValue('I won');
   fireEvent.press(screen.getAllByRole('button', { name: 'Dispute' }).at(-1));
 
-  await waitFor(() => expect(screen.queryByText('Results to confirm')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Results to confirm').length).toBe(0));
   expect(await members[0].must('GET', `/matches/${id}`)).toMatchObject({ steps: [{ reason: 'I won' }] });
 });
