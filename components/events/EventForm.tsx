@@ -41,6 +41,8 @@ export function EventForm({ title, submitLabel, initial, onSave, children }: Pro
   });
   const { start, end, registrationDeadline, format } = form.values;
   const closesEarly = registrationDeadline !== start;
+  // The field at fault may be scrolled out of sight.
+  const hasFieldProblem = Object.keys(form.problems).length > 0;
 
   /** The end and the deadline keep their distance from the start. */
   function moveStart(moved: string) {
@@ -52,7 +54,7 @@ export function EventForm({ title, submitLabel, initial, onSave, children }: Pro
 
   const footer = (
     <>
-      <FormError problem={form.problem} />
+      <FormError problem={form.problem ?? (hasFieldProblem ? { code: 'invalid_input' } : null)} />
       <Button
         label={submitLabel}
         loading={form.isSubmitting}

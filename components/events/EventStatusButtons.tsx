@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FactRow } from '@/components/ui/FactRow';
-import { leaveSaved } from '@/components/ui/navigation';
+import { goBack, leaveSaved } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { useChangeEvent } from '@/lib/hooks/useEvents';
 import { useOnline } from '@/lib/hooks/useOnline';
@@ -14,7 +14,7 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
   const { t } = useText();
   const online = useOnline();
   const toggle = useChangeEvent();
-  const cancel = useChangeEvent();
+  const cancel = useChangeEvent(() => leaveSaved(() => goBack('/admin/events')));
   const [asking, setAsking] = useState(false);
   const isOpen = event.status === 'open';
 
@@ -48,9 +48,7 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
         cancelLabel={t('events.admin.keep')}
         loading={cancel.isPending}
         problem={cancel.error?.problem}
-        onConfirm={() =>
-          cancel.mutate({ eventId: event.id, status: 'cancelled' }, { onSuccess: () => leaveSaved() })
-        }
+        onConfirm={() => cancel.mutate({ eventId: event.id, status: 'cancelled' })}
         onClose={() => setAsking(false)}
       />
     </>

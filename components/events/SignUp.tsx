@@ -11,7 +11,7 @@ import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { isPastCutoff } from '@/lib/rules/booking';
 import { placesLeft, registrationProblem } from '@/lib/rules/events';
-import type { EventSummary, RegistrationStatus } from '@/types/events';
+import type { EventSummary } from '@/types/events';
 
 import { TeamChoiceSheet } from './TeamChoiceSheet';
 
@@ -21,7 +21,10 @@ export function SignUp({ event }: { event: EventSummary }) {
   const club = useClub();
   const now = useNow();
   const online = useOnline();
-  const register = useRegister();
+  const register = useRegister(({ status }) => {
+    haptics.success();
+    toast(t(status === 'registered' ? 'events.registered' : 'events.waitlisted'));
+  });
   const [choosing, setChoosing] = useState(false);
 
   const problem = registrationProblem(event, now);
@@ -30,16 +33,9 @@ export function SignUp({ event }: { event: EventSummary }) {
   const full = placesLeft(event) === 0;
   const label = event.teamSize === null ? t('events.register') : t('events.registerTeam');
 
-  function onSuccess({ status }: { status: RegistrationStatus }) {
-    haptics.success();
-    toast(t(status === 'registered' ? 'events.registered' : 'events.waitlisted'));
-  }
   function enter(teamId?: string) {
     setChoosing(false);
-    register.mutate(
-      { eventId: event.id, teamId },
-      { onSuccess, onError: (error) => toastProblem(error.problem) },
-    );
+    register.mutate({ eventId: event.id, teamId }, { onError: (error) => toastProblem(error.problem) });
   }
 
   return (

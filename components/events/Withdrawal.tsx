@@ -26,7 +26,7 @@ export function Withdrawal({ event, entry, compact }: Props) {
   const { user } = useMe();
   const club = useClub();
   const online = useOnline();
-  const withdraw = useWithdrawRegistration();
+  const withdraw = useWithdrawRegistration(() => toast(t('events.withdrawn')));
   const [asking, setAsking] = useState(false);
   const problem = withdrawalProblem(club, event, entry, useNow());
 
@@ -39,10 +39,6 @@ export function Withdrawal({ event, entry, compact }: Props) {
   function close() {
     setAsking(false);
     withdraw.reset();
-  }
-  function onSuccess() {
-    close();
-    toast(t('events.withdrawn'));
   }
 
   return (
@@ -67,7 +63,7 @@ export function Withdrawal({ event, entry, compact }: Props) {
         cancelLabel={t('events.stayIn')}
         loading={withdraw.isPending}
         problem={withdraw.error?.problem}
-        onConfirm={() => withdraw.mutate({ eventId: event.id, teamId: entry.team?.id }, { onSuccess })}
+        onConfirm={() => withdraw.mutate({ eventId: event.id, teamId: entry.team?.id }, { onSuccess: close })}
         onClose={close}
       />
     </>

@@ -14,7 +14,7 @@ const leave = () => leaveSaved(() => router.dismissTo({ pathname: '/club', param
 export function DeleteNewsButton({ newsId }: { newsId: string }) {
   const { t } = useText();
   const online = useOnline();
-  const remove = useDeleteNews();
+  const remove = useDeleteNews(leave);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -32,7 +32,7 @@ export function DeleteNewsButton({ newsId }: { newsId: string }) {
         confirmLabel={t('common.delete')}
         loading={remove.isPending}
         problem={remove.error?.problem}
-        onConfirm={() => remove.mutate({ newsId }, { onSuccess: leave })}
+        onConfirm={() => remove.mutate({ newsId })}
         onClose={() => setAsking(false)}
       />
     </>

@@ -9,14 +9,14 @@ import { useText } from '@/lib/i18n';
 import { teamPlayers } from '@/lib/rules/teams';
 import type { Team } from '@/types/teams';
 
-const thenGoBack = { onSuccess: () => goBack('/teams') };
+const backToTeams = () => goBack('/teams');
 
 /** Leaving the team and, for its captain, deleting it. */
 export function TeamExits({ team }: { team: Team }) {
   const { t, nameOf } = useText();
   const { user } = useMe();
-  const leave = useRemoveFromTeam();
-  const disband = useDisbandTeam();
+  const leave = useRemoveFromTeam(backToTeams);
+  const disband = useDisbandTeam(backToTeams);
   const [asking, setAsking] = useState<'leave' | 'delete' | null>(null);
   const isCaptain = user.id === team.captainId;
   const successor = teamPlayers(team).find(({ id }) => id !== user.id);
@@ -38,7 +38,7 @@ export function TeamExits({ team }: { team: Team }) {
         confirmLabel={t('teams.leave')}
         loading={leave.isPending}
         problem={leave.error?.problem}
-        onConfirm={() => leave.mutate({ teamId: team.id, userId: user.id }, thenGoBack)}
+        onConfirm={() => leave.mutate({ teamId: team.id, userId: user.id })}
         onClose={() => setAsking(null)}
       />
       <ConfirmDialog
@@ -49,7 +49,7 @@ export function TeamExits({ team }: { team: Team }) {
         confirmLabel={t('teams.delete')}
         loading={disband.isPending}
         problem={disband.error?.problem}
-        onConfirm={() => disband.mutate({ teamId: team.id }, thenGoBack)}
+        onConfirm={() => disband.mutate({ teamId: team.id })}
         onClose={() => setAsking(null)}
       />
     </>

@@ -11,10 +11,10 @@ const onError = (error: ApiError) => toastProblem(error.problem);
 
 export function TeamInviteAnswer({ team, onDeclined }: { team: Team; onDeclined?: () => void }) {
   const { t } = useText();
-  const accept = useAcceptTeamInvite();
-  const decline = useDeclineTeamInvite();
-  const disabled = !useOnline() || accept.isPending || decline.isPending;
   const named = { team: team.name };
+  const accept = useAcceptTeamInvite(() => toast(t('teams.joined', named)));
+  const decline = useDeclineTeamInvite(onDeclined);
+  const disabled = !useOnline() || accept.isPending || decline.isPending;
 
   return (
     <Row equal>
@@ -25,7 +25,7 @@ export function TeamInviteAnswer({ team, onDeclined }: { team: Team; onDeclined?
         accessibilityLabel={t('teams.declineLabel', named)}
         loading={decline.isPending}
         disabled={disabled}
-        onPress={() => decline.mutate({ teamId: team.id }, { onSuccess: onDeclined, onError })}
+        onPress={() => decline.mutate({ teamId: team.id }, { onError })}
       />
       <Button
         compact
@@ -33,9 +33,7 @@ export function TeamInviteAnswer({ team, onDeclined }: { team: Team; onDeclined?
         accessibilityLabel={t('teams.acceptLabel', named)}
         loading={accept.isPending}
         disabled={disabled}
-        onPress={() =>
-          accept.mutate({ teamId: team.id }, { onSuccess: () => toast(t('teams.joined', named)), onError })
-        }
+        onPress={() => accept.mutate({ teamId: team.id }, { onError })}
       />
     </Row>
   );

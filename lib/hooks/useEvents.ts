@@ -1,5 +1,5 @@
 import type { InputOf } from '@/types/endpoint';
-import { eventEndpoints } from '@/types/events';
+import { eventEndpoints, type RegistrationStatus } from '@/types/events';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 
@@ -9,6 +9,8 @@ export const useEvents = (when: EventPeriod) => usePagedRead(eventEndpoints.list
 export const useClubEvent = (eventId: string) => useRead(eventEndpoints.get, { eventId });
 
 export const usePublishEvent = () => useWrite(eventEndpoints.create);
-export const useChangeEvent = () => useWrite(eventEndpoints.update);
-export const useRegister = () => useWrite(eventEndpoints.register);
-export const useWithdrawRegistration = () => useWrite(eventEndpoints.withdraw);
+export const useChangeEvent = (onSuccess?: () => void) => useWrite(eventEndpoints.update, { onSuccess });
+export const useRegister = (onSuccess: (entry: { status: RegistrationStatus }) => void) =>
+  useWrite(eventEndpoints.register, { onSuccess });
+export const useWithdrawRegistration = (onSuccess?: () => void) =>
+  useWrite(eventEndpoints.withdraw, { onSuccess });

@@ -7,4 +7,4 @@ export const useNewsPost = (newsId: string) => useRead(newsEndpoints.get, { news
 
 export const usePostNews = () => useWrite(newsEndpoints.post);
 export const useEditNews = () => useWrite(newsEndpoints.edit);
-export const useDeleteNews = () => useWrite(newsEndpoints.remove);
+export const useDeleteNews = (onSuccess?: () => void) => useWrite(newsEndpoints.remove, { onSuccess });

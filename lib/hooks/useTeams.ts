@@ -9,8 +9,10 @@ export const useClubTeam = (teamId: string) => useRead(teamEndpoints.get, { team
 
 export const useFoundTeam = () => useWrite(teamEndpoints.create);
 export const useRenameTeam = () => useWrite(teamEndpoints.rename);
-export const useDisbandTeam = () => useWrite(teamEndpoints.disband);
+export const useDisbandTeam = (onSuccess?: () => void) => useWrite(teamEndpoints.disband, { onSuccess });
 export const useInviteToTeam = () => useWrite(teamEndpoints.invite);
-export const useRemoveFromTeam = () => useWrite(teamEndpoints.removeMember);
-export const useAcceptTeamInvite = () => useWrite(teamEndpoints.accept);
-export const useDeclineTeamInvite = () => useWrite(teamEndpoints.decline);
+export const useRemoveFromTeam = (onSuccess?: () => void) =>
+  useWrite(teamEndpoints.removeMember, { onSuccess });
+export const useAcceptTeamInvite = (onSuccess?: () => void) => useWrite(teamEndpoints.accept, { onSuccess });
+export const useDeclineTeamInvite = (onSuccess?: () => void) =>
+  useWrite(teamEndpoints.decline, { onSuccess });
