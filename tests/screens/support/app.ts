@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
@@ -50,8 +50,8 @@ export async function openApp(actor: Actor | null, url = '/') {
   return app;
 }
 
-function emptyMemory() {
-  cleanup();
+async function emptyMemory() {
+  await cleanupAsync();
   queryClient.clear();
   for (const store of [useSession, useCurrentClub, useOfflineCache, useConnection]) {
     store.setState(store.getInitialState() as any, true);
@@ -62,16 +62,16 @@ function emptyMemory() {
 export async function restartApp(url = '/') {
   saveOfflineCache();
   const saved = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  emptyMemory();
+  await emptyMemory();
   await AsyncStorage.multiSet(saved as any);
   return launch(url);
 }
 
 export async function resetPhone() {
   jest.useRealTimers();
-  cleanup();
+  await cleanupAsync();
   await forgetEverything();
-  emptyMemory();
+  await emptyMemory();
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
   AppState.currentState = 'active';
