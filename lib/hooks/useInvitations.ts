@@ -1,11 +1,16 @@
+import { useState } from 'react';
+
 import { dayOf } from '@/lib/rules/clubTime';
 import { clashWith } from '@/lib/rules/invitations';
+import { lineUpProblem } from '@/lib/rules/openSessions';
 import type { InputOf } from '@/types/endpoint';
+import { PAGE_MAX } from '@/types/fields';
 import { type Invitation, invitationEndpoints } from '@/types/invitations';
 import { scheduleEndpoints } from '@/types/schedule';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 import { useClub } from './useMe';
+import { useNow } from './useNow';
 
 export const useInvitations = (filters: InputOf<typeof invitationEndpoints.list>, enabled = true) =>
   usePagedRead(invitationEndpoints.list, filters, { enabled });
@@ -20,8 +25,21 @@ export function useClash(invitation: Invitation) {
   return clashWith(invitation, usePagedRead(scheduleEndpoints.list, { from: day, to: day }).items);
 }
 
-export const useBookingsToInviteTo = () =>
-  useRead(scheduleEndpoints.list, { when: 'upcoming', bookingsOnly: true, limit: 200 });
+/**
+ * The member's bookings that have not started.
+ * A saved list is not trusted while it refreshes, unless it has `wantedId`.
+ */
+export function useBookingsToInviteTo(wantedId?: string) {
+  const now = useNow();
+  const query = useRead(scheduleEndpoints.list, { when: 'upcoming', bookingsOnly: true, limit: PAGE_MAX });
+  const [isReady, setReady] = useState(false);
+  const bookings = query.data?.items
+    .flatMap((entry) => (entry.kind === 'booking' ? [entry.booking] : []))
+    .filter((booking) => lineUpProblem(booking, now) === null);
+  if (!isReady && bookings && (!query.isFetching || bookings.some(({ id }) => id === wantedId)))
+    setReady(true);
+  return { data: isReady ? bookings : undefined, error: query.error, refetch: query.refetch };
+}
 
 export const useSendInvitations = () => useWrite(invitationEndpoints.sendSeveral);
 export const useAcceptInvitation = () => useWrite(invitationEndpoints.accept);

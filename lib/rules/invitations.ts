@@ -67,3 +67,9 @@ export function byOccasion(invitations: Invitation[]): Occasion[] {
     return lead ? [{ key, lead, invitations: latest }] : [];
   });
 }
+
+/** How long after its start an invitation stays in view, so that its result is one tap away. */
+const CURRENT_FOR_MINUTES = 24 * 60;
+
+/** Invitations that start after this instant are current; the rest are earlier. */
+export const currentSince = (now: Date) => minutesAfter(now.toISOString(), -CURRENT_FOR_MINUTES);

@@ -1,3 +1,78 @@
-import type { Demo } from './demo';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
-export async function seedSocial(demo: Demo) {}
+import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { everyoneOn, placesLeft } from '@/lib/rules/openSessions';
+import { bookingEndpoints } from '@/types/bookings';
+import { connectionEndpoints } from '@/types/connections';
+import { invitationEndpoints } from '@/types/invitations';
+import { inviteLinkEndpoints } from '@/types/inviteLinks';
+import { safetyEndpoints } from '@/types/safety';
+
+import { cycle, type Demo, type DemoPerson } from './demo';
+
+async function seedConnections({ admin, member, others, call, today, travelTo }: Demo) {
+  const ask = (from: DemoPerson, to: DemoPerson) =>
+    call(from, connectionEndpoints.request, { userId: to.id });
+  async function connect(one: DemoPerson, other: DemoPerson) {
+    await ask(one, other);
+    await ask(other, one);
+  }
+
+  travelTo(subDays(today, 20));
+  for (const [index, person] of others.entries()) {
+    await connect(person, cycle(others, index + 1));
+    await connect(person, cycle(others, index + 3));
+  }
+  for (const index of [0, 3, 6, 7, 8]) await connect(member, cycle(others, index));
+  for (const index of [1, 3, 4]) await connect(admin, cycle(others, index));
+
+  travelTo(subHours(today, 5));
+  await ask(cycle(others, 9), member);
+  await ask(cycle(others, 5), admin);
+  await ask(member, cycle(others, 2));
+}
+
+async function seedInvitations({ member, others, club, call, today, travelTo }: Demo) {
+  const at = (days: number, time: string) =>
+    instantAt(shiftDay(dayOf(today, club.timeZone), days), time, club.timeZone);
+  const one = (index: number) => cycle(others, index);
+  travelTo(subHours(today, 2));
+
+  await call(one(6), invitationEndpoints.send, {
+    kind: 'match',
+    format: 'singles',
+    userId: member.id,
+    proposedAt: at(3, '19:00'),
+    note: 'I want my rematch!',
+  });
+
+  const sessions = await call(member, bookingEndpoints.openSessions, {});
+  const session = sessions.items.find(
+    (one) => one.start > at(3, '00:00') && placesLeft(one) > 0 && !everyoneOn(one).includes(member.id),
+  );
+  const host = others.find(({ id }) => id === session?.owner.id);
+  if (session && host)
+    await call(host, invitationEndpoints.send, { kind: 'session', userId: member.id, bookingId: session.id });
+
+  const sent = await call(member, invitationEndpoints.sendSeveral, {
+    kind: 'match',
+    userIds: [3, 7, 8, 10].map((index) => one(index).id),
+    proposedAt: at(6, '17:00'),
+    note: 'Best of three, then drinks',
+  });
+  await call(one(3), invitationEndpoints.accept, { invitationId: cycle(sent.items, 0).id });
+  await call(one(7), invitationEndpoints.decline, { invitationId: cycle(sent.items, 1).id });
+}
+
+export async function seedSocial(demo: Demo) {
+  const { admin, member, others, call } = demo;
+  await seedConnections(demo);
+  await seedInvitations(demo);
+  await call(member, inviteLinkEndpoints.create, {});
+  await call(admin, inviteLinkEndpoints.create, { approves: true, days: 90 });
+  await call(cycle(others, 4), safetyEndpoints.report, {
+    userId: cycle(others, 11).id,
+    reason: 'Joined our session three weeks running and never turned up.',
+  });
+}

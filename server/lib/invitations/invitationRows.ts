@@ -1,7 +1,6 @@
-import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
-import { MATCH_PLACES } from '@/lib/rules/invitations';
+import { currentSince, MATCH_PLACES } from '@/lib/rules/invitations';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { Invitation, invitationEndpoints } from '@/types/invitations';
 import type { Person } from '@/types/people';
@@ -11,9 +10,6 @@ import type { ClubReading, MemberReading, Moment } from '../context';
 import { paginate } from '../paging';
 import { personOf } from '../people';
 import { notFound } from '../refusal';
-
-/** How long after its start an invitation stays in view, so that its result is one tap away. */
-const CURRENT_FOR_HOURS = 24;
 
 const statusNow = ({ nowIso }: Moment) => sql<Invitation['status']>`case
   when invitations.status = 'pending' and invitations.starts_at <= ${nowIso} then 'expired'
@@ -99,7 +95,7 @@ export function listInvitations(
   if (bookingId) invitations = invitations.where('invitations.bookingId', '=', bookingId);
   if (!view) return paginate(invitations, page, { by: ['invitations.seq'], direction: 'desc' });
 
-  const since = subHours(reading.now, CURRENT_FOR_HOURS).toISOString();
+  const since = currentSince(reading.now);
   invitations = invitations.where('invitations.startsAt', view === 'earlier' ? '<=' : '>', since);
   if (view === 'waiting') invitations = invitations.where(isWaiting(reading));
   return paginate(invitations, page, {

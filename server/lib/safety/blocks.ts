@@ -9,6 +9,7 @@ import { withdrawOpenInvitations } from '../invitations/status';
 import { BY_NAME } from '../members/directory';
 import { paginate } from '../paging';
 import { personIn } from '../people';
+import { withdrawTeamInvitesBetween } from '../teams/roster';
 
 type Target = { userId: string };
 
@@ -34,6 +35,7 @@ export async function blockMember(change: MemberChange, { userId: otherId }: Tar
   await deleteTie(change, otherId);
   await recallRequestNotice(change, otherId, userId);
   await withdrawOpenInvitations(change, isBetween(userId, otherId), userId);
+  await withdrawTeamInvitesBetween(change, userId, otherId);
   announce(change, ['connections'], [userId, otherId]);
   return {};
 }

@@ -1,0 +1,170 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FormError } from '@/components/ui/FormError';
+import { leaveSaved } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
+import { haptics } from '@/lib/device/haptics';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useForm } from '@/lib/hooks/useForm';
+import { useInvitations, useSendInvitations } from '@/lib/hooks/useInvitations';
+import { useMe } from '@/lib/hooks/useMe';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useText } from '@/lib/i18n';
+import { instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
+import { everyoneOn, placesLeft } from '@/lib/rules/openSessions';
+import type { Booking } from '@/types/bookings';
+import { type Invitation, invitationEndpoints, NOTE_MAX } from '@/types/invitations';
+import { type MatchFormat, matchFormatSchema } from '@/types/matches';
+
+import { type Game, GameField } from './GameField';
+import { InviteesField } from './InviteesField';
+
+const KINDS = ['match', 'session'] as const;
+const USUAL_TIME = '18:00';
+
+interface Props {
+  kind: Invitation['kind'];
+  userIds: string[];
+  bookingId?: string;
+  /** The member's bookings, owned and joined, that have not started. */
+  bookings: Booking[];
+}
+
+export function InviteForm({ bookings, ...start }: Props) {
+  const { t } = useText();
+  const { today, timeZone } = useClubTime();
+  const myId = useMe().user.id;
+  const online = useOnline();
+  const send = useSendInvitations();
+  const firstProposal = instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
+
+  const choicesFor = (kind: Invitation['kind']) =>
+    bookings.filter(
+      (booking) =>
+        mayInviteTo(booking, myId, kind) &&
+        (kind === 'match' || booking.isOpenSession || booking.id === start.bookingId),
+    );
+
+  function firstGame(kind: Invitation['kind']): Game {
+    const choices = choicesFor(kind);
+    const asked = choices.find(({ id }) => id === start.bookingId);
+    if (kind === 'match' && !asked) return { proposedAt: firstProposal };
+    return { bookingId: (asked ?? choices.find((booking) => placesLeft(booking) > 0) ?? choices[0])?.id };
+  }
+
+  const initial: Game & Pick<Props, 'kind' | 'userIds'> & { format: MatchFormat; note: string } = {
+    kind: start.kind,
+    userIds: start.userIds,
+    format: 'doubles',
+    note: '',
+    ...firstGame(start.kind),
+  };
+  const form = useForm(invitationEndpoints.sendSeveral.input, initial);
+  const { kind, userIds, format, bookingId, proposedAt } = form.values;
+  const choices = choicesFor(kind);
+  const booking = choices.find(({ id }) => id === bookingId);
+  const invited = useInvitations({ bookingId, status: 'pending' }, bookingId !== undefined).items;
+  const needsSession = kind === 'session' && choices.length === 0;
+
+  function setGame(game: Game) {
+    form.set('bookingId', game.bookingId);
+    form.set('proposedAt', game.proposedAt);
+  }
+
+  // The grid hands these members back together with the new booking.
+  const bookFirst = () =>
+    leaveSaved(() => router.dismissTo({ pathname: '/courts', params: { inviteUserId: userIds.join() } }));
+
+  const submit = () =>
+    form.submit(async (input) => {
+      const { items } = await send.mutateAsync(input);
+      haptics.success();
+      toast(t('social.invite.sent', { count: items.length }));
+      leaveSaved(() =>
+        start.bookingId && router.canGoBack() && start.userIds.length === 0
+          ? router.back()
+          : router.replace({ pathname: '/invitations', params: { box: 'sent', invitationId: items[0]?.id } }),
+      );
+    });
+
+  return (
+    <Screen
+      title={t('social.invite.title')}
+      unsaved={form.isDirty}
+      footer={
+        !needsSession && (
+          <>
+            <FormError problem={form.problem} />
+            <Button
+              icon="paper-plane"
+              label={t('social.invite.send', { count: Math.max(1, userIds.length) })}
+              disabled={!online}
+              loading={form.isSubmitting}
+              onPress={submit}
+            />
+          </>
+        )
+      }
+    >
+      <Segments
+        label={t('social.invite.kind')}
+        value={kind}
+        options={KINDS.map((value) => ({ value, label: t(`social.invite.${value}`) }))}
+        onChange={(next) => {
+          form.set('kind', next);
+          setGame(firstGame(next));
+        }}
+      />
+      <InviteesField
+        {...form.field('userIds')}
+        takenIds={booking ? [...everyoneOn(booking), ...invited.map(({ to }) => to.id)] : []}
+      />
+      {needsSession ? (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('social.invite.noSessionTitle')}
+          message={t('social.invite.noSessionMessage')}
+          action={{ label: t('social.invite.bookSession'), onPress: bookFirst }}
+        />
+      ) : (
+        <>
+          {kind === 'match' && (
+            <ChipGroup
+              {...form.field('format')}
+              label={t('social.invite.format')}
+              options={matchFormatSchema.options.map((value) => ({
+                value,
+                label: t(`social.invite.${value}`),
+              }))}
+              hint={
+                userIds.length > MATCH_PLACES[format]
+                  ? t('social.invite.firstToAccept', { count: MATCH_PLACES[format] })
+                  : undefined
+              }
+            />
+          )}
+          <GameField
+            bookings={choices}
+            value={{ bookingId, proposedAt }}
+            onChange={setGame}
+            firstProposal={kind === 'match' ? firstProposal : undefined}
+            problem={form.problems.proposedAt ?? form.problems.bookingId}
+          />
+          <TextField
+            {...form.field('note')}
+            label={t('social.invite.note')}
+            placeholder={t('social.invite.notePlaceholder')}
+            maxLength={NOTE_MAX}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

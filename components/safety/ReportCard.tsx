@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import { openMember } from '@/components/members/MemberRow';
+import { quickAction } from '@/components/members/quickAction';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Row } from '@/components/ui/Layout';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { Text } from '@/components/ui/Text';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useCloseReport, useRemoveReported } from '@/lib/hooks/useSafety';
+import { useText } from '@/lib/i18n';
+import type { Report } from '@/types/safety';
+
+export function ReportCard({ report }: { report: Report }) {
+  const { t, nameOf } = useText();
+  const { dayTime } = useClubTime();
+  const disabled = !useOnline();
+  const close = useCloseReport();
+  const remove = useRemoveReported();
+  const [removing, setRemoving] = useState(false);
+  const { about, from, stillMember } = report;
+  const closeReport = () => quickAction(close.mutateAsync({ reportId: report.id }));
+
+  function removed() {
+    setRemoving(false);
+    closeReport();
+  }
+
+  return (
+    <Card
+      actions={
+        !report.closedAt && (
+          <Row equal>
+            {stillMember && (
+              <Button
+                compact
+                variant="dangerLine"
+                label={t('social.reports.remove')}
+                disabled={disabled}
+                onPress={() => setRemoving(true)}
+              />
+            )}
+            <Button
+              compact
+              label={t('social.reports.close')}
+              disabled={disabled}
+              loading={close.isPending}
+              onPress={closeReport}
+            />
+          </Row>
+        )
+      }
+    >
+      <PersonRow
+        plain
+        person={about}
+        onPress={stillMember ? () => openMember(about.id) : undefined}
+        trailing={!stillMember && <Badge label={t('social.reports.left')} tone="muted" />}
+      />
+      <Text>{report.reason}</Text>
+      <Text variant="caption" tone="muted">
+        {t('social.reports.by', { name: nameOf(from), when: dayTime(report.createdAt) })}
+      </Text>
+      <ConfirmDialog
+        danger
+        visible={removing}
+        title={t('social.reports.removeTitle', { name: nameOf(about) })}
+        message={t('social.reports.removeMessage')}
+        confirmLabel={t('social.reports.remove')}
+        loading={remove.isPending}
+        problem={remove.error?.problem}
+        onConfirm={() => remove.mutate({ userId: about.id, status: 'left' }, { onSuccess: removed })}
+        onClose={() => setRemoving(false)}
+      />
+    </Card>
+  );
+}

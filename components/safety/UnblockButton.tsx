@@ -1,0 +1,22 @@
+import { quickAction } from '@/components/members/quickAction';
+import { Button } from '@/components/ui/Button';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useUnblockMember } from '@/lib/hooks/useSafety';
+import { useText } from '@/lib/i18n';
+import type { Person } from '@/types/people';
+
+export function UnblockButton({ person }: { person: Person }) {
+  const { t, nameOf } = useText();
+  const unblock = useUnblockMember();
+  return (
+    <Button
+      compact
+      variant="outline"
+      label={t('social.safety.unblock')}
+      accessibilityLabel={t('social.safety.unblockName', { name: nameOf(person) })}
+      disabled={!useOnline()}
+      loading={unblock.isPending}
+      onPress={() => quickAction(unblock.mutateAsync({ userId: person.id }))}
+    />
+  );
+}
