@@ -1,6 +1,6 @@
 import { BookingCard } from '@/components/booking/BookingCard';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
-import { Card } from '@/components/ui/Card';
+import { RegistrationCard } from '@/components/events/RegistrationCard';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { bookingStep } from '@/lib/rules/bookingSteps';
@@ -11,7 +11,7 @@ import { AgreedMatchCard } from './AgreedMatchCard';
 function ScheduleEntryCard({ entry }: { entry: ScheduleEntry }) {
   const userId = useMe().user.id;
   const now = useNow();
-  if (entry.kind === 'registration') return <Card title={entry.event.title} />;
+  if (entry.kind === 'registration') return <RegistrationCard event={entry.event} />;
   if (entry.kind === 'invitation') return <AgreedMatchCard entry={entry} />;
   const { booking } = entry;
   const step = bookingStep(booking, userId, now);
