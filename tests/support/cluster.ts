@@ -24,7 +24,7 @@ export async function freePort() {
 }
 
 /** A PostgreSQL server of the tests' own, in a temporary folder, which they may stop and start. */
-export async function startCluster() {
+export async function startCluster({ durable = false } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'club-postgres-'));
   // PostgreSQL refuses to run as root.
   const idOfPostgres = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
@@ -34,7 +34,7 @@ export async function startCluster() {
     promisify(execFile)(programPath(name), ['-D', 'data', ...args], { cwd: folder, ...user });
 
   const port = await freePort();
-  const settings = `-p ${port} -h 127.0.0.1 -k '' -c max_connections=200 -c fsync=off`;
+  const settings = `-p ${port} -h 127.0.0.1 -k '' -c max_connections=200 -c fsync=${durable ? 'on' : 'off'}`;
   const start = () => run('pg_ctl', 'start', '-l', 'log', '-o', settings);
   const stop = (mode: 'fast' | 'immediate') => run('pg_ctl', 'stop', '-m', mode);
 
