@@ -1,10 +1,15 @@
 import { AdminEntry } from '@/components/admin/AdminEntry';
+import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
+import { NextBookingCard } from '@/components/booking/NextBookingCard';
+import { NextEventCard } from '@/components/events/NextEventCard';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { Greeting } from '@/components/home/Greeting';
 import { PendingAnswers } from '@/components/invitations/PendingAnswers';
 import { MatchesToConfirm } from '@/components/matches/MatchesToConfirm';
+import { LatestNewsCard } from '@/components/news/LatestNewsCard';
 import { PushBanner } from '@/components/notifications/PushBanner';
 import { RatingCard } from '@/components/ranking/RatingCard';
+import { TeamInvites } from '@/components/teams/TeamInvites';
 import { Shortcuts } from '@/components/ui/Shortcuts';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { refreshEverything } from '@/lib/client/queryClient';
@@ -26,10 +31,15 @@ export default function HomeScreen() {
       />
       {isAdmin && <AdminEntry />}
       {isAdmin && <FirstSteps />}
+      <NextBookingCard />
       <MatchesToConfirm />
       <PendingAnswers />
+      <TeamInvites />
       <PushBanner />
       <RatingCard />
+      <ConnectionSessions />
+      <NextEventCard />
+      <LatestNewsCard />
     </TabScreen>
   );
 }
