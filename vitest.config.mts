@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig(({ mode }) => {
@@ -12,6 +14,8 @@ export default defineConfig(({ mode }) => {
       include: suites.map((suite) => `tests/${suite}/**/*.test.ts`),
       env: { TEST_ENGINE: onPostgres ? 'postgres' : 'memory' },
       globalSetup: isOps || onPostgres ? 'tests/support/ensurePostgres.ts' : [],
+      // Each worker holds databases of its own, so more would only compete for memory and connections.
+      maxWorkers: Math.min(4, availableParallelism()),
       testTimeout: timeout,
       hookTimeout: timeout,
     },

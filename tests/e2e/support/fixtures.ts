@@ -65,6 +65,12 @@ export const test = base.extend<{ now: string; server: TestServer; openApp: Open
       context.on('console', (message) => {
         if (message.type() === 'error' && !HANDLED.test(message.text())) errors.push(message.text());
       });
+      // Chromium logs only some breaches of the content security policy by itself.
+      await context.addInitScript(() =>
+        addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI, sourceFile }) =>
+          console.error(`${violatedDirective} blocked ${blockedURI} in ${sourceFile}`),
+        ),
+      );
 
       const page = await context.newPage();
       await page.goto(screen);
