@@ -13,7 +13,8 @@ import { bookingStep } from '@/lib/rules/bookingSteps';
 
 export default function BookingScreen() {
   const { t } = useText();
-  const query = useBooking(useLocalSearchParams<{ id: string }>().id);
+  const { id, clubId } = useLocalSearchParams<{ id: string; clubId?: string }>();
+  const query = useBooking(id, clubId);
   const userId = useMe().user.id;
   const now = useNow();
   const booking = query.data;

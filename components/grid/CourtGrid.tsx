@@ -7,7 +7,14 @@ import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useStableCallback } from '@/lib/hooks/useStableCallback';
 import { useText } from '@/lib/i18n';
-import { type GridPiece, lastEdgePassed, lengthOf, offsetOf, rowsOf } from '@/lib/rules/gridLayout';
+import {
+  type GridPiece,
+  type GridRow,
+  lastEdgePassed,
+  lengthOf,
+  offsetOf,
+  rowsOf,
+} from '@/lib/rules/gridLayout';
 import { hasPassed } from '@/lib/rules/ranges';
 import { colors, radius } from '@/lib/theme';
 import type { Availability, Court } from '@/types/courts';
@@ -15,7 +22,7 @@ import type { Availability, Court } from '@/types/courts';
 import { CourtColumn } from './CourtColumn';
 import { CourtNames, RowTimes } from './GridEdges';
 import { CELL_INSET, gridMeasures } from './gridMeasures';
-import { NowLine, NowTag } from './NowMarker';
+import { NowLine, NowTag, tagCovers } from './NowMarker';
 import { PinnedFrame } from './PinnedFrame';
 
 /** Courts drawn on each side of those in view. The rest are drawn as they come near. */
@@ -57,6 +64,7 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
   const topOf = (instant: string) => offsetOf(rows, instant) * minuteHeight;
   const isRunning = !loading && rows.some(({ start, end }) => hasPassed(start, now) && !hasPassed(end, now));
   const nowTop = topOf(now.toISOString());
+  const isUnderNowTag = ({ offset }: GridRow) => tagCovers(nowTop, offset * minuteHeight);
   const target = openAt ?? (day.date === time.today ? passed : null);
   const first = Math.max(0, Math.min(firstInView, courts.length - courtsInView));
   const isNear = (index: number) =>
@@ -74,7 +82,11 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
       header={<CourtNames courts={courts} width={courtWidth} />}
       side={
         <>
-          <RowTimes rows={rows} minuteHeight={minuteHeight} />
+          <RowTimes
+            rows={rows}
+            minuteHeight={minuteHeight}
+            covered={isRunning ? rows.find(isUnderNowTag) : undefined}
+          />
           {isRunning && <NowTag top={nowTop} time={time.time(now)} />}
         </>
       }

@@ -7,7 +7,7 @@ import type { GridRow } from '@/lib/rules/gridLayout';
 import { space } from '@/lib/theme';
 import type { Court } from '@/types/courts';
 
-import { MAX_TEXT_SCALE } from './gridMeasures';
+import { CELL_INSET, MAX_TEXT_SCALE } from './gridMeasures';
 
 // Screen readers skip both edges, since every cell says its own court and time.
 
@@ -19,7 +19,7 @@ export const CourtNames = memo(function CourtNames({ courts, width }: { courts: 
     const note = active ? surface : t('booking.grid.outOfUse');
     return (
       <View key={id} aria-hidden style={[styles.court, { width }]}>
-        <Text {...oneLine} numberOfLines={note ? 1 : 2} variant="overline" center>
+        <Text {...oneLine} numberOfLines={note ? 1 : 2} variant="overline" center style={styles.name}>
           {name}
         </Text>
         {note ? (
@@ -32,12 +32,19 @@ export const CourtNames = memo(function CourtNames({ courts, width }: { courts: 
   });
 });
 
-export const RowTimes = memo(function RowTimes(props: { rows: GridRow[]; minuteHeight: number }) {
+interface RowTimesProps {
+  rows: GridRow[];
+  minuteHeight: number;
+  /** The row whose time gives way to the tag that shows now. */
+  covered?: GridRow;
+}
+
+export const RowTimes = memo(function RowTimes(props: RowTimesProps) {
   const { t } = useText();
   return props.rows.map(({ offset, minutes, label, repeated, isOpen }) => (
     <View key={offset} aria-hidden style={[styles.time, { height: minutes * props.minuteHeight }]}>
       <Text {...oneLine} variant="caption" tabular tone={isOpen && label.endsWith(':00') ? 'text' : 'muted'}>
-        {label}
+        {offset !== props.covered?.offset && label}
       </Text>
       {repeated && (
         <Text {...oneLine} variant="tiny" tone="accent">
@@ -49,6 +56,7 @@ export const RowTimes = memo(function RowTimes(props: { rows: GridRow[]; minuteH
 });
 
 const styles = StyleSheet.create({
-  court: { justifyContent: 'center', paddingHorizontal: space.xs },
+  court: { justifyContent: 'center', paddingHorizontal: CELL_INSET },
+  name: { fontSize: 12, letterSpacing: 0 },
   time: { alignItems: 'center', paddingTop: space.xs, overflow: 'hidden' },
 });

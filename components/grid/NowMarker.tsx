@@ -8,6 +8,9 @@ import { MAX_TEXT_SCALE } from './gridMeasures';
 
 const TAG_ROOM = 40;
 
+/** Whether the tag lies over the time that is written just under a row's top. */
+export const tagCovers = (top: number, rowTop: number) => top > rowTop - 4 && top < rowTop + 30;
+
 export function NowLine({ top }: { top: number }) {
   return <View style={[styles.line, { top: top - 1 }]} />;
 }

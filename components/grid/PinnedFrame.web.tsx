@@ -46,7 +46,13 @@ export function PinnedFrame(props: PinnedFrameProps) {
 }
 
 const styles = {
-  scroller: { flex: '1 1 0', overflow: 'auto', overscrollBehavior: 'contain', outlineOffset: -2 },
+  scroller: {
+    flex: '1 1 0',
+    overflow: 'auto',
+    overscrollBehavior: 'contain',
+    outlineOffset: -2,
+    backgroundColor: colors.page,
+  },
   sheet: {
     display: 'grid',
     width: 'max-content',

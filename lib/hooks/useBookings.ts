@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type * as z from 'zod';
 
 import { call } from '@/lib/client/call';
@@ -9,7 +10,7 @@ import type { ErrorCode } from '@/types/errors';
 import { showInGrid } from './useAvailability';
 import { prefetch, refreshRead, refreshTopics, useRead, useWrite } from './useEndpoint';
 import { onLiveEvent } from './useLiveEvent';
-import { useClub } from './useMe';
+import { switchClub, useClub, useMe } from './useMe';
 
 onLiveEvent('slot.changed', ({ booking }) => {
   if (booking) void refreshRead(bookingEndpoints.get, { bookingId: booking.id });
@@ -26,7 +27,18 @@ function useBookingWrite<Input extends z.ZodType>(endpoint: Endpoint<Input, z.Zo
   });
 }
 
-export const useBooking = (bookingId: string) => useRead(bookingEndpoints.get, { bookingId });
+/** A shared link names the booking's club. A member of several moves to it, so that times and live events are its own. */
+export function useBooking(bookingId: string, linkedClubId?: string) {
+  const isMember = useMe().memberships.some(
+    ({ clubId, status }) => clubId === linkedClubId && status === 'active',
+  );
+  useEffect(() => {
+    // Without a connection the current club stays, and the read shows that failure.
+    if (linkedClubId && isMember) switchClub(linkedClubId).catch(() => {});
+  }, [linkedClubId, isMember]);
+  return useRead(bookingEndpoints.get, { bookingId });
+}
+
 export const prefetchBooking = (bookingId: string) => prefetch(bookingEndpoints.get, { bookingId });
 
 export const useBookCourt = () => useBookingWrite(bookingEndpoints.create);
