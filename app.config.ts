@@ -39,7 +39,7 @@ const config: ExpoConfig = {
     themeColor: PAGE_COLOR,
   },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: PAGE_COLOR },

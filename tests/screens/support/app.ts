@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { cleanupAsync, render, waitFor } from '@testing-library/react-native';
+// First, since it installs the mocks that the router needs.
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { store as routerStore } from 'expo-router/build/global-state/router-store';
+import { createElement } from 'react';
 import { AppState } from 'react-native';
 
 import { forgetEverything } from '@/lib/client/forgetEverything';
@@ -30,12 +34,17 @@ export function setAppState(state: 'active' | 'background') {
   [...appStateListeners].forEach((listener) => listener(state));
 }
 
-function launch(initialUrl: string) {
-  const app = renderRouter('./app', { initialUrl });
+/** Not `renderRouter`, which switches to fake timers: whatever React schedules on them is never run. */
+function launch(location: string) {
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  const app = render(createElement(ExpoRoot, { context: getMockContext('./app'), location }));
   // Replies and socket events arrive by themselves, in real time and outside `act`.
-  jest.useRealTimers();
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  return app;
+  return Object.assign(app, {
+    getPathname: () => routerStore.getRouteInfo().pathname,
+    getPathnameWithParams: () => routerStore.getRouteInfo().pathnameWithParams,
+    getSearchParams: () => routerStore.getRouteInfo().params,
+  });
 }
 
 /** Starts the real app at `url`, signed in as `actor` or as nobody. With a club, it waits for the live channel. */
@@ -45,7 +54,7 @@ export async function openApp(actor: Actor | null, url = '/') {
   await waitFor(() => {
     const { me, clubId } = useCurrentClub.getState();
     const isReady = actor ? me && (!clubId || network.isLive()) : useSession.getState().restored;
-    if (!isReady) throw new Error('The app has not started');
+    if (!isReady) throw new Error(`The app has not started. Its requests: ${network.requests.join(', ')}`);
   });
   return app;
 }
