@@ -23,12 +23,12 @@ export interface ListProps<Item> {
 }
 
 export function List<Item>(props: ListProps<Item>) {
-  const { items, renderItem, keyOf, typeOf, header, footer, empty, onRefresh, onEndReached } = props;
+  const { items, renderItem, keyOf, typeOf, header, footer, empty, onRefresh, onEndReached, listRef } = props;
   const padding = use(ScrollPadding);
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
-      ref={props.listRef}
+      ref={listRef}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
