@@ -16,11 +16,13 @@ interface Props {
 /** Wraps every screen of the root stack, so none renders for someone who may not see it. */
 export function RouteGuard({ routeName, children }: Props) {
   const admission = useAdmission();
+  const isRestored = useSession((session) => session.restored);
   const isFocused = useIsFocused();
   const [wasShown, setWasShown] = useState(false);
   const audience = audienceOf(routeName);
 
-  if (audience === 'anyone') return children;
+  // Restoring the session may empty the cache, which would strand a read that had already begun.
+  if (audience === 'anyone' && isRestored) return children;
   if (admission === 'loading') return <StartingScreen />;
   const detour = detourFor(audience, admission);
   if (detour)

@@ -38,7 +38,14 @@ export function EmptyState({ icon, title, message, action }: Props) {
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, alignItems: 'center', gap: space.sm, padding: space.xl },
-  disc: { padding: 14, marginBottom: space.xs, borderRadius: radius.pill },
+  disc: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.xs,
+    borderRadius: radius.pill,
+  },
   words: { alignSelf: 'stretch' },
   action: { marginTop: space.sm, maxWidth: '100%', paddingHorizontal: space.xl },
 });
