@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { prefetchBooking } from '@/lib/hooks/useBookings';
-import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useStableCallback } from '@/lib/hooks/useStableCallback';
 import { type GridPiece, type GridRow, piecesOf } from '@/lib/rules/gridLayout';
 import type { Block } from '@/types/blocks';
 import type { Booking } from '@/types/bookings';
 import type { Court } from '@/types/courts';
 
-import { cellFace, type Viewpoint } from './cellFace';
+import type { CellFace } from './cellFace';
 import { GridCell } from './GridCell';
 
 interface Props {
@@ -18,15 +17,14 @@ interface Props {
   rows: GridRow[];
   bookings: Booking[];
   blocks: Block[];
-  viewpoint: Viewpoint;
+  faceOf: (courtName: string, piece: GridPiece) => CellFace;
   left: number;
   width: number;
   minuteHeight: number;
   onPick: (court: Court, piece: GridPiece) => void;
 }
 
-function Column({ court, rows, bookings, blocks, viewpoint, left, width, minuteHeight, onPick }: Props) {
-  const { timeRange } = useClubTime();
+function Column({ court, rows, bookings, blocks, faceOf, left, width, minuteHeight, onPick }: Props) {
   const pieces = useMemo(() => piecesOf(court, rows, bookings, blocks), [court, rows, bookings, blocks]);
   const pieceAt = (offset: number) => pieces.find((piece) => piece.offset === offset);
 
@@ -39,29 +37,19 @@ function Column({ court, rows, bookings, blocks, viewpoint, left, width, minuteH
     if (piece?.kind === 'booking') prefetchBooking(piece.booking.id);
   });
 
-  function timeOf({ start, end }: GridPiece) {
-    const isRepeated = rows.some((row) => row.repeated && row.start === start);
-    const range = timeRange(start, end);
-    return isRepeated ? `${range} (${viewpoint.text.t('booking.grid.afterClockChange')})` : range;
-  }
-
   return (
     <View style={[styles.column, { left, width }]}>
-      {pieces.map((piece) => {
-        const face = cellFace(piece, viewpoint);
-        return (
-          <GridCell
-            key={piece.offset}
-            {...face}
-            spoken={`${court.name}, ${timeOf(piece)}, ${face.spoken}`}
-            offset={piece.offset}
-            width={width}
-            height={piece.minutes * minuteHeight}
-            onPress={pick}
-            onPressIn={prepare}
-          />
-        );
-      })}
+      {pieces.map((piece) => (
+        <GridCell
+          key={piece.offset}
+          {...faceOf(court.name, piece)}
+          offset={piece.offset}
+          width={width}
+          height={piece.minutes * minuteHeight}
+          onPress={pick}
+          onPressIn={prepare}
+        />
+      ))}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { hasPassed } from '@/lib/rules/ranges';
 import { colors, radius } from '@/lib/theme';
 import type { Availability, Court } from '@/types/courts';
 
+import { cellFaces } from './cellFace';
 import { CourtColumn } from './CourtColumn';
 import { CourtNames, RowTimes } from './GridEdges';
 import { CELL_INSET, gridMeasures } from './gridMeasures';
@@ -54,9 +55,9 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
   const { courts, slots, closedSlots } = day;
   const rows = useMemo(() => rowsOf(slots, closedSlots), [slots, closedSlots]);
   const passed = lastEdgePassed(rows, now);
-  const viewpoint = useMemo(
-    () => ({ text, userId, connectedIds, passed }),
-    [text, userId, connectedIds, passed],
+  const faceOf = useMemo(
+    () => cellFaces(rows, { text, userId, connectedIds, passed }, time),
+    [rows, text, userId, connectedIds, passed, time],
   );
 
   const measures = gridMeasures(width, courts.length, slotMinutes, fontScale);
@@ -108,7 +109,7 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
                   rows={rows}
                   bookings={day.bookings.filter(({ courtId }) => courtId === court.id)}
                   blocks={day.blocks.filter(({ courtId }) => courtId === court.id)}
-                  viewpoint={viewpoint}
+                  faceOf={faceOf}
                   left={index * courtWidth}
                   width={courtWidth}
                   minuteHeight={minuteHeight}

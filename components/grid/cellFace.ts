@@ -1,12 +1,14 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Translator } from '@/lib/i18n';
-import type { GridPiece } from '@/lib/rules/gridLayout';
+import type { TimeFormats } from '@/lib/i18n/timeFormats';
+import type { GridPiece, GridRow } from '@/lib/rules/gridLayout';
 import { everyoneOn, hasJoined, placesLeft } from '@/lib/rules/openSessions';
-import type { Booking } from '@/types/bookings';
+import type { Block } from '@/types/blocks';
+import type { Booking, TimeRange } from '@/types/bookings';
 
 export type CellLook = 'free' | 'idle' | 'over' | 'booked' | 'mine' | 'session' | 'full' | 'blocked';
 
-/** What a cell shows. `spoken` is the state in full, for screen readers. */
+/** What a cell shows. `spoken` says it in full, for screen readers. */
 export interface CellFace {
   look: CellLook;
   icon?: IconName;
@@ -16,7 +18,7 @@ export interface CellFace {
   starred?: boolean;
 }
 
-export interface Viewpoint {
+interface Viewer {
   text: Translator;
   userId: string;
   connectedIds: ReadonlySet<string>;
@@ -24,7 +26,7 @@ export interface Viewpoint {
   passed: string;
 }
 
-function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: Viewpoint): CellFace {
+function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: Viewer): CellFace {
   const { t, nameOf } = text;
   const name = nameOf(booking.owner);
   const count = placesLeft(booking);
@@ -65,21 +67,42 @@ function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: V
   };
 }
 
-export function cellFace(piece: GridPiece, viewpoint: Viewpoint): CellFace {
-  const { t } = viewpoint.text;
-  if (piece.kind === 'booking') return bookingFace(piece.booking, viewpoint);
-  if (piece.kind === 'block') {
-    const title = t('booking.grid.blocked');
-    const { reason } = piece.block;
-    return {
-      look: 'blocked',
-      icon: 'ban',
-      title,
-      detail: reason,
-      spoken: reason ? `${title}: ${reason}` : title,
-    };
+function blockFace({ reason }: Block, { t }: Translator): CellFace {
+  const title = t('booking.grid.blocked');
+  return {
+    look: 'blocked',
+    icon: 'ban',
+    title,
+    detail: reason,
+    spoken: reason ? `${title}: ${reason}` : title,
+  };
+}
+
+/** Words the cells of a day. What hundreds of them share, a row's time and the plain states, is worded once. */
+export function cellFaces(rows: GridRow[], viewer: Viewer, { timeRange }: TimeFormats) {
+  const { t } = viewer.text;
+  const plain = (look: CellLook, title: string): CellFace => ({ look, title, spoken: title });
+  const free = plain('free', t('booking.grid.free'));
+  const past = plain('idle', t('booking.grid.past'));
+  const closed = plain('idle', t('booking.grid.closed'));
+
+  function timeOf({ start, end }: TimeRange) {
+    const isRepeated = rows.some((row) => row.repeated && row.start === start);
+    return isRepeated
+      ? `${timeRange(start, end)} (${t('booking.grid.afterClockChange')})`
+      : timeRange(start, end);
   }
-  const state = piece.start <= viewpoint.passed ? 'past' : piece.kind === 'slot' ? 'free' : 'closed';
-  const title = t(`booking.grid.${state}`);
-  return { look: state === 'free' ? 'free' : 'idle', title, spoken: title };
+  const rowTimes = new Map(rows.map((row) => [row.start + row.end, timeOf(row)]));
+
+  function stateOf(piece: GridPiece) {
+    if (piece.kind === 'booking') return bookingFace(piece.booking, viewer);
+    if (piece.kind === 'block') return blockFace(piece.block, viewer.text);
+    return piece.start <= viewer.passed ? past : piece.kind === 'slot' ? free : closed;
+  }
+
+  return (courtName: string, piece: GridPiece): CellFace => {
+    const face = stateOf(piece);
+    const time = rowTimes.get(piece.start + piece.end) ?? timeOf(piece);
+    return { ...face, spoken: `${courtName}, ${time}, ${face.spoken}` };
+  };
 }

@@ -48,7 +48,10 @@ describe('the grid', () => {
     await cell('Court 1, 10:00–12:00, Booked by Ben');
 
     expect(before.size).toBe(4 * 14);
-    expect(rendered().filter((props) => !before.has(props))).toHaveLength(1);
+    const repainted = rendered().filter((props) => !before.has(props));
+    expect(repainted.map((props) => props.accessibilityLabel)).toEqual([
+      'Court 1, 10:00–12:00, Booked by Ben',
+    ]);
     expect(network.requests).toEqual([]);
   });
 
@@ -82,7 +85,7 @@ describe('the grid', () => {
 
     await cell('Court 2, 20:00–21:00, Unavailable');
     expect(screen.getByLabelText('Court 1, 20:00–21:00, Booked by Ben')).toBeTruthy();
-    expect(screen.queryByLabelText(/21:00–22:00/)).toBeNull();
+    expect(screen.queryAllByLabelText(/21:00–22:00/).length).toBe(0);
   });
 
   test('acceptance 10: a cold start offline shows the saved grid, the banner and a disabled Book', async () => {
@@ -133,7 +136,7 @@ describe('the Book sheet', () => {
 
     await screen.findByText('Court booked');
     expect(requestsOf('POST /bookings').length).toBeGreaterThan(0);
-    expect(screen.queryByText('Slot just taken')).toBeNull();
+    expect(screen.queryAllByText('Slot just taken').length).toBe(0);
     expect((await gridOf(ana)).bookings).toHaveLength(1);
   });
 
@@ -146,7 +149,7 @@ describe('the Book sheet', () => {
 
     await screen.findByText('You already play then: Court 2, 10:00.');
     expect(screen.getByText(/limit of 2 upcoming bookings/)).toBeTruthy();
-    expect(within(screen.getByLabelText('Duration')).getAllByRole('radio')).toHaveLength(1);
+    expect(within(screen.getByLabelText('Duration')).getAllByRole('radio').length).toBe(1);
 
     await book(ana, on(court, 15));
     await screen.findByText('You already have 2 upcoming bookings that day');
@@ -237,7 +240,7 @@ describe('a booking', () => {
 
     await screen.findByText('Former member');
     expect(screen.getByRole('button', { name: /Ana/ })).toBeTruthy();
-    expect(screen.queryByRole('button', { name: /Former member/ })).toBeNull();
+    expect(screen.queryAllByRole('button', { name: /Former member/ }).length).toBe(0);
     await tap('Record result');
     await waitFor(() => expect(app.getPathnameWithParams()).toBe(`/match/new?bookingId=${id}`));
   });
