@@ -20,7 +20,7 @@ export const blockSchema = reservationSchema.extend({
 export type Block = z.infer<typeof blockSchema>;
 
 /** What is left of the blocks made in one step. A weekly series has the times of its next week. */
-export const blockSeriesSchema = timeRangeSchema.extend({
+const blockSeriesSchema = timeRangeSchema.extend({
   id: z.string(),
   nextBlockId: z.string(),
   reason: z.string(),

@@ -41,10 +41,10 @@ export const bookingSchema = reservationSchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-export const sessionPlayerSchema = personSchema.extend({ level: levelSchema, rating: z.number() });
+const sessionPlayerSchema = personSchema.extend({ level: levelSchema, rating: z.number() });
 export type SessionPlayer = z.infer<typeof sessionPlayerSchema>;
 
-export const bookingDetailSchema = bookingSchema.extend({
+const bookingDetailSchema = bookingSchema.extend({
   owner: sessionPlayerSchema,
   players: z.array(sessionPlayerSchema),
   /** Why an admin cancelled it. Only its players and the admins see this. */

@@ -6,7 +6,7 @@ import { clubIdInput, clubSchema, clubSettingsInput } from './clubs';
 import { endpoint, nothing } from './endpoint';
 import { daySchema, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
 
-export const courtSchema = z.object({
+const courtSchema = z.object({
   id: z.string(),
   name: z.string(),
   surface: z.string().nullable(),
@@ -14,7 +14,7 @@ export const courtSchema = z.object({
 });
 export type Court = z.infer<typeof courtSchema>;
 
-export const slotSchema = timeRangeSchema.extend({
+const slotSchema = timeRangeSchema.extend({
   /** The start on the club's clock, as HH:mm. */
   label: z.string(),
   /** The clocks went back, and this is the second time that they show `label`. */
@@ -23,7 +23,7 @@ export const slotSchema = timeRangeSchema.extend({
 export type Slot = z.infer<typeof slotSchema>;
 
 /** One club-local day, the same for every member. */
-export const availabilitySchema = z.object({
+const availabilitySchema = z.object({
   date: z.string(),
   timeZone: z.string(),
   slots: z.array(slotSchema),
@@ -36,7 +36,7 @@ export const availabilitySchema = z.object({
 });
 export type Availability = z.infer<typeof availabilitySchema>;
 
-export const freeCourtSchema = courtTimeSchema.extend({ courtName: z.string(), date: z.string() });
+const freeCourtSchema = courtTimeSchema.extend({ courtName: z.string(), date: z.string() });
 export type FreeCourt = z.infer<typeof freeCourtSchema>;
 
 export const courtInput = z.object({ name: line(1, 40), surface: line(0, 40).nullish() });

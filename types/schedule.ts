@@ -9,7 +9,7 @@ import { personSchema } from './people';
 /** `id` is that of the booking, the invitation or the event. */
 const entry = timeRangeSchema.extend({ id: z.string() });
 
-export const scheduleEntrySchema = z.discriminatedUnion('kind', [
+const scheduleEntrySchema = z.discriminatedUnion('kind', [
   entry.extend({ kind: z.literal('booking'), booking: bookingSchema }),
   /** An agreed match that has no court yet, so it ends as it starts. `players` are the others. */
   entry.extend({

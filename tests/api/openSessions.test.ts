@@ -144,6 +144,16 @@ describe('watching a slot', () => {
     expect(await watching(ben)).toEqual([]);
   });
 
+  it('is forgotten once its time is over', async () => {
+    const { ana, ben, court } = await setUp();
+    await book(ana, on(court, 18, 20));
+    for (const hour of [18, 19]) await ben.must('PUT', '/watches', on(court, hour));
+    server.clock.set(berlinTime(19));
+    await server.sweep();
+    const stored = server.db.selectFrom('slotWatches').select('startsAt').where('userId', '=', ben.id);
+    expect(await stored.execute()).toEqual([{ startsAt: berlinTime(19) }]);
+  });
+
   it('waits out a block that replaces the booking', async () => {
     const { admin, ana, ben, court } = await setUp();
     await book(ana, on(court, 18));

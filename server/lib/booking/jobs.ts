@@ -1,3 +1,6 @@
 import type { Job } from '../services';
 
-export const bookingJobs: Job[] = [];
+const dropPastWatches: Job = ({ database, clock }) =>
+  database.db.deleteFrom('slotWatches').where('endsAt', '<=', clock().toISOString()).execute();
+
+export const bookingJobs = [dropPastWatches];
