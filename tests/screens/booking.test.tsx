@@ -230,17 +230,25 @@ describe('a booking', () => {
     await screen.findByText('Cancelled by an admin: Torn net');
   });
 
-  test('once over, it offers its result and names a deleted player without a link', async () => {
+  test('a deleted player shows as a former member, without a link', async () => {
     const { ana, ben, court } = await club();
     const { id } = await openSession(ana, on(court, 9, 10, TODAY));
     await ben.must('POST', `/bookings/${id}/join`);
     await server.clock.advance({ hours: 3 });
     await ben.must('DELETE', '/me');
-    const app = await openApp(ana, `/booking/${id}`);
+    await openApp(ana, `/booking/${id}`);
 
     await screen.findByText('Former member');
     expect(screen.getByRole('button', { name: /Ana/ })).toBeTruthy();
     expect(screen.queryAllByRole('button', { name: /Former member/ }).length).toBe(0);
+  });
+
+  test('once over, it offers to record its result', async () => {
+    const { ana, court } = await club();
+    const { id } = await book(ana, on(court, 9, 10, TODAY));
+    await server.clock.advance({ hours: 3 });
+    const app = await openApp(ana, `/booking/${id}`);
+
     await tap('Record result');
     await waitFor(() => expect(app.getPathnameWithParams()).toBe(`/match/new?bookingId=${id}`));
   });
