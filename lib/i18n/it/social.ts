@@ -128,7 +128,7 @@ export const social: typeof english = {
     lead: 'Fai inquadrare questo codice, oppure manda il link.',
     qrCode: 'Codice QR del link di invito',
     share: 'Condividi',
-    copy: 'Copia link',
+    copy: 'Copia',
     copied: 'Link copiato',
     shareText: 'Vieni a giocare a beach volley con me: %{club}',
     validUntil: 'Valido fino a: %{when}',
@@ -193,7 +193,7 @@ export const social: typeof english = {
     closed: 'Chiuse',
     by: 'Segnalazione di %{name} · %{when}',
     left: 'Fuori dal club',
-    close: 'Chiudi segnalazione',
+    close: 'Chiudi',
     remove: 'Rimuovi dal club',
     removeTitle: 'Rimuovere %{name} dal club?',
     removeMessage:

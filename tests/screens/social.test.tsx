@@ -1,0 +1,52 @@
+import { book, on, openSession } from '../support/courtClub';
+import { inviteTo, statusOf } from '../support/social';
+import { fireEvent, openApp, screen, server, waitFor } from './support';
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressLast = async (name: string) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+test('a profile connects, reports, blocks and unblocks', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Ben']);
+  const [ana, ben] = members;
+  await openApp(ana, `/member/${ben.id}`);
+
+  await press('Connect with Ben');
+  await screen.findByRole('button', { name: 'Withdraw the request to Ben' });
+  await ben.must('POST', '/connections', { userId: ana.id });
+  await screen.findByText('Connected');
+
+  await press('More actions');
+  await press('Report to the admins');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Rude at the net');
+  await press('Send report');
+  await screen.findByText('Report sent to the admins');
+  expect((await admin.must('GET', '/reports')).items).toMatchObject([{ reason: 'Rude at the net' }]);
+
+  await press('More actions');
+  await press('Block');
+  await screen.findByText('Block Ben?');
+  await pressLast('Block');
+  await screen.findByText('You blocked this member.');
+  expect(screen.queryByText('Invite to match')).toBeNull();
+
+  await press('Unblock Ben');
+  await press('Invite to match');
+  await press('Send invitation');
+  await screen.findByText('No answer yet');
+  expect((await ben.must('GET', '/invitations')).items).toMatchObject([{ kind: 'match', status: 'pending' }]);
+});
+
+test('Home warns of a clash and answers an invitation in one tap', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben'], { courts: 2 });
+  const [ana, ben] = members;
+  await book(ben, on(courts[1], 10, 12));
+  const invitation = await inviteTo(await openSession(ana, on(courts[0], 11)), ana, ben);
+  await openApp(ben, '/');
+
+  await screen.findByText('Clashes with your schedule: 10:00–12:00');
+  await press('Accept the invitation from Ana');
+
+  await waitFor(() => expect(screen.queryByText('Invited you')).toBeNull());
+  expect(await statusOf(ana, invitation)).toBe('accepted');
+});
