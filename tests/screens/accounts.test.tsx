@@ -57,9 +57,10 @@ test('a member of two clubs switches from Home', async () => {
   await openApp(ana);
 
   for (const { name } of [second, club]) {
-    await press(/Switch or join a club/);
-    await press(new RegExp(`^${name}\\s*(Member|Current club)`));
-    await screen.findByRole('button', { name: `${name}: Switch or join a club` });
+    fireEvent.press(await screen.findByLabelText(/Switch or join a club/));
+    await screen.findByText('Your clubs');
+    fireEvent.press(screen.getAllByText(name)[0]);
+    await screen.findByLabelText(`${name}: Switch or join a club`);
   }
 });
 
