@@ -1,4 +1,5 @@
 import { serverOrigin } from '@/lib/client/serverOrigin';
+import { useSession } from '@/store/useSession';
 import { inviteLinkEndpoints } from '@/types/inviteLinks';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
@@ -12,7 +13,10 @@ export const useInviteLinks = (whose: 'mine' | 'everyone') =>
 
 export const useCreateInviteLink = () => useWrite(inviteLinkEndpoints.create);
 export const useRevokeInviteLink = () => useWrite(inviteLinkEndpoints.revoke);
-export const useLinkPreview = (token: string) => useRead(inviteLinkEndpoints.preview, { token });
+
+/** A signed-out start clears the cache, which would strand a read that began before it. */
+export const useLinkPreview = (token: string) =>
+  useRead(inviteLinkEndpoints.preview, { token }, { enabled: useSession(({ restored }) => restored) });
 
 export const useFollowInviteLink = () =>
   useWrite(inviteLinkEndpoints.follow, { onSuccess: ({ clubId }) => switchClub(clubId) });
