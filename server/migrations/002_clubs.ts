@@ -58,7 +58,7 @@ export const schema = sql`
     read_at timestamptz,
     created_at timestamptz not null
   );
-  create index on notifications (user_id, seq);
+  create index on notifications (user_id, created_at, seq);
   create index on notifications ((params ->> 'actorId'));
 
   create table audit_entries (
@@ -71,5 +71,5 @@ export const schema = sql`
     reason text,
     created_at timestamptz not null
   );
-  create index on audit_entries (club_id, seq);
+  create index on audit_entries (club_id, created_at, seq);
 `;

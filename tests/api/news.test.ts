@@ -54,3 +54,12 @@ test("another post's or another club's picture is refused", async () => {
     expect((await admin.send('POST', '/news', { ...story, imageId })).code).toBe('news_picture_gone');
   }
 });
+
+test('a picture that never got its post is deleted after a day', async () => {
+  const { admin } = await server.foundClub();
+  const used = await admin.must('POST', '/news', { ...story, imageId: await uploadPicture(admin) });
+  const spare = await uploadPicture(admin);
+  server.clock.advance({ hours: 25 });
+  await server.sweep();
+  expect([await pictureStatus(admin, used.imageId), await pictureStatus(admin, spare)]).toEqual([200, 404]);
+});

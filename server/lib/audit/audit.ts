@@ -27,5 +27,5 @@ export const listAudit = ({ db, club }: ClubReading, page: PageInput) =>
       .select(['id', 'action', 'params', 'reason', 'createdAt', namesOf('auditEntries').as('names')])
       .where('clubId', '=', club.id),
     page,
-    { by: ['seq'], direction: 'desc' },
+    { by: ['createdAt', 'seq'], direction: 'desc' },
   );

@@ -1,3 +1,7 @@
+import { sql } from 'kysely';
+
+import type { NotificationType } from '@/types/notifications';
+
 import { releaseBookings } from '../booking/departure';
 import { announce, reviewAccess } from '../changes';
 import type { ClubChange, MemberChange } from '../context';
@@ -6,12 +10,37 @@ import { findMembership, hasOtherAdmin, otherMembers, setMembership } from '../m
 import { refusal } from '../refusal';
 import { releaseSocialTies } from '../social/departure';
 
+/** Notifications that ask for an answer to their actor, which nobody can give once the actor has gone. */
+const ASKING: NotificationType[] = [
+  'membership.requested',
+  'connection.requested',
+  'invitation.received',
+  'team.invited',
+];
+
+async function retractQuestions(change: ClubChange, userId: string) {
+  const asked = await change.db
+    .deleteFrom('notifications')
+    .where('clubId', '=', change.club.id)
+    .where('type', 'in', ASKING)
+    .where(sql`params ->> 'actorId'`, '=', userId)
+    .returning('userId')
+    .execute();
+  announce(change, ['notifications'], [...new Set(asked.map((row) => row.userId))]);
+}
+
+export async function withdrawRequest(change: ClubChange & { userId: string }) {
+  await setMembership(change, change.userId, { status: 'left', invitedBy: null });
+  await retractQuestions(change, change.userId);
+}
+
 /** The clean-up that leaving, removal and account deletion share. Rating and history stay. */
 export async function departFromClub(change: ClubChange, userId: string, { turnedAway = false } = {}) {
   await setMembership(change, userId, { status: 'left', role: 'member', turnedAway });
   await releaseSocialTies(change, userId);
   await releaseBookings(change, userId);
   await releaseEventsAndTeams(change, userId);
+  await retractQuestions(change, userId);
   await change.db
     .deleteFrom('notifications')
     .where('userId', '=', userId)
@@ -25,7 +54,7 @@ export async function leaveClub(change: ClubChange & { userId: string }) {
   if (!membership) throw refusal('not_a_member');
   if (membership.role === 'admin' && !(await hasOtherAdmin(change, userId))) throw refusal('last_admin');
   if (membership.status === 'active') await departFromClub(change, userId);
-  else await setMembership(change, userId, { status: 'left', invitedBy: null });
+  else await withdrawRequest(change);
   return { status: 'left' } as const;
 }
 

@@ -1,14 +1,15 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 
 import type { Role } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { memberEndpoints } from '@/types/members';
 
 import { audit } from '../audit/audit';
-import type { ClubChange, ClubReading, MemberChange } from '../context';
+import type { ClubChange, MemberChange, MemberReading } from '../context';
 import { departFromClub } from '../departure/leaving';
 import { notify } from '../notifications/notify';
 import { refusal } from '../refusal';
+import { reportsFor } from '../safety/reports';
 import { findMembership, hasOtherAdmin, setMembership } from './membershipRows';
 import { admit } from './requests';
 
@@ -58,17 +59,16 @@ export async function updateMember(change: MemberChange, { userId, status, role 
   return requireMembership(change, userId);
 }
 
-export const countWaiting = ({ db, club }: ClubReading) =>
-  db
+export function countWaiting(reading: MemberReading) {
+  const { db, club } = reading;
+  const count = (rows: Expression<unknown>) => sql<number>`(select count(*) from ${rows} as waiting)`;
+  const inClub = (table: 'memberships' | 'matches', status: 'pending' | 'disputed') =>
+    count(db.selectFrom(table).select('status').where('clubId', '=', club.id).where('status', '=', status));
+  return db
     .selectNoFrom([
-      sql<number>`(select count(*) from memberships where club_id = ${club.id} and status = 'pending')`.as(
-        'requests',
-      ),
-      sql<number>`(select count(*) from matches where club_id = ${club.id} and status = 'disputed')`.as(
-        'disputes',
-      ),
-      sql<number>`(select count(*) from reports where club_id = ${club.id} and closed_at is null)`.as(
-        'reports',
-      ),
+      inClub('memberships', 'pending').as('requests'),
+      inClub('matches', 'disputed').as('disputes'),
+      count(reportsFor(reading).where('closedAt', 'is', null)).as('reports'),
     ])
     .executeTakeFirstOrThrow();
+}

@@ -18,7 +18,10 @@ export const notificationsById = async (db: Db, ids: readonly string[]) =>
     : selectNotifications(db).where('notifications.id', 'in', ids).orderBy('seq').execute();
 
 export const listInbox = ({ db, userId }: Moment & SignedIn, page: PageInput) =>
-  paginate(selectNotifications(db).where('userId', '=', userId), page, { by: ['seq'], direction: 'desc' });
+  paginate(selectNotifications(db).where('userId', '=', userId), page, {
+    by: ['notifications.createdAt', 'seq'],
+    direction: 'desc',
+  });
 
 export const countUnread = ({ db, userId }: Moment & SignedIn) =>
   db

@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+
+import type { ClubDeparture } from '@/types/departure';
+
+import { involves } from '../connections/relations';
+import type { ClubReading, Moment, SignedIn } from '../context';
+import { comingEntriesOf } from '../events/lineUps';
+import { findMembership, hasOtherAdmin, otherMembers } from '../members/membershipRows';
+import { personOf } from '../people';
+
+/** What becomes of a club when this active member goes. */
+export async function successionIn(
+  reading: ClubReading,
+  userId: string,
+): Promise<Pick<ClubDeparture, 'outcome' | 'successors'>> {
+  const isAdmin = (await findMembership(reading, userId))?.role === 'admin';
+  if (!isAdmin || (await hasOtherAdmin(reading, userId))) return { outcome: 'carriesOn', successors: [] };
+  const others = await otherMembers(reading, userId)
+    .select(personOf('memberships.userId').as('person'))
+    .orderBy('joinedAt')
+    .orderBy('userId')
+    .execute();
+  return {
+    outcome: others.length > 0 ? 'needsSuccessor' : 'closes',
+    successors: others.map(({ person }) => person),
+  };
+}
+
+async function previewClub(reading: ClubReading, userId: string): Promise<ClubDeparture> {
+  const { db, club, nowIso } = reading;
+  const upcoming = db
+    .selectFrom('reservations')
+    .where('reservations.clubId', '=', club.id)
+    .where('status', '=', 'confirmed')
+    .where('startsAt', '>', nowIso);
+  const bookings = await upcoming
+    .innerJoin('courts', 'courts.id', 'courtId')
+    .select(['reservations.id', 'name as court', 'startsAt as start', 'endsAt as end'])
+    .where('ownerId', '=', userId)
+    .orderBy('startsAt')
+    .execute();
+
+  const joined = upcoming
+    .innerJoin('bookingPlayers', 'bookingId', 'id')
+    .select('id')
+    .where('userId', '=', userId);
+  const connected = db
+    .selectFrom('connections')
+    .select('status')
+    .where('clubId', '=', club.id)
+    .where(involves(userId));
+  const count = (rows: unknown) => sql<number>`(select count(*) from ${rows} as counted)`;
+  const counts = await db
+    .selectNoFrom([
+      count(joined).as('joinedSessions'),
+      count(comingEntriesOf(reading, userId)).as('registrations'),
+      count(connected.where('status', '=', 'connected')).as('connections'),
+      count(sql`(select 1 from team_members join teams on id = team_id
+        where user_id = ${userId} and club_id = ${club.id} and status = 'accepted')`).as('teams'),
+      count(sql`(select 1 from match_players where user_id = ${userId} and club_id = ${club.id})`).as(
+        'matches',
+      ),
+      count(sql`(select 1 from news where author_id = ${userId} and club_id = ${club.id})`).as('posts'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  const succession = await successionIn(reading, userId);
+  return {
+    clubId: club.id,
+    clubName: club.name,
+    timeZone: club.timeZone,
+    bookings,
+    ...counts,
+    ...succession,
+  };
+}
+
+/** Every club in which the user has a membership, of any status. */
+export const clubsOf = ({ db, userId }: Moment & SignedIn) =>
+  db
+    .selectFrom('clubs')
+    .innerJoin('memberships', 'clubId', 'id')
+    .selectAll('clubs')
+    .select('status')
+    .where('userId', '=', userId)
+    .orderBy('searchName')
+    .execute();
+
+export async function previewDeparture(caller: Moment & SignedIn) {
+  const active = (await clubsOf(caller)).filter(({ status }) => status === 'active');
+  return { clubs: await Promise.all(active.map((club) => previewClub({ ...caller, club }, caller.userId))) };
+}

@@ -1,3 +1,0 @@
-import type { Job } from '../services';
-
-export const socialJobs: Job[] = [];
