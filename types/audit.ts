@@ -11,8 +11,8 @@ export const auditActionSchema = z.enum([
   'member.removed',
   'member.promoted',
   'member.demoted',
-  'report.closed',
   // No references.
+  'report.closed',
   'club.changed',
   'link.revoked',
   // courtId.

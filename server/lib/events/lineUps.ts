@@ -1,11 +1,11 @@
 import { announce } from '../changes';
-import type { ClubChange } from '../context';
+import type { ClubChange, ClubReading } from '../context';
 import { notify } from '../notifications/notify';
 import { withdrawEntry } from './places';
 import { liveEntries, liveEntriesOf } from './reading';
 
 /** The club's live entries in events that are still to be played. */
-export const comingEntries = (change: ClubChange) =>
+export const comingEntries = (change: ClubReading) =>
   liveEntries(change)
     .innerJoin('events', 'events.id', 'registrations.eventId')
     .where('events.clubId', '=', change.club.id)
@@ -18,7 +18,7 @@ export const comingEntries = (change: ClubChange) =>
       'events.startsAt as start',
     ]);
 
-export const comingEntriesOf = (change: ClubChange, userId: string) =>
+export const comingEntriesOf = (change: ClubReading, userId: string) =>
   comingEntries(change).where(
     'registrations.id',
     'in',

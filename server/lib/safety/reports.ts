@@ -64,8 +64,8 @@ export const listReports = (reading: MemberReading, { closed, ...page }: Input<'
   );
 
 export async function closeReport(change: MemberChange, { reportId }: Input<'closeReport'>) {
-  const { toId, closedAt } = await reportsFor(change)
-    .select(['toId', 'closedAt'])
+  const { closedAt } = await reportsFor(change)
+    .select('closedAt')
     .where('id', '=', reportId)
     .executeTakeFirstOrThrow(notFound);
   if (closedAt) return {};
@@ -75,7 +75,8 @@ export async function closeReport(change: MemberChange, { reportId }: Input<'clo
     .where('id', '=', reportId)
     .execute();
   const admins = (await adminsBesides(change, change.userId).execute()).map((admin) => admin.userId);
-  await audit(change, 'report.closed', { userId: toId });
+  // The entry names nobody, since a reported admin reads the audit log too.
+  await audit(change, 'report.closed');
   announce(change, ['reports'], [change.userId, ...admins]);
   return {};
 }
