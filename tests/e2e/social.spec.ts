@@ -27,12 +27,12 @@ test('three members go from a club link opened signed out to a confirmed match',
   await button(nina, 'Join the club').click();
   await expect(text(nina, /You have asked to join/)).toBeVisible();
 
-  await adminPage.goto(`${link.origin}/admin/members?show=requests`);
+  await adminPage.goto('/admin/members?show=requests');
   await button(adminPage, /^Approve/).click();
   await button(nina, 'Open the club').click();
 
   const ben = await openApp(members[0], '/');
-  await nina.goto(`${link.origin}/connections`);
+  await nina.goto('/connections');
   await button(nina, 'Connect with Ben').click();
   await button(ben, 'Accept the request from Nina').click();
   await button(nina, /Ben.*Beginner · 1000$/).click();
@@ -45,7 +45,7 @@ test('three members go from a club link opened signed out to a confirmed match',
   await button(nina, 'Send 2 invitations').click();
   await expect(text(nina, 'No answer yet')).toHaveCount(2);
 
-  await adminPage.goto(`${link.origin}/inbox`);
+  await adminPage.goto('/inbox');
   await button(adminPage, 'Decline the invitation from Nina').click();
   await expect(text(ben, 'New here!')).toBeVisible();
   await button(ben, 'Accept the invitation from Nina').click();
@@ -60,13 +60,13 @@ test('three members go from a club link opened signed out to a confirmed match',
   ]);
 
   server.clock.set(berlinTime(20));
-  await ben.goto(`${link.origin}/invitations`);
+  await ben.goto('/invitations');
   await button(ben, 'Record result').click();
   await ben.getByLabel('Set 1, Your side').fill('21');
   await ben.getByLabel('Set 1, Opponents').fill('17');
   await button(ben, 'Save result').click();
   await expect(text(ben, /Waiting for an opponent/)).toBeVisible();
-  await nina.goto(`${link.origin}/invitations?box=sent`);
+  await nina.goto('/invitations?box=sent');
   await button(nina, 'See result').click();
   await button(nina, 'Confirm').click();
   await expect(text(ben, 'Confirmed by Nina')).toBeVisible();
