@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
@@ -35,7 +33,7 @@ export async function liveChannel(api: FastifyInstance, hub: Hub, settings: Sett
       else socket.ping();
       awaitingPong.add(socket);
     }
-  }, HEARTBEAT_MS).unref();
+  }, HEARTBEAT_MS);
   api.addHook('onClose', async () => clearInterval(heartbeat));
 
   const unsigned = new Map<string, number>();

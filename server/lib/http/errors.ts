@@ -16,6 +16,7 @@ const STATUSES: Partial<Record<ErrorCode, number>> = {
   not_found: 404,
   slot_taken: 409,
   too_large: 413,
+  image_too_large: 413,
   wrong_type: 415,
   rate_limited: 429,
   server_fault: 500,
