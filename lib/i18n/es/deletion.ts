@@ -1,3 +1,72 @@
 import type { deletion as english } from '../en/deletion';
 
-export const deletion: typeof english = {};
+export const deletion: typeof english = {
+  title: 'Eliminar cuenta',
+  intro: 'La eliminación es inmediata y definitiva en todos tus clubes. Revisa antes qué pasará.',
+  download: 'Descargar mis datos',
+  downloadHint: 'Guarda una copia de tu perfil, reservas y partidos en un archivo JSON.',
+  account: 'Tu cuenta',
+  accountErased: 'Se borran tu nombre, correo, contraseña, foto, ajustes, avisos, invitaciones y notas.',
+  accountKept:
+    'Los partidos y las reservas pasadas quedan como «Antiguo miembro», para que la puntuación de los demás siga siendo correcta.',
+  groups: {
+    cancelled: 'Se cancela',
+    erased: 'Se borra',
+    kept: 'Se conserva',
+  },
+  listing: 'Tu puesto en la clasificación y en la lista de miembros',
+  counts: {
+    joinedSessions: {
+      one: 'Tu plaza en 1 sesión',
+      other: 'Tus plazas en %{count} sesiones',
+    },
+    registrations: {
+      one: '1 inscripción a un evento',
+      other: '%{count} inscripciones a eventos',
+    },
+    teams: {
+      one: 'Tu plaza en 1 equipo',
+      other: 'Tus plazas en %{count} equipos',
+    },
+    connections: {
+      one: '1 contacto',
+      other: '%{count} contactos',
+    },
+    matches: {
+      one: '1 partido',
+      other: '%{count} partidos',
+    },
+    posts: {
+      one: '1 noticia',
+      other: '%{count} noticias',
+    },
+  },
+  closes: 'No hay más miembros, así que el club se cierra y se borran todos sus datos.',
+  successor: 'Quién administrará el club',
+  successorHint: 'Nadie más administra el club, así que otra persona toma el relevo.',
+  takesOver: '%{name} pasa a ser admin.',
+  removePosts: 'Eliminar mis noticias',
+  removePostsHint: 'Si no, las noticias que hayas escrito se quedan en el club.',
+  understood: 'Entiendo que no se puede deshacer',
+  question: '¿Eliminar tu cuenta?',
+  lastWarning: 'La cuenta de %{email} se borra ahora. Nadie podrá recuperarla.',
+  confirm: 'Eliminar para siempre',
+  deleted: 'Tu cuenta se ha eliminado',
+  leave: {
+    intro:
+      'Conservas tu cuenta y tus otros clubes. Tus partidos siguen en el historial de este club, con tu nombre.',
+    start: 'Salir de este club',
+    question: '¿Salir de %{club}?',
+    warning: 'Tus próximas reservas se cancelan ahora. Para volver, tendrás que unirte de nuevo.',
+    confirm: 'Salir',
+    done: 'Has salido de %{club}',
+  },
+  close: {
+    intro: 'Conservas tu cuenta y tus otros clubes.',
+    start: 'Cerrar este club',
+    question: '¿Cerrar %{club}?',
+    warning: 'Se borran sus pistas, reservas, partidos, eventos y noticias. No se puede deshacer.',
+    confirm: 'Cerrar para siempre',
+    done: '%{club} se ha cerrado',
+  },
+};

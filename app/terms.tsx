@@ -1,0 +1,22 @@
+import { LegalSection } from '@/components/legal/LegalSection';
+import { OperatorContact } from '@/components/legal/OperatorContact';
+import { Screen } from '@/components/ui/Screen';
+import { useText } from '@/lib/i18n';
+
+const SECTIONS = ['account', 'conduct', 'service'] as const;
+
+export default function TermsScreen() {
+  const { t } = useText();
+  return (
+    <Screen title={t('account.terms')}>
+      {SECTIONS.map((name) => (
+        <LegalSection
+          key={name}
+          title={t(`legal.terms.${name}.title`)}
+          text={t(`legal.terms.${name}.text`)}
+        />
+      ))}
+      <OperatorContact />
+    </Screen>
+  );
+}

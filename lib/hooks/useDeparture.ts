@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { call } from '@/lib/client/call';
+import { write } from '@/lib/client/write';
+import { shareFile } from '@/lib/device/sharing';
+import { clubEndpoints } from '@/types/clubs';
+import { type ClubDeparture, departureEndpoints } from '@/types/departure';
+import { memberEndpoints } from '@/types/members';
+
+import { refreshTopics, useRead, useWrite } from './useEndpoint';
+
+export const useDeparturePreview = () => useRead(departureEndpoints.preview, {});
+
+export const useOperator = () => useRead(departureEndpoints.operator, {});
+
+/** The member picked to take over while they still can, else the longest-standing one. */
+export const successorIn = ({ successors }: ClubDeparture, pickedId?: string) =>
+  successors.find(({ id }) => id === pickedId) ?? successors[0];
+
+async function downloadMyData() {
+  const text = JSON.stringify(await call(departureEndpoints.exportData, {}), null, 2);
+  await shareFile({ name: 'my-data.json', mimeType: 'application/json', text });
+}
+
+export const useDataDownload = () => useMutation({ mutationFn: downloadMyData });
+
+/** `onDeleted` runs even when the screen has gone, since the server may end the sign-in before it replies. */
+export const useDeleteAccount = (onDeleted: () => unknown) =>
+  useWrite(departureEndpoints.deleteAccount, { onSuccess: onDeleted });
+
+async function leave({ departure, successorId }: { departure: ClubDeparture; successorId?: string }) {
+  const { clubId, outcome } = departure;
+  if (successorId) await write(memberEndpoints.update, { userId: successorId, role: 'admin' });
+  if (outcome === 'closes') await write(clubEndpoints.close, { clubId });
+  else await write(clubEndpoints.leave, { clubId });
+  await refreshTopics(['me']);
+}
+
+export const useLeaveClub = (onLeft: (departure: ClubDeparture) => unknown) =>
+  useMutation({ mutationFn: leave, onSuccess: (_, { departure }) => onLeft(departure) });
