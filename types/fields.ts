@@ -45,8 +45,8 @@ const withinPlausibleYears = (value: string) => value >= '1970' && value < '2200
 /** An instant sent by a caller, with any offset; handlers receive it in UTC. */
 export const instantInput = z.iso
   .datetime({ offset: true, error: 'bad_date', abort: true })
-  .refine(withinPlausibleYears, { ...failsWith('bad_date'), abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(withinPlausibleYears, { ...failsWith('bad_date'), abort: true });
 
 /** An instant in a reply. It always has the form of `toISOString`, so instants compare as strings. */
 export const instantSchema = z.string().meta({ format: 'date-time' });

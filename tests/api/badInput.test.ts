@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { pathParameters } from '@/types/endpoint';
 
+import { eventFields } from '../support/clubEvents';
 import { call, furnishClub, inputSchemaOf, recordRoutes, sampleInput } from '../support/routeTable';
 import { serverForFile } from '../support/suite';
 
@@ -88,6 +89,16 @@ test.each([
   const reply = await ana.send('POST', '/clubs', Buffer.from(text), { 'content-type': 'application/json' });
   expect(reply.status).toBe(status);
   expect(reply.body.error.message).toBeTruthy();
+});
+
+test('an instant whose offset carries it out of the accepted years is a bad date', async () => {
+  const { admin } = await server.foundClub();
+  const { body } = await admin.send(
+    'POST',
+    '/events',
+    eventFields({ registrationDeadline: '1970-01-01T00:00:00+02:00' }),
+  );
+  expect(body.error.params.fields.registrationDeadline.code).toBe('bad_date');
 });
 
 test('long text, page size and courts stop exactly at their limits', async () => {
