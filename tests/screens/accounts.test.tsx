@@ -69,7 +69,9 @@ test('a toggle is saved, and flips back when it cannot be', async () => {
     members: [ana],
   } = await server.foundClub(['Ana']);
   await openApp(ana, '/settings/notifications');
-  const toggle = (name: string) => screen.findByRole('switch', { name });
+  // The testing library knows only iOS's switch, so both are found by label and read by their props.
+  const toggle = (name: string) => screen.findByLabelText(name);
+  const isOn = ({ props }) => props.value ?? props.on;
 
   fireEvent(await toggle('Matches'), 'valueChange', false);
   await waitFor(async () =>
@@ -82,7 +84,7 @@ test('a toggle is saved, and flips back when it cannot be', async () => {
   network.goOffline();
   fireEvent(await toggle('Events'), 'valueChange', false);
   await screen.findByText(/No connection to the server/);
-  await waitFor(async () => expect(await toggle('Events')).toBeChecked());
+  await waitFor(async () => expect(isOn(await toggle('Events'))).toBe(true));
 });
 
 test('an admin promotes and removes members, and steps down only once there is another admin', async () => {
