@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+
 import { LegalSection } from '@/components/legal/LegalSection';
 import { OperatorContact } from '@/components/legal/OperatorContact';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/lib/i18n';
 
@@ -17,6 +20,7 @@ export default function TermsScreen() {
         />
       ))}
       <OperatorContact />
+      <Button variant="outline" label={t('account.privacy')} onPress={() => router.push('/privacy')} />
     </Screen>
   );
 }

@@ -1,0 +1,37 @@
+import { PASSWORD } from '../support/client';
+import { book, on } from '../support/courtClub';
+import { playMatch } from '../support/matches';
+import { expect, test } from './support/fixtures';
+
+const button = (page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('acceptance 12: a member signs in on the web, takes their data and becomes a former member', async ({
+  server,
+  openApp,
+}) => {
+  const { members, courts } = await server.foundClub(['Ana', 'Bruno'], { courts: 1 });
+  const [ana, bruno] = members;
+  await book(ana, on(courts[0], 18));
+  await playMatch([ana, bruno]);
+
+  const page = await openApp(null, '/delete-account');
+  await page.getByLabel('E-mail', { exact: true }).fill(ana.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Court 1 · Tomorrow, 18:00–19:00')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download my data').click();
+  expect((await download).suggestedFilename()).toBe('my-data.json');
+
+  await page.getByRole('switch', { name: 'I understand that this cannot be undone' }).click();
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page).toHaveURL(/\/sign-in$/);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.id);
+
+  expect((await bruno.send('POST', '/bookings', on(courts[0], 18))).status).toBeLessThan(300);
+  const opponent = await openApp(bruno, `/member/${bruno.id}/matches`);
+  await expect(opponent.getByText(/Former member/).first()).toBeVisible();
+});
