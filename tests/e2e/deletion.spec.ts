@@ -5,6 +5,13 @@ import { expect, test } from './support/fixtures';
 
 const button = (page, name: string) => page.getByRole('button', { name, exact: true });
 
+async function confirmDeletion(page) {
+  await page.getByRole('switch', { name: 'I understand that this cannot be undone' }).click();
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+}
+
 test('acceptance 12: a member signs in on the web, takes their data and becomes a former member', async ({
   server,
   openApp,
@@ -24,14 +31,37 @@ test('acceptance 12: a member signs in on the web, takes their data and becomes 
   await button(page, 'Download my data').click();
   expect((await download).suggestedFilename()).toBe('my-data.json');
 
-  await page.getByRole('switch', { name: 'I understand that this cannot be undone' }).click();
-  await button(page, 'Delete my account').click();
-  await button(page, 'Delete for good').click();
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await confirmDeletion(page);
   await expect(page).toHaveURL(/\/sign-in$/);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.id);
 
   expect((await bruno.send('POST', '/bookings', on(courts[0], 18))).status).toBeLessThan(300);
   const opponent = await openApp(bruno, `/member/${bruno.id}/matches`);
   await expect(opponent.getByText(/Former member/).first()).toBeVisible();
+});
+
+test('a last admin picks a successor and removes their posts', async ({ server, openApp }) => {
+  const { club, admin } = await server.foundClub(['Ana']);
+  server.clock.advance({ minutes: 1 });
+  const carla = await server.addMember({ club, admin }, 'Carla');
+  await admin.must('POST', '/news', { title: 'Farewell', body: 'Thanks for the games' });
+
+  const page = await openApp(admin, '/delete-account');
+  await page.getByRole('button', { name: /^New admin/ }).click();
+  await page.getByRole('radio', { name: 'Carla' }).click();
+  await page.getByRole('switch', { name: 'Remove my posts' }).click();
+  await confirmDeletion(page);
+
+  expect((await carla.must('GET', '/me')).memberships).toMatchObject([{ role: 'admin' }]);
+  expect((await carla.must('GET', '/news')).items).toEqual([]);
+});
+
+test('someone still waiting for approval can delete their account', async ({ server, openApp }) => {
+  const { club } = await server.foundClub();
+  const applicant = await server.signUp('Ana');
+  await applicant.must('POST', `/clubs/${club.id}/join`);
+
+  await confirmDeletion(await openApp(applicant, '/delete-account'));
+
+  expect((await applicant.send('GET', '/me')).status).toBe(401);
 });
