@@ -53,7 +53,7 @@ test('while mail is down the member is told, and once it is back the mailed code
   );
 });
 
-test('without SMTP, mail goes to the outbox and the console, and leaves with its account', async () => {
+test('without SMTP, mail goes to the outbox and the console, and a deletion leaves only its receipt', async () => {
   const storage = await emptyStorage('postgres');
   const server = await launch(storage);
   await server.nobody.must('POST', '/auth/code', { email, language: 'it' });
@@ -64,7 +64,10 @@ test('without SMTP, mail goes to the outbox and the console, and leaves with its
 
   await server.as(signIn).must('DELETE', '/me');
 
-  expect(outboxOf(storage)).toEqual([expect.stringContaining('To: ben@example.com')]);
+  expect(outboxOf(storage)).toEqual([
+    expect.stringContaining('To: ben@example.com'),
+    expect.stringContaining('account is deleted'),
+  ]);
 });
 
 test('a public server without SMTP says that codes are off', async () => {
