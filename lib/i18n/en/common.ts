@@ -8,7 +8,6 @@ export const common = {
   close: 'Close',
   back: 'Back',
   done: 'Done',
-  edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
   accept: 'Accept',

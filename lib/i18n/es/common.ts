@@ -12,7 +12,6 @@ export const common: typeof english = {
   close: 'Cerrar',
   back: 'Atrás',
   done: 'Listo',
-  edit: 'Editar',
   delete: 'Eliminar',
   remove: 'Quitar',
   accept: 'Aceptar',

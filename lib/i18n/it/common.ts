@@ -12,7 +12,6 @@ export const common: typeof english = {
   close: 'Chiudi',
   back: 'Indietro',
   done: 'Fatto',
-  edit: 'Modifica',
   delete: 'Elimina',
   remove: 'Rimuovi',
   accept: 'Accetta',

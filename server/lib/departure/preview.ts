@@ -4,6 +4,7 @@ import type { ClubDeparture } from '@/types/departure';
 
 import { involves } from '../connections/relations';
 import type { ClubReading, Moment, SignedIn } from '../context';
+import { countOf } from '../database/countOf';
 import { comingEntriesOf } from '../events/lineUps';
 import { findMembership, hasOtherAdmin, otherMembers } from '../members/membershipRows';
 import { personOf } from '../people';
@@ -49,18 +50,17 @@ async function previewClub(reading: ClubReading, userId: string): Promise<ClubDe
     .select('status')
     .where('clubId', '=', club.id)
     .where(involves(userId));
-  const count = (rows: unknown) => sql<number>`(select count(*) from ${rows} as counted)`;
   const counts = await db
     .selectNoFrom([
-      count(joined).as('joinedSessions'),
-      count(comingEntriesOf(reading, userId)).as('registrations'),
-      count(connected.where('status', '=', 'connected')).as('connections'),
-      count(sql`(select 1 from team_members join teams on id = team_id
+      countOf(joined).as('joinedSessions'),
+      countOf(comingEntriesOf(reading, userId)).as('registrations'),
+      countOf(connected.where('status', '=', 'connected')).as('connections'),
+      countOf(sql`(select 1 from team_members join teams on id = team_id
         where user_id = ${userId} and club_id = ${club.id} and status = 'accepted')`).as('teams'),
-      count(sql`(select 1 from match_players where user_id = ${userId} and club_id = ${club.id})`).as(
+      countOf(sql`(select 1 from match_players where user_id = ${userId} and club_id = ${club.id})`).as(
         'matches',
       ),
-      count(sql`(select 1 from news where author_id = ${userId} and club_id = ${club.id})`).as('posts'),
+      countOf(sql`(select 1 from news where author_id = ${userId} and club_id = ${club.id})`).as('posts'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -1,11 +1,10 @@
-import { type Expression, sql } from 'kysely';
-
 import type { Role } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { memberEndpoints } from '@/types/members';
 
 import { audit } from '../audit/audit';
 import type { ClubChange, MemberChange, MemberReading } from '../context';
+import { countOf } from '../database/countOf';
 import { departFromClub } from '../departure/leaving';
 import { notify } from '../notifications/notify';
 import { refusal } from '../refusal';
@@ -61,14 +60,13 @@ export async function updateMember(change: MemberChange, { userId, status, role 
 
 export function countWaiting(reading: MemberReading) {
   const { db, club } = reading;
-  const count = (rows: Expression<unknown>) => sql<number>`(select count(*) from ${rows} as waiting)`;
   const inClub = (table: 'memberships' | 'matches', status: 'pending' | 'disputed') =>
-    count(db.selectFrom(table).select('status').where('clubId', '=', club.id).where('status', '=', status));
+    countOf(db.selectFrom(table).select('status').where('clubId', '=', club.id).where('status', '=', status));
   return db
     .selectNoFrom([
       inClub('memberships', 'pending').as('requests'),
       inClub('matches', 'disputed').as('disputes'),
-      count(reportsFor(reading).where('closedAt', 'is', null)).as('reports'),
+      countOf(reportsFor(reading).where('closedAt', 'is', null)).as('reports'),
     ])
     .executeTakeFirstOrThrow();
 }
