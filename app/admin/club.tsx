@@ -1,13 +1,11 @@
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { leaveSaved } from '@/components/ui/navigation';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
 import { useEditClubDetails } from '@/lib/hooks/useClubDetails';
 import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { clubSettingsInput } from '@/types/clubs';
 
@@ -16,7 +14,6 @@ const detailsInput = clubSettingsInput.pick({ name: true, description: true, add
 export default function EditClub() {
   const { t } = useText();
   const { id: clubId, name, description, address, rules } = useClub();
-  const online = useOnline();
   const edit = useEditClubDetails();
   const form = useForm(detailsInput, { name, description, address, rules });
 
@@ -26,12 +23,7 @@ export default function EditClub() {
     leaveSaved();
   }
 
-  const footer = (
-    <>
-      <FormError problem={form.problem} />
-      <Button label={t('common.save')} loading={form.isSubmitting} disabled={!online} onPress={save} />
-    </>
-  );
+  const footer = <SaveFooter label={t('common.save')} form={form} long onPress={save} />;
   return (
     <Screen title={t('club.edit')} backTo="/admin" unsaved={form.isDirty} footer={footer}>
       <TextField label={t('club.fields.name')} {...form.field('name')} />

@@ -2,16 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { InviteToTeamButton } from '@/components/teams/InviteToTeamButton';
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { IconButton } from '@/components/ui/IconButton';
 import { leaveSaved } from '@/components/ui/navigation';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useFoundTeam } from '@/lib/hooks/useTeams';
 import { useText } from '@/lib/i18n';
 import type { Person } from '@/types/people';
@@ -20,7 +18,6 @@ import { teamNameInput } from '@/types/teams';
 export default function NewTeam() {
   const { t, nameOf } = useText();
   const { user } = useMe();
-  const online = useOnline();
   const found = useFoundTeam();
   const form = useForm(teamNameInput, { name: '' });
   const [invitees, setInvitees] = useState<Person[]>([]);
@@ -31,17 +28,7 @@ export default function NewTeam() {
       leaveSaved(() => router.replace(`/team/${team.id}`));
     });
 
-  const footer = (
-    <>
-      <FormError problem={form.problem} />
-      <Button
-        label={t('teams.createConfirm')}
-        loading={form.isSubmitting}
-        disabled={!online}
-        onPress={save}
-      />
-    </>
-  );
+  const footer = <SaveFooter label={t('teams.createConfirm')} form={form} onPress={save} />;
   return (
     <Screen
       title={t('teams.create')}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { toast } from '@/components/ui/Toast';
@@ -10,7 +11,6 @@ import { useText } from '@/lib/i18n';
 import { type Court, courtInput } from '@/types/courts';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
-import { SaveFooter } from './SaveFooter';
 
 const courtForm = courtInput.extend({ active: z.boolean() });
 

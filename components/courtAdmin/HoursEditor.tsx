@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { TimeZoneField } from '@/components/clubs/TimeZoneField';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Segments } from '@/components/ui/Segments';
@@ -19,7 +20,6 @@ import { type Club, clubSettingsInput } from '@/types/clubs';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { inWeekOrder, OpeningHoursFields } from './OpeningHoursFields';
-import { SaveFooter } from './SaveFooter';
 
 const SLOTS_MAX = 48;
 const SLOT_LENGTHS = [30, 60] as const;
@@ -71,15 +71,7 @@ export function HoursEditor() {
       title={t('courtAdmin.hours.title')}
       backTo="/admin"
       unsaved={unsaved}
-      footer={
-        <SaveFooter
-          label={t('common.save')}
-          // The field at fault may be scrolled out of sight, so its problem shows here too.
-          form={{ ...form, problem: Object.values(form.problems)[0] }}
-          disabled={!unsaved}
-          onPress={save}
-        />
-      }
+      footer={<SaveFooter label={t('common.save')} form={form} long disabled={!unsaved} onPress={save} />}
     >
       <SectionHead title={t('courtAdmin.hours.opening')} />
       <Column gap="sm">

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DayField } from '@/components/ui/DayField';
 import { Column, Row } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -20,7 +21,6 @@ import type { Court } from '@/types/courts';
 
 import { ALL_COURTS, blockFormIn, type BlockSuggestion, firstBlockValues, slotEndAfter } from './blockForm';
 import { BookingsHitSheet } from './BookingsHitSheet';
-import { SaveFooter } from './SaveFooter';
 
 const USUAL_REASONS = ['upkeep', 'training', 'tournament'] as const;
 

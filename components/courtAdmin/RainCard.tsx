@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FactRow } from '@/components/ui/FactRow';
 import { Icon } from '@/components/ui/Icon';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { toast } from '@/components/ui/Toast';
 import { useNewBlock } from '@/lib/hooks/useBlocks';
 import { useClubTime } from '@/lib/hooks/useClubTime';
@@ -15,7 +16,6 @@ import { closureFromNow } from '@/lib/rules/blocks';
 import { nothing } from '@/types/endpoint';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
-import { SaveFooter } from './SaveFooter';
 
 const HOURS_OFFERED = [undefined, 1, 2];
 

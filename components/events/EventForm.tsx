@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { FormError } from '@/components/ui/FormError';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useForm } from '@/lib/hooks/useForm';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { minutesAfter, minutesOf } from '@/lib/rules/ranges';
 import { type EventFields, eventFieldsInput, eventFormatSchema, eventTypeSchema } from '@/types/events';
@@ -33,7 +31,6 @@ interface Props {
 
 export function EventForm({ title, submitLabel, initial, onSave, children }: Props) {
   const { t } = useText();
-  const online = useOnline();
   const form = useForm(formSchema, {
     ...initial,
     capacity: String(initial.capacity),
@@ -41,8 +38,6 @@ export function EventForm({ title, submitLabel, initial, onSave, children }: Pro
   });
   const { start, end, registrationDeadline, format } = form.values;
   const closesEarly = registrationDeadline !== start;
-  // The field at fault may be scrolled out of sight.
-  const hasFieldProblem = Object.keys(form.problems).length > 0;
 
   /** The end and the deadline keep their distance from the start. */
   function moveStart(moved: string) {
@@ -52,17 +47,7 @@ export function EventForm({ title, submitLabel, initial, onSave, children }: Pro
     form.set('registrationDeadline', minutesAfter(registrationDeadline, shift));
   }
 
-  const footer = (
-    <>
-      <FormError problem={form.problem ?? (hasFieldProblem ? { code: 'invalid_input' } : null)} />
-      <Button
-        label={submitLabel}
-        loading={form.isSubmitting}
-        disabled={!online}
-        onPress={() => form.submit(onSave)}
-      />
-    </>
-  );
+  const footer = <SaveFooter label={submitLabel} form={form} long onPress={() => form.submit(onSave)} />;
 
   return (
     <Screen title={title} backTo="/admin/events" unsaved={form.isDirty} footer={footer}>

@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FactRow } from '@/components/ui/FactRow';
 import { goBack, leaveSaved } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
@@ -15,7 +13,6 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
   const online = useOnline();
   const toggle = useChangeEvent();
   const cancel = useChangeEvent(() => leaveSaved(() => goBack('/admin/events')));
-  const [asking, setAsking] = useState(false);
   const isOpen = event.status === 'open';
 
   return (
@@ -33,23 +30,12 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
           )
         }
       />
-      <Button
+      <ConfirmButton
         label={t('events.admin.cancel')}
-        variant="dangerLine"
-        disabled={!online}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        visible={asking}
-        danger
         title={t('events.admin.cancelTitle')}
         message={t('events.admin.cancelMessage')}
-        confirmLabel={t('events.admin.cancel')}
         cancelLabel={t('events.admin.keep')}
-        loading={cancel.isPending}
-        problem={cancel.error?.problem}
-        onConfirm={() => cancel.mutate({ eventId: event.id, status: 'cancelled' })}
-        onClose={() => setAsking(false)}
+        onConfirm={() => cancel.mutateAsync({ eventId: event.id, status: 'cancelled' })}
       />
     </>
   );

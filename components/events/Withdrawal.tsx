@@ -1,14 +1,10 @@
-import { useState } from 'react';
-
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FactRow } from '@/components/ui/FactRow';
 import { toast } from '@/components/ui/Toast';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useWithdrawRegistration } from '@/lib/hooks/useEvents';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { withdrawalDeadline, withdrawalProblem } from '@/lib/rules/events';
 import type { EventSummary, MyRegistration } from '@/types/events';
@@ -25,20 +21,12 @@ export function Withdrawal({ event, entry, compact }: Props) {
   const { dayTime } = useClubTime();
   const { user } = useMe();
   const club = useClub();
-  const online = useOnline();
   const withdraw = useWithdrawRegistration(() => toast(t('events.withdrawn')));
-  const [asking, setAsking] = useState(false);
   const problem = withdrawalProblem(club, event, entry, useNow());
 
   if (problem) return <FactRow icon="lock-closed-outline" text={explain(problem)} />;
   if (entry.team && entry.team.captainId !== user.id) {
     return <FactRow icon="information-circle-outline" text={t('events.captainWithdraws')} />;
-  }
-
-  const label = t(entry.team ? 'events.withdrawTeam' : 'events.withdraw');
-  function close() {
-    setAsking(false);
-    withdraw.reset();
   }
 
   return (
@@ -47,24 +35,13 @@ export function Withdrawal({ event, entry, compact }: Props) {
         icon="time-outline"
         text={t('events.withdrawBy', { when: dayTime(withdrawalDeadline(club, event, entry)) })}
       />
-      <Button
-        label={label}
-        variant="dangerLine"
+      <ConfirmButton
         compact={compact}
-        disabled={!online}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        visible={asking}
-        danger
+        label={t(entry.team ? 'events.withdrawTeam' : 'events.withdraw')}
         title={t('events.withdrawTitle', { title: event.title })}
         message={t('events.withdrawMessage')}
-        confirmLabel={label}
         cancelLabel={t('events.stayIn')}
-        loading={withdraw.isPending}
-        problem={withdraw.error?.problem}
-        onConfirm={() => withdraw.mutate({ eventId: event.id, teamId: entry.team?.id }, { onSuccess: close })}
-        onClose={close}
+        onConfirm={() => withdraw.mutateAsync({ eventId: event.id, teamId: entry.team?.id })}
       />
     </>
   );

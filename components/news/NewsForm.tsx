@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ClubImageField } from '@/components/photos/ClubImageField';
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/lib/hooks/useForm';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { type NewsFields, newsFieldsInput, type NewsPost } from '@/types/news';
 
@@ -19,22 +17,17 @@ interface Props {
 
 export function NewsForm({ post, onSave, children }: Props) {
   const { t } = useText();
-  const online = useOnline();
   const form = useForm(newsFieldsInput, {
     title: post?.title ?? '',
     body: post?.body ?? '',
     imageId: post?.imageId ?? null,
   });
   const footer = (
-    <>
-      <FormError problem={form.problem} />
-      <Button
-        label={t(post ? 'common.save' : 'club.news.publish')}
-        loading={form.isSubmitting}
-        disabled={!online}
-        onPress={() => form.submit(onSave)}
-      />
-    </>
+    <SaveFooter
+      label={t(post ? 'common.save' : 'club.news.publish')}
+      form={form}
+      onPress={() => form.submit(onSave)}
+    />
   );
   return (
     <Screen

@@ -1,5 +1,4 @@
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useForm } from '@/lib/hooks/useForm';
@@ -22,10 +21,9 @@ export function RenameTeamSheet({ team, onClose }: { team: Team; onClose: () => 
       title={t('teams.rename')}
       unsaved={form.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={form.isSubmitting} onPress={save} />}
+      footer={<SaveFooter label={t('common.save')} form={form} onPress={save} />}
     >
       <TextField label={t('teams.name')} autoFocus onSubmitEditing={save} {...form.field('name')} />
-      <FormError problem={form.problem} />
     </Sheet>
   );
 }

@@ -1,7 +1,4 @@
-import { useState } from 'react';
-
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { goBack } from '@/components/ui/navigation';
 import { useMe } from '@/lib/hooks/useMe';
 import { useDisbandTeam, useRemoveFromTeam } from '@/lib/hooks/useTeams';
@@ -17,7 +14,6 @@ export function TeamExits({ team }: { team: Team }) {
   const { user } = useMe();
   const leave = useRemoveFromTeam(backToTeams);
   const disband = useDisbandTeam(backToTeams);
-  const [asking, setAsking] = useState<'leave' | 'delete' | null>(null);
   const isCaptain = user.id === team.captainId;
   const successor = teamPlayers(team).find(({ id }) => id !== user.id);
   const handover = isCaptain && successor && t('teams.successor', { name: nameOf(successor) });
@@ -25,33 +21,23 @@ export function TeamExits({ team }: { team: Team }) {
   return (
     <>
       {successor && (
-        <MenuRow danger icon="exit-outline" label={t('teams.leave')} onPress={() => setAsking('leave')} />
+        <ConfirmButton
+          icon="exit-outline"
+          label={t('teams.leave')}
+          title={t('teams.leaveTitle', { team: team.name })}
+          message={[handover, t('teams.shortHanded')].filter(Boolean).join(' ')}
+          onConfirm={() => leave.mutateAsync({ teamId: team.id, userId: user.id })}
+        />
       )}
       {isCaptain && (
-        <MenuRow danger icon="trash-outline" label={t('teams.delete')} onPress={() => setAsking('delete')} />
+        <ConfirmButton
+          icon="trash-outline"
+          label={t('teams.delete')}
+          title={t('teams.deleteTitle', { team: team.name })}
+          message={t('teams.deleteMessage')}
+          onConfirm={() => disband.mutateAsync({ teamId: team.id })}
+        />
       )}
-      <ConfirmDialog
-        visible={asking === 'leave'}
-        danger
-        title={t('teams.leaveTitle', { team: team.name })}
-        message={[handover, t('teams.shortHanded')].filter(Boolean).join(' ')}
-        confirmLabel={t('teams.leave')}
-        loading={leave.isPending}
-        problem={leave.error?.problem}
-        onConfirm={() => leave.mutate({ teamId: team.id, userId: user.id })}
-        onClose={() => setAsking(null)}
-      />
-      <ConfirmDialog
-        visible={asking === 'delete'}
-        danger
-        title={t('teams.deleteTitle', { team: team.name })}
-        message={t('teams.deleteMessage')}
-        confirmLabel={t('teams.delete')}
-        loading={disband.isPending}
-        problem={disband.error?.problem}
-        onConfirm={() => disband.mutate({ teamId: team.id })}
-        onClose={() => setAsking(null)}
-      />
     </>
   );
 }
