@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { ErrorCode, ErrorParams } from './errors';
 
-export const LONG_TEXT_MAX = 10_000;
+const LONG_TEXT_MAX = 10_000;
 export const PAGE_MAX = 200;
 
 /** Options for `refine` that give the failure an error code, which the app translates. */

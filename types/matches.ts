@@ -61,7 +61,7 @@ const matchSchema = z.object({
 });
 export type Match = z.infer<typeof matchSchema>;
 
-export const MATCH_REASON_MAX = 500;
+const MATCH_REASON_MAX = 500;
 
 const matchIdInput = z.object({ matchId: idSchema });
 const moveInput = matchIdInput.extend({ reason: paragraphs(0, MATCH_REASON_MAX).optional() });

@@ -22,6 +22,7 @@ export function Header({ title, left, right, sideWidth }: Props) {
       <Text
         variant="cardTitle"
         role="heading"
+        aria-level={1}
         center
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}

@@ -17,6 +17,7 @@ export function Text({ variant = 'body', tone = 'text', center, tabular, style, 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
       style={[
         styles.text,

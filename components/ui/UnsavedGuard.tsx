@@ -1,18 +1,24 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation, usePathname } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+
+import { askBeforeUnload, restoreAddress } from '@/lib/device/browserPage';
 
 import { DiscardDialog } from './DiscardDialog';
 import { forgetSave, wasJustSaved } from './navigation';
 
-/** While mounted, asks before its screen is left by any means: the header, a swipe or Android's back button. */
+/** While mounted, asks before its screen is left by any means: the header, a swipe, a back button or a reload. */
 export function UnsavedGuard() {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
+  const pathname = usePathname();
   useEffect(forgetSave, []);
-  usePreventRemove(true, ({ data }) =>
-    wasJustSaved() ? navigation.dispatch(data.action) : setHeld(data.action),
-  );
+  useEffect(askBeforeUnload, []);
+  usePreventRemove(true, ({ data }) => {
+    if (wasJustSaved()) return navigation.dispatch(data.action);
+    setHeld(data.action);
+    restoreAddress(pathname);
+  });
   return (
     <DiscardDialog
       visible={held !== null}

@@ -9,7 +9,7 @@ import type { Language } from '@/types/people';
 
 import { translators } from './translator';
 
-export const dateLocales = { en: enGB, es, it };
+const dateLocales = { en: enGB, es, it };
 
 /** An instant, or a calendar day written YYYY-MM-DD. */
 type When = string | number | Date;

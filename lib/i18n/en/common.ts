@@ -34,7 +34,7 @@ export const common = {
   gone: 'Not here',
   offlineTitle: 'You are offline',
   offlineMessage: 'This has not been saved on your phone yet. It loads once you are back online.',
-  needsConnection: 'You need a connection to do this',
+  needsConnection: 'You need to be online to do this',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',

@@ -38,7 +38,7 @@ export const common: typeof english = {
   gone: 'No está aquí',
   offlineTitle: 'Sin conexión',
   offlineMessage: 'Esto aún no está guardado en tu móvil. Se cargará cuando vuelva la conexión.',
-  needsConnection: 'Necesitas conexión para hacer esto',
+  needsConnection: 'Necesitas estar en línea para hacer esto',
   discardTitle: '¿Descartar los cambios?',
   discardMessage: 'Lo que has escrito no se ha guardado.',
   discard: 'Descartar',

@@ -38,7 +38,7 @@ export const common: typeof english = {
   gone: 'Non è qui',
   offlineTitle: 'Sei offline',
   offlineMessage: 'Non è ancora salvato sul telefono. Si caricherà quando torni online.',
-  needsConnection: 'Serve una connessione per farlo',
+  needsConnection: 'Devi essere online per farlo',
   discardTitle: 'Scartare le modifiche?',
   discardMessage: 'Quello che hai inserito non è stato salvato.',
   discard: 'Scarta',

@@ -1,0 +1,4 @@
+// A phone has no page to reload and no address bar.
+export const askBeforeUnload = () => () => {};
+
+export function restoreAddress(_pathname: string) {}
