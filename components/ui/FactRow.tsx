@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_TEXT_SCALE, Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -27,5 +27,6 @@ export function FactRow({ icon, text, tone, numberOfLines }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  icon: { paddingTop: 2 },
+  // As tall as the first line, so that the icon stays beside it with large text.
+  icon: { height: 20 * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE), justifyContent: 'center' },
 });

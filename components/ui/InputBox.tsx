@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, space, useAccent } from '@/lib/theme';
 
 import { inputSurface } from './Field';
+import { MAX_TEXT_SCALE } from './Text';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -24,7 +25,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
         placeholderTextColor={colors.muted}
         selectionColor={accent}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         aria-invalid={invalid}
         {...props}
         onFocus={(event) => {

@@ -2,6 +2,8 @@ import { Text as NativeText, type TextProps, StyleSheet } from 'react-native';
 
 import { fonts, type Tone, useTones } from '@/lib/theme';
 
+export const MAX_TEXT_SCALE = 2;
+
 export type TextVariant = keyof typeof variants;
 
 interface Props extends TextProps {
@@ -16,7 +18,7 @@ export function Text({ variant = 'body', tone = 'text', center, tabular, style, 
   const color = useTones()[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
       style={[
