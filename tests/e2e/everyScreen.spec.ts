@@ -1,27 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { es } from '@/lib/i18n/es';
 import { seedDemoClub } from '@/scripts/demo';
 
 import { addressOf, everyRoute, userFor } from '../support/everyRoute';
 import { expect, test } from './support/fixtures';
+import { inspect } from './support/inspect';
 
 // The narrowest phone, in the language with the longest words.
 const NARROW_PHONE = { viewport: { width: 320, height: 640 }, locale: 'es-ES' };
-const RAW_TEXT = /\[missing|%\{|\bundefined\b|\bNaN\b|\[object/;
-
-/** Texts that reach past the side of the window, outside anything that is meant to scroll sideways. */
-function overflowingTexts() {
-  const scrollsSideways = (element) =>
-    element !== null &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
-    .filter((text) => {
-      const { left, right } = text.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
-    })
-    .map((text) => text.textContent);
-}
+const FAILURES = [es.common.loadFailed, es.errors.not_found, es.device.crash.title];
 
 async function demoClub(server) {
   const logins = await seedDemoClub(server.services);
@@ -63,23 +49,14 @@ test('every screen of the demo club is accessible, translated and whole at 320 w
       await expect.soft(page.getByRole('progressbar'), route).toHaveCount(0);
 
       const text = await page.locator('body').textContent();
-      const { violations } = await new AxeBuilder({ page })
-        .options({ resultTypes: ['violations'] })
-        .analyze();
-      const findings = {
-        path: new URL(page.url()).pathname,
-        failed: [es.common.loadFailed, es.errors.not_found, es.device.crash.title].filter((words) =>
-          text.includes(words),
-        ),
-        rawText: text.match(RAW_TEXT),
-        overflowing: await page.evaluate(overflowingTexts),
-        serious: violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '')}`),
-      };
       expect
-        .soft(findings, route)
-        .toEqual({ path: address, failed: [], rawText: null, overflowing: [], serious: [] });
+        .soft(
+          FAILURES.filter((words) => text.includes(words)),
+          route,
+        )
+        .toEqual([]);
+      expect.soft(new URL(page.url()).pathname, route).toBe(address);
+      await inspect(page, route);
     }
   }
 });
