@@ -8,6 +8,7 @@
     />
     <title>%WEB_TITLE%</title>
     <style>
+      /* %FONT_FACES% */
       html,
       body,
       #root {

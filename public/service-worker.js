@@ -1,7 +1,8 @@
 // Lets the web app start without its server. It keeps the app's own files only, never anything under /api.
+// The build fills in this list, so each release has a worker of its own.
+const FILES = '%APP_FILES%'.split(' ');
 const CACHE = 'app-files';
 const PAGE = '/';
-const HASHED_FILE = /^\/(_expo|assets)\//;
 const PAGE_WAIT_MS = 4000;
 
 const saved = (request) => caches.match(request, { cacheName: CACHE, ignoreVary: true });
@@ -20,31 +21,26 @@ async function pageFor(request) {
   ]);
 }
 
-/** Saves the page with the files that it loaded, and only then drops those of earlier releases. */
-async function keep(addresses) {
-  const files = new Set(addresses.filter((address) => HASHED_FILE.test(new URL(address).pathname)));
-  const page = await fetch(PAGE);
-  const html = await page.clone().text();
-  // A page from a newer release than the running one would name scripts that are not being saved.
-  const scripts = [...html.matchAll(/<script src="([^"]+)"/g)].map(
-    ([, path]) => new URL(path, page.url).href,
-  );
-  if (scripts.length === 0 || !scripts.every((script) => files.has(script))) return;
-
+/** All or nothing: after a failure, the earlier release stays whole and the next visit tries again. */
+async function saveRelease() {
   const cache = await caches.open(CACHE);
-  await cache.addAll([...files]);
-  await cache.put(PAGE, page);
+  await cache.addAll([PAGE, ...FILES]);
+  await self.skipWaiting();
+}
+
+async function dropEarlierReleases() {
+  const cache = await caches.open(CACHE);
   for (const { url } of await cache.keys()) {
-    if (url.endsWith('.js') && !files.has(url)) await cache.delete(url);
+    if (![PAGE, ...FILES].includes(new URL(url).pathname)) await cache.delete(url);
   }
 }
 
-self.addEventListener('install', () => self.skipWaiting());
-self.addEventListener('message', (event) => event.waitUntil(keep(event.data)));
+self.addEventListener('install', (event) => event.waitUntil(saveRelease()));
+self.addEventListener('activate', (event) => event.waitUntil(dropEarlierReleases()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
   if (request.method !== 'GET' || pathname.startsWith('/api/')) return;
-  if (HASHED_FILE.test(pathname)) event.respondWith(saved(request).then((file) => file ?? fetch(request)));
+  if (FILES.includes(pathname)) event.respondWith(saved(request).then((file) => file ?? fetch(request)));
   else if (request.mode === 'navigate') event.respondWith(pageFor(request));
 });

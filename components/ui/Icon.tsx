@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ColorValue } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { type ColorValue, StyleSheet, Text } from 'react-native';
 
-import { type Tone, useTones } from '@/lib/theme';
+import { fonts, type Tone, useTones } from '@/lib/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The web build keeps the icons whose names it finds in quotes in the source, with their outline twins. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -15,5 +16,15 @@ interface Props {
 /** Decorative: screen readers skip it, so what it means must also be in a text or a label. */
 export function Icon({ name, size = 20, tone = 'text', color }: Props) {
   const tones = useTones();
-  return <Ionicons name={name} size={size} color={color ?? tones[tone]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? tones[tone] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, userSelect: 'none' } });

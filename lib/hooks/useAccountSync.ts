@@ -5,10 +5,7 @@ import { keepOfflineCache } from '@/lib/client/offlineCache';
 import { queryClient } from '@/lib/client/queryClient';
 import { clubOptions, meOptions, settleCurrentClub } from '@/lib/client/session';
 import { staySynced } from '@/lib/client/staySynced';
-import { keepAppFiles } from '@/lib/device/appFiles';
 import { useCurrentClub } from '@/store/useCurrentClub';
-
-import { useOnline } from './useOnline';
 
 /** Keeps the account, its clubs and the live channel current while someone is signed in. */
 export function useAccountSync(token: string) {
@@ -17,12 +14,6 @@ export function useAccountSync(token: string) {
   useQueries({
     queries: memberships.filter(({ status }) => status === 'active').map(({ clubId }) => clubOptions(clubId)),
   });
-
-  const isOnline = useOnline();
-  useEffect(() => {
-    // It fails when the connection drops or the browser allows no service worker; the app runs on without it.
-    if (isOnline) keepAppFiles().catch(() => {});
-  }, [isOnline]);
 
   useEffect(() => keepOfflineCache(), []);
   useEffect(

@@ -11,4 +11,5 @@ export const fonts = {
   regular: 'Barlow-Regular',
   strong: 'Barlow-SemiBold',
   sport: 'Barlow-BoldItalic',
+  icons: 'ionicons',
 } as const;

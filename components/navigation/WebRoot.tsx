@@ -1,0 +1,21 @@
+import { ExpoRoot } from 'expo-router';
+import { useEffect } from 'react';
+
+import { LaterScreen, loadLaterScreens } from './LaterScreen';
+
+/** The routes in the first script: the layouts, Home and sign-in. */
+const firstRoutes = require.context('../../app', true, /(_layout|\(tabs\)\/index|\/sign-in)\.tsx$/);
+
+/** Only its keys are used. metro.config.js points its imports at allRoutes.ts. */
+const routeNames = require.context('../../app', true, /\.tsx$/, 'lazy');
+
+const routeAt = (file: string) =>
+  firstRoutes.keys().includes(file) ? firstRoutes(file) : { default: () => <LaterScreen file={file} /> };
+
+const routes = Object.assign(routeAt, routeNames);
+
+/** The router, started from the first script while the second downloads. */
+export function WebRoot() {
+  useEffect(() => void loadLaterScreens(), []);
+  return <ExpoRoot context={routes} />;
+}

@@ -1,0 +1,2 @@
+/** Every route. On the web, this and whatever only it needs make up the second script. */
+export const allRoutes = require.context('../../app', true, /\.tsx$/);
