@@ -7,38 +7,36 @@ import { Fill } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { prefetchProgress } from '@/lib/hooks/useRanking';
-import { useText } from '@/lib/i18n';
+import { type Translate, useText } from '@/lib/i18n';
 import { matchesStillNeeded } from '@/lib/rules/rating';
-import { colors, radius, space, useAccent } from '@/lib/theme';
+import { radius, space, useAccent } from '@/lib/theme';
 import type { LadderEntry } from '@/types/ranking';
 
+import { LadderRank } from './LadderRank';
 import { openPlayer } from './openPlayer';
 import { describeChange, RatingChange } from './RatingChange';
 
-const MEDALS: Partial<Record<number, string>> = { 1: colors.gold, 2: colors.silver, 3: colors.bronze };
+export const spokenRank = (t: Translate, rank: number | null) =>
+  rank === null ? t('matches.ladder.provisional') : t('matches.ladder.rank', { rank });
 
 interface Props {
   entry: LadderEntry;
   viewerId: string;
   /** A last match before this day is no longer recent movement. */
   recentSince: string;
-  /** In place of opening the profile. */
-  action?: { label: string; onPress: () => void };
 }
 
-export const LadderRow = memo(function LadderRow({ entry, viewerId, recentSince, action }: Props) {
+export const LadderRow = memo(function LadderRow({ entry, viewerId, recentSince }: Props) {
   const { t } = useText();
   const { accent } = useAccent();
   const { user, rank, rating, ratedMatches, lastChange, lastRatedAt } = entry;
-  const medal = MEDALS[rank ?? 0];
   const hasMoved = lastRatedAt !== null && lastRatedAt >= recentSince;
   const facts = [
     t('matches.ladder.played', { count: ratedMatches }),
     ...(rank === null ? [t('matches.ladder.needs', { count: matchesStillNeeded(ratedMatches) })] : []),
   ];
   const spoken = [
-    action?.label,
-    rank === null ? t('matches.ladder.provisional') : t('matches.ladder.rank', { rank }),
+    spokenRank(t, rank),
     user.displayName,
     t('matches.ladder.rating', { rating }),
     hasMoved && describeChange(t, lastChange),
@@ -48,15 +46,11 @@ export const LadderRow = memo(function LadderRow({ entry, viewerId, recentSince,
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={action?.onPress ?? openPlayer(user, viewerId)}
+      onPress={openPlayer(user, viewerId)}
       onPressIn={() => prefetchProgress(user.id)}
       style={[styles.row, user.id === viewerId && { borderColor: accent }]}
     >
-      <View style={[styles.rank, { backgroundColor: medal }]}>
-        <Text variant="overline" tone={medal ? 'onAccent' : 'secondary'} tabular>
-          {rank ?? '–'}
-        </Text>
-      </View>
+      <LadderRank rank={rank} />
       <Avatar person={user} />
       <Fill>
         <Text variant="strong" numberOfLines={1}>
@@ -87,13 +81,6 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
     paddingRight: space.md,
     paddingVertical: 6,
-  },
-  rank: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
   },
   figures: { alignItems: 'flex-end' },
 });

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingButton } from '@/components/ui/FloatingButton';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -18,10 +17,10 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useLadder } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
 import { shiftDay } from '@/lib/rules/clubTime';
-import { everyoneOn } from '@/lib/rules/ladder';
 import { foldForSearch } from '@/lib/rules/search';
 import type { Ladder, LadderEntry } from '@/types/ranking';
 
+import { LadderFooter } from './LadderFooter';
 import { LadderRow } from './LadderRow';
 
 const RECENT_DAYS = 14;
@@ -57,12 +56,11 @@ export function LadderScreen() {
       view === 'everyone' || userId === viewerId || connectedIds.has(userId);
     return ladder && !isAlone ? linesOf(ladder, search, isInView) : [];
   }, [ladder, isAlone, search, view, viewerId, connectedIds]);
-  const own = ladder && everyoneOn(ladder).find(({ user }) => user.id === viewerId);
-  const ownIndex = own ? lines.indexOf(own) : -1;
-  const findMe = {
-    label: t('matches.ladder.findMe'),
-    onPress: () => void list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.4 }),
-  };
+  const own = lines.find((line): line is LadderEntry => typeof line !== 'string' && line.user.id === viewerId);
+
+  function findMe() {
+    if (own) void list.current?.scrollToItem({ item: own, viewPosition: 0.4 });
+  }
 
   const header = (
     <>
@@ -91,24 +89,7 @@ export function LadderScreen() {
     <TabScreen
       title={t('common.tabs.ranking')}
       scroll={false}
-      floating={
-        <FloatingButton
-          label={t('matches.record.title')}
-          icon="add"
-          onPress={() => router.push('/match/new')}
-        />
-      }
-      footer={
-        own &&
-        search === '' && (
-          <LadderRow
-            entry={own}
-            viewerId={viewerId}
-            recentSince={recentSince}
-            action={ownIndex < 0 ? undefined : findMe}
-          />
-        )
-      }
+      footer={<LadderFooter own={own} onFindMe={findMe} />}
     >
       <List
         listRef={list}

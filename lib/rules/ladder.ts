@@ -29,10 +29,19 @@ export function rankPlayers(players: readonly Omit<LadderEntry, 'rank'>[]): Ladd
 
 export const everyoneOn = (ladder: Ladder) => [...ladder.ranked, ...ladder.provisional];
 
-/** The ladder after a live event. Figures of someone who is not on it are ignored. */
+/**
+ * The ladder after a live event. Figures of someone who is not on it are ignored.
+ * An entry that stays as it was is the same object, so that its row is not drawn again.
+ */
 export function withChangedRows(ladder: Ladder, rows: NonNullable<RankingChanged['rows']>) {
   const changed = new Map(rows.map(({ userId, ...figures }) => [userId, figures]));
-  return rankPlayers(everyoneOn(ladder).map((entry) => ({ ...entry, ...changed.get(entry.user.id) })));
+  const before = new Map(everyoneOn(ladder).map((entry) => [entry.user.id, entry]));
+  const after = rankPlayers(everyoneOn(ladder).map((entry) => ({ ...entry, ...changed.get(entry.user.id) })));
+  const reuse = (entry: LadderEntry) => {
+    const old = before.get(entry.user.id);
+    return old?.rank === entry.rank && !changed.has(entry.user.id) ? old : entry;
+  };
+  return { ranked: after.ranked.map(reuse), provisional: after.provisional.map(reuse) };
 }
 
 /** The share of matches won, from 0 to 1; null with no matches. */
