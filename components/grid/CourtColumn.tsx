@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -60,6 +60,12 @@ const isUnchanged = (before: Props, after: Props) =>
   shallow(before.blocks, after.blocks) &&
   shallow({ ...before, bookings: after.bookings, blocks: after.blocks }, after);
 
-export const CourtColumn = memo(Column, isUnchanged);
+const MemoColumn = memo(Column, isUnchanged);
+
+/** A court out of view takes on a new day after those in view are drawn. */
+export function CourtColumn({ inView, ...latest }: Props & { inView: boolean }) {
+  const deferred = useDeferredValue(latest);
+  return <MemoColumn {...(inView ? latest : deferred)} />;
+}
 
 const styles = StyleSheet.create({ column: { position: 'absolute', top: 0 } });

@@ -39,9 +39,10 @@ interface Props {
   /** The time to open at, instead of now. */
   openAt?: string;
   onPick: (court: Court, piece: GridPiece) => void;
+  onRefresh: () => unknown;
 }
 
-export function CourtGrid({ day, loading, openAt, onPick }: Props) {
+export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   const text = useText();
   const time = useClubTime();
   const now = useNow();
@@ -68,8 +69,8 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
   const isUnderNowTag = ({ offset }: GridRow) => tagCovers(nowTop, offset * minuteHeight);
   const target = openAt ?? (day.date === time.today ? passed : null);
   const first = Math.max(0, Math.min(firstInView, courts.length - courtsInView));
-  const isNear = (index: number) =>
-    index >= first - COURTS_AHEAD && index < first + courtsInView + COURTS_AHEAD;
+  const isWithin = (margin: number, index: number) =>
+    index >= first - margin && index < first + courtsInView + margin;
 
   return (
     <PinnedFrame
@@ -80,6 +81,7 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
       top={target === null ? null : Math.max(0, topOf(target) - LEAD_IN)}
       anchor={`${day.date} ${openAt}`}
       onScrollAcross={(left) => startTransition(() => setFirstInView(Math.floor(left / courtWidth)))}
+      onRefresh={onRefresh}
       header={<CourtNames courts={courts} width={courtWidth} />}
       side={
         <>
@@ -93,6 +95,7 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
       }
     >
       <View style={{ height: lengthOf(rows) * minuteHeight }}>
+        {isRunning && <NowLine top={nowTop} />}
         {loading ? (
           <View accessible role="progressbar" aria-label={text.t('common.loading')} style={styles.skeleton}>
             {courts.map(({ id }) => (
@@ -102,9 +105,10 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
         ) : (
           courts.map(
             (court, index) =>
-              isNear(index) && (
+              isWithin(COURTS_AHEAD, index) && (
                 <CourtColumn
                   key={court.id}
+                  inView={isWithin(0, index)}
                   court={court}
                   rows={rows}
                   bookings={day.bookings.filter(({ courtId }) => courtId === court.id)}
@@ -118,7 +122,6 @@ export function CourtGrid({ day, loading, openAt, onPick }: Props) {
               ),
           )
         )}
-        {isRunning && <NowLine top={nowTop} />}
       </View>
     </PinnedFrame>
   );

@@ -18,6 +18,7 @@ import type { Court, FreeCourt } from '@/types/courts';
 
 import { BlockedSheet } from './BlockedSheet';
 import { DateStrip } from './DateStrip';
+import { DayOverBanner } from './DayOverBanner';
 import { DayView } from './DayView';
 import { GridShortcuts } from './GridShortcuts';
 import { NextFreeCourts } from './NextFreeCourts';
@@ -70,6 +71,7 @@ export function CourtsView() {
       <View style={styles.controls}>
         <DateStrip date={date} onChange={setDate} />
         {query.data?.courts.length !== 0 && <GridShortcuts onFindFree={findFree} />}
+        {query.data && <DayOverBanner day={query.data} onPickDay={setDate} />}
         <PurposeBanner purpose={purpose} onDrop={dropPurpose} />
       </View>
       <DayView query={query} openAt={openAt} onPick={pickCell} onFindFree={findFree} />

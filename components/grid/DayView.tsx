@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView, type ViewableQuery } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import type { GridPiece } from '@/lib/rules/gridLayout';
@@ -27,12 +28,21 @@ const hasCells = ({ courts, slots, closedSlots }: Availability) =>
 export function DayView({ query, openAt, onPick, onFindFree }: Props) {
   const { t } = useText();
   const isAdmin = useClub().role === 'admin';
+  const refreshControl = useRefreshControl(query.refetch);
   const [lastDay, setLastDay] = useState(query.data);
   if (query.data && query.data.date !== lastDay?.date) setLastDay(query.data);
 
   const shown = query.data ?? (query.error ? undefined : lastDay);
   if (shown && hasCells(shown)) {
-    return <CourtGrid day={shown} loading={!query.data} openAt={query.data && openAt} onPick={onPick} />;
+    return (
+      <CourtGrid
+        day={shown}
+        loading={!query.data}
+        openAt={query.data && openAt}
+        onPick={onPick}
+        onRefresh={query.refetch}
+      />
+    );
   }
 
   const reason = ({ courts }: Availability): ReactNode =>
@@ -56,7 +66,7 @@ export function DayView({ query, openAt, onPick, onFindFree }: Props) {
       />
     );
   return (
-    <ScrollView contentContainerStyle={styles.message}>
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.message}>
       <QueryView query={query} skeleton={<Skeleton count={4} />}>
         {reason}
       </QueryView>

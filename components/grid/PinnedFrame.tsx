@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { space } from '@/lib/theme';
 
 import type { PinnedFrameProps } from './pinnedFrameProps';
@@ -16,6 +17,7 @@ import type { PinnedFrameProps } from './pinnedFrameProps';
 export function PinnedFrame(props: PinnedFrameProps) {
   const { header, side, children, headerHeight, sideWidth, bodyWidth, top, anchor } = props;
   const vertical = useRef<ScrollView>(null);
+  const refreshControl = useRefreshControl(props.onRefresh);
   const [left] = useState(() => new Animated.Value(0));
   const [headerShift] = useState(() => Animated.multiply(left, -1));
   const [firstOffset] = useState({ x: 0, y: top ?? 0 });
@@ -38,7 +40,12 @@ export function PinnedFrame(props: PinnedFrameProps) {
           {header}
         </Animated.View>
       </View>
-      <ScrollView ref={vertical} contentOffset={firstOffset} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={vertical}
+        contentOffset={firstOffset}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         <View style={{ width: sideWidth }}>{side}</View>
         <Animated.ScrollView horizontal onScroll={onScroll} scrollEventThrottle={16} style={styles.frame}>
           <View style={[styles.body, { width: bodyWidth }]}>{children}</View>

@@ -2,6 +2,7 @@ import { type CSSProperties, useEffectEvent, useLayoutEffect, useRef } from 'rea
 
 import { colors, space } from '@/lib/theme';
 
+import { CellStyles } from './CellStyles';
 import { focusFirstCell, moveFocus } from './gridKeyboard';
 import type { PinnedFrameProps } from './pinnedFrameProps';
 
@@ -29,6 +30,7 @@ export function PinnedFrame(props: PinnedFrameProps) {
       onKeyDown={moveFocus}
       style={{ ...styles.scroller, scrollPaddingTop: headerHeight, scrollPaddingLeft: sideWidth }}
     >
+      <CellStyles />
       <div
         style={{
           ...styles.sheet,

@@ -6,7 +6,8 @@ import { everyoneOn, hasJoined, placesLeft } from '@/lib/rules/openSessions';
 import type { Block } from '@/types/blocks';
 import type { Booking, TimeRange } from '@/types/bookings';
 
-export type CellLook = 'free' | 'idle' | 'over' | 'booked' | 'mine' | 'session' | 'full' | 'blocked';
+export const CELL_LOOKS = ['free', 'idle', 'over', 'booked', 'mine', 'session', 'full', 'blocked'] as const;
+export type CellLook = (typeof CELL_LOOKS)[number];
 
 /** What a cell shows. `spoken` says it in full, for screen readers. */
 export interface CellFace {
@@ -15,7 +16,6 @@ export interface CellFace {
   title: string;
   detail?: string;
   spoken: string;
-  starred?: boolean;
 }
 
 interface Viewer {
@@ -51,11 +51,10 @@ function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: V
     const spoken = [t('booking.grid.sessionBy', { name }), placesSpoken];
     return {
       look: count > 0 ? 'session' : 'full',
-      icon: 'people',
+      icon: starred ? 'star' : 'people',
       title: placesShown,
       detail: name,
       spoken: (starred ? [...spoken, t('booking.grid.withConnection')] : spoken).join(', '),
-      starred,
     };
   }
   return {

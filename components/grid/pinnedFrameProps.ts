@@ -14,4 +14,6 @@ export interface PinnedFrameProps {
   top: number | null;
   anchor: string;
   onScrollAcross: (left: number) => void;
+  /** For a pull on a phone. */
+  onRefresh: () => unknown;
 }

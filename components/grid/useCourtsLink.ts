@@ -1,5 +1,4 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
 
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { instantAt } from '@/lib/rules/clubTime';
@@ -8,28 +7,21 @@ import { daySchema } from '@/types/fields';
 
 type Link = { date?: string; time?: string; invitationId?: string; inviteUserId?: string };
 
-/** The day on show, and what the link to the tab asks for. A linked day gives way once the member picks one. */
+/** The day on show and what the booking is for. Both live in the address, so that a reload keeps them. */
 export function useCourtsLink() {
   const { today, timeZone } = useClubTime();
   const link = useLocalSearchParams<Link>();
   const navigation = useNavigation<{ setParams: (link: Link) => void }>();
-  const [picked, setPicked] = useState<string | null>(null);
-
-  const linkedDate = daySchema.safeParse(link.date).data;
-  const linkedTime = clockTimeInput.safeParse(link.time).data;
-  const date = linkedDate ?? picked ?? today;
-
-  function setDate(day: string, alsoDrop: Link = {}) {
-    // Today is not stored, so that a tab left open moves on at midnight.
-    setPicked(day === today ? null : day);
-    if (Object.keys(link).length > 0) navigation.setParams({ date: undefined, time: undefined, ...alsoDrop });
-  }
+  const date = daySchema.safeParse(link.date).data ?? today;
+  const time = clockTimeInput.safeParse(link.time).data;
 
   return {
     date,
-    setDate: (day: string) => setDate(day),
-    openAt: linkedTime && instantAt(date, linkedTime, timeZone),
+    // Today is left out, so that a tab left open moves on at midnight.
+    setDate: (day: string) =>
+      navigation.setParams({ date: day === today ? undefined : day, time: undefined }),
+    openAt: time && instantAt(date, time, timeZone),
     purpose: { invitationId: link.invitationId, inviteUserId: link.inviteUserId },
-    dropPurpose: () => setDate(date, { invitationId: undefined, inviteUserId: undefined }),
+    dropPurpose: () => navigation.setParams({ invitationId: undefined, inviteUserId: undefined }),
   };
 }

@@ -56,7 +56,9 @@ export function LadderScreen() {
       view === 'everyone' || userId === viewerId || connectedIds.has(userId);
     return ladder && !isAlone ? linesOf(ladder, search, isInView) : [];
   }, [ladder, isAlone, search, view, viewerId, connectedIds]);
-  const own = lines.find((line): line is LadderEntry => typeof line !== 'string' && line.user.id === viewerId);
+  const own = lines.find(
+    (line): line is LadderEntry => typeof line !== 'string' && line.user.id === viewerId,
+  );
 
   function findMe() {
     if (own) void list.current?.scrollToItem({ item: own, viewPosition: 0.4 });

@@ -24,6 +24,7 @@ export const booking = {
     addCourt: 'Add a court',
     closedDay: 'Closed on this day',
     closedDayMessage: 'Pick another day, or jump to the next free court.',
+    dayOver: 'No slots are left today.',
     blockCourts: 'Block courts',
     forMatch: 'Pick a court for your match (%{when}). Its players come along.',
     forInvite: 'Pick a slot for your open session. The invitation comes next.',

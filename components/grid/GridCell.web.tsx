@@ -1,0 +1,42 @@
+import { memo } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+
+import { cellLayout, type CellProps, TONES } from './cellLooks';
+
+/** Bare elements, styled by `CellStyles`: a day has hundreds of cells, and a Pressable costs many times as much. */
+export const GridCell = memo(function GridCell(props: CellProps) {
+  const { look, icon, title, detail, spoken, offset } = props;
+  const { height, labelCount, detailLines } = cellLayout(props.height);
+  const cell = { className: `cell ${look}`, 'aria-label': spoken, style: { height } };
+
+  if (look === 'idle') {
+    return (
+      <div {...cell} role="img">
+        <span>{title}</span>
+      </div>
+    );
+  }
+  return (
+    <button
+      {...cell}
+      // The grid is one tab stop, and the arrow keys move inside it.
+      tabIndex={-1}
+      onClick={() => props.onPress(offset)}
+      onPointerDown={() => props.onPressIn(offset)}
+    >
+      {icon
+        ? Array.from({ length: labelCount }, (_, index) => (
+            <span key={index} className="label">
+              <span className="title">
+                <Icon name={icon} size={12} tone={TONES[look]} /> {title}
+              </span>
+              <span className="detail" style={{ WebkitLineClamp: detailLines }}>
+                {detail}
+              </span>
+            </span>
+          ))
+        : title}
+    </button>
+  );
+});
