@@ -22,7 +22,7 @@ export default function BlockAdminScreen() {
 
   return (
     <Screen
-      title={t('courtAdmin.blocks.title')}
+      title={t('admin.pages.blocks')}
       backTo="/admin"
       scroll={false}
       floating={

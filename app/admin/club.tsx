@@ -25,7 +25,7 @@ export default function EditClub() {
 
   const footer = <SaveFooter label={t('common.save')} form={form} long onPress={save} />;
   return (
-    <Screen title={t('club.edit')} backTo="/admin" unsaved={form.isDirty} footer={footer}>
+    <Screen title={t('admin.pages.club')} backTo="/admin" unsaved={form.isDirty} footer={footer}>
       <TextField label={t('club.fields.name')} {...form.field('name')} />
       <TextField label={t('club.fields.description')} multiline {...form.field('description')} />
       <TextField

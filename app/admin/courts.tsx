@@ -26,7 +26,7 @@ export default function CourtAdminScreen() {
 
   return (
     <Screen
-      title={t('courtAdmin.courts.title')}
+      title={t('admin.pages.courts')}
       backTo="/admin"
       onRefresh={query.refetch}
       floating={courts?.length ? <FloatingButton icon="add" {...addCourt} /> : undefined}

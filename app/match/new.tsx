@@ -9,8 +9,8 @@ import type { DraftSource } from '@/lib/rules/matchDraft';
 
 export default function NewMatchScreen() {
   const { t } = useText();
-  const { bookingId, invitationId, rematchOf } = useLocalSearchParams<DraftSource>();
-  const start = useDraftStart({ bookingId, invitationId, rematchOf });
+  const { bookingId, invitationId, rematchOf, correctionOf } = useLocalSearchParams<DraftSource>();
+  const start = useDraftStart({ bookingId, invitationId, rematchOf, correctionOf });
   if (start.data) return <RecordMatchForm start={start.data} />;
   return (
     <Screen title={t('matches.record.title')} backTo="/ranking">

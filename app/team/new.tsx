@@ -1,13 +1,14 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { InviteToTeamButton } from '@/components/teams/InviteToTeamButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { leaveSaved } from '@/components/ui/navigation';
+import { goBack, leaveSaved } from '@/components/ui/navigation';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/Toast';
 import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useFoundTeam } from '@/lib/hooks/useTeams';
@@ -18,6 +19,7 @@ import { teamNameInput } from '@/types/teams';
 export default function NewTeam() {
   const { t, nameOf } = useText();
   const { user } = useMe();
+  const { eventId } = useLocalSearchParams<{ eventId?: string }>();
   const found = useFoundTeam();
   const form = useForm(teamNameInput, { name: '' });
   const [invitees, setInvitees] = useState<Person[]>([]);
@@ -25,7 +27,8 @@ export default function NewTeam() {
   const save = () =>
     form.submit(async ({ name }) => {
       const team = await found.mutateAsync({ name, memberIds: invitees.map(({ id }) => id) });
-      leaveSaved(() => router.replace(`/team/${team.id}`));
+      toast(t(invitees.length > 0 ? 'teams.createdWithInvites' : 'teams.created'));
+      leaveSaved(() => (eventId ? goBack(`/event/${eventId}`) : router.replace(`/team/${team.id}`)));
     });
 
   const footer = <SaveFooter label={t('teams.createConfirm')} form={form} onPress={save} />;
@@ -36,7 +39,7 @@ export default function NewTeam() {
       unsaved={form.isDirty || invitees.length > 0}
       footer={footer}
     >
-      <TextField label={t('teams.name')} {...form.field('name')} />
+      <TextField label={t('teams.name')} autoCapitalize="words" {...form.field('name')} />
       <PersonRow person={user} detail={t('teams.captain')} />
       {invitees.map((person) => (
         <PersonRow

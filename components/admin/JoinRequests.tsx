@@ -9,6 +9,7 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { problemOf } from '@/lib/client/ApiError';
 import { useChangeMember, useJoinRequests } from '@/lib/hooks/useAdmin';
+import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import type { Member } from '@/types/members';
 import type { Person } from '@/types/people';
@@ -52,6 +53,7 @@ function RequestRow({
 }) {
   const { t, nameOf } = useText();
   const update = useChangeMember();
+  const offline = !useOnline();
   const name = user.displayName;
   const facts = [
     t(`common.levels.${level}`),
@@ -76,6 +78,7 @@ function RequestRow({
             variant="outline"
             label={t('admin.members.reject.action')}
             accessibilityLabel={`${t('admin.members.reject.action')} ${name}`}
+            disabled={offline || update.isPending}
             onPress={onReject}
           />
           <Button
@@ -83,6 +86,7 @@ function RequestRow({
             label={t('admin.members.approve')}
             accessibilityLabel={`${t('admin.members.approve')} ${name}`}
             loading={update.isPending}
+            disabled={offline}
             onPress={approve}
           />
         </Row>

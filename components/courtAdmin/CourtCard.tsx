@@ -12,7 +12,7 @@ export function CourtCard({ court, onPress }: { court: Court; onPress: () => voi
         <FactRow
           icon={court.active ? 'checkmark-circle-outline' : 'pause-circle-outline'}
           tone={court.active ? 'success' : 'muted'}
-          text={t(court.active ? 'courtAdmin.courts.inUse' : 'courtAdmin.courts.outOfUse')}
+          text={t(court.active ? 'courtAdmin.courts.bookable' : 'courtAdmin.courts.closed')}
         />
         {court.surface ? <FactRow icon="layers-outline" text={court.surface} /> : null}
       </Row>

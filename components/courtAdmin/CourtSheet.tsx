@@ -63,8 +63,8 @@ export function CourtSheet({ court, onClose }: Props) {
       />
       {court.id ? (
         <ToggleRow
-          label={t('courtAdmin.courts.inUse')}
-          hint={t('courtAdmin.courts.inUseHint')}
+          label={t('courtAdmin.courts.bookable')}
+          hint={t('courtAdmin.courts.bookableHint')}
           {...form.field('active')}
         />
       ) : null}

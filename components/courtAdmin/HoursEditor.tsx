@@ -68,7 +68,7 @@ export function HoursEditor() {
 
   return (
     <Screen
-      title={t('courtAdmin.hours.title')}
+      title={t('admin.pages.hours')}
       backTo="/admin"
       unsaved={unsaved}
       footer={<SaveFooter label={t('common.save')} form={form} long disabled={!unsaved} onPress={save} />}

@@ -6,19 +6,21 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Icon } from '@/components/ui/Icon';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { toast } from '@/components/ui/Toast';
-import { useNewBlock } from '@/lib/hooks/useBlocks';
+import { useBlockSeries, useNewBlock } from '@/lib/hooks/useBlocks';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { closureFromNow } from '@/lib/rules/blocks';
+import { closureFromNow, runningClosure } from '@/lib/rules/blocks';
 import { nothing } from '@/types/endpoint';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
+import { ReopenButton } from './ReopenButton';
 
 const HOURS_OFFERED = [undefined, 1, 2];
 
+/** Closes every court from now on. While they are closed, it opens them again or keeps them closed for longer. */
 export function RainCard() {
   const { t } = useText();
   const { duration, span } = useClubTime();
@@ -27,28 +29,45 @@ export function RainCard() {
   const [hours, setHours] = useState<number>();
   const form = useForm(nothing, {});
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
-  const range = closureFromNow(club, now, hours);
-  const close = () =>
-    form.submit(() => block.start({ ...range, allCourts: true, reason: t('courtAdmin.rain.reason') }));
+  const reason = t('courtAdmin.rain.reason');
+  const closure = runningClosure(useBlockSeries().items, reason, now);
+
+  const choices = HOURS_OFFERED.map((value) => ({
+    value,
+    label: value ? duration(value * 60) : t('courtAdmin.rain.restOfDay'),
+    range: closureFromNow(club, now, value),
+  })).filter(({ range }) => !closure || range.end > closure.end);
+  const chosen = choices.find(({ value }) => value === hours) ?? choices[0];
 
   return (
     <Card
-      title={t('courtAdmin.rain.title')}
+      title={t(closure ? 'courtAdmin.rain.closedTitle' : 'courtAdmin.rain.title')}
       highlight="accent"
       trailing={<Icon name="rainy-outline" tone="accent" size={24} />}
-      actions={<SaveFooter label={t('courtAdmin.rain.close')} form={form} onPress={close} />}
     >
-      <ChipGroup
-        hideLabel
-        label={t('courtAdmin.rain.length')}
-        options={HOURS_OFFERED.map((value) => ({
-          value,
-          label: value ? duration(value * 60) : t('courtAdmin.rain.restOfDay'),
-        }))}
-        value={hours}
-        onChange={setHours}
-      />
-      <FactRow icon="time-outline" text={span(range.start, range.end)} />
+      {closure && (
+        <>
+          <FactRow icon="lock-closed-outline" tone="text" text={span(closure.start, closure.end)} />
+          <ReopenButton blockIds={closure.blockIds} />
+        </>
+      )}
+      {chosen && (
+        <>
+          <ChipGroup
+            hideLabel={!closure}
+            label={t(closure ? 'courtAdmin.rain.stillRaining' : 'courtAdmin.rain.length')}
+            options={choices}
+            value={chosen.value}
+            onChange={setHours}
+          />
+          <FactRow icon="time-outline" text={span(chosen.range.start, chosen.range.end)} />
+          <SaveFooter
+            label={t(closure ? 'courtAdmin.rain.extend' : 'courtAdmin.rain.close')}
+            form={form}
+            onPress={() => form.submit(() => block.start({ ...chosen.range, allCourts: true, reason }))}
+          />
+        </>
+      )}
       {block.waiting && <BookingsHitSheet waiting={block.waiting} cause="block" />}
     </Card>
   );

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-
+import { openPlayer } from '@/components/ranking/openPlayer';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column, Fill, Row } from '@/components/ui/Layout';
@@ -9,6 +9,7 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { registrationProblem } from '@/lib/rules/events';
@@ -61,14 +62,19 @@ function Overview({ event }: { event: ClubEvent }) {
           <FactRow icon="shirt-outline" tone="accent" text={t('events.playingFor', { team: team.name })} />
         )}
       </EventCard>
-      {event.description !== '' && <Text tone="secondary">{event.description}</Text>}
+      {event.description !== '' && (
+        <Text tone="secondary" selectable>
+          {event.description}
+        </Text>
+      )}
       <SectionHead title={t('events.registrations')} />
     </Column>
   );
 }
 
 function Entry({ entry: { team, players }, position }: { entry: EventEntry; position: number }) {
-  const { nameOf } = useText();
+  const { t, nameOf } = useText();
+  const viewerId = useMe().user.id;
   const [player] = players;
   const place = (
     <Text variant="smallStrong" tone="muted" tabular>
@@ -82,12 +88,13 @@ function Entry({ entry: { team, players }, position }: { entry: EventEntry; posi
         person={player}
         detail={team?.name}
         leading={place}
-        onPress={() => router.push(`/member/${player.id}`)}
+        trailing={player.id === viewerId && <Badge label={t('common.you')} />}
+        onPress={openPlayer(player, viewerId)}
       />
     );
   }
   return (
-    <Card>
+    <Card highlight={players.some(({ id }) => id === viewerId) ? 'accent' : undefined}>
       <Row gap="md">
         {place}
         <Fill>

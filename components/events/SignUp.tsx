@@ -54,9 +54,7 @@ export function SignUp({ event }: { event: EventSummary }) {
         disabled={!online}
         onPress={() => (event.teamSize === null ? enter() : setChoosing(true))}
       />
-      {choosing && (
-        <TeamChoiceSheet size={event.teamSize} onChoose={enter} onClose={() => setChoosing(false)} />
-      )}
+      {choosing && <TeamChoiceSheet event={event} onChoose={enter} onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { TeamCard } from '@/components/teams/TeamCard';
+import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -9,42 +10,55 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useMyTeams } from '@/lib/hooks/useTeams';
 import { useText } from '@/lib/i18n';
 import { teamEntryProblem } from '@/lib/rules/teams';
+import type { EventSummary } from '@/types/events';
 import type { Team } from '@/types/teams';
 
 interface Props {
-  size: number | null;
+  event: EventSummary;
   onChoose: (teamId: string) => void;
   onClose: () => void;
 }
 
-export function TeamChoiceSheet({ size, onChoose, onClose }: Props) {
+export function TeamChoiceSheet({ event: { id: eventId, teamSize: size }, onChoose, onClose }: Props) {
   const { t, explain } = useText();
   const { user } = useMe();
   const query = useMyTeams();
   const problemOf = (team: Team) => teamEntryProblem(team, user.id, size);
 
-  function openTeams() {
+  function leaveFor(href: Href) {
     onClose();
-    router.push('/teams');
+    router.push(href);
   }
 
+  const newTeam = (
+    <Button
+      variant="outline"
+      icon="add"
+      label={t('teams.create')}
+      onPress={() => leaveFor({ pathname: '/team/new', params: { eventId } })}
+    />
+  );
+
   return (
-    <Sheet visible title={t('events.chooseTeam')} onClose={onClose}>
+    <Sheet visible title={t('events.chooseTeam')} onClose={onClose} footer={newTeam}>
       <QueryView query={query}>
         {(teams) => (
           <>
-            {teams.every(problemOf) && (
-              <Notice
-                tone="accent"
-                message={t('events.noTeamFits', { size })}
-                action={{ label: t('teams.title'), onPress: openTeams }}
-              />
-            )}
+            {teams.every(problemOf) && <Notice message={t('events.noTeamFits', { size })} />}
             {teams.map((team) => {
               const problem = problemOf(team);
               return (
-                <TeamCard key={team.id} team={team} onPress={problem ? undefined : () => onChoose(team.id)}>
-                  {problem && <FactRow icon="close-circle-outline" tone="danger" text={explain(problem)} />}
+                <TeamCard
+                  key={team.id}
+                  team={team}
+                  highlight={problem ? undefined : 'accent'}
+                  onPress={() => (problem ? leaveFor(`/team/${team.id}`) : onChoose(team.id))}
+                >
+                  {problem ? (
+                    <FactRow icon="close-circle-outline" tone="danger" text={explain(problem)} />
+                  ) : (
+                    <FactRow icon="checkmark-circle-outline" tone="success" text={t('events.enterTeam')} />
+                  )}
                 </TeamCard>
               );
             })}

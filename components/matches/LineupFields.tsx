@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
 import { MemberPicker } from '@/components/members/MemberPicker';
-import { percent } from '@/components/ranking/figures';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +23,7 @@ import { expectedForA, fairestSplit, stakesOf } from '@/lib/rules/rating';
 import type { Person } from '@/types/people';
 
 import { EmptySeat, SeatTile } from './SeatTile';
+import { WinChance } from './WinChance';
 
 /** The court as two columns, with the recorder's side on the left. */
 const SEAT_ROWS = {
@@ -114,11 +114,7 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
           {row.map(tileFor)}
         </Row>
       ))}
-      {rated && (
-        <Text variant="caption" tone="muted">
-          {t('matches.record.chance', { percent: percent(expectedForA(rated)) })}
-        </Text>
-      )}
+      {rated && <WinChance chance={expectedForA(rated)} />}
       {players && format === 'doubles' && (
         <Row wrap>
           <Chip

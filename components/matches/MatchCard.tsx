@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
+import { sideOf } from '@/lib/rules/matchResult';
 import type { Match } from '@/types/matches';
 
 import { Scoreboard } from './Scoreboard';
@@ -42,7 +43,12 @@ export function MatchCard({ match, playerId = '', look, actions, children }: Pro
         {change === undefined ? (
           <Badge label={t(`matches.statuses.${match.status}`)} tone={STATUS_TONES[match.status]} />
         ) : (
-          <RatingChange change={change} variant="strong" />
+          <Row>
+            <Text variant="overline" tone="secondary">
+              {t(sideOf(match, playerId) === match.winner ? 'matches.history.won' : 'matches.history.lost')}
+            </Text>
+            <RatingChange change={change} variant="strong" />
+          </Row>
         )}
       </Row>
       <Scoreboard match={match} large={look === 'large'} />

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { sideOf } from '@/lib/rules/matchResult';
 import type { Match } from '@/types/matches';
@@ -11,8 +10,9 @@ import type { Match } from '@/types/matches';
 import { MatchCard } from './MatchCard';
 import { MatchMoves } from './MatchMoves';
 import { MatchSteps } from './MatchSteps';
+import { OwnOutcome } from './Outcome';
 import { RatingWorkings } from './RatingWorkings';
-import { useTimeToAnswer } from './useTimeToAnswer';
+import { StatusNotice } from './StatusNotice';
 
 export function MatchDetail({ match }: { match: Match }) {
   const { t } = useText();
@@ -21,11 +21,20 @@ export function MatchDetail({ match }: { match: Match }) {
   const asksForAnswer = match.moves.length > 1;
   return (
     <>
-      <MatchCard match={match} look="large" />
+      <MatchCard match={match} look="large">
+        <OwnOutcome match={match} />
+      </MatchCard>
       <StatusNotice match={match} />
       {asksForAnswer && <MatchMoves match={match} />}
       {match.workings.length > 0 && <RatingWorkings match={match} />}
-      {hasPlayed && (
+      {hasPlayed && match.status === 'void' && (
+        <Button
+          label={t('matches.detail.correct')}
+          icon="create-outline"
+          onPress={() => router.push({ pathname: '/match/new', params: { correctionOf: match.id } })}
+        />
+      )}
+      {hasPlayed && match.status !== 'void' && (
         <Button
           label={t('matches.detail.rematch')}
           icon="repeat"
@@ -39,25 +48,4 @@ export function MatchDetail({ match }: { match: Match }) {
       {match.moves.length === 1 && <MatchMoves match={match} />}
     </>
   );
-}
-
-function StatusNotice({ match }: { match: Match }) {
-  const { t, explain } = useText();
-  const timeToAnswer = useTimeToAnswer();
-  const isAdmin = useClub().role === 'admin';
-  switch (match.status) {
-    case 'pending': {
-      const key = match.moves.includes('confirm') ? 'matches.detail.yourAnswer' : 'matches.detail.waiting';
-      return <Notice icon="hourglass-outline" message={t(key, { time: timeToAnswer(match) })} />;
-    }
-    case 'disputed': {
-      const mustStandAside = isAdmin && match.moves.length === 0;
-      const message = mustStandAside ? explain({ code: 'own_match_ruling' }) : t('matches.detail.disputed');
-      return <Notice tone="partner" icon="flag-outline" message={message} />;
-    }
-    case 'void':
-      return <Notice tone="muted" message={t('matches.detail.void')} />;
-    case 'confirmed':
-      return null;
-  }
 }

@@ -7,6 +7,7 @@ import { useText } from '@/lib/i18n';
 
 import { MatchCard } from './MatchCard';
 import { MatchMoves } from './MatchMoves';
+import { OwnOutcome } from './Outcome';
 import { useTimeToAnswer } from './useTimeToAnswer';
 
 /** Home's cards for results that wait for this member. With none, it takes no room. */
@@ -20,6 +21,7 @@ export function MatchesToConfirm() {
       <SectionHead title={t('matches.toConfirm.title')} />
       {items.map((match) => (
         <MatchCard key={match.id} match={match} actions={<MatchMoves match={match} compact />}>
+          <OwnOutcome match={match} />
           <FactRow
             icon="hourglass-outline"
             text={t('matches.detail.confirmsIn', { time: timeToAnswer(match) })}

@@ -6,7 +6,6 @@ import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { haptics } from '@/lib/device/haptics';
 import { type DraftStart, useMatchDraft } from '@/lib/hooks/useMatchDraft';
@@ -16,11 +15,11 @@ import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { type MatchDraft, playedAtOf, readScore, seatedPlayers } from '@/lib/rules/matchDraft';
-import { lineupOf, playedAtProblem, setsWon } from '@/lib/rules/matchResult';
-import type { SetScore } from '@/types/matches';
+import { lineupOf, playedAtProblem } from '@/lib/rules/matchResult';
 
 import { DuplicateSheet } from './DuplicateSheet';
 import { LineupFields } from './LineupFields';
+import { Outcome } from './Outcome';
 import { PlayedFields } from './PlayedFields';
 import { SetFields } from './SetFields';
 
@@ -78,6 +77,10 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
   const footer = (
     <>
       {hasTried && !players && <Notice tone="danger" message={t('matches.record.missingPlayers')} />}
+      {/* The field at fault may be out of sight, behind the keyboard. */}
+      {hasTried && players && (score.problem ?? timeProblem) && (
+        <FormError problem={{ code: 'invalid_input' }} />
+      )}
       {!isOnline && (
         <Notice tone="muted" icon="cloud-offline-outline" message={t('matches.record.offline')} />
       )}
@@ -119,16 +122,5 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
         />
       )}
     </Screen>
-  );
-}
-
-/** Says who won, which catches a score typed into the wrong column. */
-function Outcome({ sets }: { sets: SetScore[] }) {
-  const { t } = useText();
-  const { A, B } = setsWon(sets);
-  return (
-    <Text variant="cardTitle" tone={A > B ? 'accent' : 'partner'} center aria-live="polite">
-      {t(A > B ? 'matches.record.won' : 'matches.record.lost', { score: `${A}–${B}` })}
-    </Text>
   );
 }

@@ -4,16 +4,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { type Translator, useText } from '@/lib/i18n';
+import { setsSeenFrom } from '@/lib/rules/matchResult';
 import { otherSide, sidesOf } from '@/lib/rules/rating';
 import { colors, space } from '@/lib/theme';
 import type { Match, Side } from '@/types/matches';
 
 /** More sets than this leave no room for names beside them. */
 const SETS_BESIDE_NAMES = 3;
-
-/** Each set as a side's own points, then the other side's. */
-const pointsFor = ({ sets }: Match, side: Side) =>
-  sets.map(({ a, b }) => (side === 'A' ? { own: a, other: b } : { own: b, other: a }));
 
 function describeResult({ t, nameOf }: Translator, match: Match) {
   const namesOn = (side: Side) => {
@@ -23,8 +20,8 @@ function describeResult({ t, nameOf }: Translator, match: Match) {
   return t('matches.result', {
     winners: namesOn(match.winner),
     losers: namesOn(otherSide(match.winner)),
-    score: pointsFor(match, match.winner)
-      .map(({ own, other }) => `${own}–${other}`)
+    score: setsSeenFrom(match.winner, match.sets)
+      .map(({ a, b }) => `${a}–${b}`)
       .join(', '),
   });
 }
@@ -59,7 +56,7 @@ function SideLine({ match, side, large }: { match: Match; side: Side; large?: bo
   ));
   const points = (
     <Row gap={isStacked ? 'xs' : 'sm'} wrap={isStacked}>
-      {pointsFor(match, side).map(({ own, other }, set) => (
+      {setsSeenFrom(side, match.sets).map(({ a: own, b: other }, set) => (
         <Text
           key={set}
           variant={large && !isStacked ? 'figure' : 'heading'}

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { useText } from '@/lib/i18n';
 import {
   BLANK_SET,
-  cleanScore,
   enteredSets,
   readScore,
   scoreOf,
@@ -18,6 +17,7 @@ import {
   typedSetProblem,
 } from '@/lib/rules/matchDraft';
 import { isUsualSet, MAX_SETS } from '@/lib/rules/matchResult';
+import { boxOf, typeScore } from '@/lib/rules/scoreTyping';
 import { fonts, useTones } from '@/lib/theme';
 
 const SIDE_OF = { a: 'A', b: 'B' } as const;
@@ -32,34 +32,33 @@ interface Props {
 export function SetFields({ sets, onChange, isStrict }: Props) {
   const { t } = useText();
   const tones = useTones();
-  const inputs = useRef(new Map<string, TextInput | null>());
-  const [focused, setFocused] = useState<string>();
-  const [addedIndex, setAddedIndex] = useState<number>();
+  const inputs = useRef(new Map<number, TextInput | null>());
+  const [focused, setFocused] = useState<number>();
+  const [wanted, setWanted] = useState<number>();
   const { problem } = readScore(sets);
 
-  function addSetTo(current: TypedSet[]) {
-    setAddedIndex(current.length);
-    onChange([...current, BLANK_SET]);
+  /** A box of a set that is only now being added takes the focus as it appears. */
+  function goTo(box: number) {
+    setWanted(box);
+    inputs.current.get(box)?.focus();
   }
 
-  /** Two digits move on to the next empty box, and level sets bring up the decider. */
-  function type(index: number, side: keyof TypedSet, typed: string) {
-    const score = cleanScore(typed);
-    const updated = sets.map((set, other) => (other === index ? { ...set, [side]: score } : set));
-    const isWhole = score.length === 2;
-    const endsLevel = index === sets.length - 1 && readScore(updated).problem?.code === 'sets_level';
-    if (isWhole && endsLevel) return addSetTo(updated);
+  function addSet() {
+    onChange([...sets, BLANK_SET]);
+    goTo(boxOf(sets.length, 'a'));
+  }
+
+  function type(box: number, typed: string) {
+    const { sets: updated, nextBox } = typeScore(sets, box, typed);
     onChange(updated);
-    const next = side === 'a' ? { index, side: 'b' as const } : { index: index + 1, side: 'a' as const };
-    if (isWhole && sets[next.index]?.[next.side] === '')
-      inputs.current.get(`${next.index}${next.side}`)?.focus();
+    if (nextBox !== null) goTo(nextBox);
   }
 
   function remarksOn(set: TypedSet, index: number) {
     const score = scoreOf(set);
     // "21–2" may be on its way to "21–23".
     const isTyping = (['a', 'b'] as const).some(
-      (side) => focused === `${index}${side}` && set[side].length < 2,
+      (side) => focused === boxOf(index, side) && set[side].length < 2,
     );
     const isJudged = isStrict ? index < enteredSets(sets).length : score !== null && !isTyping;
     return {
@@ -69,21 +68,22 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
   }
 
   function scoreBox(set: TypedSet, index: number, side: keyof TypedSet, invalid: boolean) {
-    const key = `${index}${side}`;
+    const box = boxOf(index, side);
     const isAhead = scoreOf(set) && Number(set[side]) > Number(set[side === 'a' ? 'b' : 'a']);
     return (
       <Fill>
         <InputBox
-          ref={(input) => void inputs.current.set(key, input)}
+          ref={(input) => void inputs.current.set(box, input)}
           aria-label={t('matches.record.points', {
             set: index + 1,
             side: t(`matches.record.sides.${SIDE_OF[side]}`),
           })}
           value={set[side]}
-          onChangeText={(typed) => type(index, side, typed)}
-          onFocus={() => setFocused(key)}
+          onChangeText={(typed) => type(box, typed)}
+          onSubmitEditing={() => type(box, `${set[side]} `)}
+          onFocus={() => setFocused(box)}
           onBlur={() => setFocused(undefined)}
-          autoFocus={side === 'a' && index === addedIndex}
+          autoFocus={box === wanted}
           invalid={invalid}
           inputMode="numeric"
           selectTextOnFocus
@@ -124,13 +124,7 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
           );
         })}
         {sets.length < MAX_SETS && (
-          <Button
-            label={t('matches.record.addSet')}
-            icon="add"
-            variant="plain"
-            compact
-            onPress={() => addSetTo(sets)}
-          />
+          <Button label={t('matches.record.addSet')} icon="add" variant="plain" compact onPress={addSet} />
         )}
       </Column>
     </Field>

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ClubImageField } from '@/components/photos/ClubImageField';
@@ -17,6 +18,8 @@ interface Props {
 
 export function NewsForm({ post, onSave, children }: Props) {
   const { t } = useText();
+  // A post saved while its picture is on the way would go without it.
+  const isUploading = useIsMutating() > 0;
   const form = useForm(newsFieldsInput, {
     title: post?.title ?? '',
     body: post?.body ?? '',
@@ -26,6 +29,7 @@ export function NewsForm({ post, onSave, children }: Props) {
     <SaveFooter
       label={t(post ? 'common.save' : 'club.news.publish')}
       form={form}
+      disabled={isUploading}
       onPress={() => form.submit(onSave)}
     />
   );

@@ -52,10 +52,10 @@ function Statistics({ progress }: { progress: Progress }) {
       {ratedMatches > 0 && (
         <Row equal>
           <Tile
-            value={Math.abs(streak)}
-            label={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak', {
-              count: Math.abs(streak),
+            value={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak', {
+              length: Math.abs(streak),
             })}
+            label={t('matches.progress.streak')}
             tone={streak > 0 ? 'success' : 'text'}
           />
           <Tile value={peak} label={t('matches.progress.peak')} />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
-import { Row } from '@/components/ui/Layout';
+import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
@@ -27,6 +27,7 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
   const { date } = useClubTime();
   const { accent } = useAccent();
   const [width, setWidth] = useState(0);
+  const [touchedIndex, setTouchedIndex] = useState(-1);
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) {
     return (
@@ -37,6 +38,13 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
   }
   const { bottom, step } = axisFor(points.map((point) => point.rating));
   const plotWidth = width - AXIS_WIDTH;
+  const spacing = (plotWidth - 2 * INSET) / (points.length - 1);
+  const touched = points[touchedIndex];
+
+  function followFinger({ nativeEvent }: GestureResponderEvent) {
+    const nearest = Math.round((nativeEvent.locationX - INSET) / spacing);
+    setTouchedIndex(Math.min(Math.max(nearest, 0), points.length - 1));
+  }
 
   return (
     <View
@@ -51,7 +59,7 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
             data={points.map(({ rating }) => ({ value: rating - bottom }))}
             width={plotWidth}
             height={HEIGHT}
-            spacing={(plotWidth - 2 * INSET) / (points.length - 1)}
+            spacing={spacing}
             initialSpacing={INSET}
             endSpacing={0}
             disableScroll
@@ -77,12 +85,26 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
           />
         )}
       </View>
+      <View
+        style={styles.touchArea}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={followFinger}
+        onResponderMove={followFinger}
+      >
+        {touched && <View style={[styles.marker, { left: INSET + touchedIndex * spacing }]} />}
+      </View>
       <Row spread style={styles.dates}>
-        {[first, last].map(({ at }, end) => (
-          <Text key={end} variant="caption" tone="muted">
-            {date(at)}
-          </Text>
-        ))}
+        {touched ? (
+          <Fill>
+            <Text variant="caption" center tabular>{`${date(touched.at)} · ${touched.rating}`}</Text>
+          </Fill>
+        ) : (
+          [first, last].map(({ at }, end) => (
+            <Text key={end} variant="caption" tone="muted">
+              {date(at)}
+            </Text>
+          ))
+        )}
       </Row>
     </View>
   );
@@ -90,6 +112,22 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
 
 const styles = StyleSheet.create({
   plot: { height: HEIGHT + 22, overflow: 'hidden', pointerEvents: 'none' },
+  touchArea: {
+    position: 'absolute',
+    top: 0,
+    left: AXIS_WIDTH,
+    right: 0,
+    height: HEIGHT + 12,
+    userSelect: 'none',
+  },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
   axis: { color: colors.muted, fontFamily: fonts.regular, fontSize: 11 },
   dates: { paddingLeft: AXIS_WIDTH },
 });

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
 import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { teamPlayers } from '@/lib/rules/teams';
 import type { Team } from '@/types/teams';
@@ -13,14 +15,16 @@ const FACES_SHOWN = 3;
 interface Props {
   team: Team;
   onPress?: () => void;
-  highlight?: 'partner';
+  highlight?: 'accent' | 'partner';
   actions?: ReactNode;
   children?: ReactNode;
 }
 
 export function TeamCard({ team, children, ...card }: Props) {
-  const { nameOf } = useText();
+  const { t, nameOf } = useText();
+  const isCaptain = useMe().user.id === team.captainId;
   const players = teamPlayers(team);
+  const unanswered = team.members.filter(({ status }) => status === 'pending').length;
   return (
     <Card title={team.name} {...card}>
       <Row>
@@ -35,6 +39,9 @@ export function TeamCard({ team, children, ...card }: Props) {
           </Text>
         </Fill>
       </Row>
+      {isCaptain && unanswered > 0 && (
+        <FactRow icon="hourglass-outline" text={t('teams.awaiting', { count: unanswered })} />
+      )}
       {children}
     </Card>
   );

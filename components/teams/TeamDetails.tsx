@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { toast, toastProblem } from '@/components/ui/Toast';
@@ -43,7 +43,12 @@ export function TeamDetails({ team }: { team: Team }) {
             loading={invite.isPending}
             onPick={sendInvites}
           />
-          <MenuRow icon="create-outline" label={t('teams.rename')} onPress={() => setRenaming(true)} />
+          <Button
+            variant="outline"
+            icon="create-outline"
+            label={t('teams.rename')}
+            onPress={() => setRenaming(true)}
+          />
         </>
       )}
       {isIn ? (

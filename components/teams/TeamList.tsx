@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Layout';
 import { PagedList } from '@/components/ui/PagedList';
 import { useMyTeams, useTeamInvites } from '@/lib/hooks/useTeams';
@@ -28,14 +27,7 @@ export function TeamList() {
       empty={
         <EmptyState icon="shirt-outline" title={t('teams.emptyTitle')} message={t('teams.emptyMessage')} />
       }
-      renderItem={(team) => {
-        const count = team.members.filter(({ status }) => status === 'pending').length;
-        return (
-          <TeamCard team={team} onPress={() => router.push(`/team/${team.id}`)}>
-            {count > 0 && <FactRow icon="hourglass-outline" text={t('teams.awaiting', { count })} />}
-          </TeamCard>
-        );
-      }}
+      renderItem={(team) => <TeamCard team={team} onPress={() => router.push(`/team/${team.id}`)} />}
     />
   );
 }

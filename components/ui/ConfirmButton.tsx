@@ -8,7 +8,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 type Question = Pick<
   ComponentProps<typeof ConfirmDialog>,
-  'title' | 'message' | 'cancelLabel' | 'reason' | 'children'
+  'title' | 'message' | 'cancelLabel' | 'danger' | 'reason' | 'children'
 >;
 
 interface Props extends Question, Omit<ComponentProps<typeof Button>, 'onPress' | 'loading'> {
@@ -20,7 +20,17 @@ interface Props extends Question, Omit<ComponentProps<typeof Button>, 'onPress' 
 
 /** A button for a write that cannot be taken back, which asks first. It is disabled offline. */
 export function ConfirmButton(props: Props) {
-  const { title, message, confirmLabel, cancelLabel, reason, children, onConfirm, ...button } = props;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    danger = true,
+    reason,
+    children,
+    onConfirm,
+    ...button
+  } = props;
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const write = useMutation({ mutationFn: onConfirm, onSuccess: () => setAsking(false) });
@@ -34,7 +44,7 @@ export function ConfirmButton(props: Props) {
     <>
       <Button variant="dangerLine" {...button} disabled={button.disabled || !online} onPress={ask} />
       <ConfirmDialog
-        danger
+        danger={danger}
         visible={asking}
         title={title}
         message={message}

@@ -1,17 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useText } from '@/lib/i18n';
-import { space } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 import { fieldProblemsOf } from '@/types/errors/fieldProblems';
 
 import { Button } from './Button';
-import { cardSurface } from './Card';
+import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { FormError } from './FormError';
-import { Column } from './Layout';
-import { Overlay } from './Overlay';
-import { Text } from './Text';
 import { TextField } from './TextField';
 
 interface Props {
@@ -39,6 +35,7 @@ function OpenDialog(props: Props) {
   const { t } = useText();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
+  const [discarding, setDiscarding] = useState(false);
   const missing = reason === 'required' && typed.trim() === '';
   const refusedReason = problem && reason && fieldProblemsOf(problem).reason;
 
@@ -48,27 +45,12 @@ function OpenDialog(props: Props) {
   }
 
   return (
-    <Overlay label={title} onClose={() => typed === '' && onClose()} style={styles.centre}>
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        {message ? <Text tone="secondary">{message}</Text> : null}
-        {props.children}
-        {reason && (
-          <TextField
-            label={t(reason === 'required' ? 'common.reason' : 'common.optionalReason')}
-            value={typed}
-            onChange={setTyped}
-            problem={tried && missing ? { code: 'required' } : refusedReason}
-          />
-        )}
-        {!refusedReason && <FormError problem={problem} />}
-        <Column gap="sm" style={styles.buttons}>
+    <Dialog
+      title={title}
+      message={message}
+      onClose={() => (typed.trim() === '' ? onClose() : setDiscarding(true))}
+      buttons={
+        <>
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'accent'}
@@ -76,20 +58,20 @@ function OpenDialog(props: Props) {
             onPress={confirm}
           />
           <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onClose} />
-        </Column>
-      </ScrollView>
-    </Overlay>
+        </>
+      }
+    >
+      {props.children}
+      {reason && (
+        <TextField
+          label={t(reason === 'required' ? 'common.reason' : 'common.optionalReason')}
+          value={typed}
+          onChange={setTyped}
+          problem={tried && missing ? { code: 'required' } : refusedReason}
+        />
+      )}
+      {!refusedReason && <FormError problem={problem} />}
+      <DiscardDialog visible={discarding} onDiscard={onClose} onKeep={() => setDiscarding(false)} />
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  centre: {
-    justifyContent: 'center',
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    paddingBottom: space.xl,
-  },
-  dialog: { ...cardSurface, flexGrow: 0, width: '100%', maxWidth: 400 },
-  content: { padding: 20, gap: space.md },
-  buttons: { marginTop: space.xs },
-});

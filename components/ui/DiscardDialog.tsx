@@ -1,6 +1,7 @@
 import { useText } from '@/lib/i18n';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
 
 interface Props {
   visible: boolean;
@@ -10,16 +11,18 @@ interface Props {
 
 export function DiscardDialog({ visible, onDiscard, onKeep }: Props) {
   const { t } = useText();
+  if (!visible) return null;
   return (
-    <ConfirmDialog
-      visible={visible}
-      danger
+    <Dialog
       title={t('common.discardTitle')}
       message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      onConfirm={onDiscard}
       onClose={onKeep}
+      buttons={
+        <>
+          <Button label={t('common.discard')} variant="danger" onPress={onDiscard} />
+          <Button label={t('common.keepEditing')} variant="outline" onPress={onKeep} />
+        </>
+      }
     />
   );
 }

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { use, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from './Chip';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
+import { ScrollPadding } from './scrollPadding';
 import { Sheet } from './Sheet';
 
 const MINUTES_A_DAY = 24 * 60;
@@ -32,29 +34,47 @@ export function TimeField({ value, onChange, stepMinutes = 30, endOfDay = false,
       icon="time-outline"
       shown={value || undefined}
       renderSheet={(close) => (
-        <Sheet visible title={field.label} onClose={close}>
-          <View role="radiogroup" aria-label={field.label} style={styles.grid}>
-            {timesOfDay(stepMinutes, endOfDay).map((time) => (
-              <View key={time} style={styles.cell}>
-                <Chip
-                  role="radio"
-                  label={time}
-                  selected={time === value}
-                  onPress={() => {
-                    onChange(time);
-                    close();
-                  }}
-                />
-              </View>
-            ))}
-          </View>
+        <Sheet visible scroll={false} title={field.label} onClose={close}>
+          <TimeGrid
+            label={field.label}
+            times={timesOfDay(stepMinutes, endOfDay)}
+            value={value}
+            onChoose={(time) => {
+              onChange(time);
+              close();
+            }}
+          />
         </Sheet>
       )}
     />
   );
 }
 
+interface GridProps extends Pick<Props, 'label' | 'value'> {
+  times: string[];
+  onChoose: (time: string) => void;
+}
+
+/** Opens with the chosen time in view, and a few earlier rows above it. */
+function TimeGrid({ label, times, value, onChoose }: GridProps) {
+  const scroller = useRef<ScrollView>(null);
+  const padding = use(ScrollPadding);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ y: Math.max(0, layout.y - 4 * layout.height), animated: false });
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={padding}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {times.map((time) => (
+          <View key={time} style={styles.cell} onLayout={time === value ? reveal : undefined}>
+            <Chip role="radio" label={time} selected={time === value} onPress={() => onChoose(time)} />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '25%', paddingHorizontal: 2 },
+  cell: { minWidth: '25%', paddingHorizontal: 2 },
 });

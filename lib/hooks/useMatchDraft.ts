@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  correctionDraft,
   type DraftSource,
   draftWith,
   type MatchDraft,
@@ -10,6 +11,7 @@ import {
 } from '@/lib/rules/matchDraft';
 import { keepDraft, useMatchDrafts } from '@/store/useMatchDrafts';
 import { bookingEndpoints } from '@/types/bookings';
+import type { Match } from '@/types/matches';
 
 import { useRead } from './useEndpoint';
 import { useInvitation } from './useInvitations';
@@ -23,20 +25,24 @@ export interface DraftStart {
   isResumed: boolean;
 }
 
-const idOf = ({ invitationId, bookingId, rematchOf }: DraftSource) => invitationId ?? bookingId ?? rematchOf;
+const idOf = ({ invitationId, bookingId, rematchOf, correctionOf }: DraftSource) =>
+  invitationId ?? bookingId ?? rematchOf ?? (correctionOf && `correction of ${correctionOf}`);
 
 const BLANK_START: DraftStart = { draft: draftWith('doubles', []), source: {}, isResumed: false };
 
 /** What the form opens with: the unsaved draft if there is one for this source, else the source's players. */
 export function useDraftStart(source: DraftSource) {
-  const { bookingId = '', invitationId, rematchOf } = source;
+  const { bookingId = '', invitationId, rematchOf, correctionOf } = source;
   const { user } = useMe();
   const { id: clubId, timeZone } = useClub();
   const now = useNow();
   const { byClub, restored } = useMatchDrafts();
   const booking = useRead(bookingEndpoints.get, { bookingId }, { enabled: bookingId !== '' });
   const invitation = useInvitation(invitationId);
-  const played = useMatchResult(rematchOf);
+  const played = useMatchResult(rematchOf ?? correctionOf);
+
+  const draftAfter = (match: Match) =>
+    correctionOf ? correctionDraft(match, user.id, timeZone) : rematchDraft(match, user.id);
 
   function findStart(): DraftStart | undefined {
     const kept = byClub[clubId];
@@ -51,7 +57,7 @@ export function useDraftStart(source: DraftSource) {
     const occasion = invitationId ? invitation.data : booked;
     const draft = occasion
       ? occasionDraft(occasion, user.id, timeZone, now)
-      : played.data && rematchDraft(played.data, user.id);
+      : played.data && draftAfter(played.data);
     return draft && { draft, source, isResumed: false };
   }
 

@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import type { BlockPlan } from '@/types/blocks';
+import type { BlockPlan, BlockSeries } from '@/types/blocks';
 import type { TimeRange } from '@/types/bookings';
 import type { Problem } from '@/types/errors';
 
@@ -51,4 +51,17 @@ export function closureFromNow(club: SlotSettings, now: Date, hours?: number): T
   }
   const closing = openRange(club, today)?.end;
   return { start, end: closing && closing > thisMinute ? closing : dayRange(today, club.timeZone).end };
+}
+
+/** The blocks with this reason that are under way, with those that prolong them. `all` is soonest first. */
+export function runningClosure(all: readonly BlockSeries[], reason: string, now: Date) {
+  const [first, ...later] = all.filter((series) => series.reason === reason && !series.weeklyUntil);
+  if (!first || !hasPassed(first.start, now)) return null;
+  const closure = { start: first.start, end: first.end, blockIds: [first.nextBlockId] };
+  for (const { start, end, nextBlockId } of later) {
+    if (start > closure.end) break;
+    if (end > closure.end) closure.end = end;
+    closure.blockIds.push(nextBlockId);
+  }
+  return closure;
 }

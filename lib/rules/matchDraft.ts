@@ -3,7 +3,7 @@ import type { Match, MatchFormat, SetScore, Side } from '@/types/matches';
 import { isFormerMember, type Person } from '@/types/people';
 
 import { clockOf, dayOf, instantAt } from './clubTime';
-import { scoreProblem, setProblem, sideOf } from './matchResult';
+import { scoreProblem, setProblem, setsSeenFrom, sideOf } from './matchResult';
 import { hasPassed, MINUTE_MS, minutesAfter } from './ranges';
 
 export const PLAYED_STEP_MINUTES = 15;
@@ -23,7 +23,9 @@ export interface MatchDraft {
 }
 
 /** What a result is filled in from. */
-export type DraftSource = Partial<Record<'bookingId' | 'invitationId' | 'rematchOf', string>>;
+export type DraftSource = Partial<
+  Record<'bookingId' | 'invitationId' | 'rematchOf' | 'correctionOf', string>
+>;
 
 export type OpenSeat = 'partner' | 'opponent' | 'secondOpponent';
 
@@ -64,13 +66,6 @@ export const withNextPartner = ({ partner, opponent, secondOpponent }: MatchDraf
   secondOpponent: partner,
 });
 
-/** Keeps two digits, also from the Arabic, Persian and full-width keypads. */
-export const cleanScore = (typed: string) =>
-  typed
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\D/g, '')
-    .slice(0, 2);
-
 export const isBlank = ({ a, b }: TypedSet) => a === '' && b === '';
 
 export const scoreOf = ({ a, b }: TypedSet): SetScore | null =>
@@ -110,6 +105,16 @@ export function rematchDraft(match: Match, recorderId: string) {
   const isTeammate = (person: Person) => sideOf(match, person.id) === sideOf(match, recorderId);
   const others = match.players.filter((person) => person.id !== recorderId);
   return draftWith(match.format, [...others.filter(isTeammate), ...others.filter((one) => !isTeammate(one))]);
+}
+
+/** A void match as it was recorded, seen from the new recorder's side, for them to put right. */
+export function correctionDraft(match: Match, recorderId: string, timeZone: string): MatchDraft {
+  const sets = setsSeenFrom(sideOf(match, recorderId) ?? 'A', match.sets);
+  return {
+    ...rematchDraft(match, recorderId),
+    sets: sets.map(({ a, b }) => ({ a: String(a), b: String(b) })),
+    played: playedAround(match.playedAt, timeZone),
+  };
 }
 
 interface Occasion {

@@ -66,6 +66,10 @@ export const setsWon = (sets: readonly SetScore[]): Record<Side, number> => ({
   B: sets.filter(({ a, b }) => b > a).length,
 });
 
+/** The sets with one side's own points as `a`. */
+export const setsSeenFrom = (side: Side, sets: readonly SetScore[]) =>
+  sets.map(({ a, b }) => (side === 'A' ? { a, b } : { a: b, b: a }));
+
 export function scoreProblem(sets: readonly SetScore[]): Problem | null {
   if (sets.length < 1 || sets.length > MAX_SETS) {
     return { code: 'set_count', params: { field: 'sets', max: MAX_SETS } };
@@ -102,7 +106,7 @@ const fingerprint = ({ teamA, teamB, sets }: Result) =>
 const mirrored = ({ teamA, teamB, sets }: Result): Result => ({
   teamA: teamB,
   teamB: teamA,
-  sets: sets.map(({ a, b }) => ({ a: b, b: a })),
+  sets: setsSeenFrom('B', sets),
 });
 
 /** Whether two results have the same sides and sets, whichever side was entered first. */

@@ -1,5 +1,14 @@
+import sharp from 'sharp';
+
 import { enter, publishEvent } from '../support/clubEvents';
 import { expect, test } from './support/fixtures';
+
+/** Stored lying on its side, as a phone held upright saves it. */
+const sidewaysPhoto = () =>
+  sharp({ create: { width: 300, height: 200, channels: 3, background: 'gold' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
 
 test('acceptance 9: a waitlisted member sees their promotion and its notification', async ({
   server,
@@ -35,27 +44,22 @@ test('an admin publishes a team event, and a new team signs up', async ({ server
   await captain.getByRole('button', { name: 'Publish event' }).click();
 
   await captain.getByRole('button', { name: 'Register a team' }).click();
-  await captain.getByRole('dialog').getByRole('button', { name: 'My teams' }).click();
   await captain.getByRole('button', { name: 'New team' }).click();
   await captain.getByLabel('Team name').fill('Aces');
   await captain.getByRole('button', { name: 'Invite members' }).click();
   await captain.getByRole('checkbox', { name: /Ben/ }).click();
   await captain.getByRole('dialog').getByRole('button').last().click();
   await captain.getByRole('button', { name: 'Create team' }).click();
-  await expect(captain.getByText('No answer yet')).toBeVisible();
+  await captain.getByRole('button', { name: 'Register a team' }).click();
+  await expect(captain.getByText('1 invitation open')).toBeVisible();
 
   const mate = await openApp(members[0], '/teams');
   await mate.getByRole('button', { name: 'Accept the invitation to Aces' }).click();
-  await expect(captain.getByText('2 players')).toBeVisible();
-
-  await captain.getByRole('button', { name: 'Back' }).click();
-  await captain.getByRole('button', { name: 'Back' }).click();
-  await captain.getByRole('button', { name: 'Register a team' }).click();
-  await captain.getByRole('dialog').getByRole('button', { name: /Aces/ }).click();
+  await captain.getByRole('button', { name: /Aces.*Enter this team/ }).click();
   await expect(captain.getByText('Your team: Aces')).toBeVisible();
 });
 
-test('news reaches an open phone when it is posted, and goes when it is deleted', async ({
+test('news reaches an open phone with its picture upright, and goes when it is deleted', async ({
   server,
   openApp,
 }) => {
@@ -69,8 +73,15 @@ test('news reaches an open phone when it is posted, and goes when it is deleted'
   await author.getByRole('button', { name: 'Publish' }).click();
   await expect(author.getByText('Fill this in')).toBeVisible();
   await author.getByLabel('Text', { exact: true }).fill('Up on <b>Friday</b>');
+  const chooser = author.waitForEvent('filechooser');
+  await author.getByRole('button', { name: 'Choose a photo' }).click();
+  await (await chooser).setFiles({ name: 'NETS.JPG', mimeType: 'image/jpeg', buffer: await sidewaysPhoto() });
+  await expect(author.getByRole('img', { name: 'Picture (optional)' })).toBeVisible();
   await author.getByRole('button', { name: 'Publish' }).click();
   await expect(reader.getByText('Up on <b>Friday</b>')).toBeVisible();
+  const picture = reader.getByRole('img', { name: 'Picture for New nets' });
+  await expect(picture).toHaveJSProperty('naturalWidth', 200);
+  await expect(picture).toHaveJSProperty('naturalHeight', 300);
 
   await author.getByRole('button', { name: /New nets/ }).click();
   await author.getByRole('button', { name: 'Edit post' }).click();

@@ -89,6 +89,8 @@ test('an admin rules on a dispute, then voids a confirmed match after seeing its
   await expect(dialog).toContainText('3 ratings will change. 1 later match is rated again.');
   await expect(dialog).toContainText('1021 → 1020');
   await dialog.getByLabel('Reason').fill('Never played');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
   await button(dialog, 'Void match').click();
   await expect(page.getByText('Voided by admin Club Admin')).toBeVisible();
   expect(await ratingsOf(members)).toEqual([980, 1000, 1020]);

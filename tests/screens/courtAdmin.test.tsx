@@ -1,5 +1,5 @@
 import { book, gridOf, on, TODAY, told } from '../support/courtClub';
-import { fireEvent, openApp, screen, server } from './support';
+import { fireEvent, network, openApp, screen, server, waitFor } from './support';
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
@@ -32,4 +32,23 @@ test('half-hour slots keep the length of a booking, and a bad number keeps the f
   await screen.findByText('Saved');
   const saved = await admin.must('GET', `/clubs/${club.id}`);
   expect(saved).toEqual({ ...club, slotMinutes: 30, minSlots: 2, maxSlots: 4, bookAheadDays: 14 });
+});
+
+test('a join request cannot be answered offline, and is rejected after a question', async () => {
+  const { club, admin } = await server.foundClub();
+  const applicant = await server.signUp('Ivo');
+  await applicant.must('POST', `/clubs/${club.id}/join`);
+  await openApp(admin, '/admin/members?show=requests');
+  const approve = await screen.findByRole('button', { name: 'Approve Ivo' });
+
+  network.goOffline();
+  await waitFor(() => expect(approve).toBeDisabled());
+  network.goOnline();
+  await waitFor(() => expect(approve).toBeEnabled());
+  await press('Reject Ivo');
+  await screen.findByText('Reject Ivo?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1));
+
+  await screen.findByText('No requests waiting');
+  expect((await applicant.must('GET', '/me')).memberships).toMatchObject([{ status: 'rejected' }]);
 });

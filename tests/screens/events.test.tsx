@@ -30,6 +30,20 @@ test('a captain is told why a team does not fit, and enters one that does', asyn
   expect(await screen.findByText('Your team: Aces')).toBeTruthy();
 });
 
+test('a team made from the sign-up sheet leads back to its event', async () => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const event = await publishEvent(admin, { format: 'team', teamSize: 2 });
+  const app = await openApp(members[0], `/event/${event.id}`);
+
+  await press('Register a team');
+  await press('New team');
+  fireEvent.changeText(await screen.findByLabelText('Team name'), '  Las  Gaviotas ');
+  await press('Create team');
+  await waitFor(() => expect(app.getPathname()).toBe(`/event/${event.id}`));
+  await press('Register a team');
+  expect(await screen.findByText('Las Gaviotas')).toBeTruthy();
+});
+
 test('an admin edits the rules, and the Club tab shows them', async () => {
   const { admin } = await server.foundClub();
   const app = await openApp(admin, '/club?section=info');

@@ -91,6 +91,7 @@ test('an opponent disputes from Home with a reason, and the card goes', async ()
   await openApp(members[1]);
 
   await screen.findByLabelText('Ana beat Bo, 21–15');
+  await screen.findByText('You lost 0–1');
   await press('Dispute');
   fireEvent.changeText(await screen.findByLabelText('Reason (optional)'), 'I won');
   await screen.findByDisplayValue('I won');
@@ -98,4 +99,24 @@ test('an opponent disputes from Home with a reason, and the card goes', async ()
 
   await waitFor(() => expect(screen.queryAllByText('Results to confirm').length).toBe(0));
   expect(await members[0].must('GET', `/matches/${id}`)).toMatchObject({ steps: [{ reason: 'I won' }] });
+});
+
+test('after a void, an opponent sees why and records the right score from their own side', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Bo']);
+  const [ana, bo] = members;
+  const wrong = await playMatch(members);
+  await admin.must('POST', `/matches/${wrong.id}/void`, { reason: 'It was 21–19' });
+  await server.clock.advance({ hours: 5 });
+  await openApp(bo, `/match/${wrong.id}`);
+
+  await screen.findByText(/Club Admin: “It was 21–19”/);
+  await press('Record the right score');
+  expect(await screen.findByLabelText('Set 1, Your side')).toHaveDisplayValue('15');
+  await typeSet(1, '19', '21');
+  await press('Save result');
+
+  await screen.findByText('Recorded by Bo');
+  expect((await ana.must('GET', '/matches?status=pending')).items).toMatchObject([
+    { teamA: [bo.id], teamB: [ana.id], sets: [{ a: 19, b: 21 }], playedAt: wrong.playedAt },
+  ]);
 });

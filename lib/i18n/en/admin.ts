@@ -17,8 +17,8 @@ export const admin = {
   },
   pages: {
     courts: 'Courts',
-    hours: 'Hours and booking rules',
-    blocks: 'Blocked slots',
+    hours: 'Hours and booking',
+    blocks: 'Blocked times',
     events: 'Events',
     members: 'Members',
     links: 'Invite links',
@@ -84,10 +84,10 @@ export const admin = {
       court: {
         added: 'Court added',
         changed: 'Court changed',
-        deactivated: 'Court deactivated',
+        deactivated: 'Court closed',
       },
       block: {
-        added: 'Slots blocked',
+        added: 'Time blocked',
         removed: 'Block removed',
       },
       booking: {

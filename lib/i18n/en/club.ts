@@ -34,8 +34,6 @@ export const club = {
     title: 'Headline',
     body: 'Text',
     picture: 'Picture (optional)',
-    addPicture: 'Add a picture',
-    removePicture: 'Remove the picture',
     publish: 'Publish',
     published: 'Published to the club',
     delete: 'Delete post',

@@ -41,7 +41,7 @@ export const events = {
   registerTeam: 'Register a team',
   joinWaitlist: 'Join the waitlist',
   registered: 'You are registered',
-  waitlisted: 'You are on the waitlist. You get the place if one frees up for you',
+  waitlisted: 'You are on the waitlist. We tell you if you get a place.',
   binding:
     'The club’s cutoff is %{hours} h before the start and has passed, so you will not be able to withdraw.',
   playingFor: 'Your team: %{team}',
@@ -54,8 +54,9 @@ export const events = {
   withdrawn: 'Registration withdrawn',
   captainWithdraws: 'Only your captain can withdraw the team',
   chooseTeam: 'Choose a team',
+  enterTeam: 'Enter this team',
   noTeamFits:
-    'You need to captain a team of exactly %{size}. Create one, and come back once the others have accepted.',
+    'You need to captain a team of exactly %{size}. A player counts once they have accepted your invitation.',
   admin: {
     create: 'New event',
     edit: 'Edit event',

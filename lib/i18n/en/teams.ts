@@ -3,6 +3,8 @@ export const teams = {
   team: 'Team',
   create: 'New team',
   createConfirm: 'Create team',
+  created: 'Team created',
+  createdWithInvites: 'Team created. Players join it once they accept.',
   name: 'Team name',
   emptyTitle: 'No team yet',
   emptyMessage: 'Create one and invite the members you play with. Team events are entered by the captain.',

@@ -19,8 +19,8 @@ export const admin: typeof english = {
   },
   pages: {
     courts: 'Pistas',
-    hours: 'Horarios y normas de reserva',
-    blocks: 'Franjas bloqueadas',
+    hours: 'Horario y reservas',
+    blocks: 'Cierres de pistas',
     events: 'Eventos',
     members: 'Miembros',
     links: 'Enlaces de invitación',
@@ -86,11 +86,11 @@ export const admin: typeof english = {
       court: {
         added: 'Pista añadida',
         changed: 'Pista modificada',
-        deactivated: 'Pista desactivada',
+        deactivated: 'Pista cerrada',
       },
       block: {
-        added: 'Franjas bloqueadas',
-        removed: 'Bloqueo eliminado',
+        added: 'Horario cerrado',
+        removed: 'Cierre quitado',
       },
       booking: {
         cancelled: 'Reserva cancelada',

@@ -36,8 +36,6 @@ export const club: typeof english = {
     title: 'Titular',
     body: 'Texto',
     picture: 'Imagen (opcional)',
-    addPicture: 'Añadir una imagen',
-    removePicture: 'Quitar la imagen',
     publish: 'Publicar',
     published: 'Publicada para todo el club',
     delete: 'Eliminar noticia',

@@ -4,7 +4,6 @@ import type { courtAdmin as english } from '../en/courtAdmin';
 
 export const courtAdmin: typeof english = {
   courts: {
-    title: 'Pistas',
     add: 'Añadir una pista',
     edit: 'Editar pista',
     emptyTitle: 'Aún no hay pistas',
@@ -13,14 +12,13 @@ export const courtAdmin: typeof english = {
     nameExample: 'Pista %{number}',
     surface: 'Superficie (opcional)',
     surfaceExample: 'Arena de cuarzo',
-    inUse: 'En uso',
-    outOfUse: 'Fuera de uso',
-    inUseHint: 'Una pista fuera de uso no se puede reservar. Su historial se conserva.',
+    bookable: 'Se puede reservar',
+    closed: 'Cerrada',
+    bookableHint: 'Desactívalo para cerrar la pista hasta nuevo aviso. Su historial se conserva.',
     added: 'Ya se puede reservar %{name}',
-    stranded: 'Están en una pista que deja de usarse. Las que mantengas seguirán en la cuadrícula.',
+    stranded: 'Están en la pista que vas a cerrar. Las que mantengas seguirán en la cuadrícula.',
   },
   hours: {
-    title: 'Horario y reservas',
     opening: 'Horario de apertura',
     closed: 'Cerrado',
     openThatDay: 'Abierto ese día',
@@ -39,7 +37,6 @@ export const courtAdmin: typeof english = {
       'No encajan en el nuevo horario o las nuevas normas. Las que mantengas seguirán en la cuadrícula.',
   },
   blocks: {
-    title: 'Cierres de pistas',
     add: 'Cerrar un horario',
     upcoming: 'Actuales y próximos',
     emptyTitle: 'No hay cierres',
@@ -82,6 +79,12 @@ export const courtAdmin: typeof english = {
     title: '¿Llueve?',
     reason: 'Lluvia',
     length: 'Cuánto tiempo',
+    closedTitle: 'Cerrado por lluvia',
+    stillRaining: '¿Sigue lloviendo?',
+    extend: 'Alargar el cierre',
+    reopen: 'Volver a abrir',
+    reopenTitle: '¿Volver a abrir las pistas?',
+    reopened: 'Las pistas vuelven a estar abiertas',
     restOfDay: 'Resto del día',
     close: 'Cerrar todas las pistas',
     closed: 'Todas las pistas están cerradas',

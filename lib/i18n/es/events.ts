@@ -45,7 +45,7 @@ export const events: typeof english = {
   registerTeam: 'Inscribir un equipo',
   joinWaitlist: 'Unirme a la lista de espera',
   registered: 'Inscripción hecha',
-  waitlisted: 'Estás en lista de espera. Cuando te toque una plaza libre, será tuya',
+  waitlisted: 'Estás en lista de espera. Te avisaremos si consigues plaza.',
   binding:
     'El plazo del club es de %{hours} h antes del inicio y ya ha pasado, así que no podrás darte de baja.',
   playingFor: 'Tu equipo: %{team}',
@@ -58,8 +58,9 @@ export const events: typeof english = {
   withdrawn: 'Inscripción retirada',
   captainWithdraws: 'Solo quien capitanea el equipo puede retirarlo',
   chooseTeam: 'Elige un equipo',
+  enterTeam: 'Inscribir este equipo',
   noTeamFits:
-    'Necesitas capitanear un equipo de exactamente %{size}. Crea uno y vuelve cuando el resto haya aceptado.',
+    'Necesitas capitanear un equipo de exactamente %{size}. Cada persona cuenta cuando acepta tu invitación.',
   admin: {
     create: 'Nuevo evento',
     edit: 'Editar evento',

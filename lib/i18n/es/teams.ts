@@ -5,6 +5,8 @@ export const teams: typeof english = {
   team: 'Equipo',
   create: 'Nuevo equipo',
   createConfirm: 'Crear equipo',
+  created: 'Equipo creado',
+  createdWithInvites: 'Equipo creado. Cada persona entra cuando acepta.',
   name: 'Nombre del equipo',
   emptyTitle: 'Aún no tienes equipo',
   emptyMessage:

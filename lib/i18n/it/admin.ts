@@ -19,8 +19,8 @@ export const admin: typeof english = {
   },
   pages: {
     courts: 'Campi',
-    hours: 'Orari e regole di prenotazione',
-    blocks: 'Fasce bloccate',
+    hours: 'Orari e prenotazioni',
+    blocks: 'Chiusure dei campi',
     events: 'Eventi',
     members: 'Membri',
     links: 'Link di invito',
@@ -86,11 +86,11 @@ export const admin: typeof english = {
       court: {
         added: 'Campo aggiunto',
         changed: 'Campo modificato',
-        deactivated: 'Campo disattivato',
+        deactivated: 'Campo chiuso',
       },
       block: {
-        added: 'Fasce bloccate',
-        removed: 'Blocco rimosso',
+        added: 'Orario chiuso',
+        removed: 'Chiusura rimossa',
       },
       booking: {
         cancelled: 'Prenotazione annullata',

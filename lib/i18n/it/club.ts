@@ -36,8 +36,6 @@ export const club: typeof english = {
     title: 'Titolo',
     body: 'Testo',
     picture: 'Immagine (facoltativa)',
-    addPicture: 'Aggiungi un’immagine',
-    removePicture: 'Togli l’immagine',
     publish: 'Pubblica',
     published: 'Pubblicata per tutto il club',
     delete: 'Elimina notizia',

@@ -4,7 +4,6 @@ import type { courtAdmin as english } from '../en/courtAdmin';
 
 export const courtAdmin: typeof english = {
   courts: {
-    title: 'Campi',
     add: 'Aggiungi un campo',
     edit: 'Modifica campo',
     emptyTitle: 'Ancora nessun campo',
@@ -13,14 +12,13 @@ export const courtAdmin: typeof english = {
     nameExample: 'Campo %{number}',
     surface: 'Superficie (facoltativa)',
     surfaceExample: 'Sabbia di quarzo',
-    inUse: 'In uso',
-    outOfUse: 'Fuori uso',
-    inUseHint: 'Un campo fuori uso non si può prenotare. Lo storico resta.',
+    bookable: 'Prenotabile',
+    closed: 'Chiuso',
+    bookableHint: 'Disattiva per chiudere il campo fino a nuovo avviso. Lo storico resta.',
     added: 'Ora si può prenotare %{name}',
-    stranded: 'Sono su un campo che va fuori uso. Quelle che mantieni restano nella griglia.',
+    stranded: 'Sono sul campo che stai chiudendo. Quelle che mantieni restano nella griglia.',
   },
   hours: {
-    title: 'Orari e prenotazioni',
     opening: 'Orari di apertura',
     closed: 'Chiuso',
     openThatDay: 'Aperto quel giorno',
@@ -39,7 +37,6 @@ export const courtAdmin: typeof english = {
       'Non rientrano nei nuovi orari o nelle nuove regole. Quelle che mantieni restano nella griglia.',
   },
   blocks: {
-    title: 'Chiusure dei campi',
     add: 'Chiudi un orario',
     upcoming: 'In corso e in arrivo',
     emptyTitle: 'Nessuna chiusura',
@@ -82,6 +79,12 @@ export const courtAdmin: typeof english = {
     title: 'Piove?',
     reason: 'Pioggia',
     length: 'Per quanto',
+    closedTitle: 'Chiuso per pioggia',
+    stillRaining: 'Piove ancora?',
+    extend: 'Prolunga la chiusura',
+    reopen: 'Riapri',
+    reopenTitle: 'Riaprire i campi?',
+    reopened: 'I campi sono di nuovo aperti',
     restOfDay: 'Resto della giornata',
     close: 'Chiudi tutti i campi',
     closed: 'Tutti i campi sono chiusi',

@@ -45,7 +45,7 @@ export const events: typeof english = {
   registerTeam: 'Iscrivi una squadra',
   joinWaitlist: 'Mettiti in lista d’attesa',
   registered: 'Iscrizione fatta',
-  waitlisted: 'Sei in lista d’attesa. Quando si libera un posto per te, è tuo',
+  waitlisted: 'Sei in lista d’attesa. Ti avvisiamo se ottieni un posto.',
   binding:
     'Il termine del club è %{hours} h prima dell’inizio ed è già passato, quindi non potrai ritirarti.',
   playingFor: 'La tua squadra: %{team}',
@@ -58,8 +58,9 @@ export const events: typeof english = {
   withdrawn: 'Iscrizione ritirata',
   captainWithdraws: 'Solo chi guida la squadra può ritirarla',
   chooseTeam: 'Scegli una squadra',
+  enterTeam: 'Iscrivi questa squadra',
   noTeamFits:
-    'Devi guidare una squadra di esattamente %{size}. Creane una e torna quando gli inviti saranno accettati.',
+    'Devi guidare una squadra di esattamente %{size}. Una persona conta quando accetta il tuo invito.',
   admin: {
     create: 'Nuovo evento',
     edit: 'Modifica evento',

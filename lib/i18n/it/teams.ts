@@ -5,6 +5,8 @@ export const teams: typeof english = {
   team: 'Squadra',
   create: 'Nuova squadra',
   createConfirm: 'Crea squadra',
+  created: 'Squadra creata',
+  createdWithInvites: 'Squadra creata. Ogni persona entra quando accetta.',
   name: 'Nome della squadra',
   emptyTitle: 'Ancora nessuna squadra',
   emptyMessage:
