@@ -19,7 +19,7 @@ import { connectionStatusSchema } from '@/types/connections';
 const TABS = ['connected', 'received', 'sent'] as const;
 
 export default function ConnectionsScreen() {
-  const { t } = useText();
+  const { t, nameOf } = useText();
   const status = connectionStatusSchema.catch('connected').parse(useLocalSearchParams().status);
   const connections = useConnections(status);
   const waiting = useConnections('received').items.length;
@@ -63,6 +63,16 @@ export default function ConnectionsScreen() {
         renderItem={(connection) => (
           <MemberRow
             member={connection}
+            trailing={
+              connection.status === 'connected' && (
+                <IconButton
+                  icon="flash"
+                  tone="accent"
+                  label={t('social.connections.invite', { name: nameOf(connection.user) })}
+                  onPress={() => router.push({ pathname: '/invite', params: { userId: connection.user.id } })}
+                />
+              )
+            }
             actions={
               connection.status !== 'connected' && (
                 <ConnectionButtons

@@ -6,13 +6,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { toastProblem } from '@/components/ui/Toast';
-import { useInbox, useMarkAllRead, useUnreadCount } from '@/lib/hooks/useInbox';
+import { useInbox, useMarkAllRead, useReadOnClose, useUnreadCount } from '@/lib/hooks/useInbox';
 import { useText } from '@/lib/i18n';
 
 export default function InboxScreen() {
   const { t } = useText();
   const inbox = useInbox();
   const unreadCount = useUnreadCount();
+  const noteSeen = useReadOnClose();
   const markAllRead = useMarkAllRead();
 
   return (
@@ -31,7 +32,7 @@ export default function InboxScreen() {
       <PagedList
         query={inbox}
         keyOf={({ id }) => id}
-        renderItem={(notification) => <InboxRow notification={notification} />}
+        renderItem={(notification) => <InboxRow notification={notification} onUnreadShown={noteSeen} />}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -11,12 +11,14 @@ import { Text } from '@/components/ui/Text';
 import { useSignUp } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { useText } from '@/lib/i18n';
+import { useJoinWish } from '@/store/useJoinWish';
 import { useTypedEmail } from '@/store/useTypedEmail';
 import { accountEndpoints } from '@/types/account';
 import { levelSchema } from '@/types/people';
 
 export default function SignUpScreen() {
   const { t, language } = useText();
+  const { wish } = useJoinWish();
   const signUp = useSignUp();
   const form = useForm(accountEndpoints.signUp.input, {
     displayName: '',
@@ -31,7 +33,9 @@ export default function SignUpScreen() {
 
   return (
     <Screen title={t('account.signUp')} backTo="/sign-in">
-      <Text tone="secondary">{t('account.signUpIntro')}</Text>
+      <Text tone="secondary">
+        {wish ? t('account.signUpToJoin', { club: wish.clubName }) : t('account.signUpIntro')}
+      </Text>
       <NameField
         {...form.field('displayName')}
         enterKeyHint="next"

@@ -32,11 +32,11 @@ export default function HomeScreen() {
       {isAdmin && <AdminEntry />}
       {isAdmin && <FirstSteps />}
       <NextBookingCard />
+      <RatingCard />
       <MatchesToConfirm />
       <PendingAnswers />
       <TeamInvites />
       <PushBanner />
-      <RatingCard />
       <ConnectionSessions />
       <NextEventCard />
       <LatestNewsCard />

@@ -12,6 +12,8 @@ import { Shortcuts } from '@/components/ui/Shortcuts';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { refreshEverything } from '@/lib/client/queryClient';
+import { useConnections } from '@/lib/hooks/useConnections';
+import { useInvitations } from '@/lib/hooks/useInvitations';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
@@ -19,6 +21,10 @@ export default function ProfileScreen() {
   const { t } = useText();
   const { user } = useMe();
   const club = useClub();
+  const requests = useConnections('received').items.length;
+  const unanswered = useInvitations({ view: 'waiting' }).items.filter(
+    ({ status }) => status === 'pending',
+  ).length;
   return (
     <TabScreen
       title={t('common.tabs.profile')}
@@ -39,16 +45,21 @@ export default function ProfileScreen() {
             {club.name}
           </Text>
           <Row wrap gap="xs">
-            <Badge label={t(`common.levels.${user.level}`)} tone="partner" />
-            {club.role === 'admin' && <Badge label={t('common.admin')} />}
+            <Badge label={t(`common.levels.${user.level}`)} />
+            {club.role === 'admin' && <Badge label={t('common.admin')} tone="muted" />}
           </Row>
         </Fill>
       </Row>
       <Shortcuts
         links={[
           { icon: 'calendar', label: t('profile.schedule'), href: '/schedule' },
-          { icon: 'people', label: t('profile.connections'), href: '/connections' },
-          { icon: 'mail', label: t('profile.invitations'), href: '/invitations' },
+          {
+            icon: 'people',
+            label: t('profile.connections'),
+            href: requests > 0 ? '/connections?status=received' : '/connections',
+            count: requests,
+          },
+          { icon: 'mail', label: t('profile.invitations'), href: '/invitations', count: unanswered },
         ]}
       />
       {club.role === 'admin' && <AdminEntry />}

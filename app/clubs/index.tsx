@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ClubListingCard } from '@/components/clubs/ClubListingCard';
 import { MyClubs } from '@/components/clubs/MyClubs';
+import { Hello } from '@/components/home/Hello';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,16 +13,22 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useAdmission, useMe } from '@/lib/hooks/useMe';
+import { useAdmission } from '@/lib/hooks/useMe';
 import { useClubSearch } from '@/lib/hooks/useMemberships';
 import { useText } from '@/lib/i18n';
 
 export default function ClubPickerScreen() {
   const { t } = useText();
-  const { user } = useMe();
   const isVisitor = useAdmission() === 'visitor';
   const [search, setSearch] = useState('');
   const clubs = useClubSearch(search);
+
+  // Someone who installs the app after getting a link has only this field to put it in.
+  function searchOrFollow(typed: string) {
+    const token = /\/join\/(\w{32})/i.exec(typed)?.[1];
+    if (token) router.push(`/join/${token}`);
+    else setSearch(typed);
+  }
 
   return (
     <Screen
@@ -53,15 +60,13 @@ export default function ClubPickerScreen() {
           <>
             {isVisitor && (
               <>
-                <Text variant="title" tone="accent">
-                  {t('account.clubs.welcome', { name: user.displayName })}
-                </Text>
+                <Hello />
                 <Text tone="secondary">{t('account.clubs.intro')}</Text>
               </>
             )}
             <MyClubs />
             <SectionHead title={t('account.clubs.find')} />
-            <SearchField label={t('account.clubs.search')} onSearch={setSearch} />
+            <SearchField label={t('account.clubs.search')} onSearch={searchOrFollow} />
           </>
         }
         empty={

@@ -1,7 +1,6 @@
 import { enterClub } from '@/components/clubs/enterClub';
 import { TimeZoneField } from '@/components/clubs/TimeZoneField';
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -31,12 +30,7 @@ export default function NewClubScreen() {
       title={t('account.newClub.title')}
       backTo="/clubs"
       unsaved={form.isDirty}
-      footer={
-        <>
-          <FormError problem={form.problem} />
-          <Button label={t('account.clubs.create')} loading={form.isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter label={t('account.clubs.create')} form={form} onPress={submit} />}
     >
       <Text tone="secondary">{t('account.newClub.intro')}</Text>
       <TextField {...form.field('name')} label={t('account.newClub.name')} autoCapitalize="words" />

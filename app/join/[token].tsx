@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { Logo } from '@/components/account/Logo';
 import { JoinChoices } from '@/components/inviteLinks/JoinChoices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -32,6 +33,7 @@ export default function JoinScreen() {
           <QueryView query={preview}>
             {(link) => (
               <>
+                <Logo />
                 <Text variant="overline" tone="partner" center>
                   {t('social.join.invitedTo')}
                 </Text>

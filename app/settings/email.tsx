@@ -1,4 +1,4 @@
-import { CodeField } from '@/components/account/AccountFields';
+import { CodeField } from '@/components/account/CodeField';
 import { ResendCode } from '@/components/account/ResendCode';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
@@ -33,10 +33,10 @@ export default function EmailProofScreen() {
       ) : ask.isSuccess ? (
         <>
           <Text tone="secondary">{t('account.code.sentTo', { email })}</Text>
-          <CodeField {...form.field('code')} onSubmitEditing={submit} />
+          <CodeField {...form.field('code')} onComplete={submit} />
           <FormError problem={form.problem} />
           <Button label={t('profile.email.confirm')} loading={form.isSubmitting} onPress={submit} />
-          <ResendCode email={email} />
+          <ResendCode email={email} onSent={() => form.set('code', '')} />
         </>
       ) : (
         <>

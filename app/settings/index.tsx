@@ -76,6 +76,11 @@ export default function SettingsScreen() {
 
       <SectionHead title={t('profile.about')} />
       <MenuRow
+        icon="download-outline"
+        label={t('deletion.download')}
+        onPress={() => router.push('/settings/data')}
+      />
+      <MenuRow
         icon="lock-closed-outline"
         label={t('account.privacy')}
         onPress={() => router.push('/privacy')}

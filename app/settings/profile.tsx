@@ -1,7 +1,6 @@
 import { LevelField, NameField } from '@/components/account/AccountFields';
-import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { goBack } from '@/components/ui/navigation';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toast';
 import { useUpdateMe } from '@/lib/hooks/useAccount';
@@ -26,8 +25,7 @@ export default function NameAndLevelScreen() {
     <Screen title={t('profile.nameAndLevel')} backTo="/settings" unsaved={form.isDirty}>
       <NameField {...form.field('displayName')} onSubmitEditing={save} />
       <LevelField {...form.field('level')} />
-      <FormError problem={form.problem} />
-      <Button label={t('common.save')} loading={form.isSubmitting} onPress={save} />
+      <SaveFooter label={t('common.save')} form={form} onPress={save} />
     </Screen>
   );
 }

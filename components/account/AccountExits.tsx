@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { signOut } from '@/lib/hooks/useMe';
+import { signOut, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
 
@@ -9,9 +11,19 @@ import { useCurrentClub } from '@/store/useCurrentClub';
 export function AccountExits({ offersLeave }: { offersLeave?: boolean }) {
   const { t } = useText();
   const club = useCurrentClub((current) => current.club);
+  const { email } = useMe().user;
+  const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <MenuRow icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
+      <MenuRow icon="log-out-outline" label={t('account.signOut')} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('account.signOutQuestion')}
+        message={t('account.signOutMessage', { email })}
+        confirmLabel={t('account.signOut')}
+        onConfirm={signOut}
+        onClose={() => setAsking(false)}
+      />
       {offersLeave && club && (
         <MenuRow
           danger

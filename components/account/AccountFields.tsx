@@ -51,19 +51,6 @@ export function NameField(props: Props) {
   );
 }
 
-export function CodeField(props: Props) {
-  const { t } = useText();
-  return (
-    <TextField
-      label={t('account.code.label')}
-      inputMode="numeric"
-      autoComplete="one-time-code"
-      autoFocus
-      {...props}
-    />
-  );
-}
-
 export function LevelField(props: { value: Level; onChange: (level: Level) => void }) {
   const { t } = useText();
   const options = levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) }));

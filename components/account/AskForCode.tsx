@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +13,7 @@ import { EmailField } from './AccountFields';
 
 export function AskForCode({ onSent }: { onSent: (email: string) => void }) {
   const { t, language } = useText();
+  const { reset } = useLocalSearchParams();
   const code = useOneTimeCode();
   const form = useForm(accountEndpoints.code.input, { email: useTypedEmail((typed) => typed.email) });
   const submit = () =>
@@ -22,7 +25,7 @@ export function AskForCode({ onSent }: { onSent: (email: string) => void }) {
 
   return (
     <>
-      <Text tone="secondary">{t('account.code.intro')}</Text>
+      <Text tone="secondary">{t(reset ? 'account.code.resetIntro' : 'account.code.intro')}</Text>
       <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={submit} />
       <FormError problem={form.problem} />
       <Button pill label={t('account.code.send')} loading={form.isSubmitting} onPress={submit} />

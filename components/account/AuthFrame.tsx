@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Frame } from '@/components/ui/Frame';
 import { Column, Row } from '@/components/ui/Layout';
@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { usePageTitle } from '@/components/ui/usePageTitle';
 import { useText } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
+
+import { Logo } from './Logo';
 
 /** The front door: the app's name over a narrow form. */
 export function AuthFrame({ title, children }: { title: string; children: ReactNode }) {
@@ -16,7 +18,7 @@ export function AuthFrame({ title, children }: { title: string; children: ReactN
     <Frame>
       <Column style={styles.column}>
         <View style={styles.brand}>
-          <Image source={require('@/assets/images/logo.png')} aria-hidden style={styles.logo} />
+          <Logo />
           <Text variant="display" tone="accent" center role="heading" style={styles.name}>
             {t('account.brand.sport')}{' '}
             <Text variant="display" tone="partner">
@@ -56,7 +58,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   brand: { alignItems: 'center', gap: space.xs, marginVertical: space.md },
-  logo: { width: 72, height: 72 },
   name: { marginTop: space.sm },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 });

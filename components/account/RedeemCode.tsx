@@ -12,7 +12,8 @@ import { startSession } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { accountEndpoints } from '@/types/account';
 
-import { CodeField, NameField } from './AccountFields';
+import { NameField } from './AccountFields';
+import { CodeField } from './CodeField';
 import { LegalLinks } from './LegalLinks';
 import { ResendCode } from './ResendCode';
 
@@ -21,7 +22,7 @@ const codeAlone = codeAndName.pick({ code: true });
 
 export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t, language } = useText();
-  const { next = '/' } = useLocalSearchParams<{ next?: string }>();
+  const { next = '/', reset } = useLocalSearchParams<{ next?: string; reset?: string }>();
   const redeem = useOneTimeCode();
   const [isNewAddress, setNewAddress] = useState(false);
   const form = useForm(isNewAddress ? codeAndName : codeAlone, { code: '', displayName: '' });
@@ -32,8 +33,11 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
         const reply = await redeem.mutateAsync({ ...typed, email, language });
         if (!('token' in reply)) return;
         // The route guard follows `next` as soon as the sign-in has started.
-        if (reply.passwordDropped)
-          router.setParams({ next: `/settings/password?dropped=1&next=${encodeURIComponent(next)}` });
+        const because = reset ? 'forgotten' : reply.passwordDropped && 'dropped';
+        if (because)
+          router.setParams({
+            next: `/settings/password?because=${because}&next=${encodeURIComponent(next)}`,
+          });
         await startSession(reply);
       } catch (error) {
         if (problemOf(error).code !== 'name_needed') throw error;
@@ -44,7 +48,7 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
   return (
     <>
       <Text tone="secondary">{t('account.code.sentTo', { email })}</Text>
-      <CodeField {...form.field('code')} onSubmitEditing={submit} />
+      <CodeField {...form.field('code')} onComplete={submit} />
       {isNewAddress && (
         <>
           <Notice icon="sunny" message={t('account.code.newHere')} />
@@ -59,7 +63,7 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
         onPress={submit}
       />
       {isNewAddress && <LegalLinks />}
-      <ResendCode email={email} />
+      <ResendCode email={email} onSent={() => form.set('code', '')} />
       <Button variant="plain" label={t('account.code.otherAddress')} onPress={onChangeEmail} />
     </>
   );

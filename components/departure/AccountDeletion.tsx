@@ -1,44 +1,55 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FactRow } from '@/components/ui/FactRow';
 import { startOver } from '@/components/ui/navigation';
-import { toast } from '@/components/ui/Toast';
+import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { successorIn, useDeleteAccount } from '@/lib/hooks/useDeparture';
 import { forgetEverything, useMe } from '@/lib/hooks/useMe';
-import { currentText, useText } from '@/lib/i18n';
+import { useText } from '@/lib/i18n';
+import { dropFarewell, useFarewell } from '@/store/useFarewell';
 import { useSession } from '@/store/useSession';
 import type { ClubDeparture } from '@/types/departure';
 
 import { DepartureCard } from './DepartureCard';
 
-async function sayGoodbye() {
-  const { wasRevoked } = useSession.getState();
-  await forgetEverything();
-  // When the live channel closed first, sign-in is already open and set to come back here.
-  if (wasRevoked) startOver('/sign-in');
-  toast(currentText().t('deletion.deleted'));
-}
-
 export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
-  const { t } = useText();
+  const { t, nameOf } = useText();
   const { email } = useMe().user;
-  const deletion = useDeleteAccount(sayGoodbye);
+  const deletion = useDeleteAccount();
   const [picked, setPicked] = useState<Record<string, string>>({});
   const [removePosts, setRemovePosts] = useState(false);
   const [understood, setUnderstood] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
+  const handovers = clubs.flatMap((club) => {
+    const successor = successorIn(club, picked[club.clubId]);
+    return successor
+      ? [{ clubId: club.clubId, club: club.clubName, userId: successor.id, name: nameOf(successor) }]
+      : [];
+  });
 
-  function confirm() {
-    const successors: Record<string, string> = {};
-    for (const club of clubs) {
-      const successor = successorIn(club, picked[club.clubId]);
-      if (successor) successors[club.clubId] = successor.id;
-    }
-    deletion.mutate({ successors, removePosts });
+  // This outlasts the screen, since the server may end the sign-in before it replies.
+  async function deleteAccount() {
+    const successors = Object.fromEntries(handovers.map(({ clubId, userId }) => [clubId, userId]));
+    useFarewell.setState({ farewell: 'deleting' });
+    await deletion.mutateAsync({ successors, removePosts }).catch((refusal: unknown) => {
+      dropFarewell();
+      throw refusal;
+    });
+    const { wasRevoked } = useSession.getState();
+    await forgetEverything();
+    // When the live channel closed first, sign-in is already open and set to come back here.
+    if (wasRevoked) startOver('/sign-in');
+    const remaining = clubs.filter(({ outcome }) => outcome !== 'closes');
+    useFarewell.setState({
+      farewell: {
+        handovers,
+        closedClubs: clubs.filter(({ outcome }) => outcome === 'closes').map(({ clubName }) => clubName),
+        cancelledBookings: remaining.flatMap(({ bookings }) => bookings).length,
+        keptMatches: remaining.reduce((sum, { matches }) => sum + matches, 0),
+      },
+    });
   }
 
   return (
@@ -65,27 +76,20 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
         />
         <ToggleRow label={t('deletion.understood')} value={understood} onChange={setUnderstood} />
       </Card>
-      <Button
+      <ConfirmButton
         variant="danger"
         icon="trash-outline"
         label={t('account.deleteAccount')}
         disabled={!understood}
-        onPress={() => {
-          deletion.reset();
-          setIsAsking(true);
-        }}
-      />
-      <ConfirmDialog
-        danger
-        visible={isAsking}
         title={t('deletion.question')}
         message={t('deletion.lastWarning', { email })}
         confirmLabel={t('deletion.confirm')}
-        loading={deletion.isPending}
-        problem={deletion.error?.problem}
-        onConfirm={confirm}
-        onClose={() => setIsAsking(false)}
-      />
+        onConfirm={deleteAccount}
+      >
+        {handovers.map((handover) => (
+          <Text key={handover.clubId}>{t('deletion.takesOver', handover)}</Text>
+        ))}
+      </ConfirmButton>
     </>
   );
 }

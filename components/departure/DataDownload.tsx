@@ -3,6 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
 import { useDataDownload } from '@/lib/hooks/useDeparture';
+import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 
 export function DataDownload() {
@@ -17,6 +18,7 @@ export function DataDownload() {
         variant="outline"
         icon="download-outline"
         label={t('deletion.download')}
+        disabled={!useOnline()}
         loading={download.isPending}
         onPress={() => download.mutate()}
       />

@@ -16,6 +16,7 @@ const GROUPS = {
 } as const;
 
 const LONGEST_PLAIN_LIST = 8;
+const BOOKINGS_NAMED = 5;
 
 function Consequences({ group, lines }: { group: keyof typeof GROUPS; lines: string[] }) {
   const { t } = useText();
@@ -49,8 +50,10 @@ export function DepartureCard({ departure, removesPosts, pickedId, onPick }: Pro
   const counted = (
     kind: 'joinedSessions' | 'registrations' | 'teams' | 'connections' | 'matches' | 'posts',
   ) => (departure[kind] > 0 ? [t(`deletion.counts.${kind}`, { count: departure[kind] })] : []);
+  const unnamed = bookings.length - BOOKINGS_NAMED;
   const cancelled = [
-    ...bookings.map(({ court, start, end }) => `${court} · ${span(start, end)}`),
+    ...bookings.slice(0, BOOKINGS_NAMED).map(({ court, start, end }) => `${court} · ${span(start, end)}`),
+    ...(unnamed > 0 ? [t('deletion.counts.moreBookings', { count: unnamed })] : []),
     ...counted('joinedSessions'),
     ...counted('registrations'),
   ];

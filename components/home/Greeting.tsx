@@ -4,19 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { space, TOUCH_TARGET } from '@/lib/theme';
 
+import { Hello } from './Hello';
+
 export function Greeting() {
   const { t } = useText();
-  const [name] = useMe().user.displayName.split(' ');
   const club = useClub();
   return (
     <View>
-      <Text variant="display" tone="accent" numberOfLines={2}>
-        {t('home.greeting', { name })}
-      </Text>
+      <Hello />
       <Touchable
         aria-label={`${club.name}: ${t('profile.switchClub')}`}
         onPress={() => router.push('/clubs')}

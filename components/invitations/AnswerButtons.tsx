@@ -39,7 +39,11 @@ export function AnswerButtons({ invitation }: { invitation: Invitation }) {
           accessibilityLabel={t('social.invitations.declineFrom', named)}
           disabled={disabled}
           loading={decline.isPending}
-          onPress={() => quickAction(decline.mutateAsync(input))}
+          onPress={() =>
+            quickAction(decline.mutateAsync(input), () =>
+              toast(t('social.invitations.declined', named), 'muted'),
+            )
+          }
         />
         <Button
           compact

@@ -1,7 +1,7 @@
 import { DayField } from '@/components/ui/DayField';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { TimeField } from '@/components/ui/TimeField';
 import { useClubTime } from '@/lib/hooks/useClubTime';
@@ -11,6 +11,8 @@ import { clockOf, dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { placesLeft } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
 import type { Problem } from '@/types/errors';
+
+import { FreeCourtsHint } from './FreeCourtsHint';
 
 export interface Game {
   bookingId?: string;
@@ -71,18 +73,21 @@ export function GameField({
       </Column>
       {proposedAt && (
         <>
-          <DayField
-            label={t('social.invite.day')}
-            value={dayOf(proposedAt, timeZone)}
-            min={today}
-            max={shiftDay(today, bookAheadDays)}
-            onChange={(day) => propose(day, clockOf(proposedAt, timeZone))}
-          />
-          <TimeField
-            label={t('social.invite.time')}
-            value={clockOf(proposedAt, timeZone)}
-            onChange={(time) => propose(dayOf(proposedAt, timeZone), time)}
-          />
+          <Row equal>
+            <DayField
+              label={t('social.invite.day')}
+              value={dayOf(proposedAt, timeZone)}
+              min={today}
+              max={shiftDay(today, bookAheadDays)}
+              onChange={(day) => propose(day, clockOf(proposedAt, timeZone))}
+            />
+            <TimeField
+              label={t('social.invite.time')}
+              value={clockOf(proposedAt, timeZone)}
+              onChange={(time) => propose(dayOf(proposedAt, timeZone), time)}
+            />
+          </Row>
+          <FreeCourtsHint proposedAt={proposedAt} onPick={(start) => onChange({ proposedAt: start })} />
         </>
       )}
     </Field>

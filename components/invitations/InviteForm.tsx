@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FormError } from '@/components/ui/FormError';
 import { leaveSaved } from '@/components/ui/navigation';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { TextField } from '@/components/ui/TextField';
@@ -12,13 +11,12 @@ import { toast } from '@/components/ui/Toast';
 import { haptics } from '@/lib/device/haptics';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useForm } from '@/lib/hooks/useForm';
-import { useInvitations, useSendInvitations } from '@/lib/hooks/useInvitations';
+import { useSendInvitations, useTakenIds } from '@/lib/hooks/useInvitations';
 import { useMe } from '@/lib/hooks/useMe';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
-import { everyoneOn, placesLeft } from '@/lib/rules/openSessions';
+import { placesLeft } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
 import { type Invitation, invitationEndpoints, NOTE_MAX } from '@/types/invitations';
 import { type MatchFormat, matchFormatSchema } from '@/types/matches';
@@ -33,6 +31,9 @@ interface Props {
   kind: Invitation['kind'];
   userIds: string[];
   bookingId?: string;
+  /** A match without a court that more members are invited to. */
+  proposedAt?: string;
+  format?: MatchFormat;
   /** The member's bookings, owned and joined, that have not started. */
   bookings: Booking[];
 }
@@ -41,9 +42,8 @@ export function InviteForm({ bookings, ...start }: Props) {
   const { t } = useText();
   const { today, timeZone } = useClubTime();
   const myId = useMe().user.id;
-  const online = useOnline();
   const send = useSendInvitations();
-  const firstProposal = instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
+  const firstProposal = start.proposedAt ?? instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
 
   const choicesFor = (kind: Invitation['kind']) =>
     bookings.filter(
@@ -62,7 +62,7 @@ export function InviteForm({ bookings, ...start }: Props) {
   const initial: Game & Pick<Props, 'kind' | 'userIds'> & { format: MatchFormat; note: string } = {
     kind: start.kind,
     userIds: start.userIds,
-    format: 'doubles',
+    format: start.format ?? 'doubles',
     note: '',
     ...firstGame(start.kind),
   };
@@ -70,7 +70,7 @@ export function InviteForm({ bookings, ...start }: Props) {
   const { kind, userIds, format, bookingId, proposedAt } = form.values;
   const choices = choicesFor(kind);
   const booking = choices.find(({ id }) => id === bookingId);
-  const invited = useInvitations({ bookingId, status: 'pending' }, bookingId !== undefined).items;
+  const takenIds = useTakenIds(booking, proposedAt);
   const needsSession = kind === 'session' && choices.length === 0;
 
   function setGame(game: Game) {
@@ -90,7 +90,10 @@ export function InviteForm({ bookings, ...start }: Props) {
       leaveSaved(() =>
         start.bookingId && router.canGoBack() && start.userIds.length === 0
           ? router.back()
-          : router.replace({ pathname: '/invitations', params: { box: 'sent', invitationId: items[0]?.id } }),
+          : router.dismissTo({
+              pathname: '/invitations',
+              params: { box: 'sent', invitationId: items[0]?.id },
+            }),
       );
     });
 
@@ -100,16 +103,12 @@ export function InviteForm({ bookings, ...start }: Props) {
       unsaved={form.isDirty}
       footer={
         !needsSession && (
-          <>
-            <FormError problem={form.problem} />
-            <Button
-              icon="paper-plane"
-              label={t('social.invite.send', { count: Math.max(1, userIds.length) })}
-              disabled={!online}
-              loading={form.isSubmitting}
-              onPress={submit}
-            />
-          </>
+          <SaveFooter
+            label={t('social.invite.send', { count: Math.max(1, userIds.length) })}
+            form={form}
+            long
+            onPress={submit}
+          />
         )
       }
     >
@@ -122,10 +121,7 @@ export function InviteForm({ bookings, ...start }: Props) {
           setGame(firstGame(next));
         }}
       />
-      <InviteesField
-        {...form.field('userIds')}
-        takenIds={booking ? [...everyoneOn(booking), ...invited.map(({ to }) => to.id)] : []}
-      />
+      <InviteesField {...form.field('userIds')} takenIds={takenIds} />
       {needsSession ? (
         <EmptyState
           icon="calendar-outline"

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 
 import { MemberPicker } from '@/components/members/MemberPicker';
+import { PersonStrip } from '@/components/members/PersonStrip';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { PersonRow } from '@/components/ui/PersonRow';
-import { useMemberProfile } from '@/lib/hooks/useDirectory';
+import { useDirectory, useMemberProfile } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
 import type { Problem } from '@/types/errors';
 import { INVITEES_MAX } from '@/types/invitations';
 import type { Person } from '@/types/people';
+
+const FACES_SHOWN = 8;
 
 interface Props {
   value: string[];
@@ -20,10 +23,20 @@ interface Props {
 }
 
 export function InviteesField({ value, onChange, problem, takenIds }: Props) {
-  const { t } = useText();
+  const { t, nameOf } = useText();
   const [picking, setPicking] = useState(false);
   const [picked, setPicked] = useState<Person[]>([]);
   const room = INVITEES_MAX - value.length;
+  const excludeIds = [...value, ...takenIds];
+  const familiar = useDirectory({ q: '', order: 'familiar', invitable: true })
+    .items.map(({ user }) => user)
+    .filter(({ id }) => !excludeIds.includes(id))
+    .slice(0, FACES_SHOWN);
+
+  function add(people: Person[]) {
+    setPicked([...picked, ...people]);
+    onChange([...value, ...people.map(({ id }) => id)]);
+  }
 
   return (
     <Field label={t('social.invite.who')} problem={problem}>
@@ -35,6 +48,13 @@ export function InviteesField({ value, onChange, problem, takenIds }: Props) {
           onRemove={() => onChange(value.filter((id) => id !== userId))}
         />
       ))}
+      {room > 0 && familiar.length > 0 && (
+        <PersonStrip
+          people={familiar}
+          labelOf={(person) => t('social.invite.addInvitee', { name: nameOf(person) })}
+          onPress={(person) => add([person])}
+        />
+      )}
       <Button
         compact
         variant="outline"
@@ -48,11 +68,8 @@ export function InviteesField({ value, onChange, problem, takenIds }: Props) {
         visible={picking}
         title={t('social.invite.chooseMembers')}
         max={room}
-        excludeIds={[...value, ...takenIds]}
-        onPick={(members) => {
-          setPicked([...picked, ...members.map(({ user }) => user)]);
-          onChange([...value, ...members.map(({ user }) => user.id)]);
-        }}
+        excludeIds={excludeIds}
+        onPick={(members) => add(members.map(({ user }) => user))}
         onClose={() => setPicking(false)}
       />
     </Field>

@@ -10,12 +10,13 @@ import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { nextStep, type Occasion, statusAt } from '@/lib/rules/invitations';
+import { lacksPlayers, MATCH_PLACES, nextStep, type Occasion, statusAt } from '@/lib/rules/invitations';
 
 import { AnswerButtons } from './AnswerButtons';
 import { CallOffDialog } from './CallOffDialog';
 import { InvitationBadge } from './InvitationBadge';
 import { InviteeRow } from './InviteeRow';
+import { InviteMoreButton } from './InviteMoreButton';
 import { NextStepButton } from './NextStepButton';
 
 /** A game that the member was invited to, or invited others to, with whatever comes next. */
@@ -26,14 +27,16 @@ export function OccasionCard({ occasion: { lead, invitations } }: { occasion: Oc
   const isMine = useMe().user.id === lead.from.id;
   const [callingOff, setCallingOff] = useState(false);
   const status = statusAt(lead, now);
-  const step = nextStep(lead, now);
+  const step = isMine && status === 'pending' && lead.bookingId ? 'seeBooking' : nextStep(lead, now);
+  const needsPlayers = isMine && lacksPlayers(lead, now);
   const needsAnswer = !isMine && status === 'pending';
 
   const actions = needsAnswer ? (
     <AnswerButtons invitation={lead} />
   ) : (
-    step && (
+    (step || needsPlayers) && (
       <Row equal>
+        {needsPlayers && <InviteMoreButton invitation={lead} />}
         {!isMine && step === 'bookCourt' && (
           <Button
             compact
@@ -42,7 +45,7 @@ export function OccasionCard({ occasion: { lead, invitations } }: { occasion: Oc
             onPress={() => setCallingOff(true)}
           />
         )}
-        <NextStepButton invitation={lead} step={step} />
+        {step && <NextStepButton invitation={lead} step={step} />}
       </Row>
     )
   );
@@ -66,6 +69,15 @@ export function OccasionCard({ occasion: { lead, invitations } }: { occasion: Oc
       <FactRow icon="location-outline" text={lead.courtName ?? t('social.invitations.noCourt')} />
       {!isMine && lead.players.length > 1 && (
         <FactRow icon="people-outline" text={lead.players.map(nameOf).join(', ')} />
+      )}
+      {needsPlayers && lead.format && (
+        <FactRow
+          icon="people-outline"
+          text={t('social.invitations.playersIn', {
+            count: lead.players.length,
+            total: MATCH_PLACES[lead.format] + 1,
+          })}
+        />
       )}
       {lead.note !== '' && <FactRow icon="chatbubble-outline" text={lead.note} />}
       {isMine && invitations.map((invitation) => <InviteeRow key={invitation.id} invitation={invitation} />)}

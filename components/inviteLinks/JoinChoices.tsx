@@ -5,18 +5,18 @@ import { Platform } from 'react-native';
 
 import { enterClub, openRequest } from '@/components/clubs/enterClub';
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { startOver } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/Toast';
-import { useFollowInviteLink } from '@/lib/hooks/useInviteLinks';
 import { useAdmission } from '@/lib/hooks/useMe';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
+import { useJoinWish } from '@/store/useJoinWish';
 import type { LinkPreview } from '@/types/inviteLinks';
+
+import { useJoining } from './useJoining';
 
 interface Props {
   token: string;
@@ -29,27 +29,23 @@ export function JoinChoices({ token, link: { clubId, clubName, state } }: Props)
   const admission = useAdmission();
   const online = useOnline();
   const status = useCurrentClub(({ me }) => me?.memberships.find((one) => one.clubId === clubId)?.status);
-  const follow = useFollowInviteLink();
+  const joining = useJoining(token, clubName);
   const next = `/join/${token}`;
 
-  function joined(outcome: { status: string }) {
-    if (outcome.status !== 'active') return;
-    toast(t('social.join.welcome', { club: clubName }));
-    startOver('/');
+  function getIn(pathname: '/sign-up' | '/sign-in') {
+    useJoinWish.setState({ wish: { token, clubName } });
+    router.push({ pathname, params: { next } });
   }
 
   const join = (variant: 'accent' | 'outline', label: string) => (
-    <>
-      <FormError problem={follow.error?.problem} />
-      <Button
-        pill
-        variant={variant}
-        label={label}
-        disabled={!online}
-        loading={follow.isPending}
-        onPress={() => follow.mutate({ token }, { onSuccess: joined })}
-      />
-    </>
+    <Button
+      pill
+      variant={variant}
+      label={label}
+      disabled={!online}
+      loading={joining.isPending}
+      onPress={joining.join}
+    />
   );
   const lead = (message: string) => (
     <Text tone="secondary" center>
@@ -71,7 +67,7 @@ export function JoinChoices({ token, link: { clubId, clubName, state } }: Props)
       <>
         <Notice icon="hourglass-outline" message={t('social.join.pending')} />
         <Button pill label={t('social.join.seeRequest')} onPress={() => openRequest(clubId)} />
-        {state === 'open' && !follow.isSuccess && join('outline', t('social.join.useLink'))}
+        {state === 'open' && join('outline', t('social.join.useLink'))}
       </>
     );
   }
@@ -94,17 +90,8 @@ export function JoinChoices({ token, link: { clubId, clubName, state } }: Props)
       {admission === 'signedOut' ? (
         <>
           {lead(t('social.join.signedOut'))}
-          <Button
-            pill
-            label={t('social.join.signUp')}
-            onPress={() => router.push({ pathname: '/sign-up', params: { next } })}
-          />
-          <Button
-            pill
-            variant="outline"
-            label={t('social.join.signIn')}
-            onPress={() => router.push({ pathname: '/sign-in', params: { next } })}
-          />
+          <Button pill label={t('social.join.signUp')} onPress={() => getIn('/sign-up')} />
+          <Button pill variant="outline" label={t('social.join.signIn')} onPress={() => getIn('/sign-in')} />
         </>
       ) : (
         <>

@@ -14,11 +14,12 @@ export function MemberHeader({ member }: { member: MemberProfile }) {
   return (
     <Column gap="sm" style={styles.header}>
       <Avatar person={member.user} size={96} />
-      <Text variant="title" center role="heading">
+      <Text variant="title" center role="heading" style={styles.name}>
         {nameOf(member.user)}
       </Text>
       <Row wrap style={styles.badges}>
         <Badge label={t(`common.levels.${member.level}`)} />
+        <Badge label={t('social.profile.rating', { rating: member.rating })} icon="podium" />
         {member.role === 'admin' && <Badge label={t('common.admin')} tone="muted" />}
         {member.connected && <Badge label={t('social.connections.connected')} tone="partner" icon="people" />}
       </Row>
@@ -33,5 +34,6 @@ export function MemberHeader({ member }: { member: MemberProfile }) {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center' },
+  name: { alignSelf: 'stretch' },
   badges: { justifyContent: 'center' },
 });

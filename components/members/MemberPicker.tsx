@@ -49,7 +49,7 @@ function OpenPicker({ title, onPick, onClose, max = 1, excludeIds = [], inviting
   function toggle(member: Member) {
     if (max === 1) finish([member]);
     else if (isPicked(member)) setPicked(picked.filter(({ user }) => user.id !== member.user.id));
-    else if (picked.length < max) setPicked([...picked, member]);
+    else setPicked([...picked, member]);
   }
 
   const label = picked.length === 0 ? t('common.choose') : t('social.picker.done', { count: picked.length });
@@ -73,6 +73,7 @@ function OpenPicker({ title, onPick, onClose, max = 1, excludeIds = [], inviting
           <MemberRow
             member={member}
             selected={max > 1 ? isPicked(member) : undefined}
+            disabled={picked.length === max && !isPicked(member)}
             onPress={() => toggle(member)}
             trailing={member.connected && <ConnectedMark />}
           />

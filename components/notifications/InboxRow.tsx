@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionAnswer } from '@/components/connections/ConnectionAnswer';
@@ -16,7 +16,7 @@ import { colors, radius, useAccent } from '@/lib/theme';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { type Notification, type NotificationPrefs, notificationToggles } from '@/types/notifications';
 
-import { openNotification } from './openNotification';
+import { openInboxRow } from './openNotification';
 
 const ICONS: Record<keyof NotificationPrefs, ComponentProps<typeof Icon>['name']> = {
   bookings: 'calendar-outline',
@@ -34,21 +34,29 @@ function answerTo({ id, type, params: { invitationId, actorId } }: Notification)
   return null;
 }
 
-export function InboxRow({ notification }: { notification: Notification }) {
+interface Props {
+  notification: Notification;
+  onUnreadShown: (notificationId: string) => void;
+}
+
+export function InboxRow({ notification, onUnreadShown }: Props) {
   const { t, language } = useText();
   const { accent } = useAccent();
   const { dayTime } = useClubTime(notification.timeZone);
   const hasSeveralClubs = useMe().memberships.filter(({ status }) => status === 'active').length > 1;
-  const { type, names, readAt, createdAt } = notification;
+  const { id, type, names, readAt, createdAt } = notification;
   const { message, data } = alertOf(notification, language);
   const isInCurrentClub = useCurrentClub(({ club }) => club?.id === notification.clubId);
   const isUnread = readAt === null;
+  useEffect(() => {
+    if (isUnread) onUnreadShown(id);
+  }, [id, isUnread, onUnreadShown]);
 
   return (
     <Card
       actions={isInCurrentClub && answerTo(notification)}
       highlight={isUnread ? 'accent' : undefined}
-      onPress={() => void openNotification(data)}
+      onPress={() => void openInboxRow(data)}
     >
       <Row gap="md">
         {names.actor ? (

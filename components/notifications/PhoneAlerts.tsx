@@ -1,8 +1,8 @@
 import { usePhoneAlerts } from '@/lib/hooks/usePhoneAlerts';
 
-import { openNotification } from './openNotification';
+import { openAlert } from './openNotification';
 
 export function PhoneAlerts() {
-  usePhoneAlerts(openNotification);
+  usePhoneAlerts(openAlert);
   return null;
 }

@@ -1,3 +1,4 @@
+import { createURL, openURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 
 import { toast, toastProblem } from '@/components/ui/Toast';
@@ -10,8 +11,10 @@ import { useCurrentClub } from '@/store/useCurrentClub';
 import type { AlertData } from '@/types/devices';
 import type { NotificationType } from '@/types/notifications';
 
+type Path = Extract<Href, string>;
+
 /** Types whose screen is not the one of the booking, match, event, team or post that they name. */
-const FIXED_SCREENS: Partial<Record<NotificationType, Href>> = {
+const FIXED_SCREENS: Partial<Record<NotificationType, Path>> = {
   'membership.requested': '/admin/members?show=requests',
   'membership.approved': '/',
   'membership.promoted': '/admin',
@@ -20,18 +23,15 @@ const FIXED_SCREENS: Partial<Record<NotificationType, Href>> = {
   'team.removed': '/teams',
 };
 
-function screenOf(about: AlertData, timeZone: string): Href {
+function screenOf(about: AlertData, timeZone: string): Path {
   const fixed = FIXED_SCREENS[about.type];
   if (fixed) return fixed;
   if (about.type.startsWith('connection.')) return `/member/${about.actorId}`;
   if (about.type === 'slot.freed' && about.start) {
-    return {
-      pathname: '/courts',
-      params: { date: dayOf(about.start, timeZone), time: clockOf(about.start, timeZone) },
-    };
+    return `/courts?date=${dayOf(about.start, timeZone)}&time=${clockOf(about.start, timeZone)}`;
   }
   if (about.invitationId && about.type !== 'invitation.courtBooked') {
-    return { pathname: '/invitations', params: { invitationId: about.invitationId } };
+    return `/invitations?invitationId=${about.invitationId}`;
   }
   if (about.bookingId) return `/booking/${about.bookingId}`;
   if (about.matchId) return `/match/${about.matchId}`;
@@ -42,8 +42,8 @@ function screenOf(about: AlertData, timeZone: string): Href {
 }
 
 /** Opens a notification's subject in its own club. */
-export async function openNotification(about: AlertData) {
-  if (about.id) markRead(about.id);
+async function openSubject(about: AlertData, open: (path: Path) => unknown) {
+  if (about.id) markRead([about.id]);
   try {
     await switchClub(about.clubId);
   } catch (error) {
@@ -52,5 +52,10 @@ export async function openNotification(about: AlertData) {
   const { club } = useCurrentClub.getState();
   if (club?.id !== about.clubId) return toast(currentText().t('notifications.leftClub'), 'danger');
   // A change of club or role redraws the navigator, which has to happen before it is used.
-  setTimeout(() => router.navigate(screenOf(about, club.timeZone)));
+  setTimeout(() => open(screenOf(about, club.timeZone)));
 }
+
+export const openInboxRow = (about: AlertData) => openSubject(about, router.navigate);
+
+/** An alert that was tapped outside the app comes in as a deep link. */
+export const openAlert = (about: AlertData) => openSubject(about, (path) => openURL(createURL(path)));

@@ -1,11 +1,9 @@
-import { useState } from 'react';
-
 import { openMember } from '@/components/members/MemberRow';
 import { quickAction } from '@/components/members/quickAction';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Text } from '@/components/ui/Text';
@@ -21,14 +19,8 @@ export function ReportCard({ report }: { report: Report }) {
   const disabled = !useOnline();
   const close = useCloseReport();
   const remove = useRemoveReported();
-  const [removing, setRemoving] = useState(false);
   const { about, from, stillMember } = report;
   const closeReport = () => quickAction(close.mutateAsync({ reportId: report.id }));
-
-  function removed() {
-    setRemoving(false);
-    closeReport();
-  }
 
   return (
     <Card
@@ -36,12 +28,12 @@ export function ReportCard({ report }: { report: Report }) {
         !report.closedAt && (
           <Row equal>
             {stillMember && (
-              <Button
+              <ConfirmButton
                 compact
-                variant="dangerLine"
                 label={t('social.reports.remove')}
-                disabled={disabled}
-                onPress={() => setRemoving(true)}
+                title={t('social.reports.removeTitle', { name: nameOf(about) })}
+                message={t('social.reports.removeMessage')}
+                onConfirm={() => remove.mutateAsync({ userId: about.id, status: 'left' }).then(closeReport)}
               />
             )}
             <Button
@@ -65,17 +57,6 @@ export function ReportCard({ report }: { report: Report }) {
       <Text variant="caption" tone="muted">
         {t('social.reports.by', { name: nameOf(from), when: dayTime(report.createdAt) })}
       </Text>
-      <ConfirmDialog
-        danger
-        visible={removing}
-        title={t('social.reports.removeTitle', { name: nameOf(about) })}
-        message={t('social.reports.removeMessage')}
-        confirmLabel={t('social.reports.remove')}
-        loading={remove.isPending}
-        problem={remove.error?.problem}
-        onConfirm={() => remove.mutate({ userId: about.id, status: 'left' }, { onSuccess: removed })}
-        onClose={() => setRemoving(false)}
-      />
     </Card>
   );
 }

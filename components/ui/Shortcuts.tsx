@@ -1,23 +1,40 @@
 import { type Href, router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
 import { cardSurface } from './Card';
+import { CountBubble } from './CountBubble';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Shortcuts({ links }: { links: { icon: IconName; label: string; href: Href }[] }) {
+interface Shortcut {
+  icon: IconName;
+  label: string;
+  href: Href;
+  /** How many things wait there. */
+  count?: number;
+}
+
+export function Shortcuts({ links }: { links: Shortcut[] }) {
   return (
     <Row equal>
-      {links.map(({ icon, label, href }) => (
-        <Touchable key={label} aria-label={label} onPress={() => router.navigate(href)} style={styles.tile}>
+      {links.map(({ icon, label, href, count }) => (
+        <Touchable
+          key={label}
+          aria-label={count ? `${label} (${count})` : label}
+          onPress={() => router.navigate(href)}
+          style={styles.tile}
+        >
           <Icon name={icon} size={24} tone="accent" />
           <Text variant="smallStrong" center>
             {label}
           </Text>
+          <View style={styles.count}>
+            <CountBubble count={count} />
+          </View>
         </Touchable>
       ))}
     </Row>
@@ -33,4 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingHorizontal: space.xs,
   },
+  count: { position: 'absolute', top: space.sm, right: space.sm },
 });

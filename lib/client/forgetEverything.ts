@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 
+import { eraseCachedFiles } from '@/lib/device/cachedFiles';
 import { tokenStorage } from '@/lib/device/tokenStorage';
 import { onSignOut, wipePersonalData } from '@/store/personal';
 import { useSession } from '@/store/useSession';
@@ -7,6 +8,7 @@ import { useSession } from '@/store/useSession';
 import { queryClient } from './queryClient';
 
 onSignOut(tokenStorage.erase);
+onSignOut(eraseCachedFiles);
 onSignOut(() => queryClient.clear());
 onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
 

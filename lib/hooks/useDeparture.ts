@@ -24,17 +24,11 @@ async function downloadMyData() {
 
 export const useDataDownload = () => useMutation({ mutationFn: downloadMyData });
 
-/** `onDeleted` runs even when the screen has gone, since the server may end the sign-in before it replies. */
-export const useDeleteAccount = (onDeleted: () => unknown) =>
-  useWrite(departureEndpoints.deleteAccount, { onSuccess: onDeleted });
+export const useDeleteAccount = () => useWrite(departureEndpoints.deleteAccount);
 
-async function leave({ departure, successorId }: { departure: ClubDeparture; successorId?: string }) {
-  const { clubId, outcome } = departure;
+export async function leaveClub({ clubId, outcome }: ClubDeparture, successorId?: string) {
   if (successorId) await write(memberEndpoints.update, { userId: successorId, role: 'admin' });
   if (outcome === 'closes') await write(clubEndpoints.close, { clubId });
   else await write(clubEndpoints.leave, { clubId });
   await refreshTopics(['me']);
 }
-
-export const useLeaveClub = (onLeft: (departure: ClubDeparture) => unknown) =>
-  useMutation({ mutationFn: leave, onSuccess: (_, { departure }) => onLeft(departure) });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { dayOf } from '@/lib/rules/clubTime';
-import { clashWith } from '@/lib/rules/invitations';
-import { lineUpProblem } from '@/lib/rules/openSessions';
+import { clashWith, isStanding } from '@/lib/rules/invitations';
+import { everyoneOn, lineUpProblem } from '@/lib/rules/openSessions';
+import type { Booking } from '@/types/bookings';
 import type { InputOf } from '@/types/endpoint';
 import { PAGE_MAX } from '@/types/fields';
 import { type Invitation, invitationEndpoints } from '@/types/invitations';
@@ -23,6 +24,15 @@ export const useInvitation = (invitationId: string | undefined) =>
 export function useClash(invitation: Invitation) {
   const day = dayOf(invitation.start, useClub().timeZone);
   return clashWith(invitation, usePagedRead(scheduleEndpoints.list, { from: day, to: day }).items);
+}
+
+/** Who already plays in a booking or a proposed match, or has been asked by the member. */
+export function useTakenIds(booking: Booking | undefined, proposedAt: string | undefined) {
+  const sent = useInvitations({ box: 'sent', view: 'current', limit: PAGE_MAX }).items.filter(isStanding);
+  const asked = sent.filter(({ bookingId, start }) =>
+    bookingId ? bookingId === booking?.id : start === proposedAt,
+  );
+  return [...(booking ? everyoneOn(booking) : []), ...asked.map(({ to }) => to.id)];
 }
 
 /**

@@ -16,4 +16,4 @@ async function reloadMemberships() {
 
 export const useAskToJoin = () => useWrite(clubEndpoints.join, { onSuccess: reloadMemberships });
 
-export const useWithdrawRequest = () => useWrite(clubEndpoints.leave);
+export const useWithdrawRequest = () => useWrite(clubEndpoints.leave, { onSuccess: reloadMemberships });

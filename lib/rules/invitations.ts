@@ -30,6 +30,10 @@ export function nextStep(invitation: Invitation, now: Date): NextStep | null {
   return invitation.bookingId ? 'seeBooking' : 'bookCourt';
 }
 
+/** Whether a match without a court is still on, and has room for its inviter to ask someone else. */
+export const lacksPlayers = ({ bookingId, full, status, start }: Invitation, now: Date) =>
+  bookingId === null && !full && status !== 'withdrawn' && !hasPassed(start, now);
+
 const playingTime = ({ start, end }: { start: string; end: string | null }) => ({
   start,
   end: end && end > start ? end : minutesAfter(start, ASSUMED_MINUTES),
@@ -44,7 +48,22 @@ export const clashWith = (invitation: Invitation, schedule: ScheduleEntry[]) =>
       overlaps(playingTime(entry), playingTime(invitation)),
   );
 
-/** One member's invitations to one game. `lead` stands for them all, and is accepted if any is. */
+const STARTS_OFFERED = 3;
+
+/** The few different starts that are closest to a wanted one, in order of time. */
+export function nearestStarts(starts: string[], wanted: string) {
+  const distance = (start: string) => Math.abs(Date.parse(start) - Date.parse(wanted));
+  return [...new Set(starts)]
+    .sort((one, other) => distance(one) - distance(other))
+    .slice(0, STARTS_OFFERED)
+    .sort();
+}
+
+/** Whether an invitation still counts towards its game. */
+export const isStanding = ({ status }: Pick<Invitation, 'status'>) =>
+  status === 'pending' || status === 'accepted';
+
+/** One member's invitations to one game. `lead` stands for them all, and is the one that got furthest. */
 export interface Occasion {
   key: string;
   lead: Invitation;
@@ -63,7 +82,7 @@ export function byOccasion(invitations: Invitation[]): Occasion[] {
   }
   return [...games].flatMap(([key, invitees]) => {
     const latest = [...invitees.values()];
-    const lead = latest.find(({ status }) => status === 'accepted') ?? latest[0];
+    const lead = latest.find(({ status }) => status === 'accepted') ?? latest.find(isStanding) ?? latest[0];
     return lead ? [{ key, lead, invitations: latest }] : [];
   });
 }

@@ -85,8 +85,7 @@ test('a new address signs in with a pasted code and is asked for a name', async 
   await button(page, 'Send the code').click();
   await expect(field(page, 'Code')).toBeVisible();
 
-  await field(page, 'Code').fill(lastCode(server).replace(/^.../, '$& '));
-  await button(page, 'Sign in').click();
+  await field(page, 'Code').fill(lastCode(server).replace(/^.../, 'Your code is $& '));
   await field(page, 'Name').fill('Cleo');
   await button(page, 'Create account').click();
   await expect(page.getByText('Hi, Cleo')).toBeVisible();
@@ -104,7 +103,6 @@ test('a first code sign-in says that the password was dropped, then goes on to t
   await button(page, 'Send the code').click();
   await expect(field(page, 'Code')).toBeVisible();
   await field(page, 'Code').fill(lastCode(server));
-  await button(page, 'Sign in').click();
 
   await expect(page.getByText(/The password set before that was removed/)).toBeVisible();
   await field(page, 'New password').fill('a new password');
@@ -132,6 +130,7 @@ test('a revoked sign-in returns to sign-in and then to the same screen; signing 
   await expect(page).toHaveURL('/settings');
 
   await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page).toHaveURL('/sign-in');
   await signIn(page, ana.email);
   await expect(page.getByText('Hi, Ana')).toBeVisible();

@@ -9,7 +9,7 @@ async function confirmDeletion(page) {
   await page.getByRole('switch', { name: 'I understand that this cannot be undone' }).click();
   await button(page, 'Delete my account').click();
   await button(page, 'Delete for good').click();
-  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your account has been deleted' })).toBeVisible();
 }
 
 test('acceptance 12: a member signs in on the web, takes their data and becomes a former member', async ({
@@ -32,6 +32,8 @@ test('acceptance 12: a member signs in on the web, takes their data and becomes 
   expect((await download).suggestedFilename()).toBe('my-data.json');
 
   await confirmDeletion(page);
+  await button(page, 'Done').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
   await expect(page).toHaveURL(/\/sign-in$/);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(ana.id);
 
@@ -52,6 +54,7 @@ test('a last admin picks a successor and removes their posts', async ({ server, 
   await page.getByRole('switch', { name: 'Remove my posts' }).click();
   await confirmDeletion(page);
 
+  await expect(page.getByText(`Carla now runs ${club.name}.`)).toBeVisible();
   expect((await carla.must('GET', '/me')).memberships).toMatchObject([{ role: 'admin' }]);
   expect((await carla.must('GET', '/news')).items).toEqual([]);
 });

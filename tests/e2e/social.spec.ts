@@ -24,12 +24,11 @@ test('three members go from a club link opened signed out to a confirmed match',
   await field(nina, 'E-mail').fill('nina@example.com');
   await field(nina, 'Password').fill(PASSWORD);
   await button(nina, 'Create account').click();
-  await button(nina, 'Join the club').click();
-  await expect(text(nina, /You have asked to join/)).toBeVisible();
+  await expect(text(nina, 'Waiting for approval')).toBeVisible();
 
   await adminPage.goto('/admin/members?show=requests');
   await button(adminPage, /^Approve/).click();
-  await button(nina, 'Open the club').click();
+  await expect(text(nina, 'Hi, Nina')).toBeVisible();
 
   const ben = await openApp(members[0], '/');
   await nina.goto('/connections');

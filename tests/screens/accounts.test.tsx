@@ -25,6 +25,39 @@ test('sign-in shows problems in the chosen language, keeps the form and then ope
   await waitFor(() => expect(app.getPathname()).toBe('/settings/notifications'));
 });
 
+const lastCode = async () => (await server.mails()).at(-1).text.match(/\b\d{6}\b/)[0];
+
+test('a forgotten password is replaced after a code, with fields that the phone can fill in', async () => {
+  const vera = await server.signUp('Vera');
+  const app = await openApp(null);
+  const autofill = async (label: string) => (await screen.findByLabelText(label)).props.autoComplete;
+  expect([await autofill('E-mail'), await autofill('Password')]).toEqual(['email', 'current-password']);
+
+  await type('E-mail', ` ${vera.email.toUpperCase()} `);
+  await press('Forgot your password?');
+  await press('Send the code');
+  expect(await autofill('Code')).toBe('one-time-code');
+  await type('Code', `${(await lastCode()).replace(/^.../, '$&\u00a0')}\n`);
+  expect(await autofill('New password')).toBe('new-password');
+  await type('New password', 'a new password');
+  await press('Save');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/clubs'));
+  await vera.must('POST', '/auth/login', { email: vera.email, password: 'a new password' });
+});
+
+test('a club link pasted into the search opens, and one approved in advance leads to Home', async () => {
+  const { admin } = await server.foundClub();
+  const { token } = await admin.must('POST', '/invite-links', { approves: true });
+  const app = await openApp(await server.signUp('Vera'));
+
+  await type('Club name or invite link', `Come! https://club.example/join/${token.toUpperCase()}.`);
+  await press('Join the club');
+
+  await screen.findByText(/^Welcome to/);
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+});
+
 test('a visitor finds a club without its accents, withdraws, asks again and hears of the rejection', async () => {
   const admin = await server.signUp('Admin');
   await admin.must('POST', '/clubs', { name: 'Beach Köln', timeZone: 'Europe/Berlin' });
@@ -35,7 +68,7 @@ test('a visitor finds a club without its accents, withdraws, asks again and hear
   const app = await openApp(bruno, '/ranking');
 
   await screen.findByText('Playa Sur');
-  await type('Search by club name', 'koln');
+  await type('Club name or invite link', 'koln');
   await waitFor(() => expect(screen.queryByText('Playa Sur')).toBeNull());
   await press('Ask to join: Beach Köln');
   await press('Withdraw request');

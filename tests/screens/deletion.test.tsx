@@ -1,10 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
+import { SHARED_FILES_FOLDER } from '@/lib/device/cachedFiles';
 import { tokenStorage } from '@/lib/device/tokenStorage';
 
 import { book, on } from '../support/courtClub';
 import { playMatch } from '../support/matches';
 import { fireEvent, localPush, openApp, screen, server, waitFor } from './support';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const press = async (name: string) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -29,8 +34,16 @@ test('acceptance 12: deletion cancels the booking, keeps the match and leaves no
   await waitFor(() => expect(localPush.scheduled).toHaveLength(1));
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 
+  const download = new File(Paths.cache, SHARED_FILES_FOLDER, 'my-data.json');
+  await press('Download my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(download.uri, expect.anything()));
+  expect(await download.text()).toContain(ana.email);
+
   await deleteAccount();
 
+  screen.getByText('1 booking is cancelled, and its court is free again.');
+  screen.getByText('1 match stays, under “Former member”.');
+  expect(download.exists).toBe(false);
   await waitFor(() => expect(app.getPathnameWithParams()).toBe('/sign-in'));
   expect(await stored()).not.toMatch(new RegExp([ana.id, ana.email, club.id].join('|')));
   expect([await tokenStorage.read(), localPush.scheduled]).toEqual([null, []]);
@@ -49,7 +62,7 @@ test('the last admin hands over to the proposed member and leaves', async () => 
   const { admin, members } = await server.foundClub(['Ana']);
   const app = await openApp(admin, '/leave-club');
   await press('Leave this club');
-  await screen.findByText('Ana becomes admin.');
+  await screen.findByText(/^Ana becomes admin of/);
   await press('Leave');
   await screen.findByText(/^You have left/);
   await waitFor(() => expect(app.getPathname()).toBe('/clubs'));

@@ -80,12 +80,19 @@ describe('notifications', () => {
     const other = await server.foundClub([], { name: 'B second club', courts: 1 });
     const ana = await server.addMember(other, members[0]);
     const booking = await book(ana, on(other.courts[0], 18));
+    // As the phone does, hand a link in the app's own scheme back to the app.
+    const linking = require('expo-linking');
+    const listen = jest.spyOn(linking, 'addEventListener');
+    const openURL = jest
+      .spyOn(linking, 'openURL')
+      .mockImplementation(async (url) => (listen.mock.lastCall[1] as any)({ url }));
     const app = await openApp(ana);
 
     await waitFor(() => expect(localPush.scheduled).toHaveLength(1));
     localPush.fire({ data: localPush.scheduled[0].data, isOpened: true });
     await waitFor(() => expect(app.getPathname()).toBe(`/booking/${booking.id}`));
     expect(await AsyncStorage.getItem('personal.club')).toContain(other.club.id);
+    expect(openURL.mock.calls).toEqual([[linking.createURL(`/booking/${booking.id}`)]]);
   });
 
   test('the phone schedules its own reminders, drops a cancelled one, and never alerts twice', async () => {

@@ -1,4 +1,4 @@
-import { book, on, openSession } from '../support/courtClub';
+import { berlinTime, book, on, openSession } from '../support/courtClub';
 import { inviteTo, statusOf } from '../support/social';
 import { fireEvent, openApp, screen, server, waitFor } from './support';
 
@@ -49,4 +49,44 @@ test('Home warns of a clash and answers an invitation in one tap', async () => {
 
   await waitFor(() => expect(screen.queryByText('Invited you')).toBeNull());
   expect(await statusOf(ana, invitation)).toBe('accepted');
+});
+
+test('a declined match takes another player, and a proposed time is checked against the courts', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben', 'Cleo'], { courts: 1 });
+  const [ana, ben, cleo] = members;
+  await book(cleo, on(courts[0], 18, 20));
+  await openApp(ana, '/invite');
+
+  await press('Add Ben to the invitation');
+  await screen.findByText(/^No court can be booked from then/);
+  await press('20:00');
+  await screen.findByText(/^1 court is free then/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Singles' }));
+  await press('Send invitation');
+  await screen.findByText('No answer yet');
+  const [first] = (await ben.must('GET', '/invitations')).items;
+  await ben.must('POST', `/invitations/${first.id}/decline`);
+  await screen.findByText('Declined');
+
+  await press('Invite more');
+  await press('Add Cleo to the invitation');
+  await press('Send invitation');
+  await screen.findByText('No answer yet');
+  expect((await cleo.must('GET', '/invitations')).items).toMatchObject([
+    { start: berlinTime(20), format: 'singles' },
+  ]);
+});
+
+test('notifications stand out while the inbox is open, and are read once it closes', async () => {
+  const [ana] = (await server.foundClub(['Ana'])).members;
+  const unread = async () => (await ana.must('GET', '/notifications/unread')).count;
+  await openApp(ana, '/');
+
+  await press('Notifications, 1 unread');
+  await screen.findByLabelText('Unread');
+  expect(await unread()).toBe(1);
+  await press('Back');
+
+  await screen.findByRole('button', { name: 'Notifications' });
+  expect(await unread()).toBe(0);
 });

@@ -38,11 +38,12 @@ export const deletion = {
       one: '1 news post',
       other: '%{count} news posts',
     },
+    moreBookings: { one: '1 more booking', other: '%{count} more bookings' },
   },
   closes: 'You are its only member, so the club closes and all its data is erased.',
   successor: 'New admin',
   successorHint: 'You are the last admin, so another member takes over.',
-  takesOver: '%{name} becomes admin.',
+  takesOver: '%{name} becomes admin of %{club}.',
   removePosts: 'Remove my posts',
   removePostsHint: 'Otherwise any news that you wrote stays with the club.',
   understood: 'I understand that this cannot be undone',
@@ -52,7 +53,7 @@ export const deletion = {
   deleted: 'Your account has been deleted',
   leave: {
     intro:
-      'You keep your account and any other clubs. Your matches stay in this club’s history, under your name.',
+      'You keep your account and any other clubs. Your matches stay under your name, and your rating waits for you if you come back.',
     start: 'Leave this club',
     question: 'Leave %{club}?',
     warning: 'Your future bookings are cancelled now. To come back, you have to join again.',
@@ -67,4 +68,19 @@ export const deletion = {
     confirm: 'Close for good',
     done: '%{club} is closed',
   },
+  farewell: {
+    erased: 'Your details are erased, from the server and from this device.',
+    cancelled: {
+      one: '1 booking is cancelled, and its court is free again.',
+      other: '%{count} bookings are cancelled, and their courts are free again.',
+    },
+    handedOver: '%{name} now runs %{club}.',
+    closed: '%{club} is closed.',
+    kept: {
+      one: '1 match stays, under “Former member”.',
+      other: '%{count} matches stay, under “Former member”.',
+    },
+    thanks: 'Thanks for playing. You can sign up again with the same address, and start afresh.',
+  },
+  myData: 'Your data',
 };

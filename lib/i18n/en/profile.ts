@@ -20,7 +20,7 @@ export const profile = {
   connectionsOnly: 'Invitations from connections only',
   connectionsOnlyHint: 'Others can still ask to connect',
   blocked: 'Blocked members',
-  about: 'About',
+  about: 'Your data and the terms',
   notifications: {
     title: 'Notifications',
     intro:

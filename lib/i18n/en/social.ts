@@ -11,7 +11,7 @@ export const social = {
   },
   suggestions: {
     title: 'Players for you',
-    playedTogether: { one: 'Played together once', other: 'Played together %{count} times' },
+    playedTogether: { one: '1 game together', other: '%{count} games together' },
     mutualConnections: { one: '1 mutual connection', other: '%{count} mutual connections' },
     closeRating: 'Rating close to yours',
   },
@@ -40,6 +40,7 @@ export const social = {
       sent: 'No requests waiting',
     },
     emptyMessage: 'Connections come first when you pick players, and you hear when they open a session.',
+    invite: 'Invite %{name} to a match',
   },
   profile: {
     title: 'Member',
@@ -51,6 +52,7 @@ export const social = {
     youBlocked: 'You blocked this member.',
     goneTitle: 'No longer in the club',
     goneMessage: 'This person is not a member any more. Their matches stay in the history.',
+    rating: 'Rating %{rating}',
   },
   invitations: {
     title: 'Invitations',
@@ -88,6 +90,9 @@ export const social = {
     empty: { received: 'No invitations for you', sent: 'No invitations sent' },
     emptyMessage: 'Pick some members and a time, and get a game going.',
     new: 'New invitation',
+    inviteMore: 'Invite more',
+    playersIn: 'Players: %{count} of %{total}',
+    declined: 'You declined. %{name} is told',
   },
   invite: {
     title: 'Invite to play',
@@ -116,6 +121,13 @@ export const social = {
     notePlaceholder: 'Bring a ball!',
     send: { one: 'Send invitation', other: 'Send %{count} invitations' },
     sent: { one: 'Invitation sent', other: '%{count} invitations sent' },
+    courtsFree: {
+      one: '1 court is free then. It is not held until you book it.',
+      other: '%{count} courts are free then. None is held until you book it.',
+    },
+    noCourtThen: 'No court can be booked from then. These times are free:',
+    noCourtThatDay: 'No court is free that day.',
+    addInvitee: 'Add %{name} to the invitation',
   },
   links: {
     title: 'Invite to the club',
@@ -147,7 +159,7 @@ export const social = {
   join: {
     title: 'Club invite',
     invitedTo: 'You are invited to',
-    signedOut: 'Create an account or sign in, and you come straight back here.',
+    signedOut: 'Book courts, find players and climb the ladder. Create an account or sign in to join.',
     signUp: 'Create an account',
     signIn: 'Sign in',
     openApp: 'Open in the phone app',
@@ -181,6 +193,7 @@ export const social = {
     reportOnlyAdmin: 'If this member is the only admin, they are the one who reads it.',
     sendReport: 'Send report',
     reported: 'Report sent to the admins',
+    unblocked: '%{name} is no longer blocked',
   },
   reports: {
     title: 'Reports',

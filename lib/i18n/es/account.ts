@@ -17,7 +17,7 @@ export const account: typeof english = {
   signIn: 'Iniciar sesión',
   signUp: 'Registrarse',
   signOut: 'Cerrar sesión',
-  or: '¿La olvidaste o es tu primera vez?',
+  or: 'o',
   useCode: 'Recibir un código',
   signInEnded: 'Tu sesión ha terminado. Vuelve a iniciarla para continuar.',
   signInToDelete: 'Para eliminar tu cuenta, primero inicia sesión con tu contraseña o con un código.',
@@ -32,7 +32,7 @@ export const account: typeof english = {
   code: {
     title: 'Código de un solo uso',
     intro:
-      'Te enviamos 6 dígitos por correo, sin necesidad de contraseña. También sirve para crear una cuenta o si la has olvidado.',
+      'Te enviamos 6 dígitos por correo, sin necesidad de contraseña. También sirve para crear una cuenta.',
     send: 'Enviar el código',
     label: 'Código',
     sentTo: 'Escribe los 6 dígitos enviados a %{email}. Valen durante 10 minutos.',
@@ -40,14 +40,14 @@ export const account: typeof english = {
     resent: 'Te hemos enviado otro código',
     otherAddress: 'Usar otra dirección',
     newHere: 'Esta dirección es nueva. Añade tu nombre para crear la cuenta.',
+    resetIntro: 'Te enviamos 6 dígitos por correo. Escríbelos y elige una contraseña nueva.',
   },
   clubs: {
     title: 'Clubes',
-    welcome: 'Hola, %{name}',
     intro: 'Pide unirte a tu club, o créalo si aún no está.',
     mine: 'Tus clubes',
     find: 'Buscar un club',
-    search: 'Buscar por nombre del club',
+    search: 'Nombre del club o enlace',
     ask: 'Pedir unirme',
     create: 'Crear club',
     none: 'Aún no hay clubes',
@@ -88,6 +88,10 @@ export const account: typeof english = {
     withdrawMessage: 'Podrás volver a pedírselo a %{club} más adelante.',
     withdrawConfirm: 'Retirar',
   },
+  forgotPassword: '¿Has olvidado la contraseña?',
+  signOutQuestion: '¿Cerrar sesión?',
+  signOutMessage: 'Este dispositivo no recibirá recordatorios hasta que vuelvas a entrar como %{email}.',
+  signUpToJoin: 'Crea tu cuenta para unirte a %{club}.',
 };
 
 export const accountErrors: typeof englishErrors = {

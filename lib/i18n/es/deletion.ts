@@ -40,11 +40,12 @@ export const deletion: typeof english = {
       one: '1 noticia',
       other: '%{count} noticias',
     },
+    moreBookings: { one: '1 reserva más', other: '%{count} reservas más' },
   },
   closes: 'No hay más miembros, así que el club se cierra y se borran todos sus datos.',
   successor: 'Quién administrará el club',
   successorHint: 'Nadie más administra el club, así que otra persona toma el relevo.',
-  takesOver: '%{name} pasa a ser admin.',
+  takesOver: '%{name} pasa a ser admin de %{club}.',
   removePosts: 'Eliminar mis noticias',
   removePostsHint: 'Si no, las noticias que hayas escrito se quedan en el club.',
   understood: 'Entiendo que no se puede deshacer',
@@ -54,7 +55,7 @@ export const deletion: typeof english = {
   deleted: 'Tu cuenta se ha eliminado',
   leave: {
     intro:
-      'Conservas tu cuenta y tus otros clubes. Tus partidos siguen en el historial de este club, con tu nombre.',
+      'Conservas tu cuenta y tus otros clubes. Tus partidos siguen con tu nombre, y si vuelves recuperas tu puntuación.',
     start: 'Salir de este club',
     question: '¿Salir de %{club}?',
     warning: 'Tus próximas reservas se cancelan ahora. Para volver, tendrás que unirte de nuevo.',
@@ -69,4 +70,19 @@ export const deletion: typeof english = {
     confirm: 'Cerrar para siempre',
     done: '%{club} se ha cerrado',
   },
+  farewell: {
+    erased: 'Tus datos se han borrado del servidor y de este dispositivo.',
+    cancelled: {
+      one: 'Se ha cancelado 1 reserva y la pista vuelve a estar libre.',
+      other: 'Se han cancelado %{count} reservas y las pistas vuelven a estar libres.',
+    },
+    handedOver: '%{name} administra ahora %{club}.',
+    closed: '%{club} se ha cerrado.',
+    kept: {
+      one: 'Queda 1 partido, como «Antiguo miembro».',
+      other: 'Quedan %{count} partidos, como «Antiguo miembro».',
+    },
+    thanks: 'Gracias por jugar. Puedes volver a registrarte con la misma dirección y empezar de cero.',
+  },
+  myData: 'Tus datos',
 };

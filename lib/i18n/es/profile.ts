@@ -22,7 +22,7 @@ export const profile: typeof english = {
   connectionsOnly: 'Invitaciones solo de contactos',
   connectionsOnlyHint: 'Los demás aún pueden pedirte conectar',
   blocked: 'Miembros bloqueados',
-  about: 'Información',
+  about: 'Tus datos y las condiciones',
   notifications: {
     title: 'Notificaciones',
     intro:

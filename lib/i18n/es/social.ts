@@ -15,7 +15,7 @@ export const social: typeof english = {
   },
   suggestions: {
     title: 'Gente para jugar',
-    playedTogether: { one: 'Habéis jugado una vez', other: 'Habéis jugado %{count} veces' },
+    playedTogether: { one: '1 partido en común', other: '%{count} partidos en común' },
     mutualConnections: { one: '1 contacto en común', other: '%{count} contactos en común' },
     closeRating: 'Puntuación parecida a la tuya',
   },
@@ -44,6 +44,7 @@ export const social: typeof english = {
       sent: 'Nada en espera',
     },
     emptyMessage: 'Tus contactos salen primero al elegir con quién jugar, y te avisamos si abren una sesión.',
+    invite: 'Invitar a %{name} a un partido',
   },
   profile: {
     title: 'Miembro',
@@ -55,6 +56,7 @@ export const social: typeof english = {
     youBlocked: 'Has bloqueado a esta persona.',
     goneTitle: 'Ya no está en el club',
     goneMessage: 'Esta persona ya no es miembro. Sus partidos siguen en el historial.',
+    rating: '%{rating} puntos',
   },
   invitations: {
     title: 'Invitaciones',
@@ -92,6 +94,9 @@ export const social: typeof english = {
     empty: { received: 'No tienes invitaciones', sent: 'No has enviado ninguna' },
     emptyMessage: 'Elige con quién y cuándo, y monta un partido.',
     new: 'Nueva invitación',
+    inviteMore: 'Invitar a más',
+    playersIn: 'Plazas cubiertas: %{count} de %{total}',
+    declined: 'Has dicho que no. Avisamos a %{name}',
   },
   invite: {
     title: 'Invitar a jugar',
@@ -120,6 +125,13 @@ export const social: typeof english = {
     notePlaceholder: '¡Trae un balón!',
     send: { one: 'Enviar invitación', other: 'Enviar %{count} invitaciones' },
     sent: { one: 'Invitación enviada', other: '%{count} invitaciones enviadas' },
+    courtsFree: {
+      one: 'Hay 1 pista libre a esa hora. No se guarda hasta que la reserves.',
+      other: 'Hay %{count} pistas libres a esa hora. No se guardan hasta que reserves.',
+    },
+    noCourtThen: 'No se puede reservar pista a esa hora. Estas están libres:',
+    noCourtThatDay: 'No hay pistas libres ese día.',
+    addInvitee: 'Añadir a %{name} a la invitación',
   },
   links: {
     title: 'Invitar al club',
@@ -151,7 +163,8 @@ export const social: typeof english = {
   join: {
     title: 'Invitación al club',
     invitedTo: 'Te invitan a',
-    signedOut: 'Crea una cuenta o inicia sesión, y vuelves directamente aquí.',
+    signedOut:
+      'Reserva pista, encuentra con quién jugar y sube en el ranking. Crea una cuenta o inicia sesión para unirte.',
     signUp: 'Crear una cuenta',
     signIn: 'Iniciar sesión',
     openApp: 'Abrir en la app del móvil',
@@ -185,6 +198,7 @@ export const social: typeof english = {
     reportOnlyAdmin: 'Si el club no tiene más admins, lo leerá esta persona.',
     sendReport: 'Enviar denuncia',
     reported: 'Denuncia enviada a los admins',
+    unblocked: 'Has desbloqueado a %{name}',
   },
   reports: {
     title: 'Denuncias',

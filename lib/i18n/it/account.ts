@@ -17,7 +17,7 @@ export const account: typeof english = {
   signIn: 'Accedi',
   signUp: 'Registrati',
   signOut: 'Esci',
-  or: 'Dimenticata, o è la prima volta?',
+  or: 'oppure',
   useCode: 'Ricevi un codice',
   signInEnded: 'La sessione è terminata. Accedi di nuovo per continuare.',
   signInToDelete: 'Per eliminare l’account, prima accedi con la password o con un codice.',
@@ -31,8 +31,7 @@ export const account: typeof english = {
   deleteAccount: 'Elimina il mio account',
   code: {
     title: 'Codice monouso',
-    intro:
-      'Ti mandiamo 6 cifre via e-mail, senza bisogno di password. Vale anche per un nuovo account o se l’hai dimenticata.',
+    intro: 'Ti mandiamo 6 cifre via e-mail, senza bisogno di password. Vale anche per un nuovo account.',
     send: 'Invia il codice',
     label: 'Codice',
     sentTo: 'Inserisci le 6 cifre inviate a %{email}. Valgono 10 minuti.',
@@ -40,14 +39,14 @@ export const account: typeof english = {
     resent: 'Un nuovo codice è in arrivo',
     otherAddress: 'Usa un altro indirizzo',
     newHere: 'Questo indirizzo è nuovo. Aggiungi il tuo nome per creare l’account.',
+    resetIntro: 'Ti mandiamo 6 cifre via e-mail. Inseriscile, poi scegli una nuova password.',
   },
   clubs: {
     title: 'Club',
-    welcome: 'Ciao, %{name}',
     intro: 'Chiedi di entrare nel tuo club, o crealo se non c’è ancora.',
     mine: 'I tuoi club',
     find: 'Trova un club',
-    search: 'Cerca per nome del club',
+    search: 'Nome del club o link di invito',
     ask: 'Chiedi di entrare',
     create: 'Crea club',
     none: 'Ancora nessun club',
@@ -89,6 +88,10 @@ export const account: typeof english = {
     withdrawMessage: 'Potrai chiedere di nuovo a %{club} più avanti.',
     withdrawConfirm: 'Ritira',
   },
+  forgotPassword: 'Password dimenticata?',
+  signOutQuestion: 'Uscire?',
+  signOutMessage: 'Questo dispositivo non riceverà promemoria finché non accedi di nuovo come %{email}.',
+  signUpToJoin: 'Crea il tuo account per entrare in %{club}.',
 };
 
 export const accountErrors: typeof englishErrors = {

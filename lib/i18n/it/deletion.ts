@@ -40,11 +40,12 @@ export const deletion: typeof english = {
       one: '1 notizia',
       other: '%{count} notizie',
     },
+    moreBookings: { one: 'Un’altra prenotazione', other: 'Altre %{count} prenotazioni' },
   },
   closes: 'Non ci sono altri membri, quindi il club chiude e tutti i suoi dati vengono cancellati.',
   successor: 'Chi amministrerà il club',
   successorHint: 'Nessun altro amministra il club, quindi subentra un’altra persona.',
-  takesOver: '%{name} diventa admin.',
+  takesOver: '%{name} diventa admin di %{club}.',
   removePosts: 'Rimuovi le mie notizie',
   removePostsHint: 'Altrimenti le notizie che hai scritto restano al club.',
   understood: 'Ho capito che non si può annullare',
@@ -54,7 +55,7 @@ export const deletion: typeof english = {
   deleted: 'Il tuo account è stato eliminato',
   leave: {
     intro:
-      'Mantieni l’account e gli altri club. Le tue partite restano nello storico di questo club, con il tuo nome.',
+      'Mantieni l’account e gli altri club. Le tue partite restano con il tuo nome, e se torni ritrovi il tuo punteggio.',
     start: 'Lascia questo club',
     question: 'Lasciare %{club}?',
     warning: 'Le tue prossime prenotazioni vengono annullate ora. Per tornare dovrai iscriverti di nuovo.',
@@ -69,4 +70,16 @@ export const deletion: typeof english = {
     confirm: 'Chiudi per sempre',
     done: '%{club} è stato chiuso',
   },
+  farewell: {
+    erased: 'I tuoi dati sono stati cancellati dal server e da questo dispositivo.',
+    cancelled: {
+      one: '1 prenotazione è annullata e il campo è di nuovo libero.',
+      other: '%{count} prenotazioni sono annullate e i campi sono di nuovo liberi.',
+    },
+    handedOver: 'Ora %{name} amministra %{club}.',
+    closed: '%{club} è stato chiuso.',
+    kept: { one: 'Resta 1 partita, come «Ex membro».', other: 'Restano %{count} partite, come «Ex membro».' },
+    thanks: 'Grazie per aver giocato. Puoi registrarti di nuovo con lo stesso indirizzo e ripartire da zero.',
+  },
+  myData: 'I tuoi dati',
 };

@@ -22,7 +22,7 @@ export const profile: typeof english = {
   connectionsOnly: 'Inviti solo dai contatti',
   connectionsOnlyHint: 'Gli altri possono comunque chiederti il contatto',
   blocked: 'Membri bloccati',
-  about: 'Informazioni',
+  about: 'I tuoi dati e i termini',
   notifications: {
     title: 'Notifiche',
     intro:

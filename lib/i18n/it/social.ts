@@ -15,7 +15,7 @@ export const social: typeof english = {
   },
   suggestions: {
     title: 'Persone con cui giocare',
-    playedTogether: { one: 'Avete giocato una volta', other: 'Avete giocato %{count} volte' },
+    playedTogether: { one: '1 partita insieme', other: '%{count} partite insieme' },
     mutualConnections: { one: '1 contatto in comune', other: '%{count} contatti in comune' },
     closeRating: 'Punteggio simile al tuo',
   },
@@ -45,6 +45,7 @@ export const social: typeof english = {
     },
     emptyMessage:
       'I tuoi contatti compaiono per primi quando scegli con chi giocare, e ti avvisiamo se aprono una sessione.',
+    invite: 'Invita %{name} a una partita',
   },
   profile: {
     title: 'Membro',
@@ -56,6 +57,7 @@ export const social: typeof english = {
     youBlocked: 'Hai bloccato questa persona.',
     goneTitle: 'Non è più nel club',
     goneMessage: 'Questa persona non è più membro. Le sue partite restano nello storico.',
+    rating: '%{rating} punti',
   },
   invitations: {
     title: 'Inviti',
@@ -93,6 +95,9 @@ export const social: typeof english = {
     empty: { received: 'Nessun invito per te', sent: 'Nessun invito inviato' },
     emptyMessage: 'Scegli con chi e quando, e organizza una partita.',
     new: 'Nuovo invito',
+    inviteMore: 'Invita altri',
+    playersIn: 'Posti presi: %{count} su %{total}',
+    declined: 'Hai rifiutato. Avvisiamo %{name}',
   },
   invite: {
     title: 'Invita a giocare',
@@ -121,6 +126,13 @@ export const social: typeof english = {
     notePlaceholder: 'Porta un pallone!',
     send: { one: 'Manda l’invito', other: 'Manda %{count} inviti' },
     sent: { one: 'Invito mandato', other: '%{count} inviti mandati' },
+    courtsFree: {
+      one: 'C’è 1 campo libero a quell’ora. Non è tuo finché non lo prenoti.',
+      other: 'Ci sono %{count} campi liberi a quell’ora. Nessuno è tuo finché non prenoti.',
+    },
+    noCourtThen: 'Nessun campo è prenotabile a quell’ora. Questi orari sono liberi:',
+    noCourtThatDay: 'Nessun campo è libero quel giorno.',
+    addInvitee: 'Aggiungi %{name} all’invito',
   },
   links: {
     title: 'Invita nel club',
@@ -152,7 +164,8 @@ export const social: typeof english = {
   join: {
     title: 'Invito al club',
     invitedTo: 'Hai un invito per',
-    signedOut: 'Crea un account o accedi, poi torni subito qui.',
+    signedOut:
+      'Prenota i campi, trova con chi giocare e sali in classifica. Crea un account o accedi per entrare.',
     signUp: 'Crea un account',
     signIn: 'Accedi',
     openApp: 'Apri nell’app del telefono',
@@ -186,6 +199,7 @@ export const social: typeof english = {
     reportOnlyAdmin: 'Se il club non ha altri admin, la leggerà questa persona.',
     sendReport: 'Invia segnalazione',
     reported: 'Segnalazione inviata agli admin',
+    unblocked: 'Hai sbloccato %{name}',
   },
   reports: {
     title: 'Segnalazioni',
