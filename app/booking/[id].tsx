@@ -1,11 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useBooking } from '@/lib/hooks/useBookings';
+import { useBooking, useLinkedClub } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
@@ -14,7 +15,8 @@ import { bookingStep } from '@/lib/rules/bookingSteps';
 export default function BookingScreen() {
   const { t } = useText();
   const { id, clubId } = useLocalSearchParams<{ id: string; clubId?: string }>();
-  const query = useBooking(id, clubId);
+  const { isOutsider } = useLinkedClub(clubId);
+  const query = useBooking(id);
   const userId = useMe().user.id;
   const now = useNow();
   const booking = query.data;
@@ -26,9 +28,18 @@ export default function BookingScreen() {
       onRefresh={query.refetch}
       footer={booking && step && step !== 'cancel' && <BookingStepButton booking={booking} step={step} />}
     >
-      <QueryView query={query} skeleton={<Skeleton count={2} />}>
-        {(detail) => <BookingOverview booking={detail} />}
-      </QueryView>
+      {isOutsider && !booking ? (
+        <EmptyState
+          icon="shield-outline"
+          title={t('booking.detail.otherClub')}
+          message={t('booking.detail.otherClubMessage')}
+          action={{ label: t('booking.detail.findClub'), onPress: () => router.push('/clubs') }}
+        />
+      ) : (
+        <QueryView query={query} skeleton={<Skeleton count={2} />}>
+          {(detail) => <BookingOverview booking={detail} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { BookingFacts } from './BookingFacts';
 import { BookingTerms } from './BookingTerms';
 import { CourtTimeHead } from './CourtTimeHead';
 import { DurationChips } from './DurationChips';
+import { HeldBookings } from './HeldBookings';
 import { NearestFree } from './NearestFree';
 import { SessionFields } from './SessionFields';
 import { useBookingDraft } from './useBookingDraft';
@@ -94,6 +95,7 @@ export function BookSheet({ wish, purpose = {}, onBooked, onClose }: Props) {
             ) : (
               !online && <Notice tone="muted" icon="cloud-offline" message={t('common.needsConnection')} />
             )}
+            {left === 0 && <HeldBookings held={draft.held} onOpen={({ id }) => leaveFor(`/booking/${id}`)} />}
             {left > 0 && durations.length > 0 && (
               <DurationChips durations={durations} value={minutes} onChange={draft.setMinutes} />
             )}

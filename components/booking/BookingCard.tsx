@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { Row } from '@/components/ui/Layout';
+import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useMe } from '@/lib/hooks/useMe';
@@ -50,9 +50,11 @@ export function BookingCard({ booking, highlight, children, actions }: Props) {
             <Avatar key={person.id} person={person} size={26} />
           ))}
         </Row>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
-          {people.map((person) => (person.id === myId ? t('common.you') : nameOf(person))).join(', ')}
-        </Text>
+        <Fill>
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            {people.map((person) => (person.id === myId ? t('common.you') : nameOf(person))).join(', ')}
+          </Text>
+        </Fill>
       </Row>
     </Card>
   );

@@ -2,7 +2,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useScheduleBetween } from '@/lib/hooks/useSchedule';
+import { useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 import { DAILY_LIMIT, isPastCutoff } from '@/lib/rules/booking';
 import { type BookingPurpose, clashOf } from '@/lib/rules/bookingWish';
@@ -23,8 +23,7 @@ export function BookingTerms({ wanted, purpose, isLastOfDay }: Props) {
   const time = useClubTime();
   const club = useClub();
   const now = useNow();
-  const date = time.dayOf(wanted.start);
-  const clash = clashOf(useScheduleBetween(date, date).data?.items ?? [], wanted, purpose);
+  const clash = clashOf(useWeekSchedule(time.dayOf(wanted.start)), wanted, purpose);
 
   function nameOf(entry: ScheduleEntry) {
     if (entry.kind === 'booking') return entry.booking.courtName;

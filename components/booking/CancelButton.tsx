@@ -32,7 +32,7 @@ export function CancelButton({ booking, compact }: { booking: Booking; compact?:
     <ConfirmButton
       {...button}
       title={t('booking.cancel.title')}
-      message={`${booking.courtName}, ${span(booking.start, booking.end)}`}
+      message={`${span(booking.start, booking.end)} · ${booking.courtName}`}
       cancelLabel={t('booking.cancel.keep')}
       reason={isOwner ? undefined : 'required'}
       onConfirm={confirm}

@@ -15,7 +15,7 @@ export function LeaveButton({ booking, compact }: { booking: Booking; compact?: 
       compact={compact}
       label={t('booking.session.leave')}
       title={t('booking.session.leaveTitle')}
-      message={`${booking.courtName}, ${span(booking.start, booking.end)}`}
+      message={`${span(booking.start, booking.end)} · ${booking.courtName}`}
       cancelLabel={t('booking.session.stay')}
       onConfirm={() =>
         leave.mutateAsync({ bookingId: booking.id }).then(() => toast(t('booking.session.left')))

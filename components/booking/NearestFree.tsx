@@ -8,7 +8,7 @@ import { minutesOf } from '@/lib/rules/ranges';
 import type { CourtTime } from '@/types/bookings';
 import type { Availability, FreeCourt } from '@/types/courts';
 
-import { FreeCourtRow } from './FreeCourtRow';
+import { CourtTimeRow } from './CourtTimeRow';
 
 const OFFERED = 3;
 
@@ -26,7 +26,7 @@ export function NearestFree({ day, wanted, onPick }: Props) {
     <Column gap="sm">
       <SectionHead title={t('booking.book.nearest')} />
       {gaps.map((free) => (
-        <FreeCourtRow key={free.courtId + free.start} free={free} onPick={onPick} />
+        <CourtTimeRow key={free.courtId + free.start} time={free} onPick={onPick} />
       ))}
     </Column>
   );

@@ -5,11 +5,12 @@ import { useAvailability } from '@/lib/hooks/useAvailability';
 import { useBookCourt } from '@/lib/hooks/useBookings';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { bookingsLeft, DAILY_LIMIT, timeProblem } from '@/lib/rules/booking';
+import { bookingsHeld, bookingsLeft, DAILY_LIMIT, timeProblem } from '@/lib/rules/booking';
 import { type BookingPurpose, grantedBy, isTaken, type Wish, wishFor } from '@/lib/rules/bookingWish';
 import { dayOf } from '@/lib/rules/clubTime';
 import { durationsThatFit } from '@/lib/rules/freeGaps';
-import { minutesAfter } from '@/lib/rules/ranges';
+import { byStart, minutesAfter, minutesOf } from '@/lib/rules/ranges';
+import { useLastLength } from '@/store/useLastLength';
 import { type Booking, PLAYERS_NEEDED } from '@/types/bookings';
 import type { FreeCourt } from '@/types/courts';
 import type { Problem } from '@/types/errors';
@@ -42,6 +43,7 @@ export function useBookingDraft(first: Wish, purpose: BookingPurpose, onBooked?:
   const announce = useEffectEvent(() => {
     if (!booked || book.isIdle) return;
     haptics.success();
+    useLastLength.setState({ minutes: minutesOf(booked) });
     onBooked?.(booked);
   });
   useEffect(() => announce(), [booked?.id]);
@@ -67,6 +69,7 @@ export function useBookingDraft(first: Wish, purpose: BookingPurpose, onBooked?:
     durations,
     fits,
     left,
+    held: bookingsHeld(day?.bookings ?? [], userId, now).sort(byStart),
     booked,
     problem: obstacle() ?? refusal,
     session,

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import { prefetchBooking } from '@/lib/hooks/useBookings';
 import { useStableCallback } from '@/lib/hooks/useStableCallback';
-import { type GridPiece, type GridRow, piecesOf } from '@/lib/rules/gridLayout';
+import { elapsedOf, type GridPiece, type GridRow, piecesOf } from '@/lib/rules/gridLayout';
 import type { Block } from '@/types/blocks';
 import type { Booking } from '@/types/bookings';
 import type { Court } from '@/types/courts';
@@ -18,13 +18,16 @@ interface Props {
   bookings: Booking[];
   blocks: Block[];
   faceOf: (courtName: string, piece: GridPiece) => CellFace;
+  /** The minutes of the rows that are over. */
+  passedOffset: number;
   left: number;
   width: number;
   minuteHeight: number;
   onPick: (court: Court, piece: GridPiece) => void;
 }
 
-function Column({ court, rows, bookings, blocks, faceOf, left, width, minuteHeight, onPick }: Props) {
+function Column(props: Props) {
+  const { court, rows, bookings, blocks, faceOf, passedOffset, left, width, minuteHeight, onPick } = props;
   const pieces = useMemo(() => piecesOf(court, rows, bookings, blocks), [court, rows, bookings, blocks]);
   const pieceAt = (offset: number) => pieces.find((piece) => piece.offset === offset);
 
@@ -46,6 +49,7 @@ function Column({ court, rows, bookings, blocks, faceOf, left, width, minuteHeig
           offset={piece.offset}
           width={width}
           height={piece.minutes * minuteHeight}
+          elapsed={elapsedOf(piece, passedOffset) * minuteHeight}
           onPress={pick}
           onPressIn={prepare}
         />

@@ -114,6 +114,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
                   bookings={day.bookings.filter(({ courtId }) => courtId === court.id)}
                   blocks={day.blocks.filter(({ courtId }) => courtId === court.id)}
                   faceOf={faceOf}
+                  passedOffset={offsetOf(rows, passed)}
                   left={index * courtWidth}
                   width={courtWidth}
                   minuteHeight={minuteHeight}

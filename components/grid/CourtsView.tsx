@@ -8,10 +8,11 @@ import { useAvailability, useNextDayPrefetch } from '@/lib/hooks/useAvailability
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { type Wish, wishFor } from '@/lib/rules/bookingWish';
-import { freeGaps } from '@/lib/rules/freeGaps';
+import { proposedLength, type Wish, wishFor } from '@/lib/rules/bookingWish';
+import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
 import type { GridPiece } from '@/lib/rules/gridLayout';
 import { COLUMN_WIDTH } from '@/lib/theme';
+import { useLastLength } from '@/store/useLastLength';
 import type { Block } from '@/types/blocks';
 import type { Booking } from '@/types/bookings';
 import type { Court, FreeCourt } from '@/types/courts';
@@ -29,7 +30,8 @@ type OpenSheet = { wish?: Wish; block?: Block; nextFree?: true };
 
 export function CourtsView() {
   const { t } = useText();
-  const { minSlots, slotMinutes } = useClub();
+  const club = useClub();
+  const lastLength = useLastLength(({ minutes }) => minutes);
   const now = useNow();
   const { date, setDate, openAt, purpose, dropPurpose } = useCourtsLink();
   const query = useAvailability(date);
@@ -42,14 +44,21 @@ export function CourtsView() {
   const [proposedFor, setProposedFor] = useState<string>();
   if (query.data && proposedFor !== purpose.invitationId) {
     setProposedFor(purpose.invitationId);
-    const gap = freeGaps(query.data, minSlots * slotMinutes, now).find(({ start }) => start === openAt);
+    const gap = freeGaps(query.data, club.minSlots * club.slotMinutes, now).find(
+      ({ start }) => start === openAt,
+    );
     if (purpose.invitationId && gap) setSheet({ wish: wishFor(gap) });
   }
 
-  function pickCell({ id, name }: Court, piece: GridPiece) {
+  function wishAt({ id: courtId, name: courtName }: Court, start: string): Wish {
+    const durations = query.data ? durationsThatFit(club, query.data, courtId, start, now) : [];
+    return { courtId, courtName, start, minutes: proposedLength(durations, lastLength) };
+  }
+
+  function pickCell(court: Court, piece: GridPiece) {
     if (piece.kind === 'booking') router.push(`/booking/${piece.booking.id}`);
     else if (piece.kind === 'block') setSheet({ block: piece.block });
-    else setSheet({ wish: { courtId: id, courtName: name, start: piece.start } });
+    else setSheet({ wish: wishAt(court, piece.start) });
   }
 
   function pickFree(free: FreeCourt) {

@@ -14,21 +14,24 @@ import { prefetchDay } from '@/lib/hooks/useAvailability';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
+import { useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 import { lastBookableDay } from '@/lib/rules/booking';
 import { shiftDay } from '@/lib/rules/clubTime';
-import { radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { daysOfEntry } from '@/lib/rules/schedule';
+import { colors, radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
 
 import { MAX_TEXT_SCALE } from './gridMeasures';
 import { useSwipe } from './useSwipe';
 
 interface DayProps {
   date?: DateData;
-  marking?: { selected?: boolean; disabled?: boolean };
+  marking?: { selected?: boolean; disabled?: boolean; marked?: boolean };
   onPress?: (date: DateData) => void;
 }
 
 function StripDay({ date, marking, onPress }: DayProps) {
+  const { t } = useText();
   const time = useClubTime();
   const { accent } = useAccent();
   if (!date) return null;
@@ -40,7 +43,7 @@ function StripDay({ date, marking, onPress }: DayProps) {
     <Touchable
       role="radio"
       aria-checked={isChosen}
-      aria-label={time.date(day)}
+      aria-label={marking?.marked ? `${time.date(day)}, ${t('booking.schedule.marked')}` : time.date(day)}
       disabled={marking?.disabled}
       onPressIn={() => prefetchDay(day)}
       onPress={() => onPress?.(date)}
@@ -52,6 +55,9 @@ function StripDay({ date, marking, onPress }: DayProps) {
       <Text {...words} variant="heading" tone={tone} tabular>
         {date.day}
       </Text>
+      {marking?.marked && (
+        <View style={[styles.dot, { backgroundColor: isChosen ? colors.onAccent : accent }]} />
+      )}
     </Touchable>
   );
 }
@@ -71,7 +77,12 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
   const swipe = useSwipe(turn);
 
   const nearDays = Array.from({ length: 13 }, (_, index) => shiftDay(date, index - 6));
-  const marks = nearDays.map((day) => [day, { selected: day === date, disabled: day > lastDay }] as const);
+  const daysOfPlay = useWeekSchedule(date).flatMap((entry) => daysOfEntry(entry, time.timeZone));
+  const markOf = (day: string) => ({
+    selected: day === date,
+    disabled: day > lastDay,
+    marked: daysOfPlay.includes(day),
+  });
 
   return (
     <View>
@@ -101,7 +112,7 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
         <Week
           current={date}
           firstDay={new Date(time.today).getUTCDay()}
-          markedDates={Object.fromEntries(marks)}
+          markedDates={Object.fromEntries(nearDays.map((day) => [day, markOf(day)]))}
           dayComponent={StripDay}
           onDayPress={({ dateString }) => onChange(dateString)}
           theme={weekTheme}
@@ -134,5 +145,13 @@ const styles = StyleSheet.create({
   },
   week: { marginTop: 0, marginBottom: 0, paddingLeft: 6, paddingRight: 6 },
   day: { alignSelf: 'stretch', minHeight: 50, justifyContent: 'center', borderRadius: radius.input },
+  dot: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+  },
   weekday: { textTransform: 'uppercase' },
 });

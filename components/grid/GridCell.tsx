@@ -12,8 +12,8 @@ import { Hatching } from './Hatching';
 
 export const GridCell = memo(function GridCell(props: CellProps) {
   const { look, icon, title, detail, spoken, offset, width } = props;
-  const { height, labelCount, detailLines } = cellLayout(props.height);
-  const style = [styles.cell, useCellFills()[look], !icon && styles.centred, { height }];
+  const { box, labelCount, detailLines } = cellLayout(props);
+  const style = [styles.cell, useCellFills()[look], !icon && styles.centred, box];
   const tone = TONES[look];
   const words = { tone, numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
@@ -53,7 +53,7 @@ export const GridCell = memo(function GridCell(props: CellProps) {
       onPressIn={() => props.onPressIn(offset)}
       style={style}
     >
-      {look === 'blocked' && <Hatching width={width} height={height} />}
+      {look === 'blocked' && <Hatching width={width} height={box.height} />}
       {content}
     </Touchable>
   );

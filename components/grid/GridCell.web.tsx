@@ -7,8 +7,8 @@ import { cellLayout, type CellProps, TONES } from './cellLooks';
 /** Bare elements, styled by `CellStyles`: a day has hundreds of cells, and a Pressable costs many times as much. */
 export const GridCell = memo(function GridCell(props: CellProps) {
   const { look, icon, title, detail, spoken, offset } = props;
-  const { height, labelCount, detailLines } = cellLayout(props.height);
-  const cell = { className: `cell ${look}`, 'aria-label': spoken, style: { height } };
+  const { box, labelCount, detailLines } = cellLayout(props);
+  const cell = { className: `cell ${look}`, 'aria-label': spoken, style: box };
 
   if (look === 'idle') {
     return (

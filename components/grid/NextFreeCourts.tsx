@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DurationChips } from '@/components/booking/DurationChips';
-import { FreeCourtRow } from '@/components/booking/FreeCourtRow';
+import { CourtTimeRow } from '@/components/booking/CourtTimeRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
@@ -11,21 +11,25 @@ import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { allowedDurations } from '@/lib/rules/booking';
+import { proposedLength } from '@/lib/rules/bookingWish';
 import { hasPassed } from '@/lib/rules/ranges';
+import { useLastLength } from '@/store/useLastLength';
 import type { FreeCourt } from '@/types/courts';
 
 export function NextFreeCourts({ onPick }: { onPick: (free: FreeCourt) => void }) {
   const { t } = useText();
   const club = useClub();
   const now = useNow();
-  const [minutes, setMinutes] = useState(club.minSlots * club.slotMinutes);
+  const durations = allowedDurations(club);
+  const lastLength = useLastLength(({ minutes }) => minutes);
+  const [minutes, setMinutes] = useState(proposedLength(durations, lastLength) ?? lastLength);
   const query = useNextFreeCourts(minutes);
   return (
     <List
-      header={<DurationChips durations={allowedDurations(club)} value={minutes} onChange={setMinutes} />}
+      header={<DurationChips durations={durations} value={minutes} onChange={setMinutes} />}
       items={query.data?.items.filter(({ start }) => !hasPassed(start, now)) ?? []}
       keyOf={({ courtId, start }) => courtId + start}
-      renderItem={(free) => <FreeCourtRow free={free} onPick={onPick} />}
+      renderItem={(free) => <CourtTimeRow time={free} onPick={onPick} />}
       empty={
         <QueryView query={query} skeleton={<Skeleton shape="row" />}>
           {() => (

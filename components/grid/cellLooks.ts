@@ -11,6 +11,8 @@ export interface CellProps extends CellFace {
   offset: number;
   width: number;
   height: number;
+  /** How much of it lies in rows that are over. Its label starts below them, where the grid opens. */
+  elapsed: number;
   onPress: (offset: number) => void;
   onPressIn: (offset: number) => void;
 }
@@ -49,7 +51,11 @@ const TALL = 88;
 /** A long block repeats its label this often, so that one is in view wherever the grid is scrolled to. */
 const LABEL_EVERY = 260;
 
-export function cellLayout(outerHeight: number) {
-  const height = Math.max(0, outerHeight - 2 * CELL_INSET);
-  return { height, labelCount: Math.ceil(height / LABEL_EVERY), detailLines: height < TALL ? 1 : 3 };
+export function cellLayout({ height, elapsed }: CellProps) {
+  const room = height - elapsed;
+  return {
+    box: { height: Math.max(0, height - 2 * CELL_INSET), paddingTop: elapsed },
+    labelCount: Math.ceil(room / LABEL_EVERY),
+    detailLines: room < TALL ? 1 : 3,
+  };
 }

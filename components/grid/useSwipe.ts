@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PanResponder } from 'react-native';
+import { PanResponder, StyleSheet } from 'react-native';
 
 import { useStableCallback } from '@/lib/hooks/useStableCallback';
 
@@ -15,5 +15,8 @@ export function useSwipe(onTurn: (pages: number) => void) {
       onPanResponderRelease: (_, { dx }) => turn(-Math.sign(dx)),
     }),
   );
-  return responder.panHandlers;
+  return { ...responder.panHandlers, style: styles.swipeable };
 }
+
+// A browser would also take a swipe to the right as its own way back.
+const styles = StyleSheet.create({ swipeable: { touchAction: 'pan-y pinch-zoom' } });

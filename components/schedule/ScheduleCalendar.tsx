@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useScheduleBetween } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { daysTouched, shiftDay } from '@/lib/rules/clubTime';
+import { shiftDay } from '@/lib/rules/clubTime';
+import { daysOfEntry } from '@/lib/rules/schedule';
 import type { ScheduleEntry } from '@/types/schedule';
 
 import { renderEntry } from './ScheduleEntryCard';
@@ -21,8 +22,7 @@ export function ScheduleCalendar() {
   const firstDay = `${date.slice(0, 7)}-01`;
   const query = useScheduleBetween(firstDay, shiftDay(firstDay, 30));
   const entries = query.data?.items ?? [];
-  const daysOf = (entry: ScheduleEntry) =>
-    entry.kind === 'invitation' ? [time.dayOf(entry.start)] : daysTouched(entry, time.timeZone);
+  const daysOf = (entry: ScheduleEntry) => daysOfEntry(entry, time.timeZone);
   const bookCourt = {
     label: t('booking.schedule.bookCourt'),
     onPress: () => router.navigate({ pathname: '/courts', params: { date } }),

@@ -29,10 +29,15 @@ export function Stepper({
 }: Props) {
   const { t } = useText();
   return (
-    <Field hint={hint} problem={problem}>
+    <Field problem={problem}>
       <Row>
         <Fill>
           <Text variant="strong">{label}</Text>
+          {hint ? (
+            <Text variant="caption" tone="muted">
+              {hint}
+            </Text>
+          ) : null}
         </Fill>
         <View style={styles.control}>
           <IconButton

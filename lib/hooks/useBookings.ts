@@ -28,7 +28,7 @@ function useBookingWrite<Input extends z.ZodType>(endpoint: Endpoint<Input, z.Zo
 }
 
 /** A shared link names the booking's club. A member of several moves to it, so that times and live events are its own. */
-export function useBooking(bookingId: string, linkedClubId?: string) {
+export function useLinkedClub(linkedClubId: string | undefined) {
   const isMember = useMe().memberships.some(
     ({ clubId, status }) => clubId === linkedClubId && status === 'active',
   );
@@ -36,8 +36,10 @@ export function useBooking(bookingId: string, linkedClubId?: string) {
     // Without a connection the current club stays, and the read shows that failure.
     if (linkedClubId && isMember) switchClub(linkedClubId).catch(() => {});
   }, [linkedClubId, isMember]);
-  return useRead(bookingEndpoints.get, { bookingId });
+  return { isOutsider: linkedClubId !== undefined && !isMember };
 }
+
+export const useBooking = (bookingId: string) => useRead(bookingEndpoints.get, { bookingId });
 
 export const prefetchBooking = (bookingId: string) => prefetch(bookingEndpoints.get, { bookingId });
 

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 
+import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
 import { hasPassed } from '@/lib/rules/ranges';
 import { PAGE_MAX } from '@/types/fields';
 import { scheduleEndpoints } from '@/types/schedule';
 
+import { useClubTime } from './useClubTime';
 import { usePagedRead, useRead } from './useEndpoint';
 import { useNow } from './useNow';
 
@@ -12,6 +14,13 @@ export const useSchedule = (when: 'upcoming' | 'past') => usePagedRead(scheduleE
 /** Everything in the member's schedule from one club-local day to another. */
 export const useScheduleBetween = (from: string, to: string) =>
   useRead(scheduleEndpoints.list, { from, to, limit: PAGE_MAX });
+
+/** The same for the week around a day, counting weeks from today as the date strip does. */
+export function useWeekSchedule(date: string) {
+  const { today } = useClubTime();
+  const from = shiftDay(today, 7 * Math.floor(daysBetween(today, date) / 7));
+  return useScheduleBetween(from, shiftDay(from, 6)).data?.items ?? [];
+}
 
 /** More than one is loaded, so that the following one takes over when this one ends, also offline. */
 const BOOKINGS_AHEAD = 3;

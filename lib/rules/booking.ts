@@ -38,13 +38,15 @@ export function timeProblem(club: BookingSettings, range: TimeRange, now: Date):
   return durationProblem(club, minutesOf(range));
 }
 
-/** How many more bookings a member may make on a day, given the bookings that touch it. */
-export function bookingsLeft(bookingsOfDay: Booking[], userId: string, now: Date) {
-  const held = bookingsOfDay.filter(
+/** Of the bookings that touch a day, those that count towards a member's daily limit. */
+export const bookingsHeld = (bookingsOfDay: Booking[], userId: string, now: Date) =>
+  bookingsOfDay.filter(
     ({ owner, status, start }) => owner.id === userId && status === 'confirmed' && !hasPassed(start, now),
   );
-  return Math.max(0, DAILY_LIMIT - held.length);
-}
+
+/** How many more bookings a member may make on that day. */
+export const bookingsLeft = (bookingsOfDay: Booking[], userId: string, now: Date) =>
+  Math.max(0, DAILY_LIMIT - bookingsHeld(bookingsOfDay, userId, now).length);
 
 type Cutoff = Pick<Club, 'cancelCutoffHours'>;
 

@@ -26,6 +26,10 @@ export const wishFor = (time: CourtTime & { courtName: string }): Wish => ({
   minutes: minutesOf(time),
 });
 
+/** Of the lengths on offer, shortest first, the longest that does not exceed the member's last, or else the shortest. */
+export const proposedLength = (durations: number[], lastMinutes: number) =>
+  durations.findLast((minutes) => minutes <= lastMinutes) ?? durations[0];
+
 /** The member's own booking that grants a wish. It shows that a write went through, whatever became of its reply. */
 export const grantedBy = (bookings: Booking[], wish: Wish, userId: string) =>
   bookings.find(

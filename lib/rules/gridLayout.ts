@@ -37,6 +37,10 @@ export function offsetOf(rows: GridRow[], instant: string) {
 export const lastEdgePassed = (rows: GridRow[], now: Date) =>
   rows.flatMap(({ start, end }) => [start, end]).findLast((edge) => hasPassed(edge, now)) ?? '';
 
+/** The minutes of a stretch that lie above a point inside it; 0 when the point is outside. */
+export const elapsedOf = ({ offset, minutes }: Extent, point: number) =>
+  point > offset && point < offset + minutes ? point - offset : 0;
+
 export const lengthOf = (rows: GridRow[]) => rows.reduce((sum, row) => sum + row.minutes, 0);
 
 /** A court's pieces in order. They fill the rows exactly, and a booking or a block is one piece. */

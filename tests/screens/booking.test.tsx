@@ -1,4 +1,7 @@
+import { RefreshControl } from 'react-native';
+
 import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
+import { playMatch } from '../support/matches';
 import {
   fireEvent,
   network,
@@ -53,6 +56,33 @@ describe('the grid', () => {
       'Court 1, 10:00–12:00, Booked by Ben',
     ]);
     expect(network.requests).toEqual([]);
+  });
+
+  test('a pull fetches what the socket missed', async () => {
+    const { ana, ben, court } = await club();
+    await openApp(ana, TOMORROWS_GRID);
+    await cell('Court 1, 10:00–11:00, Free');
+    await quiet();
+    network.silenceSocket();
+    await book(ben, on(court, 10));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await cell('Court 1, 10:00–11:00, Booked by Ben')).toBeTruthy();
+  });
+
+  test('once the last slot has begun it leads on to tomorrow, marked as a day of play', async () => {
+    const { ana, court } = await club();
+    await book(ana, on(court, 10));
+    await server.clock.advance({ hours: 13, minutes: 10 });
+    await openApp(ana, '/courts');
+    await screen.findByText('No slots are left today.');
+
+    await tap('Tomorrow');
+
+    await cell('Court 1, 10:00–11:00, Your booking');
+    expect(await screen.findByLabelText('Tue 2 Mar, you play')).toBeChecked();
+    expect(screen.queryAllByText('No slots are left today.').length).toBe(0);
   });
 
   test('a booking made while the app was in the background shows on its return', async () => {
@@ -154,6 +184,26 @@ describe('the Book sheet', () => {
     await book(ana, on(court, 15));
     await screen.findByText('You already have 2 upcoming bookings that day');
     expect(screen.getByLabelText('Book')).toBeDisabled();
+    fireEvent.press(screen.getByText('Tomorrow, 15:00–16:00'));
+    await screen.findByLabelText('Cancel booking');
+  });
+
+  test('proposes the length of the last booking, or less where that does not fit', async () => {
+    const { ana, ben, courts } = await club();
+    await book(ben, on(courts[1], 16));
+    await openApp(ana, TOMORROWS_GRID);
+    await tap('Court 1, 10:00–11:00, Free');
+    await tap('2 h');
+    await screen.findByText('10:00–12:00');
+    await tap('Book');
+    await tap('Done');
+
+    await tap('Court 1, 15:00–16:00, Free');
+    await screen.findByText('15:00–17:00');
+    await tap('Close');
+    await tap('Court 2, 15:00–16:00, Free');
+    await screen.findByText('15:00–16:00');
+    expect(screen.getByLabelText('Book')).toBeEnabled();
   });
 
   test('gives an agreed match its court and brings its player', async () => {
@@ -266,4 +316,20 @@ test('the open sessions refetch for an open session, and not for a private booki
 
   await screen.findByText('Tomorrow, 12:00–13:00');
   expect(requestsOf('/open-sessions')).toHaveLength(1);
+});
+
+test('a live result renders only the ladder rows of its players', async () => {
+  const { ana, ben, cleo } = await club();
+  await openApp(cleo, '/ranking');
+  await cell(/^Provisional, Ana/);
+  await quiet();
+  const rendered = () => screen.getAllByLabelText(/^Provisional, /).map(({ props }) => props);
+  const before = new Set(rendered());
+
+  await playMatch([ana, ben]);
+  await cell(/^Provisional, Ana, Rating 1020/);
+
+  expect(before.size).toBe(4);
+  const repainted = rendered().filter((props) => !before.has(props));
+  expect(repainted.map((props) => props.accessibilityLabel.split(', ')[1]).sort()).toEqual(['Ana', 'Ben']);
 });

@@ -48,6 +48,7 @@ export const booking = {
     clash: 'You already play then: %{what}, %{time}.',
     doesNotFit: 'A booking of %{duration} does not fit here',
     nearest: 'Nearest free slots',
+    held: 'Your bookings that day',
     nothingNear: 'Nothing else of that length is free that day.',
     blockInstead: 'Block this time instead',
     booked: 'Court booked',
@@ -88,6 +89,9 @@ export const booking = {
     playing: 'Playing now',
     recordResult: 'Record result',
     addToCalendar: 'Add to calendar',
+    otherClub: 'This booking is in another club',
+    otherClubMessage: 'Only its members can see it. Ask the sender for an invite link, or look for the club.',
+    findClub: 'Find a club',
     nextWeek: 'Book the same time next week',
   },
   cancel: {

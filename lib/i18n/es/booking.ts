@@ -50,6 +50,7 @@ export const booking: typeof english = {
     clash: 'Ya juegas a esa hora: %{what}, %{time}.',
     doesNotFit: 'Aquí no cabe una reserva de %{duration}',
     nearest: 'Turnos libres más cercanos',
+    held: 'Tus reservas de ese día',
     nothingNear: 'Ese día no queda nada libre con esa duración.',
     blockInstead: 'Bloquear este turno',
     booked: 'Pista reservada',
@@ -90,6 +91,10 @@ export const booking: typeof english = {
     playing: 'En juego',
     recordResult: 'Anotar resultado',
     addToCalendar: 'Añadir al calendario',
+    otherClub: 'Esta reserva es de otro club',
+    otherClubMessage:
+      'Solo la ven sus miembros. Pide un enlace de invitación a quien te la envió o busca el club.',
+    findClub: 'Buscar un club',
     nextWeek: 'Repetir la semana siguiente',
   },
   cancel: {

@@ -50,6 +50,7 @@ export const booking: typeof english = {
     clash: 'A quell’ora giochi già: %{what}, %{time}.',
     doesNotFit: 'Qui non c’è spazio per una prenotazione di %{duration}',
     nearest: 'Turni liberi più vicini',
+    held: 'Le tue prenotazioni di quel giorno',
     nothingNear: 'Quel giorno non resta nulla di libero con questa durata.',
     blockInstead: 'Blocca questo turno',
     booked: 'Campo prenotato',
@@ -90,6 +91,10 @@ export const booking: typeof english = {
     playing: 'In corso',
     recordResult: 'Registra risultato',
     addToCalendar: 'Aggiungi al calendario',
+    otherClub: 'Questa prenotazione è di un altro club',
+    otherClubMessage:
+      'La vedono solo i suoi membri. Chiedi un link d’invito a chi te l’ha mandata o cerca il club.',
+    findClub: 'Cerca un club',
     nextWeek: 'Ripeti la settimana dopo',
   },
   cancel: {

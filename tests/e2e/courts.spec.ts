@@ -1,0 +1,67 @@
+import { on, openSession, TOMORROW } from '../support/courtClub';
+import { expect, test } from './support/fixtures';
+
+const day = (page, name) => page.getByRole('radio', { name });
+
+/** Drags a finger sideways from the middle of `target`. */
+async function swipe(page, target, distance: number) {
+  const { x, y, width, height } = await target.boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  const at = (share: number) => [{ x: x + width / 2 + distance * share, y: y + height / 2 }];
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+  for (let step = 1; step <= 10; step++) {
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(step / 10) });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a swipe turns the date strip by a week, and a reload keeps the day', async ({ server, openApp }) => {
+  const { admin } = await server.foundClub([], { courts: 1 });
+  const page = await openApp(admin, '/courts');
+  await day(page, 'Tue 2 Mar').click();
+  await expect(page).toHaveURL(`/courts?date=${TOMORROW}`);
+
+  await swipe(page, day(page, 'Sat 6 Mar'), -200);
+  await expect(day(page, 'Tue 9 Mar')).toBeChecked();
+  await page.reload();
+  await expect(day(page, 'Tue 9 Mar')).toBeChecked();
+  await swipe(page, day(page, 'Wed 10 Mar'), 200);
+  await expect(day(page, 'Tue 2 Mar')).toBeChecked();
+
+  await page.getByRole('button', { name: 'Today' }).click();
+  await expect(page).toHaveURL('/courts');
+});
+
+test('"Show my place" scrolls a long ladder to the member', async ({ server, openApp }) => {
+  const names = Array.from({ length: 30 }, (_, index) => `Player ${index}`);
+  const { members } = await server.foundClub([...names, 'Zoe']);
+  const page = await openApp(members.at(-1), '/ranking');
+  const ownRow = page.getByRole('button', { name: /^Provisional, Zoe/ });
+  await expect(page.getByRole('button', { name: /^Provisional, Player 0/ })).toBeVisible();
+  await expect(ownRow).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /^Show my place/ }).click();
+
+  await expect(ownRow).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a shared session link moves a member of two clubs to its club', async ({ server, openApp }) => {
+  const home = await server.foundClub(['Ana'], { courts: 1 });
+  const away = await server.foundClub(['Ben'], { courts: 2 });
+  const session = await openSession(away.members[0], on(away.courts[1], 10));
+  const [ana] = home.members;
+  const page = await openApp(ana, '/courts');
+  await expect(page.getByText('Court 1', { exact: true })).toBeVisible();
+  const link = `/booking/${session.id}?clubId=${away.club.id}`;
+
+  await page.goto(link);
+  await expect(page.getByText('This booking is in another club')).toBeVisible();
+
+  await server.addMember(away, ana);
+  await page.goto(link);
+  await page.getByRole('button', { name: 'Join' }).click();
+  await expect(page.getByRole('button', { name: 'Leave' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await day(page, 'Tue 2 Mar').click();
+  await expect(page.getByRole('button', { name: /^Court 2, 10:00–11:00, You play with Ben/ })).toBeVisible();
+});
