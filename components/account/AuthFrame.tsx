@@ -10,28 +10,43 @@ import { colors, space } from '@/lib/theme';
 
 import { Logo } from './Logo';
 
-/** The front door: the app's name over a narrow form. */
-export function AuthFrame({ title, children }: { title: string; children: ReactNode }) {
-  const { t } = useText();
+interface Props {
+  title: string;
+  /** Stands under the logo in place of the app's name. */
+  heading?: ReactNode;
+  children: ReactNode;
+}
+
+/** The front door: the logo and the app's name over a narrow form. */
+export function AuthFrame({ title, heading, children }: Props) {
   usePageTitle(title);
   return (
     <Frame>
       <Column style={styles.column}>
         <View style={styles.brand}>
           <Logo />
-          <Text variant="display" tone="accent" center role="heading" style={styles.name}>
-            {t('account.brand.sport')}{' '}
-            <Text variant="display" tone="partner">
-              {t('account.brand.club')}
-            </Text>
-          </Text>
-          <Text variant="small" tone="secondary" center>
-            {t('account.tagline')}
-          </Text>
+          {heading ?? <Brand />}
         </View>
         {children}
       </Column>
     </Frame>
+  );
+}
+
+function Brand() {
+  const { t } = useText();
+  return (
+    <>
+      <Text variant="display" tone="accent" center role="heading">
+        {t('account.brand.sport')}{' '}
+        <Text variant="display" tone="partner">
+          {t('account.brand.club')}
+        </Text>
+      </Text>
+      <Text variant="small" tone="secondary" center>
+        {t('account.tagline')}
+      </Text>
+    </>
   );
 }
 
@@ -57,7 +72,6 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     padding: space.xs,
   },
-  brand: { alignItems: 'center', gap: space.xs, marginVertical: space.md },
-  name: { marginTop: space.sm },
+  brand: { alignItems: 'center', gap: space.sm, marginVertical: space.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
 });

@@ -23,10 +23,14 @@ export function FarewellScreen({ farewell }: { farewell: Farewell | 'deleting' }
 
   const { cancelledBookings, handovers, closedClubs, keptMatches } = farewell;
   return (
-    <AuthFrame title={t('deletion.deleted')}>
-      <Text variant="title" center role="heading">
-        {t('deletion.deleted')}
-      </Text>
+    <AuthFrame
+      title={t('deletion.deleted')}
+      heading={
+        <Text variant="title" tone="accent" center role="heading">
+          {t('deletion.deleted')}
+        </Text>
+      }
+    >
       <Card>
         <FactRow icon="checkmark-circle-outline" text={t('deletion.farewell.erased')} />
         {cancelledBookings > 0 && (

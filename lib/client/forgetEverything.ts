@@ -1,5 +1,3 @@
-import { Image } from 'expo-image';
-
 import { eraseCachedFiles } from '@/lib/device/cachedFiles';
 import { tokenStorage } from '@/lib/device/tokenStorage';
 import { onSignOut, wipePersonalData } from '@/store/personal';
@@ -10,7 +8,6 @@ import { queryClient } from './queryClient';
 onSignOut(tokenStorage.erase);
 onSignOut(eraseCachedFiles);
 onSignOut(() => queryClient.clear());
-onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
 /** Returns to sign-in and leaves nothing of the member on this phone. */
 export function forgetEverything({ wasRevoked = false } = {}) {

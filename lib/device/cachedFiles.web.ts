@@ -1,2 +1,2 @@
 /** A browser hands files to the member and keeps no copy for the app. */
-export function eraseCachedFiles() {}
+export async function eraseCachedFiles() {}
