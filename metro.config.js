@@ -20,8 +20,12 @@ const ALL_ROUTES = path.join(__dirname, 'components/navigation/allRoutes.ts');
 const SLIMMER_IMPORTS = [
   // zod's messages in some fifty languages. The app translates error codes itself.
   ['zod', /locales\/index\.c?js$/, EMPTY],
+  // Its compiler, which needs `eval`, and its ways to store a schema or to make one from JSON.
+  ['zod', /\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.c?js$/, EMPTY],
   // It takes one function from the index of all of them.
   ['date-fns-tz', /^date-fns$/, 'date-fns/getDefaultOptions'],
+  // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.
+  ['react-native-web', /\/Animated(Flat|Section)List$/, EMPTY],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

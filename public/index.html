@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

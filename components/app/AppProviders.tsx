@@ -24,7 +24,8 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const token = useSession((session) => (session.restored ? session.token : null));
 
   useEffect(() => {
-    void restoreSession();
+    // The web app does this before its first render.
+    if (!useSession.getState().restored) void restoreSession();
   }, []);
 
   return (

@@ -3,11 +3,10 @@ import '@expo/metro-runtime';
 // Before any schema is built.
 import '@/lib/device/noEval';
 
-import { registerRootComponent } from 'expo';
+import { prefetchFirstReads } from '@/lib/client/firstReads';
+import { restoreSession } from '@/lib/client/session';
 
-import { WebRoot } from '@/components/navigation/WebRoot';
+// This small script asks for the data while the page's other scripts, which draw it, are still on their way.
+void restoreSession().then(() => prefetchFirstReads({ forHome: location.pathname === '/' }));
 
-// The fonts download while the rest of this script runs, so text is laid out only once.
-document.fonts.forEach((font) => void font.load().catch(() => {}));
-
-registerRootComponent(WebRoot);
+document.addEventListener('DOMContentLoaded', async () => (await import('./renderWeb')).renderWeb());

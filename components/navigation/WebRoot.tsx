@@ -1,7 +1,6 @@
 import { ExpoRoot } from 'expo-router';
-import { useEffect } from 'react';
 
-import { LaterScreen, loadLaterScreens } from './LaterScreen';
+import { LaterScreen } from './LaterScreen';
 
 /** The routes in the first script: the layouts, Home and sign-in. */
 const firstRoutes = require.context('../../app', true, /(_layout|\(tabs\)\/index|\/sign-in)\.tsx$/);
@@ -16,6 +15,5 @@ const routes = Object.assign(routeAt, routeNames);
 
 /** The router, started from the first script while the second downloads. */
 export function WebRoot() {
-  useEffect(() => void loadLaterScreens(), []);
   return <ExpoRoot context={routes} />;
 }

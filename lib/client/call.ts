@@ -45,6 +45,8 @@ export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
       baseURL: `${serverOrigin()}/api`,
       timeout: TIMEOUT_MS,
       validateStatus: null,
+      // The app has no cookies, and axios would wait to read them before each request.
+      withXSRFToken: false,
       ...request,
       headers: { ...bearer(token), ...request.headers },
     })

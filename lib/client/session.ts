@@ -18,7 +18,7 @@ export const clubOptions = (clubId: string) =>
   readOptions(clubEndpoints.get, { clubId }, { ...currentScope(), clubId });
 
 /** An active membership beats a pending one, and among equals the wanted club wins. */
-function pickMembership({ memberships }: Me, wantedClubId: string | null) {
+export function pickMembership({ memberships }: Me, wantedClubId: string | null) {
   const active = memberships.filter(({ status }) => status === 'active');
   const candidates = active.length > 0 ? active : memberships.filter(({ status }) => status === 'pending');
   return candidates.find(({ clubId }) => clubId === wantedClubId) ?? candidates[0];

@@ -71,7 +71,9 @@ export function staySynced(token: string, clubId: string | null) {
   const stops = [
     () => channel?.close(),
     () => appState.remove(),
-    NetInfo.addEventListener(probe),
+    NetInfo.addEventListener(
+      ({ isConnected }) => isConnected !== useConnection.getState().reachable && probe(),
+    ),
     useConnection.subscribe((now, before) => now.reachable && !before.reachable && catchUp()),
     whileInForeground(() => !useConnection.getState().reachable && probe(), PROBE_MS),
     whileInForeground(() => !isLive && void refreshEverything(), POLL_MS),

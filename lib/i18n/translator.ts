@@ -16,7 +16,9 @@ type KeysOf<Texts> = {
 export type TextKey = KeysOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;
 
-const i18n = new I18n({ en, es, it });
+const i18n = new I18n();
+// The constructor would copy every text, at each start.
+i18n.translations = { en, es, it };
 // One pass, so that a name which looks like a placeholder stays as it was typed.
 i18n.interpolate = (_, text, values) =>
   text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name] ?? ''));

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+
+import { loadLaterScreens } from '@/components/navigation/LaterScreen';
+import { WebRoot } from '@/components/navigation/WebRoot';
+
+export function renderWeb() {
+  // The fonts arrive while the router starts, so text is laid out only once.
+  document.fonts.forEach((font) => void font.load().catch(() => {}));
+  registerRootComponent(WebRoot);
+  void loadLaterScreens();
+}

@@ -1,0 +1,49 @@
+import { noop } from '@tanstack/react-query';
+
+import { useCurrentClub } from '@/store/useCurrentClub';
+import { useSession } from '@/store/useSession';
+import { bookingEndpoints } from '@/types/bookings';
+import { connectionEndpoints } from '@/types/connections';
+import { eventEndpoints } from '@/types/events';
+import { invitationEndpoints } from '@/types/invitations';
+import { matchEndpoints } from '@/types/matches';
+import { newsEndpoints } from '@/types/news';
+import { notificationEndpoints } from '@/types/notifications';
+import { rankingEndpoints } from '@/types/ranking';
+import { scheduleEndpoints } from '@/types/schedule';
+import { teamEndpoints } from '@/types/teams';
+
+import { queryClient } from './queryClient';
+import { pagedOptions, readOptions } from './reads';
+import { clubOptions, meOptions, pickMembership, settleCurrentClub } from './session';
+
+/** What a member's Home reads. tests/e2e/start.spec.ts keeps this in step with its cards. */
+const readHome = (scope: { userId: string; clubId: string }) =>
+  Promise.allSettled([
+    queryClient.query(readOptions(scheduleEndpoints.list, { bookingsOnly: true, limit: 3 }, scope)),
+    queryClient.query(readOptions(rankingEndpoints.progress, { userId: scope.userId }, scope)),
+    queryClient.infiniteQuery(pagedOptions(matchEndpoints.toConfirm, { limit: 3 }, scope)),
+    queryClient.infiniteQuery(pagedOptions(eventEndpoints.list, { when: 'upcoming' }, scope)),
+    queryClient.infiniteQuery(pagedOptions(newsEndpoints.list, { limit: 10 }, scope)),
+    queryClient.infiniteQuery(pagedOptions(invitationEndpoints.list, { view: 'waiting' }, scope)),
+    queryClient.infiniteQuery(pagedOptions(connectionEndpoints.list, { status: 'received' }, scope)),
+    queryClient.infiniteQuery(pagedOptions(teamEndpoints.list, { status: 'pending' }, scope)),
+    queryClient.infiniteQuery(
+      pagedOptions(bookingEndpoints.openSessions, { connections: true, limit: 2 }, scope),
+    ),
+    queryClient.query(readOptions(connectionEndpoints.ids, {}, scope)),
+    queryClient.query(readOptions(notificationEndpoints.unread, {}, scope)),
+  ]);
+
+/** Loads what the first screen needs before anything renders. A failure shows there, if it is still one by then. */
+export async function prefetchFirstReads({ forHome }: { forHome: boolean }) {
+  if (!useSession.getState().token) return;
+  const me = await queryClient.query(meOptions()).catch(noop);
+  const membership = me && pickMembership(me, useCurrentClub.getState().clubId);
+  if (me && membership?.status === 'active') {
+    const club = queryClient.query(clubOptions(membership.clubId)).catch(noop);
+    if (forHome) void readHome({ userId: me.user.id, clubId: membership.clubId });
+    await club;
+  }
+  settleCurrentClub();
+}

@@ -1,0 +1,78 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+
+import { expect, test } from './support/fixtures';
+
+const SCRIPTS = 'dist/web/_expo/static/js/web';
+const LATER_SCRIPT = '**/allRoutes-*.js';
+
+test("the page's scripts stay small, and leave charts, calendars and lists for later", () => {
+  const names = readdirSync(SCRIPTS).filter((name) => name.endsWith('.js'));
+  const page = readFileSync('dist/web/index.html', 'utf8');
+  const first = names.filter((name) => page.includes(name));
+  const later = names.filter((name) => !page.includes(name));
+  const codeOf = (files: string[]) => files.map((name) => readFileSync(`${SCRIPTS}/${name}`, 'utf8')).join();
+
+  expect(later).toEqual([expect.stringMatching(/^allRoutes-/)]);
+  expect(first.reduce((sum, name) => sum + statSync(`${SCRIPTS}/${name}.br`).size, 0)).toBeLessThan(500_000);
+  for (const mark of ['useLineChart', 'toMarkingFormat', 'drawDistance']) {
+    expect([mark, codeOf(first).includes(mark), codeOf(later).includes(mark)]).toEqual([mark, false, true]);
+  }
+});
+
+test('all that Home reads is asked for before it is drawn, and its icons are in the font', async ({
+  server,
+  openApp,
+}) => {
+  const { members } = await server.foundClub(['Ana']);
+  const page = await openApp(members[0], '/robots.txt');
+  const asked = new Set<string>();
+  page.on('request', (request) => request.url().includes('/api/') && asked.add(request.url()));
+
+  const noDrawing = {
+    contentType: 'text/javascript',
+    body: 'document.addEventListener("DOMContentLoaded", (event) => event.stopImmediatePropagation(), true)',
+  };
+  await page.route('**/renderWeb-*.js', (route) => route.fulfill(noDrawing), { times: 1 });
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect(page.locator('#root')).toBeEmpty();
+  const beforeDrawing = [...asked].sort();
+  await page.reload({ waitUntil: 'networkidle' });
+  await expect(page.getByText('Your rating')).toBeVisible();
+  expect([...asked].sort()).toEqual(beforeDrawing);
+
+  const widths = await page.evaluate(() => {
+    const pen = document.createElement('canvas').getContext('2d');
+    pen.font = '100px ionicons';
+    return document.body.textContent.match(/\p{Private_Use}/gu).map((icon) => pen.measureText(icon).width);
+  });
+  expect(new Set(widths.map(Math.round))).toEqual(new Set([100]));
+});
+
+test('a screen whose script is missing recovers: after an outage, and after a new release', async ({
+  server,
+  openApp,
+}) => {
+  const { members } = await server.foundClub(['Ana'], { courts: 1 });
+  const page = await openApp(members[0]);
+  const openCourts = () => page.getByRole('tab', { name: 'Courts' }).click();
+  const grid = page.getByRole('button', { name: /Court 1/ }).first();
+
+  await page.route(LATER_SCRIPT, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Your rating')).toBeVisible();
+  await page.goOffline();
+  await openCourts();
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await page.unroute(LATER_SCRIPT);
+  await page.goOnline();
+  await expect(grid).toBeVisible();
+
+  await page.route(LATER_SCRIPT, (route) => route.fulfill({ status: 404 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.unroute(LATER_SCRIPT);
+  const reloaded = page.waitForEvent('load');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await reloaded;
+  await expect(grid).toBeVisible();
+});
