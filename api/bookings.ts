@@ -1,6 +1,6 @@
 import { calendarFileOf } from '@/server/lib/booking/calendarFile';
 import { cancelOneBooking } from '@/server/lib/booking/cancelling';
-import { createBooking } from '@/server/lib/booking/creating';
+import { createBookings, needsOwnTransaction } from '@/server/lib/booking/creating';
 import { editSession, joinOpenSession, leaveSession, removePlayer } from '@/server/lib/booking/players';
 import { listOpenSessions, readBooking } from '@/server/lib/booking/reading';
 import { addWatch, listWatches, removeWatch } from '@/server/lib/booking/watches';
@@ -8,7 +8,7 @@ import type { Routes } from '@/server/lib/http/routes';
 import { bookingEndpoints, watchEndpoints } from '@/types/bookings';
 
 export function bookingRoutes(routes: Routes) {
-  routes.clubWrite(bookingEndpoints.create, createBooking, { mode: 'shared' });
+  routes.groupedClubWrite(bookingEndpoints.create, createBookings, needsOwnTransaction);
   routes.clubRead(bookingEndpoints.get, readBooking);
   routes.clubWrite(bookingEndpoints.update, editSession);
   routes.clubWrite(bookingEndpoints.cancel, cancelOneBooking);

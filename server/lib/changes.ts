@@ -5,45 +5,56 @@ import type { Topic } from '@/types/topics';
 
 import { findClub } from './clubs/clubRows';
 import { type Change, type ClubChange, momentOf, type SignedIn, type UserChange } from './context';
+import { sendWithNext } from './database/statements';
 import type { Db } from './database/tables';
 import { sendSignals, type Signal } from './live/signals';
 import { refusal } from './refusal';
 import type { Services } from './services';
 
 /**
- * Locks held until commit. Every change takes them in one order, the acting user's and then clubs' by id,
- * so changes cannot deadlock. An exclusive club lock makes a change the only one in its club.
+ * Locks held until commit. Every change takes them in one order, users' by id and then clubs' by id,
+ * so changes cannot deadlock. A club's lock makes a change the only one in its club.
  */
 export interface Locks {
-  userId?: string;
+  userIds?: readonly string[];
   clubIds?: readonly string[];
-  mode?: 'exclusive' | 'shared';
 }
 
-export async function takeLocks(db: Db, { userId, clubIds = [], mode }: Locks) {
-  const key = (id: string) => sql`hashtextextended(${id}, 0)`;
-  const clubLock = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
-  const calls = [
-    ...(userId ? [sql`pg_advisory_xact_lock(${key(userId)})`] : []),
-    ...[...clubIds].sort().map((clubId) => sql`${clubLock}(${key(clubId)})`),
-  ];
-  if (calls.length > 0) await sql`select ${sql.join(calls)}`.execute(db);
+/** The locks are held by the time that the next statement runs. */
+export async function takeLocks(db: Db, { userIds = [], clubIds = [] }: Locks) {
+  const ids = [...[...userIds].sort(), ...[...clubIds].sort()];
+  await sendWithNext(
+    db,
+    sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`,
+  );
 }
 
-/** Runs `work` in one transaction. The clock is read under the locks, so instants follow commit order. */
-export function transact<Result>(
+/**
+ * Runs `work` in one transaction. `lookAgain` is the query that sees what committed during the wait for the locks.
+ * The clock is read once it has answered, and so under the locks, which makes instants follow commit order.
+ */
+export function transactLocked<Found, Result>(
   { database, clock }: Services,
   locks: Locks,
-  work: (change: Change) => Promise<Result>,
+  lookAgain: (db: Db) => Promise<Found>,
+  work: (change: Change, found: Found) => Promise<Result>,
 ) {
   return database.db.transaction().execute(async (db) => {
     await takeLocks(db, locks);
+    const found = await lookAgain(db);
     const signals: Signal[] = [];
-    const result = await work({ ...momentOf(db, clock()), signal: (signal) => signals.push(signal) });
+    const result = await work({ ...momentOf(db, clock()), signal: (signal) => signals.push(signal) }, found);
     await sendSignals(db, signals);
     return result;
   });
 }
+
+/** The same for a change that has nothing to check first. */
+export const transact = <Result>(
+  services: Services,
+  locks: Locks,
+  work: (change: Change) => Promise<Result>,
+) => transactLocked(services, locks, (db) => sql`select`.execute(db), work);
 
 /** Narrows a change to a club whose lock it holds. */
 export const withinClub = <Outer extends Change>(change: Outer, club: Club): Outer & ClubChange => ({
@@ -58,10 +69,12 @@ export function changeClub<Result>(
   clubId: string,
   work: (change: ClubChange) => Promise<Result>,
 ) {
-  return transact(services, { clubIds: [clubId] }, async (change) => {
-    const club = await findClub(change.db, clubId);
-    return club && work(withinClub(change, club));
-  });
+  return transactLocked(
+    services,
+    { clubIds: [clubId] },
+    (db) => findClub(db, clubId),
+    async (change, club) => club && work(withinClub(change, club)),
+  );
 }
 
 /** Tells phones, and every server's caches, that what they hold on these topics is stale. */
@@ -77,15 +90,16 @@ export function changeUser<Result>(
   { userId, sessionId }: SignedIn,
   work: (change: UserChange) => Promise<Result>,
 ) {
-  return transact(services, { userId }, async (change) => {
-    // A sign-out or deletion may have committed while this change waited for the lock.
-    await change.db
+  // A sign-out or deletion may have committed while this change waited for the lock.
+  const requireSession = (db: Db) =>
+    db
       .selectFrom('sessions')
       .select('id')
       .where('id', '=', sessionId)
       .executeTakeFirstOrThrow(() => refusal('signed_out'));
-    return work({ ...change, userId, sessionId });
-  });
+  return transactLocked(services, { userIds: [userId] }, requireSession, (change) =>
+    work({ ...change, userId, sessionId }),
+  );
 }
 
 /** Takes a club's lock in a change that holds no other club's yet. */

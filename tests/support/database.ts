@@ -41,7 +41,7 @@ async function snapshot() {
   const file = path.join(tmpdir(), 'beach-volleyball-club-tests', `${await schemaHash()}.tar`);
   if (!existsSync(file)) {
     const pglite = await startPglite();
-    await migrate(embeddedDatabase(pglite).db);
+    await migrate((await embeddedDatabase(pglite)).db);
     const dump = await pglite.dumpDataDir('none');
     await pglite.close();
     const partial = `${file}.${randomUUID()}`;

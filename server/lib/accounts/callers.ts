@@ -1,3 +1,5 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
 import type { MembershipStatus, Role } from '@/types/clubs';
 
 import type { SignedIn } from '../context';
@@ -13,10 +15,16 @@ export interface Caller extends SignedIn {
 }
 
 async function loadAccess(db: Db, userId: string) {
-  const [sessions, memberships] = await Promise.all([
-    db.selectFrom('sessions').select(['id', 'expiresAt']).where('userId', '=', userId).execute(),
-    db.selectFrom('memberships').select(['clubId', 'role', 'status']).where('userId', '=', userId).execute(),
-  ]);
+  const { sessions, memberships } = await db
+    .selectNoFrom([
+      jsonArrayFrom(db.selectFrom('sessions').select(['id', 'expiresAt']).where('userId', '=', userId)).as(
+        'sessions',
+      ),
+      jsonArrayFrom(
+        db.selectFrom('memberships').select(['clubId', 'role', 'status']).where('userId', '=', userId),
+      ).as('memberships'),
+    ])
+    .executeTakeFirstOrThrow();
   return { expiries: new Map(sessions.map(({ id, expiresAt }) => [id, Date.parse(expiresAt)])), memberships };
 }
 

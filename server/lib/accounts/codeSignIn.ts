@@ -79,7 +79,8 @@ interface CodeSignIn {
 export async function signInByCode(services: Services, { email, code, displayName, language }: CodeSignIn) {
   const signIn = await transact(services, {}, async (change) => {
     const { db } = change;
-    await takeLocks(db, { userId: (await findByEmail(db, email))?.id });
+    const holder = await findByEmail(db, email);
+    if (holder) await takeLocks(db, { userIds: [holder.id] });
     if (!(await spendCode(change, services.settings, email, code))) return null;
 
     const known = await findByEmail(db, email);

@@ -26,7 +26,7 @@ export async function signUp(services: Services, { password, ...user }: Inputs['
 export async function signIn(services: Services, { email, password }: Inputs['signIn']) {
   const user = await findByEmail(services.database.db, email);
   if (!(await passwordMatches(password, user?.passwordHash)) || !user) throw refusal('wrong_password');
-  return transact(services, { userId: user.id }, async (change) => {
+  return transact(services, { userIds: [user.id] }, async (change) => {
     // The password may have been changed or dropped while it was being checked.
     if ((await findByEmail(change.db, email))?.passwordHash !== user.passwordHash)
       throw refusal('wrong_password');

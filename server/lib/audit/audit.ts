@@ -1,24 +1,39 @@
+import { sql } from 'kysely';
+
 import type { AuditAction } from '@/types/audit';
 import type { PageInput } from '@/types/fields';
 import type { References } from '@/types/references';
 
 import type { ClubChange, ClubReading } from '../context';
+import { sendWithNext } from '../database/statements';
 import { paginate } from '../paging';
 import { namesOf } from '../references';
 
+type AdminChange = ClubChange & { userId: string };
+
+/** Records that the acting admin did the same to each of several things. */
+export async function auditEach(
+  { db, club, userId, nowIso }: AdminChange,
+  action: AuditAction,
+  subjects: References[],
+  reason?: string | null,
+) {
+  const params = JSON.stringify(subjects.map((references) => ({ ...references, actorId: userId })));
+  await sendWithNext(
+    db,
+    sql`insert into audit_entries (club_id, actor_id, action, params, reason, created_at)
+      select ${club.id}, ${userId}, ${action}, params, ${reason || null}, ${nowIso}
+      from jsonb_array_elements(${params}) as params`,
+  );
+}
+
 /** Records what the acting admin did. */
-export async function audit(
-  { db, club, userId, nowIso }: ClubChange & { userId: string },
+export const audit = (
+  change: AdminChange,
   action: AuditAction,
   references: References = {},
   reason?: string | null,
-) {
-  const params = JSON.stringify({ ...references, actorId: userId });
-  await db
-    .insertInto('auditEntries')
-    .values({ clubId: club.id, actorId: userId, action, params, reason: reason || null, createdAt: nowIso })
-    .execute();
-}
+) => auditEach(change, action, [references], reason);
 
 export const listAudit = ({ db, club }: ClubReading, page: PageInput) =>
   paginate(

@@ -5,10 +5,10 @@ import { everyoneOn } from '@/lib/rules/openSessions';
 import type { Booking, bookingEndpoints } from '@/types/bookings';
 import type { ParsedInputOf } from '@/types/endpoint';
 
-import { audit } from '../audit/audit';
+import { auditEach } from '../audit/audit';
 import type { ClubChange, MemberChange } from '../context';
 import { withdrawInvitationsFor } from '../invitations/bookingLinks';
-import { notify } from '../notifications/notify';
+import { notifyEach } from '../notifications/notify';
 import { Refusal, refusal } from '../refusal';
 import { bookingsById, findBooking, referencesTo } from './bookingRows';
 import { publishBookings } from './publishing';
@@ -27,9 +27,14 @@ export async function cancelBookings(
     .where(sql<boolean>`id = any(${ids}::uuid[])`)
     .execute();
   const bookings = await bookingsById(change, ids).execute();
-  for (const booking of bookings) {
-    await notify(change, everyoneOn(booking), 'booking.cancelled', referencesTo(booking, actorId));
-  }
+  await notifyEach(
+    change,
+    'booking.cancelled',
+    bookings.map((booking) => ({
+      recipients: everyoneOn(booking),
+      references: referencesTo(booking, actorId),
+    })),
+  );
   await withdrawInvitationsFor(change, ids);
   publishBookings(change, bookings);
   return bookings;
@@ -37,9 +42,8 @@ export async function cancelBookings(
 
 export async function cancelAsAdmin(change: MemberChange, ids: string[], reason?: string) {
   const bookings = await cancelBookings(change, ids, { actorId: change.userId, reason });
-  for (const booking of bookings) {
-    await audit(change, 'booking.cancelled', { ...referencesTo(booking), userId: booking.owner.id }, reason);
-  }
+  const subjects = bookings.map((booking) => ({ ...referencesTo(booking), userId: booking.owner.id }));
+  await auditEach(change, 'booking.cancelled', subjects, reason);
   return bookings;
 }
 

@@ -3,7 +3,7 @@ import pg from 'pg';
 type Parser = (text: string) => unknown;
 
 /** PostgreSQL's numbers for its types. */
-const OID = { bytea: 17, int8: 20, date: 1082, timestamptz: 1184 };
+const OID = { int8: 20, date: 1082, timestamptz: 1184 };
 const ARRAY_OID = { text: 1009, int8: 1016, date: 1182, timestamptz: 1185 };
 
 const readDate: (text: string) => Date = pg.types.getTypeParser(OID.timestamptz);
@@ -12,13 +12,16 @@ const splitArray: (text: string) => (string | null)[] = pg.types.getTypeParser(A
 const readInstant = (text: string) => readDate(text).toISOString();
 const arrayOf = (parse: Parser) => (text: string) => splitArray(text).map((item) => item && parse(item));
 
-/** How both engines turn a column's text into a value, so that no query needs to know which one runs it. */
-export const columnParsers: Record<number, Parser> = {
-  [OID.bytea]: (text) => Buffer.from(text.slice('\\x'.length), 'hex'),
+const parsers: Record<number, Parser> = {
   [OID.int8]: Number,
   [OID.date]: String,
   [OID.timestamptz]: readInstant,
   [ARRAY_OID.int8]: arrayOf(Number),
   [ARRAY_OID.date]: arrayOf(String),
   [ARRAY_OID.timestamptz]: arrayOf(readInstant),
+};
+
+/** How a column's text becomes a value: instants and days stay strings, and counts are numbers. */
+export const types: pg.CustomTypesConfig = {
+  getTypeParser: (oid: number) => parsers[oid] ?? pg.types.getTypeParser(oid),
 };

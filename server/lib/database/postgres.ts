@@ -1,9 +1,10 @@
 import pg from 'pg';
 
 import type { Database } from '../services';
-import { columnParsers } from './columnParsers';
+import { types } from './columnParsers';
 import { NotificationListener } from './notificationListener';
 import { queryBuilderOn } from './queryBuilder';
+import { lend } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -19,16 +20,21 @@ export function postgresDatabase(url: string): Database {
     // A server that vanishes in the middle of a change must not hold its club's lock for good.
     idle_in_transaction_session_timeout: 60_000,
     options: '-c timezone=UTC -c jit=off',
-    types: { getTypeParser: (oid: number) => columnParsers[oid] ?? pg.types.getTypeParser(oid) },
+    types,
   };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, pipeline: true });
   // A lost connection fails the query that uses it. Unheard, the same error would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
   const listener = new NotificationListener({ ...config, application_name: LISTENER_NAME });
 
+  async function connect() {
+    const client = await pool.connect();
+    return lend(client, client.release);
+  }
+
   return {
-    db: queryBuilderOn(pool),
+    db: queryBuilderOn({ connect, end: () => pool.end() }),
     listen: (channel, onMessage, onGap) => listener.listen({ channel, onMessage, onGap }),
     caughtUp: () => listener.caughtUp(),
     async close() {

@@ -6,7 +6,6 @@ import type { Access } from '@/types/endpoint';
 import { idSchema } from '@/types/fields';
 
 import type { Caller } from '../accounts/callers';
-import type { SignedIn } from '../context';
 import type { Db } from '../database/tables';
 import { refusal } from '../refusal';
 
@@ -43,10 +42,10 @@ async function clubNamedIn(db: Db, input: Record<string, unknown>) {
   }
 }
 
-export function requireRole(access: Access, membership: { role: Role; status: MembershipStatus }) {
-  if (membership.status !== 'active') throw refusal('not_a_member');
-  if (access === 'admin' && membership.role !== 'admin') throw refusal('admins_only');
-  return membership.role;
+/** The role in which a member may use a route, or why they may not. */
+export function roleFor(access: Access, membership?: { role: Role; status: MembershipStatus }) {
+  if (membership?.status !== 'active') return refusal('not_a_member');
+  return access === 'admin' && membership.role !== 'admin' ? refusal('admins_only') : membership.role;
 }
 
 /** The club that a request is about: the one its input names, else its header's, else the caller's only one. */
@@ -59,20 +58,4 @@ export async function chooseClub(db: Db, caller: Caller, input: Record<string, u
   const membership = wanted ? active.find(({ clubId }) => clubId === wanted) : active[0];
   if (!membership) throw refusal(named && !input.clubId ? 'not_found' : 'not_a_member');
   return membership;
-}
-
-/** Looks again under the locks, since a removal or new settings may have committed while this change waited. */
-export async function confirmMembership(db: Db, { sessionId }: SignedIn, clubId: string, access: Access) {
-  const found = await db
-    .selectFrom('sessions')
-    .innerJoin('memberships', 'memberships.userId', 'sessions.userId')
-    .innerJoin('clubs', 'clubs.id', 'memberships.clubId')
-    .selectAll('clubs')
-    .select(['role', 'status'])
-    .where('sessions.id', '=', sessionId)
-    .where('clubId', '=', clubId)
-    .executeTakeFirst();
-  if (!found) throw refusal('not_a_member');
-  const { role, status, ...club } = found;
-  return { club, role: requireRole(access, { role, status }) };
 }

@@ -1,43 +1,87 @@
 import { createHash } from 'node:crypto';
 
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 
-import type { UserChange } from '../context';
-import { refusal } from '../refusal';
+import type { Change } from '../context';
+import { sendWithNext } from '../database/statements';
+import { type Refusal, refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 255;
 
-/**
- * Runs `work` once per Idempotency-Key and gives its reply to every repeat.
- * The change holds the user's lock, so a repeat waits for a first try that is still in flight.
- */
-export async function onceByKey(
-  { db, userId, nowIso }: UserChange,
-  request: FastifyRequest,
-  input: unknown,
-  work: () => Promise<string>,
-) {
+/** What makes a request the repeat of an earlier one. */
+export interface Attempt {
+  userId: string;
+  key: string;
+  requestHash: string;
+}
+
+/** A serialised reply, or a refusal that has changed nothing. */
+export type Outcome = string | Refusal;
+
+/** Undefined for a request that has no Idempotency-Key. */
+export function attemptOf(request: FastifyRequest, userId: string, input: unknown): Attempt | undefined {
   const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string' || key === '') return work();
+  if (typeof key !== 'string' || key === '') return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw refusal('too_long', { field: 'Idempotency-Key', max: MAX_KEY_LENGTH });
-
   const requestHash = createHash('sha256')
     .update(JSON.stringify([request.method, request.url, input]))
     .digest('base64url');
-  const first = await db
-    .selectFrom('idempotentReplies')
-    .select(['requestHash', 'reply'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-  if (first && first.requestHash !== requestHash) throw refusal('key_reused');
-  if (first) return first.reply;
+  return { userId, key, requestHash };
+}
 
-  const reply = await work();
-  await db
-    .insertInto('idempotentReplies')
-    .values({ userId, key, requestHash, reply, createdAt: nowIso })
-    .execute();
-  return reply;
+async function firstTriesOf({ db }: Change, attempts: Attempt[]) {
+  if (attempts.length === 0) return [];
+  const { rows } = await sql<Attempt & { reply: string }>`
+    select user_id, request_hash, reply
+    from json_to_recordset(${JSON.stringify(attempts)}) as attempt ("userId" uuid, key text), lateral (
+      select * from idempotent_replies where user_id = "userId" and key = attempt.key limit 1
+    ) as first`.execute(db);
+  return rows;
+}
+
+async function storeReplies({ db, nowIso }: Change, replies: (Attempt & { reply: string })[]) {
+  if (replies.length === 0) return;
+  await sendWithNext(
+    db,
+    sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
+      select *, ${nowIso}::timestamptz from json_to_recordset(${JSON.stringify(replies)})
+        as stored ("userId" uuid, key text, "requestHash" text, reply text)`,
+  );
+}
+
+/**
+ * Gives `work` the writes that are new, and answers each repeat with the reply to its first try.
+ * The writes are by different users, whose locks the change holds, so a repeat waits for a try that is in flight.
+ */
+export async function onceByKey<Write extends { attempt?: Attempt }>(
+  change: Change,
+  writes: Write[],
+  work: (fresh: Write[]) => Promise<Outcome[]>,
+) {
+  const firstTries = await firstTriesOf(
+    change,
+    writes.flatMap(({ attempt }) => attempt ?? []),
+  );
+  const repeats = new Map<Write, Outcome>();
+  for (const write of writes) {
+    const first = firstTries.find(({ userId }) => userId === write.attempt?.userId);
+    if (first)
+      repeats.set(
+        write,
+        first.requestHash === write.attempt?.requestHash ? first.reply : refusal('key_reused'),
+      );
+  }
+
+  const fresh = writes.filter((write) => !repeats.has(write));
+  const results = await work(fresh);
+  const outcomes = new Map(fresh.map((write, index) => [write, results[index]]));
+  await storeReplies(
+    change,
+    [...outcomes].flatMap(([{ attempt }, reply]) =>
+      attempt && typeof reply === 'string' ? { ...attempt, reply } : [],
+    ),
+  );
+  return new Map([...repeats, ...outcomes]);
 }

@@ -6,9 +6,10 @@ import type { Endpoint } from '@/types/endpoint';
 
 import type { Callers } from '../accounts/callers';
 import { readToken } from '../accounts/tokens';
-import { changeUser, type Locks, transact, withinClub } from '../changes';
+import { changeUser } from '../changes';
 import { findClub } from '../clubs/clubRows';
 import {
+  type ClubChange,
   type MemberChange,
   type MemberReading,
   type Moment,
@@ -18,12 +19,14 @@ import {
 } from '../context';
 import { clubMemory } from '../live/memory';
 import type { SignalFeed } from '../live/signals';
-import { refusal } from '../refusal';
+import { Refusal, refusal } from '../refusal';
 import type { Services } from '../services';
-import { chooseClub, confirmMembership, requireRole } from './clubAccess';
-import { onceByKey } from './idempotency';
+import { chooseClub, roleFor } from './clubAccess';
+import { type Admitted, type ClubWrite, commitWrites } from './clubWrites';
+import { attemptOf, onceByKey, type Outcome } from './idempotency';
 import { gatherInput, parseInput } from './input';
 import type { RateLimits } from './rateLimits';
+import { inGroups } from './writeGroups';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -46,6 +49,11 @@ export class RawReply {
 /** Passing through the schema drops every field that the contract does not name. */
 export const serialise = <Reply extends z.ZodType>({ reply }: { reply: Reply }, result: z.input<Reply>) =>
   JSON.stringify(reply.parse(result));
+
+function replyOf(outcome: Outcome | undefined) {
+  if (typeof outcome !== 'string') throw outcome ?? new Error('A write was left without an outcome');
+  return new RawReply(outcome);
+}
 
 type Handler<Context, Input extends z.ZodType, Result> = (
   context: Context,
@@ -104,12 +112,13 @@ export class Routes {
     this.mount(endpoint, async (request) => {
       const { userId, sessionId } = await this.identify(request);
       const input = parseInput(endpoint.input, gatherInput(request));
-      const reply = await changeUser(this.services, { userId, sessionId }, (change) =>
-        onceByKey(change, request, input, async () =>
-          serialise(endpoint, await handle(change, input, request)),
+      const write = { attempt: attemptOf(request, userId, input) };
+      const outcomes = await changeUser(this.services, { userId, sessionId }, (change) =>
+        onceByKey(change, [write], (fresh) =>
+          Promise.all(fresh.map(async () => serialise(endpoint, await handle(change, input, request)))),
         ),
       );
-      return new RawReply(reply);
+      return replyOf(outcomes.get(write));
     });
   }
 
@@ -126,23 +135,50 @@ export class Routes {
     });
   }
 
-  /** The same in a transaction that holds the user's lock and the club's, which `shared` changes share. */
+  /** The same in a transaction that holds the user's lock and the club's. */
   clubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: ClubEndpoint<Input, Reply>,
     handle: Handler<MemberChange, Input, z.input<Reply>>,
-    { mode }: Pick<Locks, 'mode'> = {},
   ) {
     this.mount(endpoint, async (request) => {
-      const { signedIn, clubId, input } = await this.enterClub(endpoint, request);
-      const locks = { userId: signedIn.userId, clubIds: [clubId], mode };
-      const reply = await transact(this.services, locks, async (locked) => {
-        const { club, role } = await confirmMembership(locked.db, signedIn, clubId, endpoint.access);
-        const change = withinClub({ ...locked, ...signedIn, role }, club);
-        return onceByKey(change, request, input, async () =>
-          serialise(endpoint, await handle(change, input, request)),
-        );
-      });
-      return new RawReply(reply);
+      const write = await this.clubWriteOf(endpoint, request);
+      const [outcome] = await commitWrites(
+        this.services,
+        { clubId: write.clubId, access: endpoint.access },
+        [write],
+        (admitted) =>
+          Promise.all(
+            admitted.map(async ({ change, input }) =>
+              serialise(endpoint, await handle(change, input, request)),
+            ),
+          ),
+      );
+      return replyOf(outcome);
+    });
+  }
+
+  /**
+   * The same for writes that come in a rush, which share a transaction unless `goesAlone`.
+   * So `handle` returns its refusals, and must have written nothing for those.
+   */
+  groupedClubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
+    endpoint: ClubEndpoint<Input, Reply>,
+    handle: (group: Admitted<z.output<Input>>[], change: ClubChange) => Promise<(z.input<Reply> | Refusal)[]>,
+    goesAlone: (input: z.output<Input>) => boolean,
+  ) {
+    const commit = (clubId: string, group: ClubWrite<z.output<Input>>[]) =>
+      commitWrites(this.services, { clubId, access: endpoint.access }, group, async (admitted, change) =>
+        (await handle(admitted, change)).map((result) =>
+          result instanceof Refusal ? result : serialise(endpoint, result),
+        ),
+      );
+    const commitInGroup = inGroups(commit);
+
+    this.mount(endpoint, async (request) => {
+      const write = await this.clubWriteOf(endpoint, request);
+      return replyOf(
+        goesAlone(write.input) ? (await commit(write.clubId, [write]))[0] : await commitInGroup(write),
+      );
     });
   }
 
@@ -168,12 +204,19 @@ export class Routes {
       sent,
       request.headers['x-club-id'],
     );
+    const role = roleFor(endpoint.access, membership);
+    if (role instanceof Refusal) throw role;
     return {
       signedIn: { userId: caller.userId, sessionId: caller.sessionId },
       clubId: membership.clubId,
-      role: requireRole(endpoint.access, membership),
+      role,
       input: parseInput(endpoint.input, sent),
     };
+  }
+
+  private async clubWriteOf<Input extends z.ZodType>(endpoint: Endpoint<Input>, request: FastifyRequest) {
+    const { clubId, signedIn, input } = await this.enterClub(endpoint, request);
+    return { clubId, signedIn, input, attempt: attemptOf(request, signedIn.userId, input) };
   }
 
   private mount(endpoint: Endpoint, answer: (request: FastifyRequest) => Promise<unknown>) {

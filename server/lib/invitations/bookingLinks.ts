@@ -51,15 +51,12 @@ export async function attachInvitation(
   if (hasPassed(start, now)) throw refusal('invitation_expired');
   if (from.id !== userId && status !== 'accepted') throw refusal('invitation_not_accepted');
 
-  // Bookings share the club's lock, so two players may be here at once. The row locks let one through.
   const proposal = await db
     .selectFrom('invitations')
     .select(['id', sql<boolean>`to_id in ${blockedWith(club.id, userId)}`.as('blocked')])
     .where((where) => where.and({ clubId: club.id, fromId: from.id, startsAt: start }))
     .where('bookingId', 'is', null)
     .where('status', 'in', ['pending', 'accepted'])
-    .orderBy('id')
-    .forUpdate()
     .execute();
   if (proposal.length === 0) {
     throw refusal(

@@ -5,7 +5,7 @@ import { closeCodes, type LiveEvent } from '@/types/live';
 
 import type { Callers } from '../accounts/callers';
 import type { SignedIn } from '../context';
-import { notificationsById } from '../notifications/inbox';
+import { notificationsAt } from '../notifications/inbox';
 import type { Services } from '../services';
 import type { Signal, SignalFeed } from './signals';
 
@@ -32,9 +32,20 @@ function deliver(socket: WebSocket, message: Buffer) {
 
 export const sendEvent = (socket: WebSocket, event: LiveEvent) => deliver(socket, encode(event));
 
+/** Files a listener under an id until its socket closes. */
+function enrol(index: Map<string, Set<Listener>>, id: string, listener: Listener) {
+  const listeners = index.get(id) ?? new Set();
+  index.set(id, listeners.add(listener));
+  listener.socket.once('close', () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) index.delete(id);
+  });
+}
+
 /** This server's signed-in sockets, and who may hear what. */
 export class Hub {
-  private readonly byClubOrUser = new Map<string, Set<Listener>>();
+  private readonly byClub = new Map<string, Set<Listener>>();
+  private readonly byUser = new Map<string, Set<Listener>>();
   // Signals are handled in order, so no event overtakes the revocation that came before it.
   private handled: Promise<unknown> = Promise.resolve();
 
@@ -49,8 +60,8 @@ export class Hub {
     };
     feed.on('signal', (signal) => inTurn(() => this.handle(signal)));
     feed.on('gap', () => {
-      const everyone = new Set([...this.byClubOrUser.values()].flatMap((listeners) => [...listeners]));
-      inTurn(() => Promise.all([...everyone].map((listener) => this.review(listener, { type: 'resync' }))));
+      const everyone = [...this.byUser.values()].flatMap((listeners) => [...listeners]);
+      inTurn(() => Promise.all(everyone.map((listener) => this.review(listener, { type: 'resync' }))));
     });
   }
 
@@ -62,19 +73,13 @@ export class Hub {
       return socket.close(closeCodes.tooMany);
     }
     const listener: Listener = { ...signedIn, socket, clubId, status: null };
-    for (const id of [clubId, signedIn.userId]) {
-      const listeners = this.byClubOrUser.get(id) ?? new Set();
-      this.byClubOrUser.set(id, listeners.add(listener));
-      socket.once('close', () => {
-        listeners.delete(listener);
-        if (listeners.size === 0) this.byClubOrUser.delete(id);
-      });
-    }
+    enrol(this.byClub, clubId, listener);
+    enrol(this.byUser, signedIn.userId, listener);
     await this.review(listener);
   }
 
-  private listenersOf(id: string) {
-    return [...(this.byClubOrUser.get(id) ?? [])];
+  private listenersOf(userId: string) {
+    return [...(this.byUser.get(userId) ?? [])];
   }
 
   private async handle(signal: Signal) {
@@ -82,15 +87,20 @@ export class Hub {
       const news: LiveEvent = { type: 'data.changed', topics: ['me'] };
       await Promise.all(this.listenersOf(signal.userId).map((listener) => this.review(listener, news)));
     } else if (signal.kind === 'inbox') {
-      const ids = signal.rows.filter(({ userId }) => this.byClubOrUser.has(userId)).map(({ id }) => id);
-      for (const { userId, ...notification } of await notificationsById(this.services.database.db, ids)) {
+      const keys = signal.rows
+        .flatMap(({ id, userId }) =>
+          (userId ? [userId] : [...this.byUser.keys()]).map((userId) => ({ id, userId })),
+        )
+        .filter(({ userId }) => this.byUser.has(userId));
+      for (const { userId, ...notification } of await notificationsAt(this.services.database.db, keys)) {
         for (const { socket, status } of this.listenersOf(userId)) {
           if (status) sendEvent(socket, { type: 'notification.created', notification });
         }
       }
     } else {
       const message = encode(signal.event);
-      const audience = (signal.toUserIds ?? [signal.clubId]).flatMap((id) => this.listenersOf(id));
+      const audience =
+        signal.toUserIds?.flatMap((id) => this.listenersOf(id)) ?? this.byClub.get(signal.clubId) ?? [];
       for (const { socket, clubId, status } of audience) {
         if (status === 'active' && clubId === signal.clubId) deliver(socket, message);
       }

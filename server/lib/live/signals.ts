@@ -4,14 +4,16 @@ import { sql } from 'kysely';
 
 import type { LiveEvent } from '@/types/live';
 
+import { sendWithNext } from '../database/statements';
 import type { Db } from '../database/tables';
+import type { InboxKey } from '../notifications/notify';
 import type { Database } from '../services';
 
 /** What a committed change tells every server, itself included. */
 export type Signal =
   | { kind: 'event'; clubId: string; event: LiveEvent; toUserIds?: readonly string[] }
   | { kind: 'access'; userId: string }
-  | { kind: 'inbox'; rows: readonly { id: string; userId: string }[] };
+  | { kind: 'inbox'; rows: readonly InboxKey[] };
 
 /** `gap` means that signals may have been lost, so nothing derived from them can be trusted. */
 export type SignalFeed = EventEmitter<{ signal: [Signal]; gap: [] }>;
@@ -35,9 +37,12 @@ function split(signal: Signal): Signal[] {
 }
 
 export async function sendSignals(db: Db, signals: Signal[]) {
-  const payloads = signals.flatMap(split).map((signal) => JSON.stringify(signal));
-  if (payloads.length === 0) return;
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+  if (signals.length === 0) return;
+  await sendWithNext(
+    db,
+    sql`select pg_notify(${CHANNEL}, payload)
+    from json_array_elements_text(${JSON.stringify(signals.flatMap(split))}::json) as payload`,
+  );
 }
 
 export async function hearSignals(database: Database): Promise<SignalFeed> {

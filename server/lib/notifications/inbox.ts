@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
+
 import type { PageInput } from '@/types/fields';
 
 import type { Moment, SignedIn } from '../context';
 import type { Db } from '../database/tables';
 import { paginate } from '../paging';
 import { namesOf } from '../references';
+import type { InboxKey } from './notify';
 
 const selectNotifications = (db: Db) =>
   db
@@ -12,10 +15,14 @@ const selectNotifications = (db: Db) =>
     .select(['notifications.id', 'userId', 'clubId', 'timeZone', 'type', 'params', 'readAt'])
     .select(['notifications.createdAt', namesOf('notifications').as('names')]);
 
-export const notificationsById = async (db: Db, ids: readonly string[]) =>
-  ids.length === 0
-    ? []
-    : selectNotifications(db).where('notifications.id', 'in', ids).orderBy('seq').execute();
+export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[]) {
+  if (keys.length === 0) return [];
+  const wanted = sql`(select * from unnest(${keys.map(({ id }) => id)}::uuid[], ${keys.map(({ userId }) => userId)}::uuid[]))`;
+  return selectNotifications(db)
+    .where(sql<boolean>`(notifications.id, user_id) in ${wanted}`)
+    .orderBy('seq')
+    .execute();
+}
 
 export const listInbox = ({ db, userId }: Moment & SignedIn, page: PageInput) =>
   paginate(selectNotifications(db).where('userId', '=', userId), page, {

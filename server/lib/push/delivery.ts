@@ -4,7 +4,7 @@ import { alertOf } from '@/lib/i18n/notificationText';
 import { minutesAfter } from '@/lib/rules/ranges';
 
 import type { Db } from '../database/tables';
-import { notificationsById } from '../notifications/inbox';
+import { notificationsAt } from '../notifications/inbox';
 import type { Push, Services } from '../services';
 import { PUSHES_PER_REQUEST } from './gateway';
 
@@ -39,9 +39,9 @@ async function composePushes(db: Db, claimIds: string[]): Promise<Push[]> {
     .select(['claimedPushes.id', 'notificationId', 'userId', 'token', 'platform', 'language'])
     .where('claimedPushes.id', 'in', claimIds)
     .execute();
-  const notifications = await notificationsById(
+  const notifications = await notificationsAt(
     db,
-    claims.map(({ notificationId }) => notificationId),
+    claims.map(({ notificationId, userId }) => ({ id: notificationId, userId })),
   );
   return notifications.flatMap((notification) =>
     claims

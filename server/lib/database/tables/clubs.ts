@@ -50,7 +50,7 @@ export interface ClubTables {
     createdAt: Instant;
   };
   notifications: {
-    id: Generated<string>;
+    id: string;
     seq: Generated<number>;
     userId: string;
     clubId: string;

@@ -1,0 +1,52 @@
+import type { ClubWrite } from './clubWrites';
+import type { Outcome } from './idempotency';
+
+/** PostgreSQL allows a transaction 64 locks on average, and each member in a group takes one. */
+const GROUP_MAX = 32;
+
+interface Waiting<Input> extends ClubWrite<Input> {
+  resolve(outcome?: Outcome): void;
+  reject(error: unknown): void;
+}
+
+/** Removes the next group from a line: the first write of each member in it, in order of arrival. */
+function takeGroup<Input>(line: Set<Waiting<Input>>) {
+  const byMember = new Map<string, Waiting<Input>>();
+  for (const write of line) {
+    if (byMember.size === GROUP_MAX) break;
+    if (byMember.has(write.signedIn.userId)) continue;
+    byMember.set(write.signedIn.userId, write);
+    line.delete(write);
+  }
+  return [...byMember.values()];
+}
+
+/**
+ * Group commit. A write to a quiet club goes at once. Those that arrive while it commits would only wait for
+ * the club's lock, so they go next together, and share their round trips and their sync of the disk.
+ */
+export function inGroups<Input>(
+  commit: (clubId: string, group: ClubWrite<Input>[]) => Promise<(Outcome | undefined)[]>,
+) {
+  const lines = new Map<string, Set<Waiting<Input>>>();
+
+  async function serve(clubId: string, line: Set<Waiting<Input>>) {
+    lines.set(clubId, line);
+    while (line.size > 0) {
+      const group = takeGroup(line);
+      await commit(clubId, group).then(
+        (outcomes) => group.forEach((write, index) => write.resolve(outcomes[index])),
+        (error: unknown) => group.forEach((write) => write.reject(error)),
+      );
+    }
+    lines.delete(clubId);
+  }
+
+  return (write: ClubWrite<Input>) =>
+    new Promise<Outcome | undefined>((resolve, reject) => {
+      const waiting = { ...write, resolve, reject };
+      const line = lines.get(write.clubId);
+      if (line) line.add(waiting);
+      else void serve(write.clubId, new Set([waiting]));
+    });
+}
