@@ -51,7 +51,8 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // Without the minimum, a browser lets one long word push a clamped text out of its row.
+  text: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
