@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { BlockSuggestion } from '@/components/courtAdmin/blockForm';
 import { BlockList } from '@/components/courtAdmin/BlockList';
 import { NewBlockSheet } from '@/components/courtAdmin/NewBlockSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { Screen } from '@/components/ui/Screen';
 import { useCourtList } from '@/lib/hooks/useCourtAdmin';
@@ -13,13 +14,25 @@ import { idSchema, instantInput } from '@/types/fields';
 export default function BlockAdminScreen() {
   const { t } = useText();
   const { courtId, start } = useLocalSearchParams();
-  const courts = useCourtList().data?.items.filter(({ active }) => active) ?? [];
+  const known = useCourtList().data?.items.filter(({ active }) => active);
+  const courts = known ?? [];
   const [suggestion, setSuggestion] = useState<BlockSuggestion | null>(
     courtId || start
       ? { courtId: idSchema.safeParse(courtId).data, start: instantInput.safeParse(start).data }
       : null,
   );
 
+  if (known?.length === 0) {
+    return (
+      <Screen title={t('admin.pages.blocks')} backTo="/admin">
+        <EmptyState
+          icon="grid-outline"
+          title={t('courtAdmin.blocks.noCourt')}
+          action={{ label: t('admin.pages.courts'), onPress: () => router.push('/admin/courts') }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('admin.pages.blocks')}

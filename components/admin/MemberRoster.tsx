@@ -18,7 +18,7 @@ import { type MemberChange, MemberChangeDialog } from './MemberChangeDialog';
 
 export function MemberRoster({ header }: { header: ReactNode }) {
   const { t } = useText();
-  const { date } = useClubTime();
+  const { month } = useClubTime();
   const [q, setSearch] = useState('');
   const members = useDirectory({ q });
   const [chosen, setChosen] = useState<Member | null>(null);
@@ -36,7 +36,7 @@ export function MemberRoster({ header }: { header: ReactNode }) {
         renderItem={(member) => (
           <PersonRow
             person={member.user}
-            detail={member.joinedAt ? t('admin.members.since', { date: date(member.joinedAt) }) : undefined}
+            detail={member.joinedAt ? t('admin.members.since', { month: month(member.joinedAt) }) : undefined}
             trailing={member.role === 'admin' && <Badge label={t('common.admin')} />}
             onPress={() => setChosen(member)}
           />

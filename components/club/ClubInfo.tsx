@@ -12,6 +12,7 @@ import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useCourtList } from '@/lib/hooks/useCourtAdmin';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
+import { DAILY_LIMIT } from '@/lib/rules/booking';
 import { weekdayOf } from '@/lib/rules/clubTime';
 import { weekdaySchema } from '@/types/clubs';
 
@@ -86,12 +87,14 @@ function Hours() {
 function Rules() {
   const { t } = useText();
   const { duration } = useClubTime();
-  const { rules, slotMinutes, minSlots, maxSlots, cancelCutoffHours: hours } = useClub();
+  const { rules, slotMinutes, minSlots, maxSlots, bookAheadDays, cancelCutoffHours: hours } = useClub();
   const length = [...new Set([minSlots, maxSlots])].map((slots) => duration(slots * slotMinutes)).join(' – ');
   return (
     <Card title={t('club.rules')}>
       {rules !== '' && <Text tone="secondary">{rules}</Text>}
       <FactRow icon="time-outline" text={t('club.bookingLength', { length })} />
+      <FactRow icon="calendar-outline" text={t('club.bookAhead', { count: bookAheadDays })} />
+      <FactRow icon="layers-outline" text={t('club.dailyLimit', { max: DAILY_LIMIT })} />
       <FactRow
         icon="close-circle-outline"
         text={hours > 0 ? t('club.cutoff', { hours }) : t('club.noCutoff')}

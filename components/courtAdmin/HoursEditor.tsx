@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import * as z from 'zod';
 
 import { TimeZoneField } from '@/components/clubs/TimeZoneField';
 import { Field } from '@/components/ui/Field';
@@ -17,15 +16,13 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { type Club, clubSettingsInput } from '@/types/clubs';
+import { typedNumber } from '@/types/typedNumber';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { inWeekOrder, OpeningHoursFields } from './OpeningHoursFields';
 
 const SLOTS_MAX = 48;
 const SLOT_LENGTHS = [30, 60] as const;
-
-const typedNumber = (number: z.ZodNumber) =>
-  z.string().trim().min(1, 'required').transform(Number).pipe(number);
 
 const { cancelCutoffHours, bookAheadDays } = clubSettingsInput.shape;
 const hoursForm = clubSettingsInput

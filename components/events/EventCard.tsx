@@ -42,11 +42,17 @@ export function EventCard({ event, expanded, onPress, actions, children }: Props
         </Row>
         <EventBadge event={event} />
       </Row>
-      <Text variant={expanded ? 'title' : 'heading'} tone={cancelled ? 'muted' : 'text'}>
+      <Text
+        variant={expanded ? 'title' : 'heading'}
+        tone={cancelled ? 'muted' : 'text'}
+        numberOfLines={expanded ? undefined : 3}
+      >
         {event.title}
       </Text>
       <FactRow icon="calendar-outline" text={span(event.start, event.end)} />
-      {event.place !== '' && <FactRow icon="location-outline" text={event.place} />}
+      {event.place !== '' && (
+        <FactRow icon="location-outline" text={event.place} numberOfLines={expanded ? undefined : 1} />
+      )}
       <FactRow icon={event.teamSize === null ? 'person-outline' : 'people-outline'} text={format} />
       {children}
     </Card>

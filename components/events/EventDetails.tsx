@@ -1,20 +1,15 @@
-import { openPlayer } from '@/components/ranking/openPlayer';
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { Column, Fill, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
-import { PersonRow } from '@/components/ui/PersonRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { registrationProblem } from '@/lib/rules/events';
-import type { ClubEvent, EventEntry } from '@/types/events';
+import type { ClubEvent } from '@/types/events';
 
+import { EntryRow } from './EntryRow';
 import { EventCard } from './EventCard';
 
 export function EventDetails({ event, onRefresh }: { event: ClubEvent; onRefresh: () => Promise<unknown> }) {
@@ -29,7 +24,7 @@ export function EventDetails({ event, onRefresh }: { event: ClubEvent; onRefresh
       renderItem={(entry, index) => (
         <Column gap="md">
           {index === event.registeredCount && <SectionHead title={t('events.waitlist')} />}
-          <Entry
+          <EntryRow
             entry={entry}
             position={index + 1 - (entry.status === 'waitlisted' ? event.registeredCount : 0)}
           />
@@ -69,46 +64,5 @@ function Overview({ event }: { event: ClubEvent }) {
       )}
       <SectionHead title={t('events.registrations')} />
     </Column>
-  );
-}
-
-function Entry({ entry: { team, players }, position }: { entry: EventEntry; position: number }) {
-  const { t, nameOf } = useText();
-  const viewerId = useMe().user.id;
-  const [player] = players;
-  const place = (
-    <Text variant="smallStrong" tone="muted" tabular>
-      {position}
-    </Text>
-  );
-
-  if (player && players.length === 1) {
-    return (
-      <PersonRow
-        person={player}
-        detail={team?.name}
-        leading={place}
-        trailing={player.id === viewerId && <Badge label={t('common.you')} />}
-        onPress={openPlayer(player, viewerId)}
-      />
-    );
-  }
-  return (
-    <Card highlight={players.some(({ id }) => id === viewerId) ? 'accent' : undefined}>
-      <Row gap="md">
-        {place}
-        <Fill>
-          {team && <Text variant="cardTitle">{team.name}</Text>}
-          <Text variant="small" tone="secondary">
-            {players.map(nameOf).join(', ')}
-          </Text>
-        </Fill>
-        <Row gap="xs">
-          {players.slice(0, 2).map((person) => (
-            <Avatar key={person.id} person={person} size={32} />
-          ))}
-        </Row>
-      </Row>
-    </Card>
   );
 }

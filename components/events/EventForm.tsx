@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import * as z from 'zod';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SaveFooter } from '@/components/ui/SaveFooter';
@@ -8,17 +7,18 @@ import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useForm } from '@/lib/hooks/useForm';
+import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
+import { suggestedDeadline } from '@/lib/rules/events';
 import { minutesAfter, minutesOf } from '@/lib/rules/ranges';
 import { type EventFields, eventFieldsInput, eventFormatSchema, eventTypeSchema } from '@/types/events';
 import { TEAM_SIZE_MAX } from '@/types/teams';
+import { typedNumber } from '@/types/typedNumber';
 
 import { MomentField } from './MomentField';
 
-const DAY_MINUTES = 24 * 60;
-
 const formSchema = eventFieldsInput.extend({
-  capacity: z.coerce.number().pipe(eventFieldsInput.shape.capacity),
+  capacity: typedNumber(eventFieldsInput.shape.capacity),
 });
 
 interface Props {
@@ -31,6 +31,7 @@ interface Props {
 
 export function EventForm({ title, submitLabel, initial, onSave, children }: Props) {
   const { t } = useText();
+  const now = useNow();
   const form = useForm(formSchema, {
     ...initial,
     capacity: String(initial.capacity),
@@ -62,7 +63,7 @@ export function EventForm({ title, submitLabel, initial, onSave, children }: Pro
       <ToggleRow
         label={t('events.admin.closesEarly')}
         value={closesEarly}
-        onChange={(early) => form.set('registrationDeadline', minutesAfter(start, early ? -DAY_MINUTES : 0))}
+        onChange={(early) => form.set('registrationDeadline', early ? suggestedDeadline(start, now) : start)}
       />
       {closesEarly && <MomentField name="registrationDeadline" {...form.field('registrationDeadline')} />}
       <ChipGroup

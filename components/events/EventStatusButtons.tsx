@@ -4,8 +4,10 @@ import { FactRow } from '@/components/ui/FactRow';
 import { goBack, leaveSaved } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { useChangeEvent } from '@/lib/hooks/useEvents';
+import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
+import { hasPassed } from '@/lib/rules/ranges';
 import type { EventSummary } from '@/types/events';
 
 export function EventStatusButtons({ event }: { event: EventSummary }) {
@@ -13,23 +15,27 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
   const online = useOnline();
   const toggle = useChangeEvent();
   const cancel = useChangeEvent(() => leaveSaved(() => goBack('/admin/events')));
+  const now = useNow();
   const isOpen = event.status === 'open';
+  if (hasPassed(event.end, now)) return null;
 
   return (
     <>
       <FactRow icon="notifications-outline" text={t('events.admin.changesTold')} />
-      <Button
-        label={t(isOpen ? 'events.admin.close' : 'events.admin.reopen')}
-        variant="outline"
-        loading={toggle.isPending}
-        disabled={!online}
-        onPress={() =>
-          toggle.mutate(
-            { eventId: event.id, status: isOpen ? 'closed' : 'open' },
-            { onSuccess: () => toast(t('common.saved')), onError: (error) => toastProblem(error.problem) },
-          )
-        }
-      />
+      {!hasPassed(event.registrationDeadline, now) && (
+        <Button
+          label={t(isOpen ? 'events.admin.close' : 'events.admin.reopen')}
+          variant="outline"
+          loading={toggle.isPending}
+          disabled={!online}
+          onPress={() =>
+            toggle.mutate(
+              { eventId: event.id, status: isOpen ? 'closed' : 'open' },
+              { onSuccess: () => toast(t('common.saved')), onError: (error) => toastProblem(error.problem) },
+            )
+          }
+        />
+      )}
       <ConfirmButton
         label={t('events.admin.cancel')}
         title={t('events.admin.cancelTitle')}

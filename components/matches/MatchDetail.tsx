@@ -17,16 +17,16 @@ import { StatusNotice } from './StatusNotice';
 export function MatchDetail({ match }: { match: Match }) {
   const { t } = useText();
   const hasPlayed = sideOf(match, useMe().user.id) !== null;
-  // Answers come first. Undoing a result is rare, so it waits at the foot.
-  const asksForAnswer = match.moves.length > 1;
+  // Voiding a confirmed result is rare, so it waits at the foot.
+  const isConfirmed = match.status === 'confirmed';
+  const moves = match.moves.length > 0 && <MatchMoves match={match} />;
   return (
     <>
       <MatchCard match={match} look="large">
         <OwnOutcome match={match} />
       </MatchCard>
       <StatusNotice match={match} />
-      {asksForAnswer && <MatchMoves match={match} />}
-      {match.workings.length > 0 && <RatingWorkings match={match} />}
+      {!isConfirmed && moves}
       {hasPlayed && match.status === 'void' && (
         <Button
           label={t('matches.detail.correct')}
@@ -38,14 +38,15 @@ export function MatchDetail({ match }: { match: Match }) {
         <Button
           label={t('matches.detail.rematch')}
           icon="repeat"
-          variant={asksForAnswer ? 'outline' : 'partner'}
+          variant={match.moves.length > 1 ? 'outline' : 'partner'}
           onPress={() => router.push({ pathname: '/match/new', params: { rematchOf: match.id } })}
         />
       )}
+      {match.workings.length > 0 && <RatingWorkings match={match} />}
       <Card title={t('matches.detail.history')}>
         <MatchSteps match={match} />
       </Card>
-      {match.moves.length === 1 && <MatchMoves match={match} />}
+      {isConfirmed && moves}
     </>
   );
 }

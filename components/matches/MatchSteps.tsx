@@ -33,7 +33,11 @@ export function MatchSteps({ match }: { match: Match }) {
         <Icon name={ICONS[kind]} tone="accent" size={18} />
         <Fill>
           <Text variant="small">{t(`matches.steps.${kind}`, { name: nameOf(actor) })}</Text>
-          {reason ? <Text variant="small" tone="secondary">{`“${reason}”`}</Text> : null}
+          {reason ? (
+            <Text variant="small" tone="secondary">
+              {t('matches.detail.quote', { reason })}
+            </Text>
+          ) : null}
           <Text variant="caption" tone="muted">
             {dayTime(createdAt)}
           </Text>

@@ -79,7 +79,7 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
       {hasTried && !players && <Notice tone="danger" message={t('matches.record.missingPlayers')} />}
       {/* The field at fault may be out of sight, behind the keyboard. */}
       {hasTried && players && (score.problem ?? timeProblem) && (
-        <FormError problem={{ code: 'invalid_input' }} />
+        <FormError problem={timeProblem ?? { code: 'invalid_input' }} />
       )}
       {!isOnline && (
         <Notice tone="muted" icon="cloud-offline-outline" message={t('matches.record.offline')} />

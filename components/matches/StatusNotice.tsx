@@ -13,7 +13,7 @@ export function StatusNotice({ match }: { match: Match }) {
 
   function afterLastReason(message: string) {
     const { actor, reason } = match.steps.at(-1) ?? {};
-    return reason ? `${t('matches.detail.quote', { name: nameOf(actor), reason })}\n${message}` : message;
+    return reason ? `${nameOf(actor)}: ${t('matches.detail.quote', { reason })}\n${message}` : message;
   }
 
   function nextStepOfDispute() {

@@ -3,7 +3,7 @@ import type { Problem } from '@/types/errors';
 import type { EventFields, EventSummary, MyRegistration } from '@/types/events';
 
 import { cancelDeadline } from './booking';
-import { hasPassed } from './ranges';
+import { hasPassed, minutesAfter } from './ranges';
 
 type Cutoff = Pick<Club, 'cancelCutoffHours'>;
 type Timing = Pick<EventSummary, 'status' | 'start' | 'registrationDeadline'>;
@@ -19,6 +19,12 @@ export function eventFieldsProblem(event: EventFields): Problem | null {
     return { code: 'required', params: { field: 'teamSize' } };
   }
   return null;
+}
+
+/** An early deadline: a day before the start, or an hour before once that has passed. */
+export function suggestedDeadline(start: string, now: Date) {
+  const dayBefore = minutesAfter(start, -24 * 60);
+  return hasPassed(dayBefore, now) ? minutesAfter(start, -60) : dayBefore;
 }
 
 /** Why an event's entries no longer change at all. */

@@ -29,7 +29,7 @@ export const admin = {
   members: {
     search: 'Search by name',
     invitedBy: 'Invited by %{name}',
-    since: 'Joined %{date}',
+    since: 'Member since %{month}',
     approve: 'Approve',
     approved: '%{name} is now a member',
     noRequests: 'No requests waiting',

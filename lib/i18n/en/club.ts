@@ -11,10 +11,12 @@ export const club = {
   noCourts: 'No courts yet',
   hours: 'Opening hours',
   closed: 'Closed',
-  timeZone: 'Times are in %{zone} time',
+  timeZone: 'Time zone: %{zone}',
   rules: 'Rules',
   bookingLength: 'A booking lasts %{length}',
   cutoff: 'Cancel up to %{hours} h before the start',
+  bookAhead: { one: 'Book up to 1 day ahead', other: 'Book up to %{count} days ahead' },
+  dailyLimit: 'Hold up to %{max} bookings a day',
   noCutoff: 'Cancel any time before the start',
   edit: 'Edit club',
   fields: {

@@ -37,6 +37,7 @@ export const courtAdmin = {
     emptyTitle: 'Nothing is blocked',
     emptyMessage: 'Keep courts free for training, a tournament or upkeep.',
     court: 'Court',
+    noCourt: 'There is no bookable court to block',
     allCourts: 'All courts',
     firstDay: 'From',
     lastDay: 'To',

@@ -55,7 +55,7 @@ export const matches = {
     expectation: 'The expected score comes from each side’s average rating: %{a} against %{b}.',
     history: 'What happened',
     yourRuling: 'Confirm the result as recorded, or void it. No rating moves until then.',
-    quote: '%{name}: “%{reason}”',
+    quote: '“%{reason}”',
     ifConfirmed: 'if confirmed',
     correct: 'Record the right score',
     rematch: 'Rematch',

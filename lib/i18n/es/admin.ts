@@ -31,7 +31,7 @@ export const admin: typeof english = {
   members: {
     search: 'Buscar por nombre',
     invitedBy: 'Invitación de %{name}',
-    since: 'Desde el %{date}',
+    since: 'Miembro desde %{month}',
     approve: 'Aprobar',
     approved: '%{name} ya es miembro',
     noRequests: 'No hay solicitudes',

@@ -13,10 +13,15 @@ export const club: typeof english = {
   noCourts: 'Aún no hay pistas',
   hours: 'Horario',
   closed: 'Cerrado',
-  timeZone: 'Horas de %{zone}',
+  timeZone: 'Zona horaria: %{zone}',
   rules: 'Normas',
   bookingLength: 'Una reserva dura %{length}',
   cutoff: 'Cancela hasta %{hours} h antes del inicio',
+  bookAhead: {
+    one: 'Reserva con hasta 1 día de antelación',
+    other: 'Reserva con hasta %{count} días de antelación',
+  },
+  dailyLimit: 'Hasta %{max} reservas pendientes por día',
   noCutoff: 'Cancela en cualquier momento antes del inicio',
   edit: 'Editar club',
   fields: {

@@ -42,6 +42,7 @@ export const courtAdmin: typeof english = {
     emptyTitle: 'No hay cierres',
     emptyMessage: 'Aparta pistas para un entrenamiento, un torneo o el mantenimiento.',
     court: 'Pista',
+    noCourt: 'No hay ninguna pista abierta que cerrar',
     allCourts: 'Todas las pistas',
     firstDay: 'Desde',
     lastDay: 'Hasta',

@@ -18,7 +18,7 @@ export const events: typeof english = {
     team: 'Por equipos',
   },
   teamsOf: 'Equipos de %{size}',
-  placesTaken: '%{taken} de %{capacity} plazas ocupadas',
+  placesTaken: 'Plazas ocupadas: %{taken} de %{capacity}',
   waiting: '%{count} en espera',
   registerBy: 'Cierre de inscripción: %{when}',
   badges: {

@@ -31,7 +31,7 @@ export const admin: typeof english = {
   members: {
     search: 'Cerca per nome',
     invitedBy: 'Invito di %{name}',
-    since: 'Dal %{date}',
+    since: 'Membro da %{month}',
     approve: 'Approva',
     approved: '%{name} ora fa parte del club',
     noRequests: 'Nessuna richiesta in attesa',

@@ -13,10 +13,12 @@ export const club: typeof english = {
   noCourts: 'Ancora nessun campo',
   hours: 'Orari di apertura',
   closed: 'Chiuso',
-  timeZone: 'Orari di %{zone}',
+  timeZone: 'Fuso orario: %{zone}',
   rules: 'Regolamento',
   bookingLength: 'Una prenotazione dura %{length}',
   cutoff: 'Disdici fino a %{hours} h prima dell’inizio',
+  bookAhead: { one: 'Prenota fino a 1 giorno prima', other: 'Prenota fino a %{count} giorni prima' },
+  dailyLimit: 'Fino a %{max} prenotazioni in programma al giorno',
   noCutoff: 'Disdici quando vuoi prima dell’inizio',
   edit: 'Modifica club',
   fields: {

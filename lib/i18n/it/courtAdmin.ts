@@ -42,6 +42,7 @@ export const courtAdmin: typeof english = {
     emptyTitle: 'Nessuna chiusura',
     emptyMessage: 'Riserva i campi per un allenamento, un torneo o la manutenzione.',
     court: 'Campo',
+    noCourt: 'Non c’è nessun campo aperto da chiudere',
     allCourts: 'Tutti i campi',
     firstDay: 'Dal',
     lastDay: 'Al',

@@ -18,7 +18,7 @@ export const events: typeof english = {
     team: 'A squadre',
   },
   teamsOf: 'Squadre da %{size}',
-  placesTaken: '%{taken} posti occupati su %{capacity}',
+  placesTaken: 'Posti occupati: %{taken} su %{capacity}',
   waiting: '%{count} in attesa',
   registerBy: 'Chiusura iscrizioni: %{when}',
   badges: {

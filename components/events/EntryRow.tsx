@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { openPlayer } from '@/components/ranking/openPlayer';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import type { EventEntry } from '@/types/events';
+
+/** A player, or a team with its players, at its place among an event's entries or on the waitlist. */
+export function EntryRow({ entry: { team, players }, position }: { entry: EventEntry; position: number }) {
+  const { t } = useText();
+  const viewerId = useMe().user.id;
+  const place = (
+    <Text variant="smallStrong" tone="muted" tabular style={styles.place}>
+      {position}
+    </Text>
+  );
+  const isTeam = team !== null || players.length > 1;
+  const rows = players.map((player) => (
+    <PersonRow
+      key={player.id}
+      person={player}
+      plain={isTeam}
+      leading={!isTeam && place}
+      trailing={player.id === viewerId && <Badge label={t('common.you')} />}
+      onPress={openPlayer(player, viewerId)}
+    />
+  ));
+  if (!isTeam) return rows;
+  return (
+    <Card>
+      <Row gap="md">
+        {place}
+        <Text variant="cardTitle">{team?.name ?? t('teams.team')}</Text>
+      </Row>
+      <View>{rows}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ place: { flexShrink: 0 } });
