@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,8 @@ interface Props {
 /** The scrim under a sheet or dialog. Its content stays above the keyboard. */
 export function Overlay({ label, onClose, style, children }: Props) {
   const { top } = useSafeAreaInsets();
+  // The browser's back button or a notification can change the screen while this is open. It waits for the return.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

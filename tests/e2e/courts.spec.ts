@@ -32,6 +32,21 @@ test('a swipe turns the date strip by a week, and a reload keeps the day', async
   await expect(page).toHaveURL('/courts');
 });
 
+test('an open sheet does not follow the browser back to another tab', async ({ server, openApp }) => {
+  const { admin } = await server.foundClub([], { courts: 1 });
+  const page = await openApp(admin, '/club');
+  await page.getByRole('tab', { name: 'Ranking' }).click();
+  await expect(page.getByRole('searchbox', { name: 'Search players' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Courts' }).click();
+  await page.getByRole('button', { name: 'Court 1, 12:00–13:00, Free' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/ranking');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('"Show my place" scrolls a long ladder to the member', async ({ server, openApp }) => {
   const names = Array.from({ length: 30 }, (_, index) => `Player ${index}`);
   const { members } = await server.foundClub([...names, 'Zoe']);
