@@ -51,8 +51,8 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  // Without the minimum, a browser lets one long word push a clamped text out of its row.
-  text: { flexShrink: 1, minWidth: 0 },
+  // Without these bounds, a browser lets one long word push a text out of its row.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
