@@ -6,6 +6,7 @@ import { LegalLinks } from '@/components/account/LegalLinks';
 import { useOtherWayIn } from '@/components/account/useOtherWayIn';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
+import { leaveSaved } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSignUp } from '@/lib/hooks/useAccount';
@@ -32,7 +33,7 @@ export default function SignUpScreen() {
   const submit = () => form.submit((account) => signUp.mutateAsync({ ...account, language }));
 
   return (
-    <Screen title={t('account.signUp')} backTo="/sign-in">
+    <Screen title={t('account.signUp')} backTo="/sign-in" unsaved={form.isDirty}>
       <Text tone="secondary">
         {wish ? t('account.signUpToJoin', { club: wish.clubName }) : t('account.signUpIntro')}
       </Text>
@@ -58,7 +59,12 @@ export default function SignUpScreen() {
       <FormError problem={form.problem} />
       <Button pill label={t('account.createAccount')} loading={form.isSubmitting} onPress={submit} />
       <LegalLinks />
-      <Button pill variant="outline" label={t('account.haveAccount')} onPress={() => open('/sign-in')} />
+      <Button
+        pill
+        variant="outline"
+        label={t('account.haveAccount')}
+        onPress={() => leaveSaved(() => open('/sign-in'))}
+      />
     </Screen>
   );
 }

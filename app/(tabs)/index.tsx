@@ -2,6 +2,7 @@ import { AdminEntry } from '@/components/admin/AdminEntry';
 import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
 import { NextBookingCard } from '@/components/booking/NextBookingCard';
 import { NextEventCard } from '@/components/events/NextEventCard';
+import { FirstConnections } from '@/components/home/FirstConnections';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { Greeting } from '@/components/home/Greeting';
 import { PendingAnswers } from '@/components/invitations/PendingAnswers';
@@ -37,6 +38,7 @@ export default function HomeScreen() {
       <PendingAnswers />
       <TeamInvites />
       <PushBanner />
+      <FirstConnections />
       <ConnectionSessions />
       <NextEventCard />
       <LatestNewsCard />

@@ -40,7 +40,7 @@ function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
         onPress={() => openMember(user.id)}
       >
         <Avatar person={user} size={48} />
-        <Text variant="strong" center numberOfLines={1}>
+        <Text variant="strong" center numberOfLines={1} style={styles.name}>
           {nameOf(user)}
         </Text>
         <Text variant="caption" tone="muted" center tabular>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  name: { alignSelf: 'stretch' },
   member: { flexGrow: 1, alignItems: 'center', gap: 2 },
 });

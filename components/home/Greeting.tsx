@@ -21,7 +21,7 @@ export function Greeting() {
         onPress={() => router.push('/clubs')}
         style={styles.club}
       >
-        <Text variant="strong" tone="secondary">
+        <Text variant="strong" tone="secondary" numberOfLines={1}>
           {club.name}
         </Text>
         <Icon name="chevron-down" size={16} tone="muted" />

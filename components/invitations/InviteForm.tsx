@@ -78,9 +78,11 @@ export function InviteForm({ bookings, ...start }: Props) {
     form.set('proposedAt', game.proposedAt);
   }
 
-  // The grid hands these members back together with the new booking.
+  // The grid hands these members back with the new booking, so the form first checks that there are some.
   const bookFirst = () =>
-    leaveSaved(() => router.dismissTo({ pathname: '/courts', params: { inviteUserId: userIds.join() } }));
+    form.submit(() =>
+      leaveSaved(() => router.dismissTo({ pathname: '/courts', params: { inviteUserId: userIds.join() } })),
+    );
 
   const submit = () =>
     form.submit(async (input) => {

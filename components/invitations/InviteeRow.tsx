@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { openMember } from '@/components/members/MemberRow';
 import { quickAction } from '@/components/members/quickAction';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { useWithdrawInvitation } from '@/lib/hooks/useInvitations';
 import { useNow } from '@/lib/hooks/useNow';
@@ -31,23 +30,21 @@ export function InviteeRow({ invitation }: { invitation: Invitation }) {
         plain
         person={invitation.to}
         onPress={() => openMember(invitation.to.id)}
+        badge={<InvitationBadge status={status} />}
         trailing={
-          <Row gap="xs">
-            <InvitationBadge status={status} />
-            {(status === 'pending' || isAgreed) && (
-              <IconButton
-                icon="close"
-                tone="muted"
-                label={t('social.invitations.withdrawTo', { name: nameOf(invitation.to) })}
-                disabled={!online || withdraw.isPending}
-                onPress={() =>
-                  isAgreed
-                    ? setCallingOff(true)
-                    : quickAction(withdraw.mutateAsync({ invitationId: invitation.id }))
-                }
-              />
-            )}
-          </Row>
+          (status === 'pending' || isAgreed) && (
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('social.invitations.withdrawTo', { name: nameOf(invitation.to) })}
+              disabled={!online || withdraw.isPending}
+              onPress={() =>
+                isAgreed
+                  ? setCallingOff(true)
+                  : quickAction(withdraw.mutateAsync({ invitationId: invitation.id }))
+              }
+            />
+          )
         }
       />
       {callingOff && (

@@ -15,6 +15,8 @@ import { Touchable } from './Touchable';
 interface Props {
   person: Person;
   detail?: string;
+  /** Under the name, where it leaves the name its whole line. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Beside the pressable part, so it may be a button. */
   trailing?: ReactNode;
@@ -29,7 +31,7 @@ interface Props {
 }
 
 export function PersonRow(props: Props) {
-  const { person, detail, leading, trailing, actions, selected, plain, disabled, onPress } = props;
+  const { person, detail, badge, leading, trailing, actions, selected, plain, disabled, onPress } = props;
   const { nameOf } = useText();
   const { accent } = useAccent();
   const checkable = selected !== undefined;
@@ -46,6 +48,7 @@ export function PersonRow(props: Props) {
             {detail}
           </Text>
         ) : null}
+        {badge}
       </Fill>
       {checkable && (
         <Icon

@@ -13,6 +13,9 @@ export function useConnectedIds(): ReadonlySet<string> {
   return useMemo(() => new Set(userIds), [userIds]);
 }
 
+/** False until the connections have loaded. */
+export const useHasNoConnections = () => useRead(connectionEndpoints.ids, {}).data?.userIds.length === 0;
+
 export const useSuggestions = () => useRead(connectionEndpoints.suggestions, {});
 export const useRequestConnection = () => useWrite(connectionEndpoints.request);
 export const useEndConnection = () => useWrite(connectionEndpoints.end);

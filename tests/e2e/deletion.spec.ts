@@ -52,6 +52,14 @@ test('a last admin picks a successor and removes their posts', async ({ server, 
   await page.getByRole('button', { name: /^New admin/ }).click();
   await page.getByRole('radio', { name: 'Carla' }).click();
   await page.getByRole('switch', { name: 'Remove my posts' }).click();
+  // A slow receipt holds the reply back until after the live channel has signed the phone out.
+  await page.route('**/api/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    const response = await route.fetch();
+    await page.waitForURL(/sign-in/);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await route.fulfill({ response });
+  });
   await confirmDeletion(page);
 
   await expect(page.getByText(`Carla now runs ${club.name}.`)).toBeVisible();

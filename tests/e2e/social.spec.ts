@@ -78,6 +78,10 @@ test('with no session to invite to, the profile leads into booking one and back'
   const [ana, ben] = (await server.foundClub(['Ana', 'Ben'], { courts: 1 })).members;
   const page = await openApp(ana, `/member/${ben.id}`);
   await button(page, 'Invite to open session').click();
+  await button(page, 'Take Ben off the invitation').click();
+  await button(page, 'Book a session').click();
+  await expect(text(page, 'Choose at least one member')).toBeVisible();
+  await button(page, 'Add Ben to the invitation').click();
   await button(page, 'Book a session').click();
   await button(page, 'Court 1, 10:00–11:00, Free').click();
   await button(page.getByRole('dialog'), 'Book').click();

@@ -50,7 +50,7 @@ export const profile = {
     change: 'Change password',
     set: 'Set a password',
     current: 'Current password',
-    currentHint: 'Forgot it? Sign in again with a one-time code, then leave this empty.',
+    currentHint: 'Forgot it? Sign out, then choose “Forgot your password?”.',
     new: 'New password',
     effect: 'Your other devices will be signed out.',
     dropped:

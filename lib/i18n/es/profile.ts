@@ -52,7 +52,7 @@ export const profile: typeof english = {
     change: 'Cambiar contraseña',
     set: 'Crear una contraseña',
     current: 'Contraseña actual',
-    currentHint: '¿La has olvidado? Vuelve a entrar con un código y deja esto vacío.',
+    currentHint: '¿No la recuerdas? Cierra sesión y elige «¿Has olvidado la contraseña?».',
     new: 'Nueva contraseña',
     effect: 'Se cerrará la sesión en tus otros dispositivos.',
     dropped:

@@ -52,7 +52,7 @@ export const profile: typeof english = {
     change: 'Cambia password',
     set: 'Imposta una password',
     current: 'Password attuale',
-    currentHint: 'L’hai dimenticata? Accedi di nuovo con un codice e lascia vuoto questo campo.',
+    currentHint: 'Non la ricordi? Esci, poi scegli «Password dimenticata?».',
     new: 'Nuova password',
     effect: 'Gli altri tuoi dispositivi verranno disconnessi.',
     dropped:
