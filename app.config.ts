@@ -6,6 +6,22 @@ import { version } from './package.json';
 const APP_ID = process.env.APP_ID ?? 'club.beachvolleyball.app';
 const PAGE_COLOR = '#1a1a1a';
 
+/** What iOS shows when it asks for a permission. Android words its own questions. */
+const PERMISSION_TEXTS = {
+  en: {
+    NSPhotoLibraryUsageDescription: 'Choose a photo for your profile or for your club.',
+    NSCameraUsageDescription: 'Take a photo for your profile or for your club.',
+  },
+  es: {
+    NSPhotoLibraryUsageDescription: 'Elige una foto para tu perfil o para tu club.',
+    NSCameraUsageDescription: 'Haz una foto para tu perfil o para tu club.',
+  },
+  it: {
+    NSPhotoLibraryUsageDescription: 'Scegli una foto per il tuo profilo o per il tuo club.',
+    NSCameraUsageDescription: 'Scatta una foto per il tuo profilo o per il tuo club.',
+  },
+};
+
 const firebasePlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
@@ -21,6 +37,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/images/icon.png',
+  locales: Object.fromEntries(Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     googleServicesFile: hasFirebase ? firebaseFiles.ios : undefined,
@@ -32,6 +49,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE_COLOR },
     // The offline cache names other members, so it stays out of cloud backups.
     allowBackup: false,
+    // Expo's template asks to draw over other apps, which this one never does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: {
     output: 'single',
@@ -47,14 +66,14 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Choose a photo for your profile or for club news.',
-        cameraPermission: 'Take a photo for your profile or for club news.',
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'it'] }],
-    'expo-notifications',
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png' }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
   experiments: { typedRoutes: true },

@@ -1,4 +1,4 @@
-// Draws the app's icons into assets/images. Run it with: npx tsx scripts/drawIcons.ts
+// Draws the app's icons into assets/images and public. Run it with: npx tsx scripts/drawIcons.ts
 import sharp from 'sharp';
 
 import { accentPairs, colors } from '@/lib/theme/colors';
@@ -30,15 +30,28 @@ function picture(pixels: number, margin: number) {
   );
 }
 
+/** Android keeps only the outline of a notification's icon, so the seams are cut out of a white ball. */
+function silhouette(pixels: number) {
+  const seams = panels.join('').replaceAll(/fill="[^"]+"/g, 'fill="white"');
+  return sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">
+      <mask id="seams"><g stroke="black" stroke-width="5">${seams}</g></mask>
+      <circle cx="50" cy="50" r="46" fill="white" mask="url(#seams)"/>
+    </svg>`),
+  );
+}
+
 const pictures = {
-  icon: picture(1024, 18).flatten({ background: colors.page }),
+  'assets/images/icon': picture(1024, 18).flatten({ background: colors.page }),
   // Android masks all but the middle two thirds.
-  'adaptive-icon': picture(1024, 46),
-  'splash-icon': picture(512, 22),
-  logo: picture(216, 0),
-  favicon: picture(96, 0),
+  'assets/images/adaptive-icon': picture(1024, 46),
+  'assets/images/splash-icon': picture(512, 22),
+  'assets/images/notification-icon': silhouette(96),
+  'assets/images/logo': picture(216, 0),
+  'assets/images/favicon': picture(96, 0),
+  'public/app-icon': picture(512, 18).flatten({ background: colors.page }),
 };
 
 for (const [name, image] of Object.entries(pictures)) {
-  void image.png({ palette: true }).toFile(`assets/images/${name}.png`);
+  void image.png({ palette: true }).toFile(`${name}.png`);
 }

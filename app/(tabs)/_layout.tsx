@@ -1,5 +1,7 @@
+import { useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -23,6 +25,14 @@ export default function TabLayout() {
   const { accent } = useAccent();
   const { bottom } = useSafeAreaInsets();
   const club = useClub();
+  const navigation = useNavigation();
+
+  // The router adds to the browser's history only for tabs that it saw in the previous state change.
+  // These mount after the route guard lets them, so the first switch would replace Home's entry.
+  useEffect(() => {
+    if (Platform.OS === 'web') navigation.setParams(undefined);
+  }, [navigation, club.id]);
+
   return (
     <Tabs
       // Nothing chosen in one club's tabs carries over to another's.

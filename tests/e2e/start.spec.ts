@@ -76,3 +76,20 @@ test('a screen whose script is missing recovers: after an outage, and after a ne
   await reloaded;
   await expect(grid).toBeVisible();
 });
+
+test("the browser's back returns to Home from the first tab opened after a slow start", async ({
+  server,
+  openApp,
+}) => {
+  const { members } = await server.foundClub(['Ana']);
+  const page = await openApp(members[0], '/robots.txt');
+  const spinner = page.getByRole('progressbar');
+  await page.route('**/api/me', (route) => spinner.waitFor().then(() => route.continue()), { times: 1 });
+  await page.goto('/');
+
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(page).toHaveURL('/events');
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await expect(page.getByText('Your rating')).toBeVisible();
+});
