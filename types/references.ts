@@ -32,5 +32,7 @@ export const namesSchema = z.object({
   event: z.string().nullable(),
   team: z.string().nullable(),
   news: z.string().nullable(),
+  /** Why an admin cancelled the booking, in the notification that says so. */
+  reason: z.string().nullable(),
 });
 export type Names = z.infer<typeof namesSchema>;

@@ -1,18 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/client/ApiError';
-import { useOneTimeCode } from '@/lib/hooks/useAccount';
+import { useOneTimeCode, useUpdateMe } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { startSession } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { accountEndpoints } from '@/types/account';
+import type { Level } from '@/types/people';
 
-import { NameField } from './AccountFields';
+import { LevelField, NameField } from './AccountFields';
 import { CodeField } from './CodeField';
 import { LegalLinks } from './LegalLinks';
 import { ResendCode } from './ResendCode';
@@ -25,6 +27,8 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
   const { next = '/', reset } = useLocalSearchParams<{ next?: string; reset?: string }>();
   const redeem = useOneTimeCode();
   const [isNewAddress, setNewAddress] = useState(false);
+  const updateMe = useUpdateMe();
+  const [level, setLevel] = useState<Level>('beginner');
   const form = useForm(isNewAddress ? codeAndName : codeAlone, { code: '', displayName: '' });
 
   const submit = () =>
@@ -39,6 +43,7 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
             next: `/settings/password?because=${because}&next=${encodeURIComponent(next)}`,
           });
         await startSession(reply);
+        if (isNewAddress) quickAction(updateMe.mutateAsync({ level }));
       } catch (error) {
         if (problemOf(error).code !== 'name_needed') throw error;
         setNewAddress(true);
@@ -53,6 +58,7 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
         <>
           <Notice icon="sunny" message={t('account.code.newHere')} />
           <NameField {...form.field('displayName')} autoFocus enterKeyHint="go" onSubmitEditing={submit} />
+          <LevelField value={level} onChange={setLevel} />
         </>
       )}
       <FormError problem={form.problem} />

@@ -17,11 +17,14 @@ import { DepartureCard } from './DepartureCard';
 
 export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
   const { t, nameOf } = useText();
-  const { email } = useMe().user;
+  const { user, memberships } = useMe();
   const deletion = useDeleteAccount();
   const [picked, setPicked] = useState<Record<string, string>>({});
   const [removePosts, setRemovePosts] = useState(false);
   const [understood, setUnderstood] = useState(false);
+  // The preview does not count posts in a club that the member has left.
+  const mayHavePosts =
+    clubs.some(({ posts }) => posts > 0) || memberships.some(({ status }) => status === 'left');
   const handovers = clubs.flatMap((club) => {
     const successor = successorIn(club, picked[club.clubId]);
     return successor
@@ -68,12 +71,14 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
         />
       ))}
       <Card>
-        <ToggleRow
-          label={t('deletion.removePosts')}
-          hint={t('deletion.removePostsHint')}
-          value={removePosts}
-          onChange={setRemovePosts}
-        />
+        {mayHavePosts && (
+          <ToggleRow
+            label={t('deletion.removePosts')}
+            hint={t('deletion.removePostsHint')}
+            value={removePosts}
+            onChange={setRemovePosts}
+          />
+        )}
         <ToggleRow label={t('deletion.understood')} value={understood} onChange={setUnderstood} />
       </Card>
       <ConfirmButton
@@ -82,7 +87,7 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
         label={t('account.deleteAccount')}
         disabled={!understood}
         title={t('deletion.question')}
-        message={t('deletion.lastWarning', { email })}
+        message={t('deletion.lastWarning', { email: user.email })}
         confirmLabel={t('deletion.confirm')}
         onConfirm={deleteAccount}
       >

@@ -7,11 +7,18 @@ import { translators } from './translator';
 
 type Worded = Pick<Notification, 'type' | 'params' | 'names' | 'timeZone'>;
 
+/** A cancellation says who cancelled and why, as far as that is known. */
+function wordingOf(type: Worded['type'], { actor, reason }: Worded['names']) {
+  if (type !== 'booking.cancelled' || !actor) return `notifications.types.${type}` as const;
+  return reason ? 'notifications.cancelledBecause' : 'notifications.cancelledBy';
+}
+
 /** A notification as one sentence. It names the date, never "tomorrow", since it may be read days later. */
 export function notificationText({ type, params, names, timeZone }: Worded, language: Language) {
   const { t, nameOf } = translators[language];
   const deleted = t('notifications.deleted');
-  return t(`notifications.types.${type}`, {
+  return t(wordingOf(type, names), {
+    reason: names.reason,
     actor: nameOf(names.actor),
     user: nameOf(names.user),
     club: names.club,

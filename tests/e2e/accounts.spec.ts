@@ -78,7 +78,10 @@ test('acceptance 2: a request is approved, and the waiting screen moves on by it
   await expect(page).toHaveURL('/inbox');
 });
 
-test('a new address signs in with a pasted code and is asked for a name', async ({ server, openApp }) => {
+test('a new address signs in with a pasted code and is asked for a name and level', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(null);
   await field(page, 'E-mail').fill('cleo@example.com');
   await button(page, 'E-mail me a code').click();
@@ -87,8 +90,11 @@ test('a new address signs in with a pasted code and is asked for a name', async 
 
   await field(page, 'Code').fill(lastCode(server).replace(/^.../, 'Your code is $& '));
   await field(page, 'Name').fill('Cleo');
+  await page.getByRole('radio', { name: 'Advanced' }).click();
   await button(page, 'Create account').click();
   await expect(page.getByText('Hi, Cleo')).toBeVisible();
+  await button(page, 'Settings').click();
+  await expect(page.getByText('Cleo · Advanced')).toBeVisible();
 });
 
 test('a first code sign-in says that the password was dropped, then goes on to the deep link', async ({

@@ -30,6 +30,7 @@ test('acceptance 12: deletion cancels the booking, keeps the match and leaves no
   const app = await openApp(ana, '/delete-account');
   await screen.findByText('Court 1 · Tomorrow, 18:00–19:00');
   await screen.findByText('1 match');
+  expect(screen.queryByText('Remove my posts')).toBeNull();
   await waitFor(async () => expect(await stored()).toContain(ana.email));
   await waitFor(() => expect(localPush.scheduled).toHaveLength(1));
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();

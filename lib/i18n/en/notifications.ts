@@ -70,4 +70,6 @@ export const notifications = {
       courtBooked: '%{actor} booked a court for your match, %{when}',
     },
   },
+  cancelledBy: 'The booking on %{court}, %{when}, was cancelled by %{actor}',
+  cancelledBecause: 'The booking on %{court}, %{when}, was cancelled by %{actor}: %{reason}',
 };

@@ -72,4 +72,6 @@ export const notifications: typeof english = {
       courtBooked: '%{actor} ha reservado pista para vuestro partido del %{when}',
     },
   },
+  cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',
+  cancelledBecause: '%{actor} ha cancelado la reserva de %{court}, %{when}: %{reason}',
 };

@@ -72,4 +72,6 @@ export const notifications: typeof english = {
       courtBooked: '%{actor} ha prenotato il campo per la vostra partita, %{when}',
     },
   },
+  cancelledBy: '%{actor} ha annullato la prenotazione di %{court}, %{when}',
+  cancelledBecause: '%{actor} ha annullato la prenotazione di %{court}, %{when}: %{reason}',
 };
