@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { InvitationList } from '@/components/invitations/InvitationList';
 import { TeamInvites } from '@/components/teams/TeamInvites';
-import { FloatingButton } from '@/components/ui/FloatingButton';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useInvitation } from '@/lib/hooks/useInvitations';
@@ -27,8 +27,9 @@ export default function InvitationsScreen() {
     <Screen
       title={t('social.invitations.title')}
       scroll={false}
-      floating={
-        <FloatingButton
+      footer={
+        <Button
+          icon="add"
           label={t('social.invitations.new')}
           disabled={!useOnline()}
           onPress={() => router.push('/invite')}

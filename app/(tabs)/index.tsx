@@ -1,6 +1,7 @@
 import { AdminEntry } from '@/components/admin/AdminEntry';
 import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
 import { NextBookingCard } from '@/components/booking/NextBookingCard';
+import { useWordOfRemoval } from '@/components/clubs/useWordOfRemoval';
 import { NextEventCard } from '@/components/events/NextEventCard';
 import { FirstConnections } from '@/components/home/FirstConnections';
 import { FirstSteps } from '@/components/home/FirstSteps';
@@ -20,6 +21,7 @@ import { useText } from '@/lib/i18n';
 export default function HomeScreen() {
   const { t } = useText();
   const isAdmin = useClub().role === 'admin';
+  useWordOfRemoval();
   return (
     <TabScreen title={t('common.tabs.home')} onRefresh={refreshEverything}>
       <Greeting />

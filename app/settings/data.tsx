@@ -3,7 +3,7 @@ import { LegalSection } from '@/components/legal/LegalSection';
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/lib/i18n';
 
-export default function MyDataScreen() {
+export default function DataDownloadScreen() {
   const { t } = useText();
   return (
     <Screen title={t('deletion.myData')} backTo="/settings">

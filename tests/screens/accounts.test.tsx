@@ -97,6 +97,38 @@ test('a member of two clubs switches from Home', async () => {
   }
 });
 
+test('a member whom an admin removes is told why the club has gone', async () => {
+  const { club, admin, members } = await server.foundClub(['Ana']);
+  const app = await openApp(members[0]);
+  await screen.findByText('Hi, Ana');
+
+  await admin.must('PATCH', `/members/${members[0].id}`, { status: 'left' });
+
+  await screen.findByText(`You are no longer a member of ${club.name}`);
+  await waitFor(() => expect(app.getPathname()).toBe('/clubs'));
+});
+
+test('Settings confirms the address with a code and changes the password', async () => {
+  const vera = await server.signUp('Vera');
+  await openApp(vera, '/settings');
+
+  await press('Confirm your e-mail');
+  await press('Send the code');
+  await screen.findByLabelText('Code');
+  await type('Code', await lastCode());
+  await press(/^Change password/);
+  await type('Current password', 'not my password');
+  await type('New password', 'a new password');
+  await press('Save');
+  await screen.findByText('That is not your current password');
+  await type('Current password', PASSWORD);
+  await press('Save');
+  await screen.findByText('Password saved');
+
+  const { user } = await vera.must('POST', '/auth/login', { email: vera.email, password: 'a new password' });
+  expect(user.emailProven).toBe(true);
+});
+
 test('a toggle is saved, and flips back when it cannot be', async () => {
   const {
     members: [ana],

@@ -1,3 +1,5 @@
+import { Share } from 'react-native';
+
 import { berlinTime, book, on, openSession } from '../support/courtClub';
 import { inviteTo, statusOf } from '../support/social';
 import { fireEvent, openApp, screen, server, waitFor } from './support';
@@ -89,4 +91,22 @@ test('notifications stand out while the inbox is open, and are read once it clos
 
   await screen.findByRole('button', { name: 'Notifications' });
   expect(await unread()).toBe(0);
+});
+
+test('a club link goes to the share sheet, and stops working once it is revoked', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const [ana] = (await server.foundClub(['Ana'], { name: 'Playa Sur' })).members;
+  await openApp(ana, '/invite-link');
+
+  await press('Make a link');
+  await press('Share');
+  const [{ token }] = (await ana.must('GET', '/invite-links')).items;
+  expect(share).toHaveBeenCalledWith({
+    message: `Come and play beach volleyball with me at Playa Sur ${server.origin}/join/${token}`,
+  });
+
+  await press('Revoke the link made by Ana');
+  await pressLast('Revoke');
+  await screen.findByText('Bring a friend');
+  expect((await ana.must('GET', `/join/${token}`)).state).toBe('revoked');
 });

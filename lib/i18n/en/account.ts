@@ -55,6 +55,7 @@ export const account = {
       pending: 'Waiting for approval',
       rejected: 'Request not accepted',
     },
+    removed: 'You are no longer a member of %{club}',
   },
   newClub: {
     title: 'New club',

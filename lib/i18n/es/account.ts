@@ -60,6 +60,7 @@ export const account: typeof english = {
       pending: 'Pendiente de aprobación',
       rejected: 'Solicitud no aceptada',
     },
+    removed: 'Ya no formas parte de %{club}',
   },
   newClub: {
     title: 'Nuevo club',

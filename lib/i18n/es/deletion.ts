@@ -14,7 +14,7 @@ export const deletion: typeof english = {
     erased: 'Se borra',
     kept: 'Se conserva',
   },
-  listing: 'Tu puesto en la clasificación y en la lista de miembros',
+  listing: 'Tu puesto en el ranking y en la lista de miembros',
   counts: {
     joinedSessions: {
       one: 'Tu plaza en 1 sesión',

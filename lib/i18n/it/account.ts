@@ -59,6 +59,7 @@ export const account: typeof english = {
       pending: 'In attesa di approvazione',
       rejected: 'Richiesta non accettata',
     },
+    removed: 'Non fai più parte di %{club}',
   },
   newClub: {
     title: 'Nuovo club',

@@ -8,7 +8,7 @@ export const deletion: typeof english = {
   account: 'Il tuo account',
   accountErased: 'Nome, e-mail, password, foto, impostazioni, notifiche, inviti e note vengono cancellati.',
   accountKept:
-    'Partite e prenotazioni passate restano come «Ex membro», così i punteggi degli altri rimangono corretti.',
+    'Partite e prenotazioni passate restano come «Ex membro», così i rating degli altri rimangono corretti.',
   groups: {
     cancelled: 'Da annullare',
     erased: 'Da cancellare',
@@ -55,7 +55,7 @@ export const deletion: typeof english = {
   deleted: 'Il tuo account è stato eliminato',
   leave: {
     intro:
-      'Mantieni l’account e gli altri club. Le tue partite restano con il tuo nome, e se torni ritrovi il tuo punteggio.',
+      'Mantieni l’account e gli altri club. Le tue partite restano con il tuo nome, e se torni ritrovi il tuo rating.',
     start: 'Lascia questo club',
     question: 'Lasciare %{club}?',
     warning: 'Le tue prossime prenotazioni vengono annullate ora. Per tornare dovrai iscriverti di nuovo.',

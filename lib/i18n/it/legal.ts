@@ -11,7 +11,7 @@ export const legal: typeof english = {
     },
     seen: {
       title: 'Chi lo vede',
-      text: 'I membri del tuo club vedono nome, foto, livello, punteggio, prenotazioni e partite. Chi gestisce questo server può leggerne il database. E-mail e notifiche passano dai servizi che le consegnano.',
+      text: 'I membri del tuo club vedono nome, foto, livello, rating, prenotazioni e partite. Chi gestisce questo server può leggerne il database. E-mail e notifiche passano dai servizi che le consegnano.',
     },
     deletion: {
       title: 'Eliminare l’account',
@@ -19,7 +19,7 @@ export const legal: typeof english = {
     },
     kept: {
       title: 'Cosa resta',
-      text: 'Partite, prenotazioni passate e registro degli admin restano legati a un identificativo e compaiono come «Ex membro», perché ne dipendono i punteggi degli altri e lo storico del club. Chi ha giocato con te potrebbe ancora riconoscerti. Le tue notizie restano, se non scegli di rimuoverle.',
+      text: 'Partite, prenotazioni passate e registro degli admin restano legati a un identificativo e compaiono come «Ex membro», perché ne dipendono i rating degli altri e lo storico del club. Chi ha giocato con te potrebbe ancora riconoscerti. Le tue notizie restano, se non scegli di rimuoverle.',
     },
     backups: {
       title: 'Backup',

@@ -17,7 +17,7 @@ export const social: typeof english = {
     title: 'Persone con cui giocare',
     playedTogether: { one: '1 partita insieme', other: '%{count} partite insieme' },
     mutualConnections: { one: '1 contatto in comune', other: '%{count} contatti in comune' },
-    closeRating: 'Punteggio simile al tuo',
+    closeRating: 'Rating simile al tuo',
   },
   connections: {
     title: 'Contatti',
@@ -57,7 +57,7 @@ export const social: typeof english = {
     youBlocked: 'Hai bloccato questa persona.',
     goneTitle: 'Non è più nel club',
     goneMessage: 'Questa persona non è più membro. Le sue partite restano nello storico.',
-    rating: '%{rating} punti',
+    rating: 'Rating %{rating}',
   },
   invitations: {
     title: 'Inviti',
