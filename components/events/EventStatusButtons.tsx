@@ -14,7 +14,10 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
   const { t } = useText();
   const online = useOnline();
   const toggle = useChangeEvent();
-  const cancel = useChangeEvent(() => leaveSaved(() => goBack('/admin/events')));
+  const cancel = useChangeEvent(() => {
+    toast(t('events.admin.cancelled'));
+    leaveSaved(() => goBack('/admin/events'));
+  });
   const now = useNow();
   const isOpen = event.status === 'open';
   if (hasPassed(event.end, now)) return null;
@@ -31,7 +34,10 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
           onPress={() =>
             toggle.mutate(
               { eventId: event.id, status: isOpen ? 'closed' : 'open' },
-              { onSuccess: () => toast(t('common.saved')), onError: (error) => toastProblem(error.problem) },
+              {
+                onSuccess: () => toast(t(isOpen ? 'events.admin.closed' : 'events.admin.reopened')),
+                onError: (error) => toastProblem(error.problem),
+              },
             )
           }
         />

@@ -86,7 +86,8 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
           autoFocus={box === wanted}
           invalid={invalid}
           inputMode="numeric"
-          selectTextOnFocus
+          // The web selects a moment after the focus, which would swallow a quickly typed first digit.
+          selectTextOnFocus={set[side] !== '' && focused !== box}
           placeholder="–"
           style={[styles.score, isAhead && { color: side === 'a' ? tones.accent : tones.partner }]}
         />

@@ -16,20 +16,23 @@ export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }
   const { t, nameOf } = useText();
   const { day } = useClubTime();
   const [aspectRatio, setAspectRatio] = useState(TEASER_RATIO);
+  const picture = post.imageUrl && (
+    <ServerImage
+      path={post.imageUrl}
+      accessibilityLabel={t('club.news.pictureOf', { title: post.title })}
+      onLoad={teaser ? undefined : ({ source }) => setAspectRatio(source.width / source.height)}
+      style={[styles.picture, { aspectRatio }]}
+    />
+  );
   return (
     <>
-      {post.imageUrl && (
-        <ServerImage
-          path={post.imageUrl}
-          accessibilityLabel={t('club.news.pictureOf', { title: post.title })}
-          onLoad={teaser ? undefined : ({ source }) => setAspectRatio(source.width / source.height)}
-          style={[styles.picture, { aspectRatio }]}
-        />
-      )}
+      {teaser && picture}
       <Text variant={teaser ? 'heading' : 'title'}>{post.title}</Text>
       <Text variant="caption" tone="muted">
         {`${day(post.publishedAt)} · ${nameOf(post.author)}`}
       </Text>
+      {/* A tall poster would push the headline out of sight. */}
+      {!teaser && picture}
       {teaser ? (
         <Text variant="small" tone="secondary" numberOfLines={TEASER_LINES}>
           {post.body.replace(/\s+/g, ' ')}

@@ -9,6 +9,7 @@ import {
   rematchDraft,
   resumedDraft,
 } from '@/lib/rules/matchDraft';
+import { sideOf } from '@/lib/rules/matchResult';
 import { keepDraft, useMatchDrafts } from '@/store/useMatchDrafts';
 import { bookingEndpoints } from '@/types/bookings';
 import type { Match } from '@/types/matches';
@@ -41,8 +42,11 @@ export function useDraftStart(source: DraftSource) {
   const invitation = useInvitation(invitationId);
   const played = useMatchResult(rematchOf ?? correctionOf);
 
-  const draftAfter = (match: Match) =>
-    correctionOf ? correctionDraft(match, user.id, timeZone) : rematchDraft(match, user.id);
+  function draftAfter(match: Match) {
+    // A shared address may name a match that this member did not play.
+    if (!sideOf(match, user.id)) return BLANK_START.draft;
+    return correctionOf ? correctionDraft(match, user.id, timeZone) : rematchDraft(match, user.id);
+  }
 
   function findStart(): DraftStart | undefined {
     const kept = byClub[clubId];

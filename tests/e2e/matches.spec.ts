@@ -67,6 +67,28 @@ test('acceptance 8: a set at 21–21 is refused, and nothing is saved', async ({
   expect((await members[0].must('GET', '/matches')).items).toEqual([]);
 });
 
+test('a quickly typed score loses no digit, and a tapped score is typed over', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await server.foundClub();
+  const page = await openApp(admin, '/match/new');
+  const opponents = page.getByLabel('Set 1, Opponents');
+  await page.getByLabel('Set 1, Your side').click();
+
+  // The keys outrun the page's timers, as on a busy phone.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.keyboard.type('152');
+  await page.clock.runFor(50);
+  await page.keyboard.type('1');
+  await expect(opponents).toHaveValue('21');
+
+  await opponents.click();
+  await page.clock.runFor(50);
+  await page.keyboard.type('17');
+  await expect(opponents).toHaveValue('17');
+});
+
 test('an admin rules on a dispute, then voids a confirmed match after seeing its effect', async ({
   server,
   openApp,

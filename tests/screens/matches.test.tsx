@@ -120,3 +120,10 @@ test('after a void, an opponent sees why and records the right score from their 
     { teamA: [bo.id], teamB: [ana.id], sets: [{ a: 19, b: 21 }], playedAt: wrong.playedAt },
   ]);
 });
+
+test('the address of a rematch between others opens an empty form', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Bo']);
+  const { id } = await recordMatch(members);
+  await openApp(admin, `/match/new?rematchOf=${id}`);
+  expect(await screen.findAllByRole('button', { name: 'Add opponent' })).toHaveLength(2);
+});
