@@ -3,7 +3,7 @@ import { getMatch, listMatches, listMatchesToConfirm } from '@/server/lib/matche
 import { answerMatch } from '@/server/lib/matches/moves';
 import { settledReads } from '@/server/lib/matches/overdue';
 import { recordMatch } from '@/server/lib/matches/recording';
-import { previewVoid } from '@/server/lib/ranking/ledger';
+import { finishReplay, previewVoid } from '@/server/lib/ranking/voiding';
 import { matchEndpoints } from '@/types/matches';
 
 export function matchRoutes(routes: Routes) {
@@ -15,5 +15,5 @@ export function matchRoutes(routes: Routes) {
   routes.clubWrite(matchEndpoints.record, recordMatch);
   routes.clubWrite(matchEndpoints.confirm, answerMatch('confirm'));
   routes.clubWrite(matchEndpoints.dispute, answerMatch('dispute'));
-  routes.clubWrite(matchEndpoints.void, answerMatch('void'));
+  routes.clubWrite(matchEndpoints.void, answerMatch('void'), { afterCommit: finishReplay });
 }

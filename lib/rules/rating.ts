@@ -11,7 +11,7 @@ export interface RatedPlayer {
 
 export const matchesStillNeeded = (ratedMatches: number) => Math.max(0, MATCHES_TO_RANK - ratedMatches);
 
-const kFactor = (ratedMatches: number) => (matchesStillNeeded(ratedMatches) > 0 ? 40 : 24);
+export const kFactor = (ratedMatches: number) => (matchesStillNeeded(ratedMatches) > 0 ? 40 : 24);
 
 /** Splits a list by seat, where side A comes first, into the two sides. */
 export const sidesOf = <Seat>(seats: readonly Seat[]): Record<Side, Seat[]> => ({

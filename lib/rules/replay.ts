@@ -1,8 +1,6 @@
 import type { RatingWorking, Side } from '@/types/matches';
 
-import { type RatedPlayer, rateMatch, sideOfSeat } from './rating';
-
-const MATCHES_PER_PAUSE = 1000;
+import { kFactor, MATCHES_TO_RANK, type RatedPlayer, rateMatch, sideOfSeat } from './rating';
 
 /** A confirmed match in the ledger. The arrays go by seat. */
 export interface LedgerEntry {
@@ -26,7 +24,7 @@ export const ledgerColumns = (workings: readonly RatingWorking[]) => ({
   changes: workings.map((working) => working.change),
 });
 
-/** Players' figures, changed in place as matches are applied or taken back. */
+/** Players' figures, changed in place as matches are applied. */
 export class RatingTable {
   private readonly states: Map<string, RatingState>;
 
@@ -55,46 +53,57 @@ export class RatingTable {
     });
     return workings;
   }
-
-  takeBack({ playerIds, winner, changes }: LedgerEntry) {
-    playerIds.forEach((userId, seat) => {
-      const state = this.of(userId);
-      state.rating -= changes[seat] ?? 0;
-      state.ratedMatches -= 1;
-      state.wins -= Number(sideOfSeat(seat, playerIds.length) === winner);
-    });
-  }
 }
 
-/**
- * Rates the `later` matches again as if `voided` had never been, starting from today's figures.
- * Returns only the ledger rows and the players that come out differently.
- * It awaits `pause` now and then, so that a long ledger does not hold up other work.
- */
-export async function replayWithout(
-  voided: LedgerEntry,
-  later: readonly LedgerEntry[],
-  today: readonly RatingState[],
-  pause: () => Promise<void>,
-) {
-  const table = new RatingTable(today);
-  table.takeBack(voided);
-  for (const entry of later) table.takeBack(entry);
+/** How far the ledger has come without a voided match. It is plain data, so it can be stored between steps. */
+export interface Replay {
+  voided: LedgerEntry;
+  /** For each player met so far: by how much their rating differs from the old ledger's, and their last change. */
+  drifts: Record<string, { rating: number; lastChange: number }>;
+  /** Rated matches so far, for the voided match's players. Nobody else's K can change. */
+  played: Record<string, number>;
+}
 
-  const rewritten = [];
-  for (const [index, entry] of later.entries()) {
-    if (index % MATCHES_PER_PAUSE === 0) await pause();
-    const workings = table.apply(entry);
+export const startReplay = (voided: LedgerEntry, played: Replay['played']): Replay => ({
+  voided,
+  played,
+  drifts: Object.fromEntries(
+    voided.playerIds.map((userId, seat) => [userId, { rating: -(voided.changes[seat] ?? 0), lastChange: 0 }]),
+  ),
+});
+
+/** Rates the next matches again, moving `replay` on. Returns only the ledger rows that come out differently. */
+export function continueReplay({ drifts, played }: Replay, entries: readonly LedgerEntry[]) {
+  return entries.flatMap(({ matchId, playerIds, winner, ratingsBefore, kFactors, changes }) => {
+    const players = playerIds.map((userId, seat) => ({
+      userId,
+      rating: (ratingsBefore[seat] ?? 0) + (drifts[userId]?.rating ?? 0),
+      ratedMatches: played[userId] ?? (kFactors[seat] === kFactor(0) ? 0 : MATCHES_TO_RANK),
+    }));
+    const workings = rateMatch(players, winner);
+    workings.forEach(({ userId, change }, seat) => {
+      drifts[userId] = {
+        rating: (drifts[userId]?.rating ?? 0) + change - (changes[seat] ?? 0),
+        lastChange: change,
+      };
+      if (played[userId] !== undefined) played[userId] += 1;
+    });
     const differs = workings.some(
-      ({ ratingBefore, k }, seat) => ratingBefore !== entry.ratingsBefore[seat] || k !== entry.kFactors[seat],
+      ({ ratingBefore, k }, seat) => ratingBefore !== ratingsBefore[seat] || k !== kFactors[seat],
     );
-    if (differs) rewritten.push({ matchId: entry.matchId, ...ledgerColumns(workings) });
-  }
+    return differs ? { matchId, ...ledgerColumns(workings) } : [];
+  });
+}
 
-  const moved = today
-    .map((before) => ({ before, after: table.of(before.userId) }))
-    .filter(({ before, after }) =>
-      (['rating', 'ratedMatches', 'lastChange'] as const).some((figure) => before[figure] !== after[figure]),
-    );
-  return { rewritten, moved };
+/** The players whose figures a finished replay moves, from what they are with the voided match. */
+export function movedBy({ voided, drifts }: Replay, states: readonly RatingState[]) {
+  return states.flatMap((before) => {
+    const { rating = 0, lastChange = before.lastChange } = drifts[before.userId] ?? {};
+    const after = { ...before, rating: before.rating + rating, lastChange };
+    const seat = voided.playerIds.indexOf(before.userId);
+    if (seat < 0) return rating === 0 && lastChange === before.lastChange ? [] : { before, after };
+    after.ratedMatches -= 1;
+    after.wins -= Number(sideOfSeat(seat, voided.playerIds.length) === voided.winner);
+    return { before, after };
+  });
 }

@@ -22,7 +22,7 @@ function readCursor(cursor: string, length: number) {
   }
 }
 
-const positionSchema = z.object({ pagePosition: z.string() });
+const positionSchema = z.object({ pagePosition: z.array(z.string()) });
 
 /** One page of a query. The cursor is the last row's sort key, so rows added meanwhile shift nothing. */
 export async function paginate<Tables, From extends keyof Tables, Row>(
@@ -31,7 +31,7 @@ export async function paginate<Tables, From extends keyof Tables, Row>(
   { by, direction }: Order,
 ): Promise<Page<Row>> {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : sql`(${key})`));
-  const position = sql`json_build_array(${sql.join(keys.map((key) => sql`${key}::text`))})::text`;
+  const position = sql`array[${sql.join(keys.map((key) => sql`${key}::text collate "C"`))}]`;
   let page = query.limit(limit + 1);
   for (const key of keys) page = page.orderBy(key, direction);
   if (cursor) {
@@ -45,5 +45,5 @@ export async function paginate<Tables, From extends keyof Tables, Row>(
   const items = rows.slice(0, limit);
   if (rows.length <= limit) return { items, nextCursor: null };
   const { pagePosition } = positionSchema.parse(items.at(-1));
-  return { items, nextCursor: Buffer.from(pagePosition).toString('base64url') };
+  return { items, nextCursor: Buffer.from(JSON.stringify(pagePosition)).toString('base64url') };
 }

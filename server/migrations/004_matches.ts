@@ -66,6 +66,14 @@ export const schema = sql`
   ) with (fillfactor = 45);
   create unique index on match_ratings (club_id, seq);
 
+  -- A void whose later matches are not all rated again yet. The state is rewritten at each step, uncompressed.
+  create table rating_replays (
+    club_id uuid primary key references clubs on delete cascade,
+    after_seq bigint not null,
+    state text not null
+  );
+  alter table rating_replays alter column state set storage external;
+
   create view rating_changes as
     select
       p.club_id, p.user_id, p.match_id, r.seq, r.applied_at,

@@ -8,11 +8,11 @@ export const schema = sql`
     status text not null check (status in ('requested', 'connected', 'withdrawn')),
     declined_at timestamptz,
     created_at timestamptz not null,
-    primary key (club_id, from_id, to_id),
+    primary key (from_id, club_id, to_id),
     check (from_id <> to_id)
   );
   create unique index on connections (club_id, least(from_id, to_id), greatest(from_id, to_id));
-  create index on connections (club_id, to_id);
+  create index on connections (to_id, club_id);
 
   create table member_blocks (
     club_id uuid not null references clubs on delete cascade,

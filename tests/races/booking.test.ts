@@ -1,17 +1,26 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { shiftDay } from '@/lib/rules/clubTime';
 
 import { gridOf, on, openSession, TOMORROW } from '../support/courtClub';
+import { clientOf } from '../support/client';
+import { startServer } from '../support/server';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
-let admin, members, courts;
+let admin, members, courts, second;
 
 beforeAll(async () => {
   const names = Array.from({ length: 50 }, (_, index) => `Member ${index}`);
   ({ admin, members, courts } = await server.foundClub(names, { courts: 2 }));
+  const { database, settings, clock } = server.services;
+  second = await startServer({ database, settings, services: { clock } });
 }, 60_000);
+afterAll(() => second.close());
+
+/** One server commits its own bookings in groups, so it takes two for transactions to race. */
+const bookOnEither = (member, wish, index) =>
+  clientOf([server, second][index % 2].origin, member.token).send('POST', '/bookings', wish);
 
 let daysUsed = 0;
 const freshDays = (count) => Array.from({ length: count }, () => shiftDay(TOMORROW, daysUsed++));
@@ -28,7 +37,7 @@ describe('racing', { timeout: 120_000 }, () => {
     for (const day of freshDays(40)) {
       // All three lengths cover 18:00 to 19:00.
       const wishes = [on(courts[0], 18, 19, day), on(courts[0], 17, 19, day), on(courts[0], 18, 20, day)];
-      const requests = members.map((member, index) => member.send('POST', '/bookings', wishes[index % 3]));
+      const requests = members.map((member, index) => bookOnEither(member, wishes[index % 3], index));
       expect(await tally(requests)).toEqual({ ok: 1, slot_taken: 49 });
       expect((await gridOf(admin, day)).bookings).toHaveLength(1);
     }
@@ -39,7 +48,7 @@ describe('racing', { timeout: 120_000 }, () => {
       const wishes = Array.from({ length: 12 }, (_, index) =>
         on(courts[index % 2], 8 + index, 9 + index, day),
       );
-      expect(await tally(wishes.map((wish) => members[0].send('POST', '/bookings', wish)))).toEqual({
+      expect(await tally(wishes.map((wish, index) => bookOnEither(members[0], wish, index)))).toEqual({
         ok: 2,
         daily_limit: 10,
       });

@@ -16,6 +16,8 @@ const workers = new Piscina({
   execArgv: [],
   minThreads: 0,
   maxThreads: Math.min(4, Math.max(1, Math.floor(availableParallelism() / 2))),
+  // When the cores are all busy, the main thread goes first.
+  niceIncrement: 10,
   idleTimeout: 10_000,
 });
 

@@ -1,25 +1,37 @@
-import type { ClubChange } from '../context';
+import type { ClubChange, ClubReading } from '../context';
 import { notify } from '../notifications/notify';
 import { bookingsIn, referencesTo } from './bookingRows';
 import { cancelBookings } from './cancelling';
 import { unseatPlayer } from './players';
 import { tellWatchersOfFreeTime } from './watches';
 
+/** A member's own bookings that have not started, and the others' that they have joined. */
+export function upcomingBookingsOf(reading: ClubReading, userId: string) {
+  const upcoming = bookingsIn(reading)
+    .where('status', '=', 'confirmed')
+    .where('startsAt', '>', reading.nowIso)
+    .orderBy('startsAt');
+  const places = reading.db.selectFrom('bookingPlayers').select('bookingId').where('userId', '=', userId);
+  return {
+    owned: upcoming.where('ownerId', '=', userId),
+    joined: upcoming.where('reservations.id', 'in', places),
+  };
+}
+
 /** Cancels a departing member's future bookings despite the cutoff, and frees the places that they took. */
 export async function releaseBookings(change: ClubChange, userId: string) {
-  const { db, club, nowIso } = change;
+  const { db, club } = change;
   await db.deleteFrom('slotWatches').where('userId', '=', userId).where('clubId', '=', club.id).execute();
-  const upcoming = bookingsIn(change).where('status', '=', 'confirmed').where('startsAt', '>', nowIso);
+  const upcoming = upcomingBookingsOf(change, userId);
 
-  const owned = await upcoming.where('ownerId', '=', userId).execute();
+  const owned = await upcoming.owned.execute();
   const cancelled = await cancelBookings(
     change,
     owned.map(({ id }) => id),
   );
   await tellWatchersOfFreeTime(change, cancelled);
 
-  const places = db.selectFrom('bookingPlayers').select('bookingId').where('userId', '=', userId);
-  for (const session of await upcoming.where('reservations.id', 'in', places).execute()) {
+  for (const session of await upcoming.joined.execute()) {
     await notify(change, [session.owner.id], 'session.left', referencesTo(session, userId));
     await unseatPlayer(change, session, userId);
   }

@@ -9,15 +9,15 @@ import type { MemberReading } from '../context';
 import { registeredEvents } from '../events/reading';
 import { paginate } from '../paging';
 import { personOf } from '../people';
-import { bookingsById } from './bookingRows';
+import { bookingsById, earliestStartFor } from './bookingRows';
 
 type Key = Pick<ScheduleEntry, 'kind' | 'id' | 'start' | 'end'>;
 
 const bookingKeys = ({ club, userId }: MemberReading) => sql`
-  select 'booking' as kind, id, starts_at as start, ends_at as "end" from reservations
+  select 'booking'::text as kind, id, starts_at as start, ends_at as "end" from reservations
   where owner_id = ${userId} and club_id = ${club.id} and status = 'confirmed'
   union all
-  select 'booking', id, starts_at, ends_at from booking_players join reservations on id = booking_id
+  select 'booking'::text, id, starts_at, ends_at from booking_players join reservations on id = booking_id
   where user_id = ${userId} and club_id = ${club.id} and status = 'confirmed'`;
 
 const IS_MATCH_WITHOUT_COURT = sql<boolean>`kind = 'match' and status = 'accepted' and booking_id is null`;
@@ -86,6 +86,9 @@ export async function readSchedule(
     sql` union all `,
   );
   let keys = db.selectFrom(sql<Key>`(${union})`.as('entry')).selectAll();
+  // Events may be longer than bookings. Without this bound, ten years of those would be read.
+  if (when === 'upcoming')
+    keys = keys.where(sql<boolean>`(kind <> 'booking' or start > ${earliestStartFor(nowIso)})`);
   if (when) keys = keys.where('end', when === 'upcoming' ? '>' : '<=', nowIso);
   if (to) keys = keys.where('start', '<', dayRange(to, club.timeZone).end);
   if (from) {

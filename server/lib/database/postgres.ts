@@ -4,7 +4,7 @@ import type { Database } from '../services';
 import { types } from './columnParsers';
 import { NotificationListener } from './notificationListener';
 import { queryBuilderOn } from './queryBuilder';
-import { lend } from './statements';
+import { lend, SESSION_SETTINGS } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -19,7 +19,9 @@ export function postgresDatabase(url: string): Database {
     keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     // A server that vanishes in the middle of a change must not hold its club's lock for good.
     idle_in_transaction_session_timeout: 60_000,
-    options: '-c timezone=UTC -c jit=off',
+    options: Object.entries(SESSION_SETTINGS)
+      .map(([name, value]) => `-c ${name}=${value}`)
+      .join(' '),
     types,
   };
   const pool = new pg.Pool({ ...config, pipeline: true });

@@ -9,6 +9,9 @@ import type pg from 'pg';
 
 import type { Db } from './tables';
 
+// The default page cost is a spinning disk's, and makes the planner scan whole tables for a day's rows.
+export const SESSION_SETTINGS = { timezone: 'UTC', jit: 'off', random_page_cost: '1.1' };
+
 const WITH_NEXT = '/* with the next */';
 
 // A list of varying length makes a new text for each length, and every connection would keep them all.

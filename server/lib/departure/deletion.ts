@@ -11,6 +11,7 @@ import { deletionReceipt } from '../accounts/letters';
 import { loadUser } from '../accounts/users';
 import { announce, changeUser, reviewAccess, takeLocks, withinClub } from '../changes';
 import type { ClubChange, SignedIn, UserChange } from '../context';
+import { sendWithNext } from '../database/statements';
 import { promote } from '../members/administration';
 import { removeNewsBy } from '../news/posts';
 import { refusal } from '../refusal';
@@ -40,11 +41,14 @@ async function erase({ db, userId, nowIso }: UserChange, email: string) {
   for (const [reference, fate] of Object.entries(fates)) {
     const table = sql.table(reference.slice(0, reference.indexOf('.')));
     const theirs = sql`${sql.ref(reference)} = ${userId}`;
-    if (fate.fate === 'erase') await sql`delete from ${table} where ${theirs}`.execute(db);
+    if (fate.fate === 'erase') await sendWithNext(db, sql`delete from ${table} where ${theirs}`);
     if ('clears' in fate) {
       const columns = fate.clears.map((column) => sql.ref(column));
-      await sql`update ${table} set ${sql.join(columns.map((column) => sql`${column} = null`))}
-        where ${theirs} and num_nonnulls(${sql.join(columns)}) > 0`.execute(db);
+      await sendWithNext(
+        db,
+        sql`update ${table} set ${sql.join(columns.map((column) => sql`${column} = null`))}
+        where ${theirs} and num_nonnulls(${sql.join(columns)}) > 0`,
+      );
     }
   }
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();

@@ -66,6 +66,11 @@ export async function closeClub(change: ClubChange) {
     .where('clubId', '=', club.id)
     .returning('userId')
     .execute();
+  await db
+    .deleteFrom('notifications')
+    .where(sql<boolean>`user_id = any(${people.map(({ userId }) => userId)}::uuid[])`)
+    .where('clubId', '=', club.id)
+    .execute();
   await db.deleteFrom('clubs').where('id', '=', club.id).execute();
   for (const { userId } of people) reviewAccess(change, userId);
   announce(change, ['club']);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { ClubDeparture } from '@/types/departure';
 
+import { upcomingBookingsOf } from '../booking/departure';
 import { involves } from '../connections/relations';
 import type { ClubReading, Moment, SignedIn } from '../context';
 import { countOf } from '../database/countOf';
@@ -28,23 +29,9 @@ export async function successionIn(
 }
 
 async function previewClub(reading: ClubReading, userId: string): Promise<ClubDeparture> {
-  const { db, club, nowIso } = reading;
-  const upcoming = db
-    .selectFrom('reservations')
-    .where('reservations.clubId', '=', club.id)
-    .where('status', '=', 'confirmed')
-    .where('startsAt', '>', nowIso);
-  const bookings = await upcoming
-    .innerJoin('courts', 'courts.id', 'courtId')
-    .select(['reservations.id', 'name as court', 'startsAt as start', 'endsAt as end'])
-    .where('ownerId', '=', userId)
-    .orderBy('startsAt')
-    .execute();
-
-  const joined = upcoming
-    .innerJoin('bookingPlayers', 'bookingId', 'id')
-    .select('id')
-    .where('userId', '=', userId);
+  const { db, club } = reading;
+  const { owned, joined } = upcomingBookingsOf(reading, userId);
+  const bookings = (await owned.execute()).map((booking) => ({ ...booking, court: booking.courtName }));
   const connected = db
     .selectFrom('connections')
     .select('status')

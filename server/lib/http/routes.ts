@@ -139,6 +139,7 @@ export class Routes {
   clubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: ClubEndpoint<Input, Reply>,
     handle: Handler<MemberChange, Input, z.input<Reply>>,
+    { afterCommit }: { afterCommit?: (services: Services, clubId: string) => Promise<void> } = {},
   ) {
     this.mount(endpoint, async (request) => {
       const write = await this.clubWriteOf(endpoint, request);
@@ -153,6 +154,7 @@ export class Routes {
             ),
           ),
       );
+      await afterCommit?.(this.services, write.clubId);
       return replyOf(outcome);
     });
   }

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import type { RankingChanged } from '@/types/rankingEvents';
 import type { Topic } from '@/types/topics';
 
 import type { SignalFeed } from './signals';
@@ -14,25 +15,37 @@ export class Memory<Value> {
   }
 
   recall(key: string, load: () => Promise<Value>) {
-    let loading = this.loads.get(key);
-    if (!loading) {
-      loading = load();
-      this.loads.set(key, loading);
-      loading.catch(() => this.forget(key));
-    }
-    return loading;
+    return this.loads.get(key) ?? this.keep(key, load());
+  }
+
+  /** Brings a value up to date, if it is held. */
+  amend(key: string, change: (value: Value) => Value) {
+    const loading = this.loads.peek(key);
+    if (loading) void this.keep(key, loading.then(change));
   }
 
   forget(key: string) {
     this.loads.delete(key);
+  }
+
+  private keep(key: string, loading: Promise<Value>) {
+    this.loads.set(key, loading);
+    loading.catch(() => this.forget(key));
+    return loading;
   }
 }
 
 /**
  * Remembers something about each club until a change to `topic` or to the club itself is announced.
  * On the grid's topic the key is the day, which a `slot.changed` forgets alone.
+ * On the ranking's there is no key, and `withRows` applies the figures that a `ranking.changed` carries.
  */
-export function clubMemory<Value>(feed: SignalFeed, topic: Topic, max: number) {
+export function clubMemory<Value>(
+  feed: SignalFeed,
+  topic: Topic,
+  max: number,
+  withRows?: (value: Value, rows: NonNullable<RankingChanged['rows']>) => Value,
+) {
   const memory = new Memory<Value>(feed, max);
   const generations = new Map<string, number>();
   const keyOf = (clubId: string, key: string) => `${clubId} ${generations.get(clubId)} ${key}`;
@@ -41,8 +54,13 @@ export function clubMemory<Value>(feed: SignalFeed, topic: Topic, max: number) {
     if (signal.kind !== 'event') return;
     const { clubId, event } = signal;
     if (event.type === 'slot.changed' && topic === 'grid') memory.forget(keyOf(clubId, event.date));
+    const isNewRanking = event.type === 'ranking.changed' && topic === 'ranking';
+    if (isNewRanking && event.rows && withRows) {
+      const { rows } = event;
+      return memory.amend(keyOf(clubId, ''), (value) => withRows(value, rows));
+    }
     const allStale =
-      (event.type === 'ranking.changed' && topic === 'ranking') ||
+      isNewRanking ||
       (event.type === 'data.changed' && event.topics.some((stale) => stale === topic || stale === 'club'));
     if (allStale) generations.set(clubId, (generations.get(clubId) ?? 0) + 1);
   });

@@ -1,4 +1,5 @@
 import { changeClub } from '../changes';
+import { finishReplay } from '../ranking/voiding';
 import type { Job, Services } from '../services';
 import { confirmOverdue } from './overdue';
 
@@ -13,4 +14,10 @@ async function confirmOverdueMatches(services: Services) {
   for (const { clubId } of clubs) await changeClub(services, clubId, confirmOverdue);
 }
 
-export const matchJobs: Job[] = [confirmOverdueMatches];
+/** A server may have stopped in the middle of one. */
+async function finishReplays(services: Services) {
+  const clubs = await services.database.db.selectFrom('ratingReplays').select('clubId').execute();
+  for (const { clubId } of clubs) await finishReplay(services, clubId);
+}
+
+export const matchJobs: Job[] = [finishReplays, confirmOverdueMatches];

@@ -8,6 +8,7 @@ import type { RawReply, Routes } from '../http/routes';
 import { clubMemory } from '../live/memory';
 import { notify } from '../notifications/notify';
 import { addToLedger } from '../ranking/ledger';
+import { finishReplay, isReplaying } from '../ranking/voiding';
 import { playerIdsOfMatch } from './matchRows';
 import { takeSteps } from './steps';
 
@@ -43,10 +44,15 @@ export async function confirmOverdue(change: ClubChange) {
   if (overdue.length === BATCH) await confirmOverdue(change);
 }
 
-/** Like `routes.clubRead`, for reads that must show an overdue match as confirmed before any sweep has run. */
+async function unsettledIn(reading: ClubReading) {
+  const next = await pendingMatches(reading).select('confirmsAt').limit(1).executeTakeFirst();
+  return { nextDue: next?.confirmsAt, replaying: await isReplaying(reading.db, reading.club.id) };
+}
+
+/** Like `routes.clubRead`, for reads that must wait for a void's replay, and show an overdue match as confirmed. */
 export function settledReads(routes: Routes) {
   const { services } = routes;
-  const recallNextDue = clubMemory<{ confirmsAt: string } | undefined>(
+  const recall = clubMemory<Awaited<ReturnType<typeof unsettledIn>>>(
     routes.feed,
     'matches',
     REMEMBERED_CLUBS,
@@ -57,13 +63,12 @@ export function settledReads(routes: Routes) {
     handle: (reading: MemberReading, input: z.output<Input>) => Promise<z.input<Reply> | RawReply>,
   ) =>
     routes.clubRead(endpoint, async (reading, input) => {
-      const next = await recallNextDue(reading.club.id, '', () =>
-        pendingMatches(reading).select('confirmsAt').limit(1).executeTakeFirst(),
-      );
-      if (next && next.confirmsAt <= reading.nowIso) {
-        await changeClub(services, reading.club.id, confirmOverdue);
-        await services.database.caughtUp();
-      }
+      const clubId = reading.club.id;
+      const { nextDue, replaying } = await recall(clubId, '', () => unsettledIn(reading));
+      const isOverdue = nextDue !== undefined && nextDue <= reading.nowIso;
+      if (replaying) await finishReplay(services, clubId);
+      if (isOverdue) await changeClub(services, clubId, confirmOverdue);
+      if (replaying || isOverdue) await services.database.caughtUp();
       return handle(reading, input);
     });
 }

@@ -8,17 +8,17 @@ import { fellowPlayersOf } from '../connections/fellowPlayers';
 import { connectionsOf, invitableBy } from '../connections/relations';
 import type { ClubReading, MemberReading } from '../context';
 import { paginate } from '../paging';
-import { nameContains, personIn, personOf } from '../people';
+import { nameContains, personOf } from '../people';
 import { refusal } from '../refusal';
 
 export const BY_NAME = ['users.searchName', 'users.id'] as const;
 
-/** Everyone who has a membership row in the club, with their level and rating. */
+/** Everyone who has a membership row in the club. As a subquery, the person is built only for a page's rows. */
 export const peopleIn = ({ db, club }: ClubReading) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select([personIn('users').as('user'), 'level', 'rating'])
+    .select([personOf('users.id').as('user'), 'level', 'rating'])
     .where('memberships.clubId', '=', club.id);
 
 const isConnected = ({ club, userId }: MemberReading) =>
@@ -48,12 +48,12 @@ export function listMembers(
   if (connected) members = members.where(isConnected(reading));
   if (invitable) members = members.where(invitableBy(reading.club.id, reading.userId));
 
-  const strangeness = sql`case
-    when ${isConnected(reading)} then 0
-    when users.id in (select other_id from ${fellowPlayersOf(reading)} fellows) then 1
-    else 2 end`;
-  return paginate(members, page, {
-    by: order === 'familiar' ? [strangeness, ...BY_NAME] : BY_NAME,
+  if (order === 'name') return paginate(members, page, { by: BY_NAME, direction: 'asc' });
+
+  const fellows = sql<{ otherId: string }>`${fellowPlayersOf(reading)}`.as('fellows');
+  const strangeness = sql`case when ${isConnected(reading)} then 0 when other_id is not null then 1 else 2 end`;
+  return paginate(members.leftJoin(fellows, 'otherId', 'users.id'), page, {
+    by: [strangeness, ...BY_NAME],
     direction: 'asc',
   });
 }

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 
 import { rankPlayers } from '@/lib/rules/ladder';
+import type { LadderEntry } from '@/types/ranking';
 
 import type { ClubReading } from '../context';
+import { isoText, manyRows } from '../database/manyRows';
 import type { Db } from '../database/tables';
 import { personIn } from '../people';
 
@@ -24,8 +26,12 @@ export const selectPlayers = ({ db, club }: ClubReading) =>
     .where('memberships.clubId', '=', club.id);
 
 /** The same for every member and at any time, so it can be kept until a rating or a member changes. */
-export const readLadder = async (reading: ClubReading) =>
-  rankPlayers(await selectPlayers(reading).where('status', '=', 'active').execute());
+export async function readLadder(reading: ClubReading) {
+  const players = sql`select rating, rated_matches as "ratedMatches", wins, losses, last_change as "lastChange",
+      ${isoText('lastRatedAt')} as "lastRatedAt", player.user
+    from ${selectPlayers(reading).where('status', '=', 'active')} as player`;
+  return rankPlayers(await manyRows<Omit<LadderEntry, 'rank'>>(reading.db, players));
+}
 
 /** Adds the person to rows that name a user, keeping their order. */
 export async function withPeople<Row extends { userId: string }>(db: Db, rows: readonly Row[]) {

@@ -14,6 +14,7 @@ import { MATCHES_TO_RANK } from '@/lib/rules/rating';
 import type { Progress } from '@/types/ranking';
 
 import type { MemberReading } from '../context';
+import { isoText } from '../database/manyRows';
 import { notFound } from '../refusal';
 import { selectPlayers, withPeople } from './ladder';
 
@@ -30,7 +31,7 @@ const rankOfMember = sql<number | null>`case when ${isRanked('memberships')} the
 const ledgerOfMember = sql<string | null>`(
   select json_agg(result)::text from (
     select
-      to_char(applied_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "appliedAt",
+      ${isoText('appliedAt')} as "appliedAt",
       won, rating_before as "ratingBefore", change, seat, player_ids as "playerIds"
     from rating_changes
     where club_id = memberships.club_id and user_id = memberships.user_id

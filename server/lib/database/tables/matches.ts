@@ -54,6 +54,11 @@ export interface MatchTables {
     changes: number[];
   };
   /** A view of the ledger with a row for each player's change. */
+  ratingReplays: {
+    clubId: string;
+    afterSeq: number;
+    state: string;
+  };
   ratingChanges: {
     clubId: string;
     userId: string;

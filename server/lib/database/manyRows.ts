@@ -1,0 +1,17 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Db } from './tables';
+
+/**
+ * Reads a query's rows as one JSON text, which skips the driver's and Kysely's slow work on each row.
+ * So the query must name its columns as they are wanted, and give instants through `isoText`.
+ */
+export async function manyRows<Row>(db: Db, query: RawBuilder<unknown>): Promise<Row[]> {
+  const { rows } = await sql<{ json: string | null }>`
+    select json_agg(found)::text as json from (${query}) as found`.execute(db);
+  return JSON.parse(rows[0]?.json ?? '[]');
+}
+
+/** A column's instant as `toISOString` writes it. */
+export const isoText = (column: string) =>
+  sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
