@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/lib/theme';
+import { colors, radius, space } from '@/lib/theme';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -12,7 +12,11 @@ interface Props extends Action {
 }
 
 export function FloatingButton({ icon = 'add', ...props }: Props) {
-  return <Button {...props} icon={icon} pill style={styles.floating} />;
+  return (
+    <View style={styles.floating}>
+      <Button {...props} icon={icon} pill style={styles.button} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -20,8 +24,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.xl,
     bottom: space.xl,
-    minHeight: 52,
-    paddingHorizontal: 20,
+    borderRadius: radius.pill,
+    // A pressed or disabled button is see-through, and the list would show behind its label.
+    backgroundColor: colors.page,
     boxShadow: '0 4px 14px #00000099',
   },
+  button: { minHeight: 52, paddingHorizontal: 20 },
 });
