@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { WatchButton } from '@/components/booking/WatchButton';
-import { RemoveBlockDialog } from '@/components/courtAdmin/RemoveBlockDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FactRow } from '@/components/ui/FactRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { toast } from '@/components/ui/Toast';
+import { useRemoveBlock } from '@/lib/hooks/useBlocks';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { hasPassed, overlaps } from '@/lib/rules/ranges';
 import type { Block } from '@/types/blocks';
@@ -27,10 +27,14 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
   const { t } = useText();
   const time = useClubTime();
   const now = useNow();
-  const online = useOnline();
-  const [isRemoving, setRemoving] = useState(false);
+  const removal = useRemoveBlock();
   const mayManage = useClub().role === 'admin' && !hasPassed(block.end, now);
   const firstAhead = slots.find((slot) => overlaps(slot, block) && !hasPassed(slot.start, now));
+
+  async function remove() {
+    toast(t('courtAdmin.blocks.removed', await removal.mutateAsync({ blockId: block.id })));
+    onClose();
+  }
 
   function manage() {
     onClose();
@@ -48,16 +52,16 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
       )}
       {mayManage && (
         <>
-          <Button
-            variant="dangerLine"
+          <ConfirmButton
             label={t('booking.block.remove')}
-            disabled={!online}
-            onPress={() => setRemoving(true)}
+            title={t('courtAdmin.blocks.removeTitle', { count: 1 })}
+            message={t('courtAdmin.blocks.removeMessage')}
+            confirmLabel={t('common.remove')}
+            onConfirm={remove}
           />
           <Button variant="plain" label={t('booking.block.manage')} onPress={manage} />
         </>
       )}
-      {isRemoving && <RemoveBlockDialog blockId={block.id} onClose={onClose} />}
     </Sheet>
   );
 }

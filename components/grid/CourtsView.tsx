@@ -13,7 +13,6 @@ import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
 import type { GridPiece } from '@/lib/rules/gridLayout';
 import { COLUMN_WIDTH } from '@/lib/theme';
 import { useLastLength } from '@/store/useLastLength';
-import type { Block } from '@/types/blocks';
 import type { Booking } from '@/types/bookings';
 import type { Court, FreeCourt } from '@/types/courts';
 
@@ -26,7 +25,7 @@ import { NextFreeCourts } from './NextFreeCourts';
 import { PurposeBanner } from './PurposeBanner';
 import { useCourtsLink } from './useCourtsLink';
 
-type OpenSheet = { wish?: Wish; block?: Block; nextFree?: true };
+type OpenSheet = { wish?: Wish; blockId?: string; nextFree?: true };
 
 export function CourtsView() {
   const { t } = useText();
@@ -39,6 +38,8 @@ export function CourtsView() {
   const [sheet, setSheet] = useState<OpenSheet>({});
   const close = () => setSheet({});
   const findFree = () => setSheet({ nextFree: true });
+  // Its sheet goes when the block is lifted.
+  const block = query.data?.blocks.find(({ id }) => id === sheet.blockId);
 
   // A link from a match invitation opens the sheet, once, on a court that is free at the agreed time.
   const [proposedFor, setProposedFor] = useState<string>();
@@ -57,7 +58,7 @@ export function CourtsView() {
 
   function pickCell(court: Court, piece: GridPiece) {
     if (piece.kind === 'booking') router.push(`/booking/${piece.booking.id}`);
-    else if (piece.kind === 'block') setSheet({ block: piece.block });
+    else if (piece.kind === 'block') setSheet({ blockId: piece.block.id });
     else setSheet({ wish: wishAt(court, piece.start) });
   }
 
@@ -87,7 +88,7 @@ export function CourtsView() {
       {sheet.wish && (
         <BookSheet wish={sheet.wish} purpose={purpose} onBooked={fulfilPurpose} onClose={close} />
       )}
-      {sheet.block && <BlockedSheet block={sheet.block} slots={query.data?.slots ?? []} onClose={close} />}
+      {block && <BlockedSheet block={block} slots={query.data?.slots ?? []} onClose={close} />}
       <Sheet
         visible={Boolean(sheet.nextFree)}
         scroll={false}

@@ -1,6 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/lib/theme';
@@ -15,9 +23,19 @@ interface Props {
   children: ReactNode;
 }
 
+/** How a dialog tells the sheet around it that it covers that sheet. */
+const CoverParent = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** The scrim under a sheet or dialog. Its content stays above the keyboard. */
 export function Overlay({ label, onClose, style, children }: Props) {
   const { top } = useSafeAreaInsets();
+  const [isCovered, setCovered] = useState(false);
+  const coverParent = use(CoverParent);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
+
   // The browser's back button or a notification can change the screen while this is open. It waits for the return.
   if (!useIsFocused()) return null;
   return (
@@ -27,12 +45,14 @@ export function Overlay({ label, onClose, style, children }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      // In a browser, a covered sheet loses its role but would still be announced as modal.
+      aria-hidden={isCovered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
-          {children}
+          <CoverParent value={setCovered}>{children}</CoverParent>
         </View>
       </KeyboardAvoidingView>
       <ToastHost />

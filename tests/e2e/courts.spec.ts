@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+
 import { on, openSession, TOMORROW } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
 
@@ -45,6 +47,26 @@ test('an open sheet does not follow the browser back to another tab', async ({ s
 
   await expect(page).toHaveURL('/ranking');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a dialog over a sheet is accessible, and hands the sheet back', async ({ server, openApp }) => {
+  const { admin, courts } = await server.foundClub([], { courts: 1 });
+  await admin.must('POST', '/blocks', { ...on(courts[0], 10), reason: 'Rain' });
+  const page = await openApp(admin, `/courts?date=${TOMORROW}`);
+  await page.getByRole('button', { name: /Blocked: Rain/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'Court blocked' });
+  await sheet.getByRole('button', { name: 'Remove this block' }).click();
+  await expect(sheet).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  const { violations } = await new AxeBuilder({ page }).withTags('cat.aria').analyze();
+  expect(violations.map(({ id }) => id)).toEqual([]);
+
+  await page.keyboard.press('Escape');
+  await sheet.getByRole('button', { name: 'Remove this block' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Court 1, 10:00–11:00, Free' })).toBeVisible();
 });
 
 test('"Show my place" scrolls a long ladder to the member', async ({ server, openApp }) => {
