@@ -29,10 +29,11 @@ async function startWithout({ db, club }: ClubReading, matchId: string): Promise
   const [found] = await manyRows<Entry & { played: Replay['played'] }>(
     db,
     sql`select ${ENTRY}, (
-        select json_object_agg(user_id, rated_matches - (
-          select count(*) from rating_changes
-          where club_id = ${club.id} and user_id = memberships.user_id and seq >= voided.seq))
-        from memberships where club_id = ${club.id} and user_id = any(player_ids)
+        with since as materialized (
+          select player_ids from match_ratings
+          where club_id = ${club.id} and seq >= voided.seq and player_ids && voided.player_ids)
+        select json_object_agg(user_id, rated_matches - (select count(*) from since where user_id = any(player_ids)))
+        from memberships where club_id = ${club.id} and user_id = any(voided.player_ids)
       ) as played
       from match_ratings as voided where match_id = ${matchId}`,
   );
@@ -62,8 +63,9 @@ async function saveOutcome(change: ClubChange, replay: Replay) {
   // For its own players it may have been the last match, and the one before is outside the replay.
   await sql`
     update memberships set (last_change, last_rated_at) = (
-      select coalesce((array_agg(change order by seq desc))[1], 0), max(applied_at) from rating_changes
-      where club_id = memberships.club_id and user_id = memberships.user_id)
+      select coalesce(min(changes[array_position(player_ids, user_id)]), 0), min(applied_at) from (
+        select * from match_ratings where club_id = ${club.id} and user_id = any(player_ids)
+        order by seq desc limit 1) as last_match)
     where club_id = ${club.id} and user_id = any(${replay.voided.playerIds}::uuid[])`.execute(db);
   await db.deleteFrom('ratingReplays').where('clubId', '=', club.id).execute();
   await publishFigures(
