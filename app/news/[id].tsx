@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { NewsStory } from '@/components/news/NewsStory';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useClub } from '@/lib/hooks/useMe';
@@ -28,7 +29,14 @@ export default function NewsPage() {
         )
       }
     >
-      <QueryView query={query}>{(post) => <NewsStory post={post} />}</QueryView>
+      <QueryView query={query}>
+        {(post) => (
+          // Focusable, so that a keyboard can scroll a post that has no button.
+          <Column role="article" tabIndex={0}>
+            <NewsStory post={post} />
+          </Column>
+        )}
+      </QueryView>
     </Screen>
   );
 }

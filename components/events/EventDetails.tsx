@@ -43,7 +43,8 @@ function Overview({ event }: { event: ClubEvent }) {
   const team = event.myRegistration?.team;
 
   return (
-    <Column gap="md">
+    // Focusable, so that a keyboard can scroll a long description before anyone has registered.
+    <Column gap="md" role="article" tabIndex={0}>
       <EventCard event={event} expanded>
         <FactRow icon="ticket-outline" text={[taken, waiting].filter(Boolean).join(' · ')} />
         {event.feeNote !== '' && <FactRow icon="cash-outline" text={event.feeNote} />}

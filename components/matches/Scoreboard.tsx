@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Fill, Row } from '@/components/ui/Layout';
@@ -11,6 +11,8 @@ import type { Match, Side } from '@/types/matches';
 
 /** More sets than this leave no room for names beside them. */
 const SETS_BESIDE_NAMES = 3;
+/** Below this width, in points of unscaled text, the large figures leave room for one set fewer. */
+const NARROW = 360;
 
 function describeResult({ t, nameOf }: Translator, match: Match) {
   const namesOn = (side: Side) => {
@@ -41,7 +43,9 @@ function SideLine({ match, side, large }: { match: Match; side: Side; large?: bo
   const { nameOf } = useText();
   const hasWon = match.winner === side && match.status !== 'void';
   const players = sidesOf(match.players)[side];
-  const isStacked = match.sets.length > SETS_BESIDE_NAMES;
+  const { width, fontScale } = useWindowDimensions();
+  const isTight = large && width / fontScale < NARROW;
+  const isStacked = match.sets.length > SETS_BESIDE_NAMES - (isTight ? 1 : 0);
   const names = players.map((person) => (
     <Row key={person.id}>
       <Avatar person={person} size={large ? 32 : 26} />
