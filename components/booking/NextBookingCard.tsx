@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHead } from '@/components/ui/SectionHead';
+import { useGridPrefetch } from '@/lib/hooks/useAvailability';
 import { useNextBooking } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 
@@ -12,6 +13,7 @@ import { BookingCard } from './BookingCard';
 export function NextBookingCard() {
   const { t } = useText();
   const query = useNextBooking();
+  useGridPrefetch(query.data !== undefined);
   return (
     <Column gap="sm">
       <SectionHead

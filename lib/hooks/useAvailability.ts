@@ -6,6 +6,7 @@ import type { Booking } from '@/types/bookings';
 import { courtEndpoints } from '@/types/courts';
 import type { SlotChanged } from '@/types/slotEvents';
 
+import { useClubTime } from './useClubTime';
 import { patchRead, prefetch, useRead } from './useEndpoint';
 import { onLiveEvent } from './useLiveEvent';
 import { useRefreshOnSlotChange } from './useRefreshOnSlotChange';
@@ -43,6 +44,19 @@ export function useNextDayPrefetch(date: string, isLoaded: boolean) {
   useEffect(() => {
     if (isLoaded) prefetchDay(shiftDay(date, 1));
   }, [date, isLoaded]);
+}
+
+/** Leaves the first screen's own reads and drawing to finish. */
+const GRID_PREFETCH_DELAY_MS = 2000;
+
+/** Loads today and tomorrow ahead of the Courts tab, so that it opens at once, also if the signal is lost by then. */
+export function useGridPrefetch(isReady: boolean) {
+  const { today } = useClubTime();
+  useEffect(() => {
+    if (!isReady) return;
+    const timer = setTimeout(() => [today, shiftDay(today, 1)].forEach(prefetchDay), GRID_PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [today, isReady]);
 }
 
 export function useNextFreeCourts(minutes: number) {

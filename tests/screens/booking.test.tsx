@@ -118,6 +118,19 @@ describe('the grid', () => {
     expect(screen.queryAllByLabelText(/21:00–22:00/).length).toBe(0);
   });
 
+  test('a member who only opened Home finds the grid saved once the signal is gone', async () => {
+    const { ana, ben, court } = await club();
+    await book(ben, on(court, 10));
+    await openApp(ana, '/');
+    await waitFor(() => expect(requestsOf('/courts/availability')).toHaveLength(2));
+    await quiet();
+
+    network.goOffline();
+    await restartApp(TOMORROWS_GRID);
+
+    expect(await cell('Court 1, 10:00–11:00, Booked by Ben')).toBeTruthy();
+  });
+
   test('acceptance 10: a cold start offline shows the saved grid, the banner and a disabled Book', async () => {
     const { ana, ben, court } = await club();
     await book(ben, on(court, 10, 11, TODAY));
