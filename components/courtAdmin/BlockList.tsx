@@ -29,7 +29,7 @@ export function BlockList({ courts }: { courts: Court[] }) {
         skeleton={<Skeleton />}
         header={
           <Column>
-            {courts.length > 0 && <RainCard />}
+            {courts.length > 0 && <RainCard courtCount={courts.length} />}
             <SectionHead title={t('courtAdmin.blocks.upcoming')} />
           </Column>
         }

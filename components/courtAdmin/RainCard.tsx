@@ -12,6 +12,7 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
+import { translators } from '@/lib/i18n/translator';
 import { closureFromNow, runningClosure } from '@/lib/rules/blocks';
 import { nothing } from '@/types/endpoint';
 
@@ -19,9 +20,10 @@ import { BookingsHitSheet } from './BookingsHitSheet';
 import { ReopenButton } from './ReopenButton';
 
 const HOURS_OFFERED = [undefined, 1, 2];
+const RAIN_IN_ANY_LANGUAGE = Object.values(translators).map(({ t }) => t('courtAdmin.rain.reason'));
 
 /** Closes every court from now on. While they are closed, it opens them again or keeps them closed for longer. */
-export function RainCard() {
+export function RainCard({ courtCount }: { courtCount: number }) {
   const { t } = useText();
   const { duration, span } = useClubTime();
   const club = useClub();
@@ -30,7 +32,7 @@ export function RainCard() {
   const form = useForm(nothing, {});
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
   const reason = t('courtAdmin.rain.reason');
-  const closure = runningClosure(useBlockSeries().items, reason, now);
+  const closure = runningClosure(useBlockSeries().items, { reasons: RAIN_IN_ANY_LANGUAGE, courtCount }, now);
 
   const choices = HOURS_OFFERED.map((value) => ({
     value,

@@ -53,9 +53,17 @@ export function closureFromNow(club: SlotSettings, now: Date, hours?: number): T
   return { start, end: closing && closing > thisMinute ? closing : dayRange(today, club.timeZone).end };
 }
 
-/** The blocks with this reason that are under way, with those that prolong them. `all` is soonest first. */
-export function runningClosure(all: readonly BlockSeries[], reason: string, now: Date) {
-  const [first, ...later] = all.filter((series) => series.reason === reason && !series.weeklyUntil);
+/** The closure of all courts for one of `reasons` that is under way, with those that prolong it. `all` is soonest first. */
+export function runningClosure(
+  all: readonly BlockSeries[],
+  { reasons, courtCount }: { reasons: string[]; courtCount: number },
+  now: Date,
+) {
+  // A block is for one court or for all, and one for all skips a court that is blocked already.
+  const [first, ...later] = all.filter(
+    ({ reason, courtNames, weeklyUntil }) =>
+      reasons.includes(reason) && !weeklyUntil && courtNames.length >= Math.min(2, courtCount),
+  );
   if (!first || !hasPassed(first.start, now)) return null;
   const closure = { start: first.start, end: first.end, blockIds: [first.nextBlockId] };
   for (const { start, end, nextBlockId } of later) {
