@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { openMember } from '@/components/members/MemberRow';
 import { Avatar } from '@/components/ui/Avatar';
+import { cardSurface } from '@/components/ui/Card';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSuggestions } from '@/lib/hooks/useConnections';
 import { prefetchMemberProfile } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import type { Suggestion } from '@/types/connections';
 
 import { ConnectionButtons } from './ConnectionButtons';
@@ -21,7 +22,12 @@ export function SuggestedMembers() {
   return (
     <>
       <SectionHead title={t('social.suggestions.title')} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+      >
         {suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.user.id} {...suggestion} />
         ))}
@@ -57,15 +63,7 @@ function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
 
 const styles = StyleSheet.create({
   strip: { gap: space.sm },
-  card: {
-    width: 156,
-    padding: space.md,
-    gap: space.sm,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  card: { ...cardSurface, width: 156, padding: space.md, gap: space.sm },
   name: { alignSelf: 'stretch' },
   member: { flexGrow: 1, alignItems: 'center', gap: 2 },
 });

@@ -64,7 +64,8 @@ export function InviteForm({ bookings, ...start }: Props) {
     userIds: start.userIds,
     format: start.format ?? 'doubles',
     note: '',
-    ...firstGame(start.kind),
+    // A booking that was made a moment ago may not be in the list yet.
+    ...(start.bookingId ? { bookingId: start.bookingId } : firstGame(start.kind)),
   };
   const form = useForm(invitationEndpoints.sendSeveral.input, initial);
   const { kind, userIds, format, bookingId, proposedAt } = form.values;
