@@ -1,13 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { colors, fonts, useAccent } from '@/lib/theme';
+import { colors, COLUMN_WIDTH, fonts, useAccent } from '@/lib/theme';
 
 const BAR_HEIGHT = 58;
 
@@ -24,6 +24,7 @@ export default function TabLayout() {
   const { t } = useText();
   const { accent } = useAccent();
   const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const club = useClub();
   const navigation = useNavigation();
 
@@ -45,7 +46,10 @@ export default function TabLayout() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: {
+          height: BAR_HEIGHT + bottom,
+          paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+        },
       }}
     >
       {TABS.map(({ name, text, icon }) => (

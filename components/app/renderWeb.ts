@@ -1,3 +1,6 @@
+// It must hear the browser's back button before the router does.
+import '@/lib/device/browserPage';
+
 import { registerRootComponent } from 'expo';
 
 import { loadLaterScreens } from '@/components/navigation/LaterScreen';

@@ -1,5 +1,4 @@
-// First, for Fast Refresh.
-import '@expo/metro-runtime';
+import './expoRuntime';
 // Before any schema is built.
 import '@/lib/device/noEval';
 

@@ -1,4 +1,5 @@
 import { ExpoRoot } from 'expo-router';
+import { memo } from 'react';
 
 import { LaterScreen } from './LaterScreen';
 
@@ -8,8 +9,13 @@ const firstRoutes = require.context('../../app', true, /(_layout|\(tabs\)\/index
 /** Only its keys are used. metro.config.js points its imports at allRoutes.ts. */
 const routeNames = require.context('../../app', true, /\.tsx$/, 'lazy');
 
-const routeAt = (file: string) =>
-  firstRoutes.keys().includes(file) ? firstRoutes(file) : { default: () => <LaterScreen file={file} /> };
+function routeAt(file: string) {
+  const route = firstRoutes.keys().includes(file)
+    ? firstRoutes(file)
+    : { default: () => <LaterScreen file={file} /> };
+  // The router would render every open screen again at each navigation, and once right after the start.
+  return { ...route, default: memo(route.default) };
+}
 
 const routes = Object.assign(routeAt, routeNames);
 

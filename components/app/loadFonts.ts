@@ -1,0 +1,5 @@
+import { loadAsync } from 'expo-font';
+
+import { fontFiles } from './fontFiles';
+
+void loadAsync(fontFiles);
