@@ -1,19 +1,21 @@
-import { useNavigation, usePathname } from 'expo-router';
+import { useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
-import { askBeforeUnload, restoreAddress } from '@/lib/device/browserPage';
+import { askBeforeUnload, catchBack, restoreAddress } from '@/lib/device/browserPage';
 
 import { DiscardDialog } from './DiscardDialog';
-import { forgetSave, wasJustSaved } from './navigation';
+import { forgetSave, goBack, wasJustSaved } from './navigation';
 
 /** While mounted, asks before its screen is left by any means: the header, a swipe, a back button or a reload. */
 export function UnsavedGuard() {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const pathname = usePathname();
+  const isFocused = useIsFocused();
   useEffect(forgetSave, []);
   useEffect(askBeforeUnload, []);
+  useEffect(() => (isFocused ? catchBack(pathname, goBack) : undefined), [isFocused, pathname]);
   usePreventRemove(true, ({ data }) => {
     if (wasJustSaved()) return navigation.dispatch(data.action);
     setHeld(data.action);

@@ -2,3 +2,5 @@
 export const askBeforeUnload = () => () => {};
 
 export function restoreAddress(_pathname: string) {}
+
+export const catchBack = (_pathname: string, _onBack: () => void) => () => {};

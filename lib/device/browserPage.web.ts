@@ -9,3 +9,18 @@ export function askBeforeUnload() {
 export function restoreAddress(pathname: string) {
   if (location.pathname !== pathname) history.forward();
 }
+
+let catcher: { pathname: string; onBack: () => void } | undefined;
+
+// Listeners run in the order in which they were added, so renderWeb.ts imports this before the router starts.
+addEventListener('popstate', (event) => {
+  if (!catcher || location.pathname === catcher.pathname) return;
+  event.stopImmediatePropagation();
+  catcher.onBack();
+});
+
+/** The router follows the browser's back button without asking the screen, so `onBack` gets it instead. Returns how to stop. */
+export function catchBack(pathname: string, onBack: () => void) {
+  catcher = { pathname, onBack };
+  return () => void (catcher = undefined);
+}

@@ -3,7 +3,8 @@ import { expect, test } from './support/fixtures';
 const button = (page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('the browser’s back and reload ask before they drop a half-filled form', async ({ server, openApp }) => {
-  const page = await openApp((await server.foundClub()).admin, '/events');
+  const page = await openApp((await server.foundClub()).admin);
+  await page.getByRole('tab', { name: 'Events' }).click();
   await button(page, 'New event').click();
   await page.getByLabel('Title').fill('Half a thought');
 
