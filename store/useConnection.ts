@@ -8,5 +8,3 @@ interface Connection {
 }
 
 export const useConnection = create<Connection>(() => ({ reachable: true, clockOffset: 0 }));
-
-export const serverNow = () => new Date(Date.now() + useConnection.getState().clockOffset);

@@ -12,7 +12,7 @@ const PASSWORD_MAX_BYTES = 72;
 export const fitsPasswordHash = (password: string) =>
   new TextEncoder().encode(password).length <= PASSWORD_MAX_BYTES;
 
-export const emailInput = z
+const emailInput = z
   .string()
   .trim()
   .toLowerCase()

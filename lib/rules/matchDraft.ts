@@ -66,7 +66,7 @@ export const withNextPartner = ({ partner, opponent, secondOpponent }: MatchDraf
   secondOpponent: partner,
 });
 
-export const isBlank = ({ a, b }: TypedSet) => a === '' && b === '';
+const isBlank = ({ a, b }: TypedSet) => a === '' && b === '';
 
 export const scoreOf = ({ a, b }: TypedSet): SetScore | null =>
   a === '' || b === '' ? null : { a: Number(a), b: Number(b) };
