@@ -132,9 +132,13 @@ describe('admins', () => {
 
     expect((await admin.send('DELETE', `/clubs/${club.id}`)).code).toBe('club_has_members');
     await admin.must('PATCH', `/members/${members[0].id}`, { status: 'left' });
+    await (await server.signUp('Carla')).must('POST', `/clubs/${club.id}/join`);
+    const notifications = server.db.selectFrom('notifications').select('id').where('clubId', '=', club.id);
+    expect(await notifications.execute()).not.toEqual([]);
     await admin.must('DELETE', `/clubs/${club.id}`);
 
     expect((await admin.must('GET', '/me')).memberships).toEqual([]);
     expect((await members[0].send('POST', `/clubs/${club.id}/join`)).status).toBe(404);
+    expect(await notifications.execute()).toEqual([]);
   });
 });
