@@ -49,6 +49,18 @@ describe('connections', () => {
     expect(await standings(ben)).toEqual([['Ana', 'received']]);
   });
 
+  test('nor can blocking and unblocking shorten it', async () => {
+    const [ana, ben] = await people('Ana', 'Ben');
+    await ask(ana, ben);
+    await ben.must('DELETE', `/connections/${ana.id}`);
+    await ana.must('PUT', `/blocked-members/${ben.id}`);
+    await ana.must('DELETE', `/blocked-members/${ben.id}`);
+
+    expect(await standings(ana)).toEqual([]);
+    expect((await ask(ana, ben)).status).toBe('sent');
+    expect([await standings(ben), await told(ben, 'connection.requested')]).toEqual([[], []]);
+  });
+
   test('whoever declined may change their mind at once', async () => {
     const [ana, ben] = await people('Ana', 'Ben');
     await ask(ana, ben);

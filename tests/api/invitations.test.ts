@@ -101,6 +101,18 @@ describe('match invitations', () => {
     expect(await waiting(dan)).toEqual([]);
   });
 
+  test('is withdrawn when its inviter leaves the court that the invitee booked', async () => {
+    const { ana, ben, court } = await club();
+    const invitation = await propose(ana, ben, { format: 'singles' });
+    await accept(ben, invitation);
+    const booking = await book(ben, on(court, 18), { invitationId: invitation.id });
+    await ana.must('POST', `/bookings/${booking.id}/leave`);
+
+    expect(await statusOf(ben, invitation)).toBe('withdrawn');
+    server.clock.set(berlinTime(19));
+    expect([await waiting(ana), await waiting(ben)]).toEqual([[], []]);
+  });
+
   test('a singles match has one place, which calling off frees', async () => {
     const { ana, ben, cleo } = await club();
     const forBen = await propose(ana, ben, { format: 'singles' });

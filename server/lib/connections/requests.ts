@@ -14,7 +14,7 @@ import { declinesLapsedBy } from './standing';
 const findTie = (change: MemberChange, otherId: string) =>
   change.db
     .selectFrom('connections')
-    .select(['fromId', 'status', 'declinedAt'])
+    .select(['fromId', 'toId', 'status', 'declinedAt'])
     .where('clubId', '=', change.club.id)
     .where(isBetween(change.userId, otherId))
     .where(({ eb, or }) =>
@@ -25,11 +25,19 @@ const findTie = (change: MemberChange, otherId: string) =>
 const updateTie = ({ db, club, userId }: MemberChange, otherId: string) =>
   db.updateTable('connections').where('clubId', '=', club.id).where(isBetween(userId, otherId));
 
-export const deleteTie = ({ db, club, userId }: MemberChange, otherId: string) =>
+const deleteTie = ({ db, club, userId }: MemberChange, otherId: string) =>
   db.deleteFrom('connections').where('clubId', '=', club.id).where(isBetween(userId, otherId)).execute();
 
+/** For a block. A decline stays on record, or blocking and unblocking would cut its quiet week short. */
+export async function cutTie(change: MemberChange, otherId: string) {
+  const tie = await findTie(change, otherId);
+  if (tie?.declinedAt) await updateTie(change, otherId).set({ status: 'withdrawn' }).execute();
+  else await deleteTie(change, otherId);
+  if (tie?.status === 'requested') await recallRequestNotice(change, tie.fromId, tie.toId);
+}
+
 /** Takes a request that no longer stands out of its addressee's inbox. */
-export async function recallRequestNotice(change: ClubChange, fromId: string, toId: string) {
+async function recallRequestNotice(change: ClubChange, fromId: string, toId: string) {
   await change.db
     .deleteFrom('notifications')
     .where((where) => where.and({ clubId: change.club.id, userId: toId, type: 'connection.requested' }))

@@ -28,7 +28,8 @@ export async function settleInvitation(
   const affected =
     outcome === 'joined'
       ? sql`to_id = ${userId} and status = 'pending'`
-      : sql`(to_id = ${userId} and status = 'accepted') or (from_id = ${userId} and status = 'pending')`;
+      : sql`(to_id = ${userId} and status = 'accepted')
+          or (from_id = ${userId} and (status = 'pending' or (status = 'accepted' and kind = 'match')))`;
   await moveInvitations(
     change,
     sql<boolean>`booking_id = ${bookingId} and (${affected})`,

@@ -3,7 +3,7 @@ import type { PageInput } from '@/types/fields';
 import { announce } from '../changes';
 import { requireOtherMember } from '../connections/approaches';
 import { isBetween } from '../connections/relations';
-import { deleteTie, recallRequestNotice } from '../connections/requests';
+import { cutTie } from '../connections/requests';
 import type { MemberChange, MemberReading } from '../context';
 import { withdrawOpenInvitations } from '../invitations/status';
 import { BY_NAME } from '../members/directory';
@@ -32,8 +32,7 @@ export async function blockMember(change: MemberChange, { userId: otherId }: Tar
     .values({ clubId: club.id, fromId: userId, toId: otherId, createdAt: nowIso })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await deleteTie(change, otherId);
-  await recallRequestNotice(change, otherId, userId);
+  await cutTie(change, otherId);
   await withdrawOpenInvitations(change, isBetween(userId, otherId), userId);
   await withdrawTeamInvitesBetween(change, userId, otherId);
   announce(change, ['connections'], [userId, otherId]);
