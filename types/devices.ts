@@ -39,6 +39,7 @@ export const deviceEndpoints = {
     access: 'user',
     input: nothing,
     reply: z.object({ items: z.array(reminderSchema) }),
-    topics: ['bookings', 'events', 'me'],
+    // Of a change in the member's other clubs, a phone hears only the notification.
+    topics: ['bookings', 'events', 'me', 'notifications'],
   }),
 };

@@ -3,7 +3,12 @@ import { once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 
+import { blockEndpoints } from '@/types/blocks';
+import { eventEndpoints } from '@/types/events';
 import { closeCodes } from '@/types/live';
+import { matchEndpoints } from '@/types/matches';
+import { newsEndpoints } from '@/types/news';
+import { teamEndpoints } from '@/types/teams';
 
 import { clientOf } from '../support/client';
 import { serverForFile } from '../support/suite';
@@ -44,6 +49,37 @@ test("one club's events do not reach another's channel", async () => {
   await book(home.admin, home.courts[0]);
   await book(away.admin, away.courts[0]);
   expect(JSON.stringify(await channel.next('slot.changed'))).toContain(away.courts[0].id);
+});
+
+/** Makes a change, and gives those of `reads` that another member's phone is not told to repeat. */
+async function leftStaleBy(change, reads) {
+  const { club, admin, members, courts } = await server.foundClub(['Ana'], { courts: 2 });
+  const channel = await members[0].listen(club.id);
+  await change(admin, courts[0]);
+  // Events arrive in order, so this one marks the end of the change's.
+  await book(admin, courts[1]);
+  await channel.next('slot.changed', ({ booking }) => booking);
+  const announced = channel.events.flatMap(({ topics }) => topics ?? []);
+  return reads
+    .filter(({ topics }) => !topics.some((topic) => announced.includes(topic)))
+    .map(({ path }) => path);
+}
+
+test('a new name reaches every list that shows people', async () => {
+  const lists = [matchEndpoints.list, eventEndpoints.list, teamEndpoints.list, newsEndpoints.list];
+  const rename = (admin) => admin.must('PATCH', '/me', { displayName: 'Marta' });
+  expect(await leftStaleBy(rename, lists)).toEqual([]);
+});
+
+test("a block reaches another admin's list of blocks", async () => {
+  const block = (admin, court) =>
+    admin.must('POST', '/blocks', {
+      courtId: court.id,
+      start: '2027-03-02T12:00:00Z',
+      end: '2027-03-02T13:00:00Z',
+      reason: 'Rain',
+    });
+  expect(await leftStaleBy(block, [blockEndpoints.series])).toEqual([]);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import type { accountEndpoints, Me, User } from '@/types/account';
 import type { ParsedInputOf } from '@/types/endpoint';
 import { notificationPrefsSchema } from '@/types/notifications';
 import type { Language, Level } from '@/types/people';
+import type { Topic } from '@/types/topics';
 
 import { reviewAccess } from '../changes';
 import type { Change, Moment, UserChange } from '../context';
@@ -60,6 +61,19 @@ export async function createUser({ db, nowIso }: Change, user: NewUser) {
   return id;
 }
 
+const TOPICS_WITH_PEOPLE: Topic[] = [
+  'members',
+  'grid',
+  'bookings',
+  'matches',
+  'connections',
+  'events',
+  'teams',
+  'news',
+  'notifications',
+  'audit',
+];
+
 /** Call after changing how a user appears to others: it refreshes every club that shows them. */
 export async function announceProfile(change: Change, userId: string) {
   const clubs = await change.db
@@ -68,11 +82,9 @@ export async function announceProfile(change: Change, userId: string) {
     .where('userId', '=', userId)
     .execute();
   for (const { clubId } of clubs) {
-    change.signal({
-      kind: 'event',
-      clubId,
-      event: { type: 'data.changed', topics: ['members', 'grid', 'bookings', 'ranking'] },
-    });
+    change.signal({ kind: 'event', clubId, event: { type: 'data.changed', topics: TOPICS_WITH_PEOPLE } });
+    // Unlike its topic, this has the phones fetch the ladder at different moments.
+    change.signal({ kind: 'event', clubId, event: { type: 'ranking.changed' } });
   }
 }
 

@@ -4,6 +4,7 @@ import type { AuditAction } from '@/types/audit';
 import type { PageInput } from '@/types/fields';
 import type { References } from '@/types/references';
 
+import { announce } from '../changes';
 import type { ClubChange, ClubReading } from '../context';
 import { sendWithNext } from '../database/statements';
 import { paginate } from '../paging';
@@ -13,11 +14,12 @@ type AdminChange = ClubChange & { userId: string };
 
 /** Records that the acting admin did the same to each of several things. */
 export async function auditEach(
-  { db, club, userId, nowIso }: AdminChange,
+  change: AdminChange,
   action: AuditAction,
   subjects: References[],
   reason?: string | null,
 ) {
+  const { db, club, userId, nowIso } = change;
   const params = JSON.stringify(subjects.map((references) => ({ ...references, actorId: userId })));
   await sendWithNext(
     db,
@@ -25,6 +27,7 @@ export async function auditEach(
       select ${club.id}, ${userId}, ${action}, params, ${reason || null}, ${nowIso}
       from jsonb_array_elements(${params}) as params`,
   );
+  announce(change, ['audit']);
 }
 
 /** Records what the acting admin did. */
