@@ -6,7 +6,7 @@ import { cancelDeadline } from './booking';
 import { hasPassed, minutesAfter } from './ranges';
 
 type Cutoff = Pick<Club, 'cancelCutoffHours'>;
-type Timing = Pick<EventSummary, 'status' | 'start' | 'registrationDeadline'>;
+type Timing = Pick<EventSummary, 'status' | 'start' | 'end' | 'registrationDeadline'>;
 type Standing = Pick<MyRegistration, 'status' | 'promotedAt'>;
 
 /** What is wrong with an event's fields taken together. */
@@ -30,6 +30,7 @@ export function suggestedDeadline(start: string, now: Date) {
 /** Why an event's entries no longer change at all. */
 export function frozenProblem(event: Timing, now: Date): Problem | null {
   if (event.status === 'cancelled') return { code: 'event_cancelled' };
+  if (hasPassed(event.end, now)) return { code: 'event_over' };
   return hasPassed(event.start, now) ? { code: 'event_started' } : null;
 }
 

@@ -49,7 +49,7 @@ export async function seedEvents(demo: Demo) {
     title: 'Serve and receive clinic',
     description:
       'Ninety minutes on the float serve and on passing in the wind, in a small group. Bring water.',
-    place: 'Court 1',
+    place: 'Centre Court',
     feeNote: '€8, paid at the desk',
     start: at(3, '18:30'),
     end: at(3, '20:00'),

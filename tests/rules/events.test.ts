@@ -10,5 +10,15 @@ test.each([
 ])('the early deadline suggested for a start at %s leaves registration open', (start, deadline) => {
   const registrationDeadline = suggestedDeadline(start, now);
   expect(registrationDeadline).toBe(deadline);
-  expect(registrationProblem({ status: 'open', start, registrationDeadline }, now)).toBeNull();
+  expect(registrationProblem({ status: 'open', start, end: start, registrationDeadline }, now)).toBeNull();
+});
+
+test.each([
+  ['2027-03-01T08:00:00.000Z', 'event_started'],
+  ['2027-03-01T07:00:00.000Z', 'event_over'],
+])('an event that began and ends at %s is refused as %s', (end, code) => {
+  const start = '2027-03-01T06:00:00.000Z';
+  expect(registrationProblem({ status: 'open', start, end, registrationDeadline: start }, now)).toEqual({
+    code,
+  });
 });

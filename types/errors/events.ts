@@ -4,6 +4,7 @@ export const eventErrors = {
   capacity_below_registered: 'The capacity cannot go below the %{count} already registered',
   event_format_fixed: 'The format and team size cannot change while there are registrations',
   event_cancelled: 'This event was cancelled',
+  event_over: 'This event is over',
   event_started: 'This event has already started',
   registration_closed: 'Registration for this event is closed',
   not_registered: 'You are not registered for this event',

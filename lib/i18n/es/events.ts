@@ -110,6 +110,7 @@ export const eventErrors: typeof englishErrors = {
   capacity_below_registered: 'Las plazas no pueden ser menos que las ya ocupadas (%{count})',
   event_format_fixed: 'El formato y el tamaño del equipo no pueden cambiar si ya hay inscripciones',
   event_cancelled: 'Este evento se ha cancelado',
+  event_over: 'Este evento ya ha terminado',
   event_started: 'Este evento ya ha empezado',
   registration_closed: 'La inscripción a este evento está cerrada',
   not_registered: 'No tienes inscripción en este evento',

@@ -110,6 +110,7 @@ export const eventErrors: typeof englishErrors = {
   capacity_below_registered: 'I posti non possono essere meno di quelli già occupati (%{count})',
   event_format_fixed: 'Formula e giocatori per squadra non possono cambiare se ci sono già iscrizioni',
   event_cancelled: 'Questo evento è stato annullato',
+  event_over: 'Questo evento è terminato',
   event_started: 'Questo evento è già iniziato',
   registration_closed: 'Le iscrizioni a questo evento sono chiuse',
   not_registered: 'Non hai un’iscrizione a questo evento',
