@@ -6,6 +6,9 @@ import { version } from './package.json';
 const APP_ID = process.env.APP_ID ?? 'club.beachvolleyball.app';
 const PAGE_COLOR = '#1a1a1a';
 
+/** Google Play tells releases apart by a whole number: 1.2.3 gives 1002003. */
+const versionCode = version.split('.', 3).reduce((code, part) => code * 1000 + parseInt(part), 0);
+
 /** What iOS shows when it asks for a permission. Android words its own questions. */
 const PERMISSION_TEXTS = {
   en: {
@@ -45,6 +48,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode,
     googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE_COLOR },
     // The offline cache names other members, so it stays out of cloud backups.

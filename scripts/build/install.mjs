@@ -7,8 +7,9 @@ import { ROOT, run } from './run.mjs';
 const readJson = (file) => (existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {});
 
 const locked = Object.entries(readJson(path.join(ROOT, 'package-lock.json')).packages);
+// The entry with no folder is this project, whose version no install would change.
 const isInstalled = ([folder, { version, optional }]) =>
-  optional || readJson(path.join(ROOT, folder, 'package.json')).version === version;
+  optional || folder === '' || readJson(path.join(ROOT, folder, 'package.json')).version === version;
 
 if (!locked.every(isInstalled)) {
   console.error('Installing packages…');
