@@ -12,11 +12,12 @@ export interface KeptDraft {
 }
 
 interface MatchDrafts {
-  byClub: Partial<Record<string, KeptDraft>>;
+  /** One for each source, the last edited first. */
+  byClub: Partial<Record<string, KeptDraft[]>>;
   restored: boolean;
 }
 
-/** The result that a member has entered in each club and not yet saved. It outlives the app being closed. */
+/** The results that a member has entered in each club and not yet saved. They outlive the app being closed. */
 export const useMatchDrafts = create<MatchDrafts>()(
   persist((): MatchDrafts => ({ byClub: {}, restored: false }), {
     ...personalStorage<Pick<MatchDrafts, 'byClub'>>('matchDrafts'),
@@ -25,7 +26,9 @@ export const useMatchDrafts = create<MatchDrafts>()(
   }),
 );
 
-export const keepDraft = (clubId: string, kept: KeptDraft | undefined) =>
-  useMatchDrafts.setState(({ byClub }) => ({ byClub: { ...byClub, [clubId]: kept } }));
+export const changeDrafts = (clubId: string, change: (kept: KeptDraft[]) => KeptDraft[]) =>
+  useMatchDrafts.setState(({ byClub }) => ({
+    byClub: { ...byClub, [clubId]: change(byClub[clubId] ?? []) },
+  }));
 
 onSignOut(() => useMatchDrafts.setState({ byClub: {} }));

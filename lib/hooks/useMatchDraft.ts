@@ -10,7 +10,7 @@ import {
   resumedDraft,
 } from '@/lib/rules/matchDraft';
 import { sideOf } from '@/lib/rules/matchResult';
-import { keepDraft, useMatchDrafts } from '@/store/useMatchDrafts';
+import { changeDrafts, type KeptDraft, useMatchDrafts } from '@/store/useMatchDrafts';
 import { bookingEndpoints } from '@/types/bookings';
 import type { Match } from '@/types/matches';
 
@@ -49,8 +49,8 @@ export function useDraftStart(source: DraftSource) {
   }
 
   function findStart(): DraftStart | undefined {
-    const kept = byClub[clubId];
-    if (kept && (!idOf(source) || idOf(source) === idOf(kept.source))) {
+    const kept = byClub[clubId]?.find((one) => !idOf(source) || idOf(source) === idOf(one.source));
+    if (kept) {
       return { ...kept, draft: resumedDraft(kept.draft, kept.editedAt, timeZone, now), isResumed: true };
     }
     if (!idOf(source)) return BLANK_START;
@@ -78,16 +78,19 @@ export function useMatchDraft(start: DraftStart) {
   const { id: clubId } = useClub();
   const now = useNow();
   const [current, setCurrent] = useState(start);
+  const others = (kept: KeptDraft[]) => kept.filter(({ source }) => idOf(source) !== idOf(current.source));
+  const discard = () => changeDrafts(clubId, others);
   return {
     ...current,
     edit(changes: Partial<MatchDraft>) {
       const draft = { ...current.draft, ...changes };
       setCurrent({ ...current, draft });
-      keepDraft(clubId, { draft, source: current.source, editedAt: now.toISOString() });
+      const edited = { draft, source: current.source, editedAt: now.toISOString() };
+      changeDrafts(clubId, (kept) => [edited, ...others(kept)]);
     },
-    discard: () => keepDraft(clubId, undefined),
+    discard,
     startOver() {
-      keepDraft(clubId, undefined);
+      discard();
       setCurrent(BLANK_START);
     },
   };

@@ -127,3 +127,18 @@ test('the address of a rematch between others opens an empty form', async () => 
   await openApp(admin, `/match/new?rematchOf=${id}`);
   expect(await screen.findAllByRole('button', { name: 'Add opponent' })).toHaveLength(2);
 });
+
+test('saving a rematch leaves another unsaved result as it was', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo']);
+  const { id } = await playMatch(members);
+  await openApp(members[0], '/match/new');
+  await typeSet(1, '25', '23');
+
+  await restartApp(`/match/new?rematchOf=${id}`);
+  await typeSet(1, '21', '19');
+  await press('Save result');
+  await screen.findByText('Recorded by Ana');
+
+  await restartApp('/match/new');
+  expect(await screen.findByLabelText('Set 1, Your side')).toHaveDisplayValue('25');
+});
