@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import { InboxRow } from '@/components/notifications/InboxRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { openTab } from '@/components/ui/navigation';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { toastProblem } from '@/components/ui/Toast';
@@ -38,7 +37,7 @@ export default function InboxScreen() {
             icon="notifications-outline"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
-            action={{ label: t('notifications.emptyAction'), onPress: () => router.navigate('/courts') }}
+            action={{ label: t('notifications.emptyAction'), onPress: () => openTab('/courts') }}
           />
         }
       />

@@ -49,6 +49,8 @@ const timeZoneInput = z
   .overwrite((typed) => knownTimeZone(typed.replaceAll(' ', '_')) ?? '')
   .min(1, 'bad_time_zone');
 
+export const SLOTS_MAX = 48;
+
 export const clubSettingsInput = z.object({
   name: line(3, 60),
   timeZone: timeZoneInput,
@@ -56,8 +58,8 @@ export const clubSettingsInput = z.object({
   address: paragraphs(),
   rules: paragraphs(),
   slotMinutes: z.literal([30, 60]),
-  minSlots: z.int().min(1).max(48),
-  maxSlots: z.int().min(1).max(48),
+  minSlots: z.int().min(1).max(SLOTS_MAX),
+  maxSlots: z.int().min(1).max(SLOTS_MAX),
   cancelCutoffHours: z.int().min(0).max(8760),
   bookAheadDays: z.int().min(1).max(3650),
   openingHours: openingHoursSchema,

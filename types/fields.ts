@@ -62,7 +62,10 @@ export const queryInteger = (min: number, max: number) => z.coerce.number<number
 /** A boolean in a query string. */
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
-export const searchText = line(0, 100);
+export const SEARCH_MAX = 500;
+
+/** Long enough for a pasted message that ends in a club's link. */
+export const searchText = line(0, SEARCH_MAX);
 
 export const pageInput = z.object({
   cursor: z.string().max(1000).optional(),

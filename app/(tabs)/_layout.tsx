@@ -5,7 +5,6 @@ import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
-import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { colors, COLUMN_WIDTH, fonts, useAccent } from '@/lib/theme';
 
@@ -25,19 +24,16 @@ export default function TabLayout() {
   const { accent } = useAccent();
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const club = useClub();
   const navigation = useNavigation();
 
   // The router adds to the browser's history only for tabs that it saw in the previous state change.
   // These mount after the route guard lets them, so the first switch would replace Home's entry.
   useEffect(() => {
     if (Platform.OS === 'web') navigation.setParams(undefined);
-  }, [navigation, club.id]);
+  }, [navigation]);
 
   return (
     <Tabs
-      // Nothing chosen in one club's tabs carries over to another's.
-      key={club.id}
       backBehavior="history"
       screenOptions={{
         headerShown: false,

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 
 import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
@@ -15,7 +15,7 @@ import { bookingStep } from '@/lib/rules/bookingSteps';
 export default function BookingScreen() {
   const { t } = useText();
   const { id, clubId } = useLocalSearchParams<{ id: string; clubId?: string }>();
-  const { isOutsider } = useLinkedClub(clubId);
+  const { isOutsider } = useLinkedClub(useIsFocused() ? clubId : undefined);
   const query = useBooking(id);
   const userId = useMe().user.id;
   const now = useNow();

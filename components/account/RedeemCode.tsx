@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
+import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/client/ApiError';
 import { useOneTimeCode, useUpdateMe } from '@/lib/hooks/useAccount';

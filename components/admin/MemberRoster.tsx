@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { openMember } from '@/components/members/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -56,7 +56,7 @@ function MemberSheet({ member: { user, role }, onClose }: { member: Member; onCl
 
   function openProfile() {
     onClose();
-    router.push(`/member/${user.id}`);
+    openMember(user.id);
   }
 
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { quickAction } from '@/components/members/quickAction';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { quickAction } from '@/components/ui/quickAction';
 import { addToCalendar } from '@/lib/hooks/useBookings';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useMe } from '@/lib/hooks/useMe';

@@ -1,5 +1,5 @@
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
+import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useJoinSession } from '@/lib/hooks/useBookings';
 import { useClubTime } from '@/lib/hooks/useClubTime';

@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { quickAction } from '@/components/members/quickAction';
+import { openMember } from '@/components/members/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
 import { useRemovePlayer } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
@@ -32,7 +32,7 @@ export function LineUp({ booking }: { booking: BookingDetail }) {
   const profileOf = (player: SessionPlayer) =>
     !isFormerMember(player) && {
       detail: `${t(`common.levels.${player.level}`)} · ${player.rating}`,
-      onPress: () => router.push(`/member/${player.id}`),
+      onPress: () => openMember(player.id),
     };
 
   function confirmRemoval({ id: userId }: SessionPlayer) {

@@ -1,6 +1,6 @@
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useWatch } from '@/lib/hooks/useWatches';
@@ -14,7 +14,7 @@ export function WatchButton({ time }: { time: CourtTime }) {
   return (
     <Column gap="sm">
       {isWatched && (
-        <Text variant="small" tone="success" center aria-live="polite">
+        <Text variant="small" tone="success" center accessibilityLiveRegion="polite">
           {t('booking.watch.hint')}
         </Text>
       )}

@@ -1,6 +1,6 @@
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useEndConnection, useRequestConnection } from '@/lib/hooks/useConnections';
 import { useOnline } from '@/lib/hooks/useOnline';

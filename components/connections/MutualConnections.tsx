@@ -1,4 +1,4 @@
-import { openMember } from '@/components/members/MemberRow';
+import { openMember } from '@/components/members/openMember';
 import { PersonStrip } from '@/components/members/PersonStrip';
 import { Card } from '@/components/ui/Card';
 import { useText } from '@/lib/i18n';

@@ -45,7 +45,7 @@ export function CourtSheet({ court, onClose }: Props) {
       visible
       title={t(court.id ? 'courtAdmin.courts.edit' : 'courtAdmin.courts.add')}
       onClose={onClose}
-      unsaved={JSON.stringify(form.values) !== JSON.stringify(initial)}
+      unsaved={form.isDirty}
       footer={<SaveFooter label={t('common.save')} form={form} onPress={save} />}
     >
       <TextField

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { TimeZoneField } from '@/components/clubs/TimeZoneField';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
@@ -15,13 +13,12 @@ import { useHoursChange } from '@/lib/hooks/useCourtAdmin';
 import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { type Club, clubSettingsInput } from '@/types/clubs';
+import { type Club, clubSettingsInput, SLOTS_MAX } from '@/types/clubs';
 import { typedNumber } from '@/types/typedNumber';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { inWeekOrder, OpeningHoursFields } from './OpeningHoursFields';
 
-const SLOTS_MAX = 48;
 const SLOT_LENGTHS = [30, 60] as const;
 
 const { cancelCutoffHours, bookAheadDays } = clubSettingsInput.shape;
@@ -44,13 +41,11 @@ export function HoursEditor() {
   const { duration } = useClubTime();
   const club = useClub();
   const form = useForm(hoursForm, valuesOf(club));
-  const [saved, setSaved] = useState(form.values);
   const change = useHoursChange(() => {
-    setSaved(form.values);
+    form.markSaved();
     toast(t('common.saved'));
   });
   const { slotMinutes, minSlots, maxSlots } = form.values;
-  const unsaved = JSON.stringify(form.values) !== JSON.stringify(saved);
   const asDuration = (slots: number) => duration(slots * slotMinutes);
 
   // The limits count slots, so they are converted to keep their length in time.
@@ -67,8 +62,10 @@ export function HoursEditor() {
     <Screen
       title={t('admin.pages.hours')}
       backTo="/admin"
-      unsaved={unsaved}
-      footer={<SaveFooter label={t('common.save')} form={form} long disabled={!unsaved} onPress={save} />}
+      unsaved={form.isDirty}
+      footer={
+        <SaveFooter label={t('common.save')} form={form} long disabled={!form.isDirty} onPress={save} />
+      }
     >
       <SectionHead title={t('courtAdmin.hours.opening')} />
       <Column gap="sm">

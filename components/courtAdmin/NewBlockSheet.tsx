@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DayField } from '@/components/ui/DayField';
 import { Column, Row } from '@/components/ui/Layout';
@@ -35,8 +33,7 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
   const { today } = useClubTime();
   const club = useClub();
   const now = useNow();
-  const [initial] = useState(() => firstBlockValues(club, now, suggestion));
-  const form = useForm(blockFormIn(club.timeZone), initial);
+  const form = useForm(blockFormIn(club.timeZone), firstBlockValues(club, now, suggestion));
   const block = useNewBlock(() => {
     toast(t('courtAdmin.blocks.added'));
     onClose();
@@ -61,7 +58,7 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
       visible
       title={t('courtAdmin.blocks.add')}
       onClose={onClose}
-      unsaved={JSON.stringify(form.values) !== JSON.stringify(initial)}
+      unsaved={form.isDirty}
       footer={
         <SaveFooter
           label={t('courtAdmin.blocks.confirm')}

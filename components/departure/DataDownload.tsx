@@ -2,6 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
+import { problemOf } from '@/lib/client/ApiError';
 import { useDataDownload } from '@/lib/hooks/useDeparture';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
@@ -22,7 +23,7 @@ export function DataDownload() {
         loading={download.isPending}
         onPress={() => download.mutate()}
       />
-      <FormError problem={download.error?.problem} />
+      <FormError problem={download.error && problemOf(download.error)} />
     </Card>
   );
 }

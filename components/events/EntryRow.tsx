@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { openPlayer } from '@/components/ranking/openPlayer';
+import { openPlayer } from '@/components/members/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -27,7 +27,7 @@ export function EntryRow({ entry: { team, players }, position }: { entry: EventE
       plain={isTeam}
       leading={!isTeam && place}
       trailing={player.id === viewerId && <Badge label={t('common.you')} />}
-      onPress={openPlayer(player, viewerId)}
+      onPress={openPlayer(player)}
     />
   ));
   if (!isTeam) return rows;

@@ -1,7 +1,7 @@
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useAcceptInvitation, useClash, useDeclineInvitation } from '@/lib/hooks/useInvitations';

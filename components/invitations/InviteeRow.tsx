@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { openMember } from '@/components/members/MemberRow';
-import { quickAction } from '@/components/members/quickAction';
+import { openMember } from '@/components/members/openMember';
 import { IconButton } from '@/components/ui/IconButton';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { quickAction } from '@/components/ui/quickAction';
 import { useWithdrawInvitation } from '@/lib/hooks/useInvitations';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';

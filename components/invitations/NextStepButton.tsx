@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
+import { openTab } from '@/components/ui/navigation';
 import { useClub } from '@/lib/hooks/useMe';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
@@ -20,7 +21,7 @@ export function NextStepButton({ invitation, step }: { invitation: Invitation; s
     bookCourt: {
       icon: 'calendar',
       disabled: !online,
-      onPress: () => router.navigate({ pathname: '/courts', params }),
+      onPress: () => openTab({ pathname: '/courts', params }),
     },
     recordResult: {
       icon: 'create',

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { quickAction } from '@/components/members/quickAction';
+import { quickAction } from '@/components/ui/quickAction';
 import { startOver } from '@/components/ui/navigation';
 import { toast } from '@/components/ui/Toast';
 import { useFollowInviteLink } from '@/lib/hooks/useInviteLinks';

@@ -11,7 +11,7 @@ export function Outcome({ sets }: { sets: SetScore[] }) {
   const { t } = useText();
   const { A, B } = setsWon(sets);
   return (
-    <Text variant="cardTitle" tone={A > B ? 'accent' : 'partner'} center aria-live="polite">
+    <Text variant="cardTitle" tone={A > B ? 'accent' : 'partner'} center accessibilityLiveRegion="polite">
       {t(A > B ? 'matches.record.won' : 'matches.record.lost', { score: `${A}–${B}` })}
     </Text>
   );

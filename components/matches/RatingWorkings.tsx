@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { signed } from '@/components/ranking/figures';
-import { openPlayer } from '@/components/ranking/openPlayer';
+import { openPlayer } from '@/components/members/openMember';
 import { RatingChange } from '@/components/ranking/RatingChange';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Text } from '@/components/ui/Text';
-import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { sideOf } from '@/lib/rules/matchResult';
 import { averageOf, sidesOf } from '@/lib/rules/rating';
@@ -16,7 +15,6 @@ import type { Match } from '@/types/matches';
 /** Each player's change, with the numbers to check it by hand. */
 export function RatingWorkings({ match }: { match: Match }) {
   const { t, language } = useText();
-  const viewerId = useMe().user.id;
   const decimal = (value: number) =>
     value.toLocaleString(language, { maximumFractionDigits: 3, useGrouping: false });
   const { A, B } = sidesOf(match.workings.map((working) => working.ratingBefore));
@@ -41,7 +39,7 @@ export function RatingWorkings({ match }: { match: Match }) {
               expected: decimal(expected),
               change: signed(change),
             })}
-            onPress={openPlayer(person, viewerId)}
+            onPress={openPlayer(person)}
             trailing={
               <Column accessible style={styles.figures}>
                 <RatingChange change={change} variant="heading" />

@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 
 import { PersonRow } from '@/components/ui/PersonRow';
 import { useText } from '@/lib/i18n';
 import type { Member } from '@/types/members';
 
-export const openMember = (userId: string) => router.push(`/member/${userId}`);
+import { openMember } from './openMember';
 
 interface Props extends Omit<ComponentProps<typeof PersonRow>, 'person'> {
   member: Pick<Member, 'user' | 'level' | 'rating'>;

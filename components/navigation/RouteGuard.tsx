@@ -1,9 +1,10 @@
 import { type Href, useGlobalSearchParams, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { isAppPath, startOver } from '@/components/ui/navigation';
 import { useAdmission } from '@/lib/hooks/useMe';
 import { audienceOf, detourFor } from '@/lib/rules/routeAccess';
+import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 
 import { StartingScreen } from './StartingScreen';
@@ -17,6 +18,7 @@ interface Props {
 export function RouteGuard({ routeName, children }: Props) {
   const admission = useAdmission();
   const isRestored = useSession((session) => session.restored);
+  const clubId = useCurrentClub(({ club }) => club?.id);
   const isFocused = useIsFocused();
   const [wasShown, setWasShown] = useState(false);
   const audience = audienceOf(routeName);
@@ -28,7 +30,8 @@ export function RouteGuard({ routeName, children }: Props) {
   if (detour)
     return isFocused && <Detour to={detour} fromSignIn={audience === 'guests'} wasShown={wasShown} />;
   if (!wasShown) setWasShown(true);
-  return children;
+  // Nothing chosen or typed in one club carries over to another, where it would be saved.
+  return <Fragment key={audience === 'users' ? undefined : clubId}>{children}</Fragment>;
 }
 
 function Detour({ to, fromSignIn, wasShown }: { to: Href; fromSignIn: boolean; wasShown: boolean }) {

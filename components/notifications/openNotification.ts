@@ -1,6 +1,7 @@
 import { createURL, openURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 
+import { hasUnsavedForm, openTab } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { problemOf } from '@/lib/client/ApiError';
 import { markRead } from '@/lib/hooks/useInbox';
@@ -41,8 +42,14 @@ function screenOf(about: AlertData, timeZone: string): Path {
   return '/inbox';
 }
 
+const TAB_PATH = /^\/(courts\?.*)?$/;
+
 /** Opens a notification's subject in its own club. */
 async function openSubject(about: AlertData, open: (path: Path) => unknown) {
+  const { t } = currentText();
+  // A change of club starts every open screen afresh.
+  if (about.clubId !== useCurrentClub.getState().clubId && hasUnsavedForm())
+    return toast(t('notifications.finishFormFirst'), 'accent');
   if (about.id) markRead([about.id]);
   try {
     await switchClub(about.clubId);
@@ -50,9 +57,10 @@ async function openSubject(about: AlertData, open: (path: Path) => unknown) {
     return toastProblem(problemOf(error));
   }
   const { club } = useCurrentClub.getState();
-  if (club?.id !== about.clubId) return toast(currentText().t('notifications.leftClub'), 'danger');
+  if (club?.id !== about.clubId) return toast(t('notifications.leftClub'), 'danger');
+  const path = screenOf(about, club.timeZone);
   // A change of club or role redraws the navigator, which has to happen before it is used.
-  setTimeout(() => open(screenOf(about, club.timeZone)));
+  setTimeout(() => (TAB_PATH.test(path) && router.canDismiss() ? openTab(path) : open(path)));
 }
 
 export const openInboxRow = (about: AlertData) => openSubject(about, router.navigate);

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { FormError } from '@/components/ui/FormError';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { toastProblem } from '@/components/ui/Toast';
+import { problemOf } from '@/lib/client/ApiError';
 import { openSettings } from '@/lib/device/openSettings';
 import { type ImageSource, isDenied } from '@/lib/device/pickImage';
 import { useImageUpload } from '@/lib/hooks/useImages';
@@ -40,13 +41,15 @@ export function ImageSources({ kind, onStored }: ImageSourcesProps) {
     return () => subscription.remove();
   }, []);
 
+  // A toast, since the member may have closed the sheet by the time that a slow upload ends.
   const pick = (source: ImageSource) =>
-    upload.mutate(source, {
-      onSuccess(outcome) {
+    upload.mutateAsync(source).then(
+      (outcome) => {
         setDenied(outcome === 'denied' ? source : null);
         if (typeof outcome !== 'string') onStored(outcome.id);
       },
-    });
+      (error: unknown) => toastProblem(problemOf(error)),
+    );
 
   return (
     <Column gap="sm">
@@ -60,7 +63,6 @@ export function ImageSources({ kind, onStored }: ImageSourcesProps) {
       {!isOnline && (
         <Notice tone="muted" icon="cloud-offline-outline" message={t('common.needsConnection')} />
       )}
-      <FormError problem={upload.error?.problem} />
       {SOURCES.map(({ source, icon, label }) => (
         <Button
           key={source}

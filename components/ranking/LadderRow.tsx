@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openPlayer } from '@/components/members/openMember';
 import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/Card';
 import { Fill } from '@/components/ui/Layout';
@@ -13,7 +14,6 @@ import { radius, space, useAccent } from '@/lib/theme';
 import type { LadderEntry } from '@/types/ranking';
 
 import { LadderRank } from './LadderRank';
-import { openPlayer } from './openPlayer';
 import { describeChange, RatingChange } from './RatingChange';
 
 export const spokenRank = (t: Translate, rank: number | null) =>
@@ -46,7 +46,7 @@ export const LadderRow = memo(function LadderRow({ entry, viewerId, recentSince 
   return (
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={openPlayer(user, viewerId)}
+      onPress={openPlayer(user)}
       onPressIn={() => prefetchProgress(user.id)}
       style={[styles.row, user.id === viewerId && { borderColor: accent }]}
     >

@@ -1,11 +1,11 @@
 import { RecentMatches } from '@/components/matches/MatchHistory';
+import { openPlayer } from '@/components/members/openMember';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { useMe } from '@/lib/hooks/useMe';
 import { useProgress } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
 import { successRate } from '@/lib/rules/ladder';
@@ -13,7 +13,6 @@ import type { Progress } from '@/types/ranking';
 
 import { percent } from './figures';
 import { HeadToHead } from './HeadToHead';
-import { openPlayer } from './openPlayer';
 import { RatingChart } from './RatingChart';
 import { RatingHeadline } from './RatingHeadline';
 
@@ -67,7 +66,6 @@ function Statistics({ progress }: { progress: Progress }) {
 
 function BestPartners({ partners }: Pick<Progress, 'partners'>) {
   const { t } = useText();
-  const viewerId = useMe().user.id;
   return (
     <Card title={t('matches.progress.partners')}>
       {partners.map(({ user, ...tally }) => (
@@ -76,7 +74,7 @@ function BestPartners({ partners }: Pick<Progress, 'partners'>) {
           person={user}
           plain
           detail={t('matches.progress.tally', tally)}
-          onPress={openPlayer(user, viewerId)}
+          onPress={openPlayer(user)}
           trailing={
             <Text variant="heading" tabular>
               {percent(successRate(tally))}

@@ -1,15 +1,16 @@
-import { openMember } from '@/components/members/MemberRow';
-import { quickAction } from '@/components/members/quickAction';
+import { openMember } from '@/components/members/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
+import { useChangeMember } from '@/lib/hooks/useAdmin';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useOnline } from '@/lib/hooks/useOnline';
-import { useCloseReport, useRemoveReported } from '@/lib/hooks/useSafety';
+import { useCloseReport } from '@/lib/hooks/useSafety';
 import { useText } from '@/lib/i18n';
 import type { Report } from '@/types/safety';
 
@@ -18,7 +19,7 @@ export function ReportCard({ report }: { report: Report }) {
   const { dayTime } = useClubTime();
   const disabled = !useOnline();
   const close = useCloseReport();
-  const remove = useRemoveReported();
+  const remove = useChangeMember();
   const { about, from, stillMember } = report;
   const closeReport = () => quickAction(close.mutateAsync({ reportId: report.id }));
 

@@ -1,5 +1,5 @@
-import { quickAction } from '@/components/members/quickAction';
 import { Button } from '@/components/ui/Button';
+import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useUnblockMember } from '@/lib/hooks/useSafety';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { List } from '@/components/ui/List';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { openTab } from '@/components/ui/navigation';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
@@ -25,7 +25,7 @@ export function ScheduleCalendar() {
   const daysOf = (entry: ScheduleEntry) => daysOfEntry(entry, time.timeZone);
   const bookCourt = {
     label: t('booking.schedule.bookCourt'),
-    onPress: () => router.navigate({ pathname: '/courts', params: { date } }),
+    onPress: () => openTab({ pathname: '/courts', params: { date } }),
   };
 
   return (

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/account/AccountFields';
@@ -24,7 +24,9 @@ export function PasswordForm({ isProven, onSaved }: Props) {
   const setPassword = useSetPassword();
   const form = useForm(accountEndpoints.setPassword.input, { currentPassword: '', password: '' });
   const newPassword = useRef<TextInput>(null);
-  const asksCurrent = hasPassword && (!isProven || setPassword.isError);
+  const [isProofStale, setProofStale] = useState(false);
+  if (form.problems.currentPassword && !isProofStale) setProofStale(true);
+  const asksCurrent = hasPassword && (!isProven || isProofStale);
 
   const save = () =>
     form.submit(async ({ currentPassword, password }) => {

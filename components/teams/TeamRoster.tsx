@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { openMember } from '@/components/members/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
@@ -47,7 +47,7 @@ export function TeamRoster({ team }: { team: Team }) {
         trailing={
           user.id === team.captainId ? <Badge tone="accent" label={t('teams.captain')} /> : removeButton
         }
-        onPress={() => router.push(`/member/${user.id}`)}
+        onPress={() => openMember(user.id)}
       />
     );
   }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, space } from '@/lib/theme';
 
 import { cardSurface } from './Card';
+import { FormScroll } from './FormScroll';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -20,11 +21,7 @@ interface Props {
 export function Dialog({ title, message, buttons, onClose, children }: Props) {
   return (
     <Overlay label={title} onClose={onClose} style={styles.centre}>
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScroll style={styles.dialog} contentContainerStyle={styles.content}>
         <Text variant="heading" role="heading">
           {title}
         </Text>
@@ -33,7 +30,7 @@ export function Dialog({ title, message, buttons, onClose, children }: Props) {
         <Column gap="sm" style={styles.buttons}>
           {buttons}
         </Column>
-      </ScrollView>
+      </FormScroll>
     </Overlay>
   );
 }

@@ -26,7 +26,7 @@ export function FactRow({ icon, text, tone, numberOfLines }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { maxWidth: '100%', flexDirection: 'row', gap: space.sm },
   // As tall as the first line, so that the icon stays beside it with large text.
   icon: { height: 20 * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE), justifyContent: 'center' },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useText } from '@/lib/i18n';
 import { colors, radius } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 
 import { Text } from './Text';
+import { useSpokenProblem } from './useSpokenProblem';
 
 export interface FieldProps {
   label: string;
@@ -15,7 +15,7 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error below. */
 export function Field({ label, hint, problem, children }: Partial<FieldProps> & { children: ReactNode }) {
-  const { explain } = useText();
+  const error = useSpokenProblem(problem);
   return (
     <View style={styles.field}>
       {label ? (
@@ -24,9 +24,9 @@ export function Field({ label, hint, problem, children }: Partial<FieldProps> & 
         </Text>
       ) : null}
       {children}
-      {problem ? (
-        <Text variant="caption" tone="danger" role="alert" aria-live="polite">
-          {explain(problem)}
+      {error ? (
+        <Text variant="caption" tone="danger" role="alert">
+          {error}
         </Text>
       ) : hint ? (
         <Text variant="caption" tone="muted">

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { colors, COLUMN_WIDTH, space, useAccent } from '@/lib/theme';
 
+import { FormScroll } from './FormScroll';
 import { Column, Fill } from './Layout';
 import { ScrollPadding } from './scrollPadding';
 import { useRefreshControl } from './useRefreshControl';
@@ -62,13 +63,12 @@ export function Frame({
         <Fill>
           <ScrollPadding value={padding}>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScroll
                 refreshControl={refreshControl}
                 contentContainerStyle={[styles.content, padding, column]}
               >
                 {children}
-              </ScrollView>
+              </FormScroll>
             ) : (
               <Fill style={column}>{children}</Fill>
             )}

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
@@ -28,10 +28,39 @@ interface Props extends DayChoice {
 const monthOf = (day: string) => day.slice(0, 7);
 const NoHeader = () => null;
 
-/** The library lays out the month; the head and the days are ours, for the theme, the language and the labels. */
-export function MonthCalendar({ value, onChange, min, max, marked, markLabel, onMonthChange }: Props) {
-  const { t } = useText();
+// The library takes a component for its days. One made in each render would remount them, and lose the focus.
+const Choice = createContext<Props | null>(null);
+
+function Day({ date }: { date?: DateData }) {
+  const choice = use(Choice);
   const { accent } = useAccent();
+  const time = useClubTime();
+  if (!date || !choice) return null;
+  const { value, onChange, min, max, marked, markLabel } = choice;
+  const day = date.dateString;
+  const chosen = day === value;
+  const hasDot = marked?.includes(day);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={hasDot && markLabel ? `${time.date(day)}, ${markLabel}` : time.date(day)}
+      disabled={Boolean((min && day < min) || (max && day > max))}
+      onPress={() => onChange(day)}
+      style={[styles.day, chosen && { backgroundColor: accent }]}
+    >
+      <Text variant="strong" tabular tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}>
+        {date.day}
+      </Text>
+      {!chosen && hasDot && <View style={[styles.dot, { backgroundColor: accent }]} />}
+    </Touchable>
+  );
+}
+
+/** The library lays out the month; the head and the days are ours, for the theme, the language and the labels. */
+export function MonthCalendar(props: Props) {
+  const { value, min, max, onMonthChange } = props;
+  const { t } = useText();
   const time = useClubTime();
   const [month, setMonth] = useState(monthOf(value || time.today));
   const firstDay = `${month}-01`;
@@ -40,28 +69,6 @@ export function MonthCalendar({ value, onChange, min, max, marked, markLabel, on
     const shown = lightFormat(addMonths(parseISO(firstDay), months), 'yyyy-MM');
     setMonth(shown);
     onMonthChange?.(`${shown}-01`);
-  }
-
-  function renderDay({ date }: { date?: DateData }) {
-    if (!date) return null;
-    const day = date.dateString;
-    const chosen = day === value;
-    const hasDot = marked?.includes(day);
-    return (
-      <Touchable
-        role="radio"
-        aria-checked={chosen}
-        aria-label={hasDot && markLabel ? `${time.date(day)}, ${markLabel}` : time.date(day)}
-        disabled={Boolean((min && day < min) || (max && day > max))}
-        onPress={() => onChange(day)}
-        style={[styles.day, chosen && { backgroundColor: accent }]}
-      >
-        <Text variant="strong" tabular tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}>
-          {date.day}
-        </Text>
-        {!chosen && hasDot && <View style={[styles.dot, { backgroundColor: accent }]} />}
-      </Touchable>
-    );
   }
 
   return (
@@ -73,7 +80,7 @@ export function MonthCalendar({ value, onChange, min, max, marked, markLabel, on
           disabled={min !== undefined && month <= monthOf(min)}
           onPress={() => turn(-1)}
         />
-        <Text variant="cardTitle" aria-live="polite">
+        <Text variant="cardTitle" accessibilityLiveRegion="polite">
           {time.month(firstDay)}
         </Text>
         <IconButton
@@ -90,16 +97,18 @@ export function MonthCalendar({ value, onChange, min, max, marked, markLabel, on
           </Text>
         ))}
       </View>
-      <Calendar
-        key={month}
-        initialDate={firstDay}
-        firstDay={1}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={renderDay}
-        theme={calendarTheme}
-        style={styles.calendar}
-      />
+      <Choice value={props}>
+        <Calendar
+          key={month}
+          initialDate={firstDay}
+          firstDay={1}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={Day}
+          theme={calendarTheme}
+          style={styles.calendar}
+        />
+      </Choice>
     </View>
   );
 }

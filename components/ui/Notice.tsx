@@ -22,7 +22,11 @@ export const toneIcon = (tone: TintTone): IconName =>
 export function Notice({ message, tone = 'accent', icon = toneIcon(tone), action }: Props) {
   const tinted = useTinted(tone);
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={[styles.notice, tinted]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live={tone === 'danger' ? undefined : 'polite'}
+      style={[styles.notice, tinted]}
+    >
       <Row>
         <Icon name={icon} tone={tone} />
         <Text variant="small">{message}</Text>

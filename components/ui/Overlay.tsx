@@ -1,19 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/lib/theme';
 
 import { ToastHost } from './Toast';
+import { TopLayer } from './TopLayer';
 
 interface Props {
   label: string;
@@ -39,16 +32,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
   // The browser's back button or a notification can change the screen while this is open. It waits for the return.
   if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      // In a browser, a covered sheet loses its role but would still be announced as modal.
-      aria-hidden={isCovered && Platform.OS === 'web'}
-      onRequestClose={onClose}
-    >
+    <TopLayer label={label} isNested={coverParent !== null} isCovered={isCovered} onClose={onClose}>
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
@@ -56,7 +40,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
         </View>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </TopLayer>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useText } from '@/lib/i18n';
+import { SEARCH_MAX } from '@/types/fields';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -33,7 +34,7 @@ export function SearchField({ label, onSearch, autoFocus }: Props) {
       placeholder={label}
       value={text}
       onChangeText={change}
-      maxLength={100}
+      maxLength={SEARCH_MAX}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,13 +1,15 @@
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/lib/i18n';
 import { colors, COLUMN_WIDTH, radius, space } from '@/lib/theme';
 
 import { DiscardDialog } from './DiscardDialog';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Column, Fill, Row } from './Layout';
+import { countAsUnsaved } from './navigation';
 import { Overlay } from './Overlay';
 import { ScrollPadding } from './scrollPadding';
 import { Text } from './Text';
@@ -33,6 +35,7 @@ function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }:
   const { bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const close = () => (unsaved ? setAsking(true) : onClose());
+  useEffect(() => (unsaved ? countAsUnsaved() : undefined), [unsaved]);
 
   return (
     <Overlay label={title} onClose={close} style={styles.bottom}>
@@ -45,12 +48,7 @@ function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }:
         </Row>
         <ScrollPadding value={styles.padding}>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.padding, styles.spaced]}
-            >
-              {children}
-            </ScrollView>
+            <FormScroll contentContainerStyle={[styles.padding, styles.spaced]}>{children}</FormScroll>
           ) : (
             <Fill>{children}</Fill>
           )}

@@ -47,7 +47,7 @@ export function Stepper({
             disabled={value <= min}
             onPress={() => onChange(Math.max(min, value - step))}
           />
-          <Text variant="strong" tabular center aria-live="polite" style={styles.value}>
+          <Text variant="strong" tabular center accessibilityLiveRegion="polite" style={styles.value}>
             {format(value)}
           </Text>
           <IconButton

@@ -36,7 +36,8 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
       </Pressable>
       <Switch
         {...thumb}
-        aria-label={label}
+        // A phone's switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { askBeforeUnload, catchBack, restoreAddress } from '@/lib/device/browserPage';
 
 import { DiscardDialog } from './DiscardDialog';
-import { forgetSave, goBack, wasJustSaved } from './navigation';
+import { countAsUnsaved, forgetSave, goBack, wasJustSaved } from './navigation';
 
 /** While mounted, asks before its screen is left by any means: the header, a swipe, a back button or a reload. */
 export function UnsavedGuard() {
@@ -14,6 +14,7 @@ export function UnsavedGuard() {
   const pathname = usePathname();
   const isFocused = useIsFocused();
   useEffect(forgetSave, []);
+  useEffect(countAsUnsaved, []);
   useEffect(askBeforeUnload, []);
   useEffect(() => (isFocused ? catchBack(pathname, goBack) : undefined), [isFocused, pathname]);
   usePreventRemove(true, ({ data }) => {

@@ -15,6 +15,16 @@ export function forgetSave() {
   justSaved = false;
 }
 
+let unsavedForms = 0;
+
+export const hasUnsavedForm = () => unsavedForms > 0;
+
+/** An effect for a form, for as long as it has unsaved changes. */
+export function countAsUnsaved() {
+  unsavedForms += 1;
+  return () => void (unsavedForms -= 1);
+}
+
 /** Leaves a form after its save, without the question about unsaved changes. */
 export function leaveSaved(navigate: () => void = goBack) {
   justSaved = true;
@@ -25,6 +35,12 @@ export function leaveSaved(navigate: () => void = goBack) {
 export function startOver(href: Href) {
   if (router.canDismiss()) router.dismissAll();
   router.replace(href);
+}
+
+/** Goes back down to a tab. `navigate` would put a second set of tabs over the open screens. */
+export function openTab(href: Href) {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
 
 /** Whether a `next` parameter is an address inside the app, and so safe to follow. */

@@ -26,7 +26,7 @@ export const prefetchDay = (date: string) => prefetch(courtEndpoints.availabilit
 
 /** One day of the grid, kept current by the live channel. */
 export function useAvailability(date: string) {
-  const { data: cached, error, isPending, refetch } = useRead(courtEndpoints.availability, { date });
+  const { data: cached, error, refetch } = useRead(courtEndpoints.availability, { date });
   const data = useMemo(
     () =>
       cached && {
@@ -36,7 +36,7 @@ export function useAvailability(date: string) {
       },
     [cached],
   );
-  return { data, error, isPending, refetch };
+  return { data, error, refetch };
 }
 
 /** Loads the following day once this one is in, so that the two never compete on a weak signal. */

@@ -50,7 +50,6 @@ export function usePagedRead<Input extends z.ZodType, Item>(
     data: items,
     items: items ?? [],
     error: query.error,
-    isPending: query.isPending,
     refetch: query.refetch,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,

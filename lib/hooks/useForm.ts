@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
 
-import { ApiError } from '@/lib/client/ApiError';
+import { ApiError, problemOf } from '@/lib/client/ApiError';
+import { reportError } from '@/lib/device/crashReporter';
 import type { Problem } from '@/types/errors';
 import { check, type FieldProblems, fieldProblemsOf } from '@/types/errors/fieldProblems';
 
@@ -28,7 +29,10 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
   const firstProblem = (matches: (field: string) => boolean): Problem | undefined =>
     Object.entries(problems).find(([path]) => matches(fieldOf(path)))?.[1];
 
-  /** Checks the values and saves them. Resolves to whether that worked; a refusal lands in `problems`. */
+  /**
+   * Checks the values and saves them. Resolves to whether that worked; a refusal lands in `problems`.
+   * A `save` that ends in `'waiting'` has a question to ask first, and leaves the form dirty.
+   */
   async function submit(save: (value: z.output<Schema>) => unknown) {
     if (isBusy.current) return false;
     const checked = check(schema, values);
@@ -37,13 +41,13 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
     isBusy.current = true;
     setSubmitting(true);
     try {
-      await save(checked.value);
-      setSaved(values);
+      if ((await save(checked.value)) !== 'waiting') setSaved(values);
       return true;
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      const pinned = fieldProblemsOf(error.problem);
-      setProblems(Object.keys(pinned).length > 0 ? pinned : { '': error.problem });
+      if (error instanceof Error && !(error instanceof ApiError)) reportError(error);
+      const problem = problemOf(error);
+      const pinned = fieldProblemsOf(problem);
+      setProblems(Object.keys(pinned).length > 0 ? pinned : { '': problem });
       return false;
     } finally {
       isBusy.current = false;
@@ -67,10 +71,6 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
     isSubmitting,
     /** Whether leaving would lose something. Not while saving, which may itself end in leaving. */
     isDirty: !isSubmitting && JSON.stringify(values) !== JSON.stringify(saved),
-    reset(next: Values = saved) {
-      setSaved(next);
-      setValues(next);
-      setProblems({});
-    },
+    markSaved: () => setSaved(values),
   };
 }

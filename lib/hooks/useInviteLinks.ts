@@ -1,5 +1,4 @@
 import { serverOrigin } from '@/lib/client/serverOrigin';
-import { useSession } from '@/store/useSession';
 import { inviteLinkEndpoints } from '@/types/inviteLinks';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
@@ -14,9 +13,7 @@ export const useInviteLinks = (whose: 'mine' | 'everyone') =>
 export const useCreateInviteLink = () => useWrite(inviteLinkEndpoints.create);
 export const useRevokeInviteLink = () => useWrite(inviteLinkEndpoints.revoke);
 
-/** A signed-out start clears the cache, which would strand a read that began before it. */
-export const useLinkPreview = (token: string) =>
-  useRead(inviteLinkEndpoints.preview, { token }, { enabled: useSession(({ restored }) => restored) });
+export const useLinkPreview = (token: string) => useRead(inviteLinkEndpoints.preview, { token });
 
 export const useFollowInviteLink = () =>
   useWrite(inviteLinkEndpoints.follow, { onSuccess: ({ clubId }) => switchClub(clubId) });

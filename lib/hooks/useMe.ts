@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { refreshEverything } from '@/lib/client/queryClient';
 import { clubOptions, meOptions } from '@/lib/client/session';
+import type { Standing } from '@/lib/rules/routeAccess';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 
@@ -33,9 +34,7 @@ export const useClub = () =>
   );
 
 /** Which part of the app the user may see. `loading` is the start, and the moment after sign-in. */
-export type Admission = 'loading' | 'signedOut' | 'visitor' | 'pending' | 'member' | 'admin';
-
-export function useAdmission(): Admission {
+export function useAdmission(): Standing | 'loading' {
   const { restored, token } = useSession();
   const { me, clubId, club } = useCurrentClub();
   if (!restored) return 'loading';

@@ -30,8 +30,9 @@ export function usePreviewedChange<Input>(
       onSaved();
     }
     const hit = await preview(input);
-    if (hit && hit.total > 0) setWaiting({ hit, settle, dismiss });
-    else await settle({ cancelBookings: false });
+    if (!hit?.total) return settle({ cancelBookings: false });
+    setWaiting({ hit, settle, dismiss });
+    return 'waiting';
   }
 
   return { start, waiting };

@@ -1,4 +1,3 @@
-import { memberEndpoints } from '@/types/members';
 import { safetyEndpoints } from '@/types/safety';
 
 import { usePagedRead, useWrite } from './useEndpoint';
@@ -9,4 +8,3 @@ export const useUnblockMember = () => useWrite(safetyEndpoints.unblock);
 export const useReportMember = () => useWrite(safetyEndpoints.report);
 export const useReports = (closed: boolean) => usePagedRead(safetyEndpoints.reports, { closed });
 export const useCloseReport = () => useWrite(safetyEndpoints.closeReport);
-export const useRemoveReported = () => useWrite(memberEndpoints.update);

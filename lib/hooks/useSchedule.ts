@@ -27,7 +27,7 @@ const BOOKINGS_AHEAD = 3;
 
 export function useNextBooking() {
   const now = useNow();
-  const { data, error, isPending, refetch } = useRead(scheduleEndpoints.list, {
+  const { data, error, refetch } = useRead(scheduleEndpoints.list, {
     bookingsOnly: true,
     limit: BOOKINGS_AHEAD,
   });
@@ -37,5 +37,5 @@ export function useNextBooking() {
   useEffect(() => {
     if (hasOneEnded) void refetch();
   }, [hasOneEnded, refetch]);
-  return { data: data && { next }, error, isPending, refetch };
+  return { data: data && { next }, error, refetch };
 }

@@ -7,8 +7,10 @@ import { translators } from './translator';
 
 type Worded = Pick<Notification, 'type' | 'params' | 'names' | 'timeZone'>;
 
-/** A cancellation says who cancelled and why, as far as that is known. */
-function wordingOf(type: Worded['type'], { actor, reason }: Worded['names']) {
+/** A cancellation says who cancelled and why, as far as that is known. A deleted team has no name left to give. */
+function wordingOf(type: Worded['type'], { actor, reason, team }: Worded['names']) {
+  if (type === 'team.removed' && !team) return 'notifications.teamDeleted';
+  if (type === 'event.teamWithdrawn' && !team) return 'notifications.deletedTeamWithdrawn';
   if (type !== 'booking.cancelled' || !actor) return `notifications.types.${type}` as const;
   return reason ? 'notifications.cancelledBecause' : 'notifications.cancelledBy';
 }

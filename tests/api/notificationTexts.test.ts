@@ -26,3 +26,12 @@ test('a cancellation says who cancelled and why, and the reason reaches only tho
   expect(await newest(ben)).toBe('The booking on Court 1, Tue 2 Mar, 12:00, was cancelled by Ana');
   expect((await cleo.inbox())[0]).toMatchObject({ type: 'session.removed', names: { reason: null } });
 });
+
+test('a deleted team is known by its captain, since its name is gone', async () => {
+  const [ana, ben] = (await server.foundClub(['Ana', 'Ben'])).members;
+  const team = await ana.must('POST', '/teams', { name: 'Diggers', memberIds: [ben.id] });
+  await ben.must('POST', `/teams/${team.id}/accept`);
+  await ana.must('DELETE', `/teams/${team.id}`);
+
+  expect(notificationText((await ben.inbox())[0], 'en')).toBe('Your team with Ana was deleted');
+});

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { es } from '@/lib/i18n/es';
 import { seedDemoClub } from '@/scripts/demo';
 
@@ -9,8 +11,31 @@ import { inspect } from './support/inspect';
 const NARROW_PHONE = { viewport: { width: 320, height: 640 }, locale: 'es-ES' };
 const FAILURES = [es.common.loadFailed, es.errors.not_found, es.device.crash.title];
 
+const FILLER = ' Beachvolleyballmeisterschaftsendspiel de la Santísima Trinidad';
+const LONGEST = {
+  users: { displayName: 40 },
+  clubs: { name: 60 },
+  courts: { name: 40, surface: 40 },
+  events: { title: 100, place: 200, feeNote: 200 },
+  teams: { name: 30 },
+  news: { title: 100 },
+  invitations: { note: 200 },
+};
+
+async function fillTextsToTheirLimits({ db }) {
+  for (const [table, columns] of Object.entries(LONGEST)) {
+    for (const [column, length] of Object.entries(columns)) {
+      await db
+        .updateTable(table)
+        .set(column, sql`rpad(${sql.ref(column)}, ${length}, ${FILLER})`)
+        .execute();
+    }
+  }
+}
+
 async function demoClub(server) {
   const logins = await seedDemoClub(server.services);
+  await fillTextsToTheirLimits(server);
   const users: Record<string, any> = { nobody: null, applicant: await server.signUp('Bruno') };
   for (const { role, email, password } of logins) {
     const { token, user } = await server.nobody.must('POST', '/auth/login', { email, password });
@@ -33,7 +58,7 @@ async function demoClub(server) {
   return { users, ids };
 }
 
-test('every screen of the demo club is accessible, translated and whole at 320 wide', async ({
+test('every screen is accessible, translated and whole at 320 wide, with the longest names', async ({
   server,
   openApp,
 }) => {

@@ -1,3 +1,5 @@
+import { en } from '@/lib/i18n/en';
+
 import { PASSWORD } from '../support/client';
 import { fireEvent, network, openApp, screen, server, waitFor } from './support';
 
@@ -40,6 +42,11 @@ test('a forgotten password is replaced after a code, with fields that the phone 
   await type('Code', `${(await lastCode()).replace(/^.../, '$&\u00a0')}\n`);
   expect(await autofill('New password')).toBe('new-password');
   await type('New password', 'a new password');
+  network.loseNextReply();
+  await press('Save');
+  await screen.findByText(en.errors.unreachable);
+  expect(screen.queryByLabelText('Current password')).toBeNull();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
   await press('Save');
 
   await waitFor(() => expect(app.getPathname()).toBe('/clubs'));
@@ -51,7 +58,9 @@ test('a club link pasted into the search opens, and one approved in advance lead
   const { token } = await admin.must('POST', '/invite-links', { approves: true });
   const app = await openApp(await server.signUp('Vera'));
 
-  await type('Club name or invite link', `Come! https://club.example/join/${token.toUpperCase()}.`);
+  const message = `Come and play with us at Costa Dorada Beach Club! https://club.example/join/${token.toUpperCase()}.`;
+  const search = await screen.findByLabelText('Club name or invite link');
+  fireEvent.changeText(search, message.slice(0, search.props.maxLength));
   await press('Join the club');
 
   await screen.findByText(/^Welcome to/);

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
+import { router } from 'expo-router';
 
+import { queryClient } from '@/lib/client/queryClient';
 import { signOut } from '@/lib/client/session';
 import { reportError } from '@/lib/device/crashReporter';
 import { openSettings } from '@/lib/device/openSettings';
@@ -47,6 +49,14 @@ const mockPixel =
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('notifications', () => {
+  // As the phone does, hand a link in the app's own scheme back to the app.
+  const linking = require('expo-linking');
+  const listen = jest.spyOn(linking, 'addEventListener');
+  const openURL = jest
+    .spyOn(linking, 'openURL')
+    .mockImplementation(async (url) => (listen.mock.lastCall[1] as any)({ url }));
+  beforeEach(() => void openURL.mockClear());
+
   test('a join request lights the bell and alerts, and its row opens the requests and becomes read', async () => {
     const { club, admin } = await server.foundClub();
     const app = await openApp(admin);
@@ -80,12 +90,6 @@ describe('notifications', () => {
     const other = await server.foundClub([], { name: 'B second club', courts: 1 });
     const ana = await server.addMember(other, members[0]);
     const booking = await book(ana, on(other.courts[0], 18));
-    // As the phone does, hand a link in the app's own scheme back to the app.
-    const linking = require('expo-linking');
-    const listen = jest.spyOn(linking, 'addEventListener');
-    const openURL = jest
-      .spyOn(linking, 'openURL')
-      .mockImplementation(async (url) => (listen.mock.lastCall[1] as any)({ url }));
     const app = await openApp(ana);
 
     await waitFor(() => expect(localPush.scheduled).toHaveLength(1));
@@ -93,6 +97,39 @@ describe('notifications', () => {
     await waitFor(() => expect(app.getPathname()).toBe(`/booking/${booking.id}`));
     expect(await AsyncStorage.getItem('personal.club')).toContain(other.club.id);
     expect(openURL.mock.calls).toEqual([[linking.createURL(`/booking/${booking.id}`)]]);
+  });
+
+  test('a form never carries one club’s values into another', async () => {
+    const { admin } = await server.foundClub([], { name: 'A first club' });
+    const other = await admin.must('POST', '/clubs', { name: 'B second club', timeZone: 'Europe/Berlin' });
+    const app = await openApp(admin, '/admin/club');
+    const tapAlert = () =>
+      localPush.fire({ data: { clubId: other.id, type: 'member.reported' }, isOpened: true });
+    async function rename(from: string, to: string) {
+      fireEvent.changeText(await screen.findByDisplayValue(from), to);
+      await screen.findByDisplayValue(to);
+    }
+    await waitFor(() => expect(network.requests).toContain('POST /devices'));
+
+    await rename('A first club', 'Half a name');
+    tapAlert();
+    await screen.findByText(/Save or discard your changes first/);
+
+    await rename('Half a name', 'A first club');
+    tapAlert();
+    await waitFor(() => expect(app.getPathname()).toBe('/admin/reports'));
+    await press('Back');
+    expect(await screen.findByLabelText('Club name')).toHaveDisplayValue('B second club');
+  });
+
+  test('the empty inbox leads down to Courts, not to a second set of tabs', async () => {
+    const app = await openApp((await server.foundClub()).admin);
+    await press('Notifications');
+    await screen.findByText('All quiet');
+    await press('Book a court');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/courts'));
+    expect(router.canDismiss()).toBe(false);
   });
 
   test('the phone schedules its own reminders, drops a cancelled one, and never alerts twice', async () => {
@@ -112,6 +149,18 @@ describe('notifications', () => {
     await server.sweep();
     await screen.findByText(message);
     expect(localPush.shown).toEqual([]);
+  });
+
+  test('a booking that is cancelled in another club loses its reminder', async () => {
+    const { members } = await server.foundClub(['Ana'], { name: 'A first club' });
+    const other = await server.foundClub([], { name: 'B second club', courts: 1 });
+    const ana = await server.addMember(other, members[0]);
+    const booking = await book(ana, on(other.courts[0], 18));
+    await openApp(ana);
+    await waitFor(() => expect([localPush.scheduled.length, queryClient.isFetching()]).toEqual([1, 0]));
+
+    await other.admin.must('DELETE', `/bookings/${booking.id}`, { reason: 'Rain' });
+    await waitFor(() => expect(localPush.scheduled).toEqual([]));
   });
 
   test('denied permission shows the banner and registers nothing, until it is given in Settings', async () => {

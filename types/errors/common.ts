@@ -9,7 +9,7 @@ export const commonErrors = {
   not_found: 'That does not exist, or is no longer there',
   rate_limited: 'Too many tries. Wait %{seconds} s and try again',
   unavailable: 'The server is busy or restarting. Try again in a moment',
-  server_fault: 'Something went wrong on the server. Try again',
+  server_fault: 'Something went wrong. Try again',
   unreachable: 'No connection to the server. Check your signal and try again',
   club_needed: 'You belong to several clubs: name one in the X-Club-Id header',
   key_reused: 'That Idempotency-Key was already used for a different request',

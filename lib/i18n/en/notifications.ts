@@ -10,6 +10,7 @@ export const notifications = {
   emptyMessage: 'Invitations, results to confirm and reminders show up here.',
   emptyAction: 'Book a court',
   leftClub: 'You are no longer a member of that club',
+  finishFormFirst: 'That is in another club. Save or discard your changes first',
   deleted: '(deleted)',
   types: {
     booking: {
@@ -70,6 +71,8 @@ export const notifications = {
       courtBooked: '%{actor} booked a court for your match, %{when}',
     },
   },
+  teamDeleted: 'Your team with %{actor} was deleted',
+  deletedTeamWithdrawn: 'Your team was withdrawn from %{event}',
   cancelledBy: 'The booking on %{court}, %{when}, was cancelled by %{actor}',
   cancelledBecause: 'The booking on %{court}, %{when}, was cancelled by %{actor}: %{reason}',
 };

@@ -85,7 +85,7 @@ export const commonErrors: typeof englishErrors = {
   not_found: 'No existe o ya no está disponible',
   rate_limited: 'Demasiados intentos. Espera %{seconds} s y vuelve a probar',
   unavailable: 'El servidor está ocupado o reiniciándose. Prueba en un momento',
-  server_fault: 'Algo ha fallado en el servidor. Vuelve a intentarlo',
+  server_fault: 'Algo ha fallado. Vuelve a intentarlo',
   unreachable: 'Sin conexión con el servidor. Comprueba la cobertura y vuelve a intentarlo',
   club_needed: 'Perteneces a varios clubes: indica uno en la cabecera X-Club-Id',
   key_reused: 'Esa Idempotency-Key ya se usó para otra solicitud',

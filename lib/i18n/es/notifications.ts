@@ -12,6 +12,7 @@ export const notifications: typeof english = {
   emptyMessage: 'Aquí verás invitaciones, resultados por confirmar y recordatorios.',
   emptyAction: 'Reservar pista',
   leftClub: 'Ya no formas parte de ese club',
+  finishFormFirst: 'Es de otro club. Guarda o descarta antes tus cambios',
   deleted: '(ya no existe)',
   types: {
     booking: {
@@ -72,6 +73,8 @@ export const notifications: typeof english = {
       courtBooked: '%{actor} ha reservado pista para vuestro partido del %{when}',
     },
   },
+  teamDeleted: 'Tu equipo con %{actor} se ha eliminado',
+  deletedTeamWithdrawn: 'Tu equipo se ha retirado de %{event}',
   cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',
   cancelledBecause: '%{actor} ha cancelado la reserva de %{court}, %{when}: %{reason}',
 };

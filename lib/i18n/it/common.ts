@@ -85,7 +85,7 @@ export const commonErrors: typeof englishErrors = {
   not_found: 'Non esiste o non è più disponibile',
   rate_limited: 'Troppi tentativi. Aspetta %{seconds} s e riprova',
   unavailable: 'Il server è occupato o si sta riavviando. Riprova tra poco',
-  server_fault: 'Qualcosa è andato storto sul server. Riprova',
+  server_fault: 'Qualcosa è andato storto. Riprova',
   unreachable: 'Nessuna connessione al server. Controlla il segnale e riprova',
   club_needed: 'Fai parte di più club: indicane uno nell’intestazione X-Club-Id',
   key_reused: 'Questa Idempotency-Key è già stata usata per un’altra richiesta',

@@ -12,6 +12,7 @@ export const notifications: typeof english = {
   emptyMessage: 'Qui trovi inviti, risultati da confermare e promemoria.',
   emptyAction: 'Prenota un campo',
   leftClub: 'Non fai più parte di quel club',
+  finishFormFirst: 'Riguarda un altro club. Prima salva o scarta le modifiche',
   deleted: '(non esiste più)',
   types: {
     booking: {
@@ -72,6 +73,8 @@ export const notifications: typeof english = {
       courtBooked: '%{actor} ha prenotato il campo per la vostra partita, %{when}',
     },
   },
+  teamDeleted: 'La tua squadra con %{actor} è stata eliminata',
+  deletedTeamWithdrawn: 'La tua squadra è stata ritirata da %{event}',
   cancelledBy: '%{actor} ha annullato la prenotazione di %{court}, %{when}',
   cancelledBecause: '%{actor} ha annullato la prenotazione di %{court}, %{when}: %{reason}',
 };

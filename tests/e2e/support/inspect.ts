@@ -3,16 +3,17 @@ import { expect, type Page } from '@playwright/test';
 
 const RAW_TEXT = /\[missing|%\{|\bundefined\b|\bNaN\b|\[object/;
 
-/** Texts that reach past the side of the window, outside anything that is meant to scroll sideways. */
+/** Texts that reach past the side of the window or of a frame around them, unless they scroll sideways in it. */
 function overflowingTexts() {
-  const scrollsSideways = (element) =>
-    element !== null &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  function overflows(box: DOMRect, around: Element | null) {
+    if (!around) return box.left < -1 || box.right > innerWidth + 1;
+    const { overflowX, borderRightWidth } = getComputedStyle(around);
+    if (/auto|scroll/.test(overflowX)) return false;
+    const isPastFrame = borderRightWidth !== '0px' && box.right > around.getBoundingClientRect().right + 1;
+    return isPastFrame || overflows(box, around.parentElement);
+  }
   return [...document.querySelectorAll('[dir=auto]')]
-    .filter((text) => {
-      const { left, right } = text.getBoundingClientRect();
-      return (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
-    })
+    .filter((text) => overflows(text.getBoundingClientRect(), text.parentElement))
     .map((text) => text.textContent);
 }
 

@@ -1,0 +1,84 @@
+// What a phone needs and a browser would forgive.
+import { AccessibilityInfo, Modal, Platform, ScrollView, TextInput } from 'react-native';
+
+import { tokenStorage } from '@/lib/device/tokenStorage';
+import { usePreferences } from '@/store/usePreferences';
+
+import { PASSWORD } from '../support/client';
+import { fireEvent, openApp, screen, server, waitFor } from './support';
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const type = async (label: string, text: string) => {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await screen.findByDisplayValue(text);
+};
+
+test('a keychain that fails at sign-in is shown on the form, and read out', async () => {
+  const vera = await server.signUp('Vera');
+  await openApp(null);
+  jest.spyOn(tokenStorage, 'write').mockRejectedValueOnce(new Error('Keychain locked'));
+
+  await type('E-mail', vera.email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+
+  await screen.findByText('Something went wrong. Try again');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Something went wrong. Try again',
+    ),
+  );
+});
+
+test('a switch has a label that a phone knows', async () => {
+  await openApp((await server.foundClub()).admin, '/settings/notifications');
+  const switches = await screen.findAllByRole('switch');
+  expect(switches.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Bookings',
+    'Matches',
+    'Events',
+    'Club',
+    'Members',
+  ]);
+});
+
+test('a calendar’s day outlives a render, and so keeps a screen reader’s focus', async () => {
+  await openApp((await server.foundClub()).admin, '/schedule');
+  fireEvent.press(await screen.findByText('Calendar'));
+  const day = await screen.findByLabelText('Mon 15 Mar');
+
+  usePreferences.setState({ language: 'es' });
+  expect((await screen.findByLabelText(/^lun 15 mar/)) === day).toBe(true);
+});
+
+if (Platform.OS === 'ios') {
+  test('a dialog over a sheet shares its one modal, which does not animate', async () => {
+    await openApp((await server.foundClub()).admin, '/admin/courts?add=1');
+    await type('Surface (optional)', 'Sand');
+    await press('Close');
+    await screen.findByRole('button', { name: 'Discard' });
+
+    expect(screen.UNSAFE_getAllByType(Modal).map(({ props }) => props.animationType)).toEqual([undefined]);
+    await press('Discard');
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
+  });
+
+  test('a form scrolls its focused input out from behind the keyboard', async () => {
+    await openApp((await server.foundClub()).admin, '/admin/club');
+    await screen.findByLabelText('Rules');
+    const scroller = screen.UNSAFE_getByType(ScrollView);
+    const box = (top, height) => ({ measureInWindow: (done) => done(0, top, 390, height) });
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(box(500, 112) as any);
+    const scrollTo = jest.fn();
+    const resize = (height) =>
+      Object.assign(scroller.instance, { scrollTo, getNativeScrollRef: () => box(100, height) });
+
+    resize(650);
+    scroller.props.onFocus({ stopPropagation() {} });
+    expect(scrollTo).not.toHaveBeenCalled();
+    resize(300);
+    scroller.props.onLayout();
+    expect(scrollTo.mock.calls).toEqual([[{ y: 244 }]]);
+  });
+}
