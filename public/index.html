@@ -24,6 +24,12 @@
       #root {
         display: flex;
       }
+      .pressable {
+        cursor: pointer;
+      }
+      .pressable:active {
+        opacity: 0.7;
+      }
       textarea {
         field-sizing: content;
       }

@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -28,10 +29,13 @@ export function AuditCard({ entry }: { entry: AuditEntry }) {
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card title={t(`admin.audit.actions.${action}`)} onPress={page ? () => router.push(page) : undefined}>
-      {subject !== '' && <FactRow icon="pricetag-outline" tone="text" text={subject} />}
-      {reason ? <FactRow icon="chatbox-outline" text={reason} /> : null}
-      <FactRow icon="shield-outline" text={`${nameOf(names.actor)} · ${dayTime(createdAt)}`} />
-    </Card>
+    // A keyboard can scroll only what holds something to focus.
+    <View tabIndex={page ? undefined : 0}>
+      <Card title={t(`admin.audit.actions.${action}`)} onPress={page ? () => router.push(page) : undefined}>
+        {subject !== '' && <FactRow icon="pricetag-outline" tone="text" text={subject} />}
+        {reason ? <FactRow icon="chatbox-outline" text={reason} /> : null}
+        <FactRow icon="shield-outline" text={`${nameOf(names.actor)} · ${dayTime(createdAt)}`} />
+      </Card>
+    </View>
   );
 }

@@ -64,7 +64,8 @@ export function BookingsHitSheet({ waiting: { hit, settle, dismiss }, cause }: P
     >
       <Text tone="secondary">{t(EXPLANATIONS[cause])}</Text>
       {mayKeep && <TextField label={t('common.optionalReason')} {...form.field('reason')} />}
-      <Column gap="sm">
+      {/* A keyboard can scroll only what holds something to focus. */}
+      <Column gap="sm" tabIndex={0}>
         {hit.bookings.map(({ id, owner, courtName, start, end }) => (
           <PersonRow key={id} person={owner} detail={`${courtName} · ${span(start, end)}`} />
         ))}

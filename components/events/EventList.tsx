@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Segments } from '@/components/ui/Segments';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { type EventPeriod, useEvents } from '@/lib/hooks/useEvents';
 import { useText } from '@/lib/i18n';
 
@@ -43,6 +44,7 @@ export function EventList({ header, editing }: Props) {
           />
         </Column>
       }
+      skeleton={<Skeleton count={3} />}
       empty={
         <EmptyState
           icon="trophy-outline"

@@ -24,8 +24,6 @@ const SHAPES = `
 .cell.blocked {
   background-image: repeating-linear-gradient(135deg, ${colors.raised} 0 2px, transparent 2px 7px);
 }
-button.cell { cursor: pointer }
-button.cell:active { opacity: 0.7 }
 button.cell:focus-visible { outline: 2px solid ${colors.text} }
 .cell .label { flex: 1; align-self: stretch; padding-top: ${space.xs}px }
 .cell .title { display: block; font-family: ${fonts.strong}; overflow: hidden; text-overflow: ellipsis }

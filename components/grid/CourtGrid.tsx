@@ -25,9 +25,7 @@ import { CourtNames, RowTimes } from './GridEdges';
 import { CELL_INSET, gridMeasures } from './gridMeasures';
 import { NowLine, NowTag, tagCovers } from './NowMarker';
 import { PinnedFrame } from './PinnedFrame';
-
-/** Courts drawn on each side of those in view. The rest are drawn as they come near. */
-const COURTS_AHEAD = 2;
+import { useDrawnCourts } from './useDrawnCourts';
 
 /** How much of the earlier row stays in view above the time that the grid opens at. */
 const LEAD_IN = 20;
@@ -69,8 +67,9 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   const isUnderNowTag = ({ offset }: GridRow) => tagCovers(nowTop, offset * minuteHeight);
   const target = openAt ?? (day.date === time.today ? passed : null);
   const first = Math.max(0, Math.min(firstInView, courts.length - courtsInView));
-  const isWithin = (margin: number, index: number) =>
-    index >= first - margin && index < first + courtsInView + margin;
+  const last = first + courtsInView - 1;
+  const distances = courts.map((_, index) => Math.max(0, first - index, index - last));
+  const drawn = useDrawnCourts(day.date, distances);
 
   return (
     <PinnedFrame
@@ -105,10 +104,10 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
         ) : (
           courts.map(
             (court, index) =>
-              isWithin(COURTS_AHEAD, index) && (
+              drawn.includes(index) && (
                 <CourtColumn
                   key={court.id}
-                  inView={isWithin(0, index)}
+                  inView={distances[index] === 0}
                   court={court}
                   rows={rows}
                   bookings={day.bookings.filter(({ courtId }) => courtId === court.id)}

@@ -6,7 +6,7 @@ import { BookSheet } from '@/components/booking/BookSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAvailability, useNextDayPrefetch } from '@/lib/hooks/useAvailability';
 import { useClub } from '@/lib/hooks/useMe';
-import { useNow } from '@/lib/hooks/useNow';
+import { serverNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { proposedLength, type Wish, wishFor } from '@/lib/rules/bookingWish';
 import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
@@ -31,7 +31,6 @@ export function CourtsView() {
   const { t } = useText();
   const club = useClub();
   const lastLength = useLastLength(({ minutes }) => minutes);
-  const now = useNow();
   const { date, setDate, openAt, purpose, dropPurpose } = useCourtsLink();
   const query = useAvailability(date);
   useNextDayPrefetch(date, query.data !== undefined);
@@ -45,14 +44,14 @@ export function CourtsView() {
   const [proposedFor, setProposedFor] = useState<string>();
   if (query.data && proposedFor !== purpose.invitationId) {
     setProposedFor(purpose.invitationId);
-    const gap = freeGaps(query.data, club.minSlots * club.slotMinutes, now).find(
+    const gap = freeGaps(query.data, club.minSlots * club.slotMinutes, serverNow()).find(
       ({ start }) => start === openAt,
     );
     if (purpose.invitationId && gap) setSheet({ wish: wishFor(gap) });
   }
 
   function wishAt({ id: courtId, name: courtName }: Court, start: string): Wish {
-    const durations = query.data ? durationsThatFit(club, query.data, courtId, start, now) : [];
+    const durations = query.data ? durationsThatFit(club, query.data, courtId, start, serverNow()) : [];
     return { courtId, courtName, start, minutes: proposedLength(durations, lastLength) };
   }
 

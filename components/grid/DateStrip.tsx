@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { prefetchDay } from '@/lib/hooks/useAvailability';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
-import { useNow } from '@/lib/hooks/useNow';
+import { useFromClock } from '@/lib/hooks/useNow';
 import { useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 import { lastBookableDay } from '@/lib/rules/booking';
@@ -66,7 +66,8 @@ function StripDay({ date, marking, onPress }: DayProps) {
 export function DateStrip({ date, onChange }: { date: string; onChange: (date: string) => void }) {
   const { t } = useText();
   const time = useClubTime();
-  const lastDay = lastBookableDay(useClub(), useNow());
+  const club = useClub();
+  const lastDay = useFromClock((now) => lastBookableDay(club, now));
   const [isPicking, setPicking] = useState(false);
 
   function turn(weeks: number) {

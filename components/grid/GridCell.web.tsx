@@ -20,10 +20,12 @@ export const GridCell = memo(function GridCell(props: CellProps) {
   return (
     <button
       {...cell}
+      className={`${cell.className} pressable`}
       // The grid is one tab stop, and the arrow keys move inside it.
       tabIndex={-1}
       onClick={() => props.onPress(offset)}
-      onPointerDown={() => props.onPressIn(offset)}
+      // Not on a pointer's touch, which also begins every swipe.
+      onMouseDown={() => props.onPressIn(offset)}
     >
       {icon
         ? Array.from({ length: labelCount }, (_, index) => (

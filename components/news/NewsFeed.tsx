@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useNewsFeed } from '@/lib/hooks/useNews';
 import { useText } from '@/lib/i18n';
 
@@ -17,6 +18,7 @@ export function NewsFeed({ header, editing }: { header?: ReactNode; editing?: bo
       header={header}
       keyOf={(post) => post.id}
       renderItem={(post) => <NewsCard post={post} editing={editing} />}
+      skeleton={<Skeleton count={3} />}
       empty={
         <EmptyState
           icon="newspaper-outline"

@@ -10,11 +10,17 @@ export function describeChange(t: Translate, change: number) {
   return t(change > 0 ? 'matches.up' : 'matches.down', { points: Math.abs(change) });
 }
 
+export const changeLook = (change: number) =>
+  ({
+    text: change === 0 ? '±0' : signed(change),
+    tone: change > 0 ? 'success' : change < 0 ? 'danger' : 'muted',
+  }) as const;
+
 export function RatingChange({ change, variant = 'smallStrong' }: { change: number; variant?: TextVariant }) {
-  const tone = change > 0 ? 'success' : change < 0 ? 'danger' : 'muted';
+  const { text, tone } = changeLook(change);
   return (
     <Text variant={variant} tone={tone} tabular style={styles.whole}>
-      {change === 0 ? '±0' : signed(change)}
+      {text}
     </Text>
   );
 }

@@ -8,6 +8,9 @@ import { Column } from './Layout';
 import { ScrollPadding } from './scrollPadding';
 import { useRefreshControl } from './useRefreshControl';
 
+/** A fling redraws every row at once. This is the library's distance on phones, and half of it in a browser. */
+const DRAW_DISTANCE = 250;
+
 export interface ListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactNode;
@@ -36,6 +39,7 @@ export function List<Item>(props: ListProps<Item>) {
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={<>{footer}</>}
       ListEmptyComponent={<>{empty}</>}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={KEEP_AT_TOP}

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps, StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { fonts, type Tone, useTones } from '@/lib/theme';
 
@@ -14,6 +14,11 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
+const inks: Record<string, TextStyle> = {};
+
+/** In a browser a sheet's style is a class, while an inline one is worked out again at each render. */
+const inkOf = (color: string) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
+
 export function Text({ variant = 'body', tone = 'text', center, tabular, style, ...props }: Props) {
   const color = useTones()[tone];
   return (
@@ -24,7 +29,7 @@ export function Text({ variant = 'body', tone = 'text', center, tabular, style, 
       style={[
         styles.text,
         variants[variant],
-        { color },
+        inkOf(color),
         center && styles.center,
         tabular && styles.tabular,
         style,

@@ -6,7 +6,7 @@ import { timeFormats } from '@/lib/i18n/timeFormats';
 import { dayOf } from '@/lib/rules/clubTime';
 import { useCurrentClub } from '@/store/useCurrentClub';
 
-import { useNow } from './useNow';
+import { useFromClock } from './useNow';
 
 export const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';
 
@@ -15,6 +15,6 @@ export function useClubTime(timeZone?: string) {
   const { language } = useText();
   const clubZone = useCurrentClub(({ club }) => club?.timeZone);
   const zone = timeZone ?? clubZone ?? phoneTimeZone();
-  const today = dayOf(useNow(), zone);
+  const today = useFromClock((now) => dayOf(now, zone));
   return useMemo(() => timeFormats(zone, language, today), [zone, language, today]);
 }

@@ -8,15 +8,25 @@ const TICK_MS = 15_000;
 function subscribe(onTick: () => void) {
   const timer = setInterval(onTick, 1000);
   const appState = AppState.addEventListener('change', onTick);
+  const unsubscribe = useConnection.subscribe(onTick);
   return () => {
+    unsubscribe();
     clearInterval(timer);
     appState.remove();
   };
 }
 
-/** The server's time, whatever the phone's clock says. It renders again on each quarter minute. */
+/** The server's time to the quarter minute, whatever the phone's clock says. */
+export function serverNow() {
+  const time = Date.now() + useConnection.getState().clockOffset;
+  return new Date(time - (time % TICK_MS));
+}
+
+/** Something that follows from that time. It renders again only when that changes. */
+export const useFromClock = <Value extends string | number>(derive: (now: Date) => Value) =>
+  useSyncExternalStore(subscribe, () => derive(serverNow()));
+
 export function useNow() {
-  const clockOffset = useConnection((connection) => connection.clockOffset);
-  const tick = useSyncExternalStore(subscribe, () => Math.floor((Date.now() + clockOffset) / TICK_MS));
-  return useMemo(() => new Date(tick * TICK_MS), [tick]);
+  const time = useFromClock((now) => now.getTime());
+  return useMemo(() => new Date(time), [time]);
 }

@@ -1,5 +1,6 @@
 import { book, gridOf, on, TODAY, told } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
+import { inspect } from './support/inspect';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -90,4 +91,21 @@ test('a slot from the grid becomes a weekly block in club time, on a phone in Ne
   await expect(page.getByText('Block removed')).toBeVisible();
   expect((await gridOf(admin, '2027-03-30')).blocks).toEqual([]);
   expect((await gridOf(admin, '2027-04-06')).blocks).toMatchObject([on(courts[1], 18, 19, '2027-04-06')]);
+});
+
+test('long lists with nothing to press can be scrolled by keyboard', async ({ server, openApp }) => {
+  const { admin, members, courts } = await server.foundClub(
+    [...'ABCDEFGHIJ'].map((letter) => `Player ${letter}`),
+    { courts: 1 },
+  );
+  for (const [index, member] of members.entries())
+    await book(member, on(courts[0], 10 + index, 11 + index, TODAY));
+  const page = await openApp(admin, '/admin/audit', { viewport: { width: 320, height: 640 } });
+  await expect(page.getByText('Player J')).toBeVisible();
+  await inspect(page);
+
+  await page.goto('/admin/blocks');
+  await button(page, 'Close all courts').click();
+  await expect(page.getByText('10 bookings are affected')).toBeVisible();
+  await inspect(page);
 });

@@ -102,3 +102,17 @@ test('a shared session link moves a member of two clubs to its club', async ({ s
   await day(page, 'Tue 2 Mar').click();
   await expect(page.getByRole('button', { name: /^Court 2, 10:00–11:00, You play with Ben/ })).toBeVisible();
 });
+
+test('the last of 20 courts is drawn after a jump, and again on another day', async ({ server, openApp }) => {
+  const { admin, courts } = await server.foundClub([], { courts: 20 });
+  await openSession(admin, on(courts[19], 10));
+  const page = await openApp(admin, '/courts');
+  const lastCourt = page.getByRole('button', { name: /^Court 20, 10:00/ });
+  const grid = page.getByRole('group').filter({ has: page.getByRole('button', { name: /^Court 1, 10:00/ }) });
+
+  await grid.evaluate((scroller) => scroller.scrollTo({ left: scroller.scrollWidth }));
+  await expect(lastCourt).toHaveAccessibleName(/Free$/);
+  await day(page, 'Tue 2 Mar').click();
+  await expect(lastCourt).toHaveAccessibleName(/Your booking/);
+  await expect(lastCourt).toBeInViewport();
+});

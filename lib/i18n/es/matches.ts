@@ -139,7 +139,7 @@ export const matches: typeof english = {
     played: { one: '1 partido', other: '%{count} partidos' },
     needs: { one: 'falta 1 para entrar', other: 'faltan %{count} para entrar' },
     findMe: 'Ver mi puesto',
-    noneRanked: 'Aún no hay nadie en la clasificación. Se entra con cinco partidos confirmados.',
+    noneRanked: 'Aún no hay nadie en el ranking. Se entra con cinco partidos confirmados.',
     noConnectionsTitle: 'Aún no tienes contactos',
     noConnectionsMessage: 'Conecta con la gente con la que juegas para seguirla aquí.',
     findMembers: 'Buscar miembros',
