@@ -48,7 +48,7 @@ export const schema = sql`
     created_at timestamptz not null,
     primary key (match_id, seq)
   );
-  create index on match_steps (actor_id) where reason is not null;
+  create index on match_steps (actor_id);
 
   -- A void can rewrite every later row. So one row holds all seats of a match, and half of
   -- each page stays free, which lets PostgreSQL rewrite a row without touching the indexes.
