@@ -10,7 +10,7 @@ import { errorCode, explain, OperatorError } from './lib/operatorError';
 const REQUEST_TIMEOUT_MS = 120_000;
 const DRAIN_TIMEOUT_MS = 8000;
 
-export async function readCertificate({ TLS_CERT, TLS_KEY }: Config) {
+async function readCertificate({ TLS_CERT, TLS_KEY }: Config) {
   if (!TLS_CERT || !TLS_KEY) return undefined;
   const pair = {
     cert: await readFile(TLS_CERT).catch(explain('Cannot read TLS_CERT')),

@@ -27,4 +27,3 @@ export function gridMeasures(width: number, courtCount: number, slotMinutes: 30 
     minuteHeight: (SLOT_HEIGHT[slotMinutes] * scale) / slotMinutes,
   };
 }
-export type GridMeasures = ReturnType<typeof gridMeasures>;

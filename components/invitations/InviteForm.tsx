@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { leaveSaved } from '@/components/ui/navigation';
+import { leaveSaved, openTab } from '@/components/ui/navigation';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
@@ -82,7 +82,7 @@ export function InviteForm({ bookings, ...start }: Props) {
   // The grid hands these members back with the new booking, so the form first checks that there are some.
   const bookFirst = () =>
     form.submit(() =>
-      leaveSaved(() => router.dismissTo({ pathname: '/courts', params: { inviteUserId: userIds.join() } })),
+      leaveSaved(() => openTab({ pathname: '/courts', params: { inviteUserId: userIds.join() } })),
     );
 
   const submit = () =>

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
-
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { leaveSaved } from '@/components/ui/navigation';
+import { leaveSaved, openTab } from '@/components/ui/navigation';
 import { useDeleteNews } from '@/lib/hooks/useNews';
 import { useText } from '@/lib/i18n';
 
 // Going one step back could land on the page of the post that is now gone.
-const leave = () => leaveSaved(() => router.dismissTo({ pathname: '/club', params: { section: 'news' } }));
+const leave = () => leaveSaved(() => openTab({ pathname: '/club', params: { section: 'news' } }));
 
 export function DeleteNewsButton({ newsId }: { newsId: string }) {
   const { t } = useText();

@@ -39,8 +39,10 @@ export function startOver(href: Href) {
 
 /** Goes back down to a tab. `navigate` would put a second set of tabs over the open screens. */
 export function openTab(href: Href) {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  if (!router.canDismiss()) return router.navigate(href);
+  // In one step, the tab would take the earlier tab's place in the browser's history.
+  router.dismissAll();
+  setTimeout(() => router.navigate(href));
 }
 
 /** Whether a `next` parameter is an address inside the app, and so safe to follow. */

@@ -2,7 +2,7 @@ import { usePreferences } from '@/store/usePreferences';
 
 import { translators } from './translator';
 
-export type { TextKey, Translate, Translator } from './translator';
+export type { Translate, Translator } from './translator';
 
 /** Texts in the member's language: `t` for a key, `explain` for a problem and `nameOf` for a person. */
 export const useText = () => translators[usePreferences((preferences) => preferences.language)];

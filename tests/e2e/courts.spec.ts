@@ -116,3 +116,18 @@ test('the last of 20 courts is drawn after a jump, and again on another day', as
   await expect(lastCourt).toHaveAccessibleName(/Your booking/);
   await expect(lastCourt).toBeInViewport();
 });
+
+test('the schedule leads down to Courts, and the browser’s back from there to Home', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp((await server.foundClub([], { courts: 1 })).admin);
+  await page.getByRole('button', { name: 'My schedule' }).first().click();
+  await expect(page).toHaveURL('/schedule');
+  await page.getByRole('button', { name: 'Book a court' }).click();
+  await expect(page).toHaveURL('/courts');
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+});
