@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const support = '<rootDir>/tests/screens/support';
 
 /** Libraries that ship ES modules or JSX. */
@@ -37,5 +39,7 @@ module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: `${support}/startBackend.js`,
   globalTeardown: `${support}/stopBackend.js`,
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
 };

@@ -5,7 +5,7 @@ import { findChromium } from './tests/e2e/support/chromium';
 export default defineConfig({
   testDir: 'tests/e2e',
   forbidOnly: true,
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   // These only catch a hang. No test passes or fails on speed.
   timeout: 180_000,
