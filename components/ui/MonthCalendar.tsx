@@ -8,6 +8,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
+import type { TimeFormats } from '@/lib/i18n/timeFormats';
 import { radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
 import { weekdaySchema } from '@/types/clubs';
 
@@ -29,14 +30,13 @@ const monthOf = (day: string) => day.slice(0, 7);
 const NoHeader = () => null;
 
 // The library takes a component for its days. One made in each render would remount them, and lose the focus.
-const Choice = createContext<Props | null>(null);
+const Choice = createContext<(Props & { time: TimeFormats }) | null>(null);
 
 function Day({ date }: { date?: DateData }) {
   const choice = use(Choice);
   const { accent } = useAccent();
-  const time = useClubTime();
   if (!date || !choice) return null;
-  const { value, onChange, min, max, marked, markLabel } = choice;
+  const { value, onChange, min, max, marked, markLabel, time } = choice;
   const day = date.dateString;
   const chosen = day === value;
   const hasDot = marked?.includes(day);
@@ -97,7 +97,7 @@ export function MonthCalendar(props: Props) {
           </Text>
         ))}
       </View>
-      <Choice value={props}>
+      <Choice value={{ ...props, time }}>
         <Calendar
           key={month}
           initialDate={firstDay}

@@ -8,7 +8,9 @@ const TICK_MS = 15_000;
 function subscribe(onTick: () => void) {
   const timer = setInterval(onTick, 1000);
   const appState = AppState.addEventListener('change', onTick);
-  const unsubscribe = useConnection.subscribe(onTick);
+  const unsubscribe = useConnection.subscribe(
+    (now, before) => now.clockOffset !== before.clockOffset && onTick(),
+  );
   return () => {
     unsubscribe();
     clearInterval(timer);
