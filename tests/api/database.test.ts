@@ -58,3 +58,9 @@ test('listeners have heard every committed message, and no other, once caught up
     expect(heard).toHaveLength(round + 1);
   }
 });
+
+test('a query that comes after the close is refused, and does not end the process', async () => {
+  const { db, close } = await openTestDatabase();
+  await close();
+  await expect(sql`select 1`.execute(db)).rejects.toThrow(/database is closed|after calling end/);
+});
