@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useText } from '@/lib/i18n';
 import { colors, radius } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 
 import { Text } from './Text';
-import { useSpokenProblem } from './useSpokenProblem';
+import { useReadOut } from './useReadOut';
 
 export interface FieldProps {
   label: string;
@@ -15,7 +16,9 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error below. */
 export function Field({ label, hint, problem, children }: Partial<FieldProps> & { children: ReactNode }) {
-  const error = useSpokenProblem(problem);
+  const { explain } = useText();
+  const error = problem && explain(problem);
+  useReadOut(error);
   return (
     <View style={styles.field}>
       {label ? (

@@ -1,9 +1,9 @@
+import { useText } from '@/lib/i18n';
 import type { Problem } from '@/types/errors';
 
 import { Notice } from './Notice';
-import { useSpokenProblem } from './useSpokenProblem';
 
 export function FormError({ problem }: { problem: Problem | null | undefined }) {
-  const message = useSpokenProblem(problem);
-  return message ? <Notice tone="danger" message={message} /> : null;
+  const { explain } = useText();
+  return problem ? <Notice tone="danger" message={explain(problem)} /> : null;
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import type { Action } from './types';
+import { useReadOut } from './useReadOut';
 import { type TintTone, useTinted } from './useTinted';
 
 interface Props {
@@ -21,10 +22,12 @@ export const toneIcon = (tone: TintTone): IconName =>
 
 export function Notice({ message, tone = 'accent', icon = toneIcon(tone), action }: Props) {
   const tinted = useTinted(tone);
+  const isAlert = tone === 'danger';
+  useReadOut(isAlert ? message : null);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live={tone === 'danger' ? undefined : 'polite'}
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.notice, tinted]}
     >
       <Row>

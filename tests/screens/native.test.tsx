@@ -2,6 +2,7 @@
 import { AccessibilityInfo, Modal, Platform, ScrollView, TextInput } from 'react-native';
 
 import { tokenStorage } from '@/lib/device/tokenStorage';
+import { en } from '@/lib/i18n/en';
 import { usePreferences } from '@/store/usePreferences';
 
 import { PASSWORD } from '../support/client';
@@ -28,6 +29,14 @@ test('a keychain that fails at sign-in is shown on the form, and read out', asyn
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Something went wrong. Try again',
     ),
+  );
+});
+
+test('a result that lacks players is read out as such', async () => {
+  await openApp((await server.foundClub()).admin, '/match/new');
+  await press('Save result');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(en.matches.record.missingPlayers),
   );
 });
 
