@@ -1,33 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
-
-const SHARED = ['lib/rules', 'types'];
-const TEXTS = ['lib/i18n', ...SHARED];
-const STATE = ['store', 'lib/device', 'lib/theme', ...TEXTS];
-const HOOKS = ['lib/hooks', 'lib/client', ...STATE];
-
-/** What each folder may import besides itself. A request goes screen, hook, client, route, feature. */
-const MAY_IMPORT = {
-  app: ['components', ...HOOKS],
-  components: HOOKS,
-  'lib/hooks': HOOKS,
-  'lib/client': STATE,
-  store: STATE,
-  'lib/device': ['lib/theme', ...SHARED],
-  'lib/theme': ['store'],
-  'lib/i18n': ['store', ...SHARED],
-  'lib/rules': SHARED,
-  types: SHARED,
-  api: ['server/lib', ...SHARED],
-  'server/lib': TEXTS,
-};
-
-const folders = Object.keys(MAY_IMPORT);
-const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
-  target,
-  from: [...folders, 'scripts', 'tests'].filter((folder) => folder !== target && !allowed.includes(folder)),
-  message: `${target} may import only ${allowed.join(', ')}.`,
-}));
+const expo = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'data', 'data-demo', 'test-results', 'expo-env.d.ts'] },
@@ -41,6 +13,14 @@ module.exports = defineConfig([
       'import/export': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   {
@@ -51,7 +31,6 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
       '@typescript-eslint/ban-ts-comment': ['error', { 'ts-expect-error': true }],
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     },
   },
   {

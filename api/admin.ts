@@ -1,6 +1,6 @@
-import { listAudit } from '@/server/lib/audit/audit';
-import type { Routes } from '@/server/lib/http/routes';
-import { countWaiting, updateMember } from '@/server/lib/members/administration';
+import { listAudit } from '@/server/lib/features/audit';
+import type { Routes } from '@/server/lib/platform/http/routes';
+import { countWaiting, updateMember } from '@/server/lib/workflows/administration';
 import { auditEndpoints } from '@/types/audit';
 import { memberEndpoints } from '@/types/members';
 

@@ -1,7 +1,5 @@
-import { sendCode, signInByCode } from '@/server/lib/accounts/codeSignIn';
-import { signIn, signUp } from '@/server/lib/accounts/passwordSignIn';
-import { endSession } from '@/server/lib/accounts/sessions';
-import { RawReply, type Routes, serialise } from '@/server/lib/http/routes';
+import { endSession, sendCode, signIn, signInByCode, signUp } from '@/server/lib/features/accounts';
+import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
 import { accountEndpoints } from '@/types/account';
 
 export function authRoutes(routes: Routes) {

@@ -4,8 +4,8 @@ import {
   listBlockSeries,
   previewBlock,
   removeBlocks,
-} from '@/server/lib/booking/blocks';
-import type { Routes } from '@/server/lib/http/routes';
+} from '@/server/lib/features/courts';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { blockEndpoints } from '@/types/blocks';
 
 export function blockRoutes(routes: Routes) {

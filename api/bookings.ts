@@ -1,10 +1,19 @@
-import { calendarFileOf } from '@/server/lib/booking/calendarFile';
-import { cancelOneBooking } from '@/server/lib/booking/cancelling';
-import { createBookings, needsOwnTransaction } from '@/server/lib/booking/creating';
-import { editSession, joinOpenSession, leaveSession, removePlayer } from '@/server/lib/booking/players';
-import { listOpenSessions, readBooking } from '@/server/lib/booking/reading';
-import { addWatch, listWatches, removeWatch } from '@/server/lib/booking/watches';
-import type { Routes } from '@/server/lib/http/routes';
+import {
+  addWatch,
+  cancelOneBooking,
+  createBookings,
+  editSession,
+  joinOpenSession,
+  leaveSession,
+  listOpenSessions,
+  listWatches,
+  needsOwnTransaction,
+  readBooking,
+  removePlayer,
+  removeWatch,
+} from '@/server/lib/features/booking';
+import { calendarFileOf } from '@/server/lib/features/calendar';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { bookingEndpoints, watchEndpoints } from '@/types/bookings';
 
 export function bookingRoutes(routes: Routes) {

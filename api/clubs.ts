@@ -1,8 +1,8 @@
-import { lockClub } from '@/server/lib/changes';
-import { createClub, searchClubs } from '@/server/lib/clubs/clubs';
-import { closeAsSoleMember, leaveClub } from '@/server/lib/departure/leaving';
-import type { Routes } from '@/server/lib/http/routes';
-import { requestMembership } from '@/server/lib/members/requests';
+import { createClub, searchClubs } from '@/server/lib/features/clubs';
+import { requestMembership } from '@/server/lib/features/members';
+import type { Routes } from '@/server/lib/platform/http/routes';
+import { lockClub } from '@/server/lib/platform/transactions';
+import { closeAsSoleMember, leaveClub } from '@/server/lib/workflows/leaving/leaving';
 import { clubEndpoints } from '@/types/clubs';
 
 export function clubRoutes(routes: Routes) {

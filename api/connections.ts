@@ -1,8 +1,11 @@
-import { listConnections } from '@/server/lib/connections/reading';
-import { connectedIds } from '@/server/lib/connections/relations';
-import { endConnection, requestConnection } from '@/server/lib/connections/requests';
-import { suggestMembers } from '@/server/lib/connections/suggestions';
-import type { Routes } from '@/server/lib/http/routes';
+import {
+  endConnection,
+  listConnections,
+  requestConnection,
+  suggestMembers,
+} from '@/server/lib/features/connections';
+import { connectedIds } from '@/server/lib/features/relations';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { connectionEndpoints } from '@/types/connections';
 
 export function connectionRoutes(routes: Routes) {

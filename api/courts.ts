@@ -1,11 +1,18 @@
-import { availabilityOf, nextFreeCourts } from '@/server/lib/booking/availability';
-import { previewSettings, updateSettings } from '@/server/lib/booking/clubSettings';
-import { addCourt, listCourts, previewDeactivation, updateCourt } from '@/server/lib/booking/courts';
-import { findClub } from '@/server/lib/clubs/clubRows';
-import type { ClubReading } from '@/server/lib/context';
-import { RawReply, type Routes, serialise } from '@/server/lib/http/routes';
-import { clubMemory } from '@/server/lib/live/memory';
-import { notFound } from '@/server/lib/refusal';
+import {
+  addCourt,
+  availabilityOf,
+  listCourts,
+  nextFreeCourts,
+  previewDeactivation,
+  previewSettings,
+  updateCourt,
+  updateSettings,
+} from '@/server/lib/features/courts';
+import { findClub } from '@/server/lib/platform/access/clubRows';
+import type { ClubReading } from '@/server/lib/platform/context';
+import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
+import { clubMemory } from '@/server/lib/platform/live/memory';
+import { notFound } from '@/server/lib/platform/refusal';
 import { type Availability, clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 
 const REMEMBERED_DAYS = 500;

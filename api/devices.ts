@@ -1,6 +1,5 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { listComingReminders } from '@/server/lib/notifications/reminders';
-import { registerDevice } from '@/server/lib/push/devices';
+import { listComingReminders, registerDevice } from '@/server/lib/features/delivery';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { deviceEndpoints } from '@/types/devices';
 
 export function deviceRoutes(routes: Routes) {

@@ -1,7 +1,12 @@
-import { changeEvent, createEvent } from '@/server/lib/events/organising';
-import { listEvents, readEvent } from '@/server/lib/events/reading';
-import { register, withdraw } from '@/server/lib/events/registering';
-import type { Routes } from '@/server/lib/http/routes';
+import {
+  changeEvent,
+  createEvent,
+  listEvents,
+  readEvent,
+  register,
+  withdraw,
+} from '@/server/lib/features/events';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { eventEndpoints } from '@/types/events';
 
 export function eventRoutes(routes: Routes) {

@@ -1,10 +1,10 @@
 import type { FastifyRequest } from 'fastify';
 
-import { changeUser } from '@/server/lib/changes';
-import { RawReply, type Routes } from '@/server/lib/http/routes';
-import { cleanImage, readUpload } from '@/server/lib/images/cleanImage';
-import { loadVisibleImage, removePhoto, replacePhoto, storeImage } from '@/server/lib/images/images';
-import { refusal } from '@/server/lib/refusal';
+import { loadVisibleImage, removePhoto, replacePhoto, storeImage } from '@/server/lib/features/images';
+import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
+import { cleanImage, readUpload } from '@/server/lib/platform/images/cleanImage';
+import { refusal } from '@/server/lib/platform/refusal';
+import { changeUser } from '@/server/lib/platform/transactions';
 import type { Endpoint } from '@/types/endpoint';
 import { imageEndpoints } from '@/types/images';
 

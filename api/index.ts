@@ -1,9 +1,12 @@
-import type { Routes } from '@/server/lib/http/routes';
+import type { Routes } from '@/server/lib/platform/http/routes';
 
 import { adminRoutes } from './admin';
+import { agreedMatchRoutes } from './agreedMatches';
 import { authRoutes } from './auth';
 import { blockRoutes } from './blocks';
 import { bookingRoutes } from './bookings';
+import { calendarRoutes } from './calendar';
+import { clubDataRoutes } from './clubData';
 import { clubRoutes } from './clubs';
 import { connectionRoutes } from './connections';
 import { courtRoutes } from './courts';
@@ -18,15 +21,20 @@ import { memberRoutes } from './members';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
 import { rankingRoutes } from './ranking';
+import { rosterRoutes } from './roster';
+import { rotationRoutes } from './rotations';
 import { safetyRoutes } from './safety';
 import { scheduleRoutes } from './schedule';
 import { teamRoutes } from './teams';
 
 const resources: ((routes: Routes) => void | Promise<void>)[] = [
   adminRoutes,
+  agreedMatchRoutes,
   authRoutes,
   blockRoutes,
   bookingRoutes,
+  calendarRoutes,
+  clubDataRoutes,
   clubRoutes,
   connectionRoutes,
   courtRoutes,
@@ -41,6 +49,8 @@ const resources: ((routes: Routes) => void | Promise<void>)[] = [
   newsRoutes,
   notificationRoutes,
   rankingRoutes,
+  rosterRoutes,
+  rotationRoutes,
   safetyRoutes,
   scheduleRoutes,
   teamRoutes,

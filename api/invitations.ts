@@ -1,7 +1,13 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { acceptInvitation, declineInvitation, withdrawInvitation } from '@/server/lib/invitations/answering';
-import { findInvitation, invitationsById, listInvitations } from '@/server/lib/invitations/invitationRows';
-import { sendInvitations } from '@/server/lib/invitations/sending';
+import {
+  acceptInvitation,
+  declineInvitation,
+  findInvitation,
+  invitationsById,
+  listInvitations,
+  sendInvitations,
+  withdrawInvitation,
+} from '@/server/lib/features/invitations';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { invitationEndpoints } from '@/types/invitations';
 
 export function invitationRoutes(routes: Routes) {

@@ -1,5 +1,5 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { createLink, findLink, followLink, listLinks, revokeLink } from '@/server/lib/inviteLinks/links';
+import { createLink, findLink, followLink, listLinks, revokeLink } from '@/server/lib/features/inviteLinks';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { inviteLinkEndpoints } from '@/types/inviteLinks';
 
 export function inviteLinkRoutes(routes: Routes) {

@@ -3,9 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import * as z from 'zod';
 
-import { readToken } from '@/server/lib/accounts/tokens';
-import { type Hub, sendEvent } from '@/server/lib/live/hub';
-import type { Settings } from '@/server/lib/services';
+import { readToken } from '@/server/lib/platform/access/tokens';
+import { type Hub, sendEvent } from '@/server/lib/platform/live/hub';
+import type { Settings } from '@/server/lib/platform/services';
 import { closeCodes } from '@/types/live';
 
 const MAX_MESSAGE_BYTES = 4096;

@@ -1,9 +1,13 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { getMatch, listMatches, listMatchesToConfirm } from '@/server/lib/matches/matchRows';
-import { answerMatch } from '@/server/lib/matches/moves';
-import { settledReads } from '@/server/lib/matches/overdue';
-import { recordMatch } from '@/server/lib/matches/recording';
-import { finishReplay, previewVoid } from '@/server/lib/ranking/voiding';
+import {
+  answerMatch,
+  getMatch,
+  listMatches,
+  listMatchesToConfirm,
+  recordMatch,
+  settledReads,
+} from '@/server/lib/features/matches';
+import { finishReplay, previewVoid } from '@/server/lib/features/ranking';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { matchEndpoints } from '@/types/matches';
 
 export function matchRoutes(routes: Routes) {

@@ -1,10 +1,8 @@
-import { proveEmail } from '@/server/lib/accounts/codeSignIn';
-import { setPassword } from '@/server/lib/accounts/passwordSignIn';
-import { loadMe, updateUser } from '@/server/lib/accounts/users';
-import { deleteAccount } from '@/server/lib/departure/deletion';
-import { exportData } from '@/server/lib/departure/export';
-import { previewDeparture } from '@/server/lib/departure/preview';
-import type { Routes } from '@/server/lib/http/routes';
+import { loadMe, proveEmail, setPassword, updateUser } from '@/server/lib/features/accounts';
+import type { Routes } from '@/server/lib/platform/http/routes';
+import { deleteAccount } from '@/server/lib/workflows/deletion/deletion';
+import { exportData } from '@/server/lib/workflows/deletion/export';
+import { previewDeparture } from '@/server/lib/workflows/leaving/preview';
 import { accountEndpoints } from '@/types/account';
 import { departureEndpoints } from '@/types/departure';
 

@@ -1,6 +1,6 @@
-import { readMemberProfile } from '@/server/lib/connections/reading';
-import type { Routes } from '@/server/lib/http/routes';
-import { listMembers } from '@/server/lib/members/directory';
+import { readMemberProfile } from '@/server/lib/features/connections';
+import { listMembers } from '@/server/lib/features/members';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { connectionEndpoints } from '@/types/connections';
 import { memberEndpoints } from '@/types/members';
 

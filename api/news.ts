@@ -1,5 +1,5 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { deleteNews, editNews, listNews, postNews, readNews } from '@/server/lib/news/posts';
+import { deleteNews, editNews, listNews, postNews, readNews } from '@/server/lib/features/news';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { newsEndpoints } from '@/types/news';
 
 export function newsRoutes(routes: Routes) {

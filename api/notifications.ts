@@ -1,5 +1,5 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { countUnread, listInbox, markRead } from '@/server/lib/notifications/inbox';
+import { countUnread, listInbox, markRead } from '@/server/lib/features/notifications';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { notificationEndpoints } from '@/types/notifications';
 
 export function notificationRoutes(routes: Routes) {

@@ -1,9 +1,8 @@
 import { withChangedRows } from '@/lib/rules/ladder';
-import { RawReply, type Routes, serialise } from '@/server/lib/http/routes';
-import { clubMemory } from '@/server/lib/live/memory';
-import { settledReads } from '@/server/lib/matches/overdue';
-import { readLadder } from '@/server/lib/ranking/ladder';
-import { readProgress } from '@/server/lib/ranking/progress';
+import { settledReads } from '@/server/lib/features/matches';
+import { readLadder, readProgress } from '@/server/lib/features/ranking';
+import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
+import { clubMemory } from '@/server/lib/platform/live/memory';
 import { type Ladder, rankingEndpoints } from '@/types/ranking';
 
 const REMEMBERED_LADDERS = 100;

@@ -1,6 +1,6 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { blockMember, listBlocked, unblockMember } from '@/server/lib/safety/blocks';
-import { closeReport, listReports, reportMember } from '@/server/lib/safety/reports';
+import { closeReport, listReports, reportMember } from '@/server/lib/features/safety';
+import type { Routes } from '@/server/lib/platform/http/routes';
+import { blockMember, listBlocked, unblockMember } from '@/server/lib/workflows/memberBlocks';
 import { safetyEndpoints } from '@/types/safety';
 
 export function safetyRoutes(routes: Routes) {

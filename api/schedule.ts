@@ -1,5 +1,5 @@
-import { readSchedule } from '@/server/lib/booking/schedule';
-import type { Routes } from '@/server/lib/http/routes';
+import { readSchedule } from '@/server/lib/features/schedule';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { scheduleEndpoints } from '@/types/schedule';
 
 export function scheduleRoutes(routes: Routes) {

@@ -1,13 +1,14 @@
-import type { Routes } from '@/server/lib/http/routes';
-import { listTeams, readTeam } from '@/server/lib/teams/reading';
 import {
   answerTeamInvite,
   createTeam,
   disbandTeam,
   inviteToTeam,
+  listTeams,
+  readTeam,
   removeFromTeam,
   renameTeam,
-} from '@/server/lib/teams/teams';
+} from '@/server/lib/features/teams';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import { teamEndpoints } from '@/types/teams';
 
 export function teamRoutes(routes: Routes) {

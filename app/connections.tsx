@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { ConnectionButtons } from '@/components/connections/ConnectionButtons';
 import { SuggestedMembers } from '@/components/connections/SuggestedMembers';
-import { MemberPicker } from '@/components/members/MemberPicker';
-import { MemberRow } from '@/components/members/MemberRow';
-import { openMember } from '@/components/members/openMember';
+import { MemberPicker } from '@/components/people/MemberPicker';
+import { MemberRow } from '@/components/people/MemberRow';
+import { openMember } from '@/components/people/openMember';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';

@@ -13,11 +13,11 @@ const VIEWS = ['upcoming', 'past', 'calendar'] as const;
 export default function ScheduleScreen() {
   const { t } = useText();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
-  const options = VIEWS.map((value) => ({ value, label: t(`booking.schedule.${value}`) }));
+  const options = VIEWS.map((value) => ({ value, label: t(`schedule.${value}`) }));
   return (
-    <Screen title={t('booking.schedule.title')} scroll={false}>
+    <Screen title={t('schedule.title')} scroll={false}>
       <View style={styles.views}>
-        <Segments label={t('booking.schedule.view')} options={options} value={view} onChange={setView} />
+        <Segments label={t('schedule.view')} options={options} value={view} onChange={setView} />
       </View>
       {view === 'calendar' ? <ScheduleCalendar /> : <ScheduleList key={view} when={view} />}
     </Screen>

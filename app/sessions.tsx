@@ -27,7 +27,7 @@ export default function OpenSessionsScreen() {
         renderItem={(session) => <SessionCard session={session} />}
         header={
           <Segments
-            label={t('booking.schedule.view')}
+            label={t('schedule.view')}
             options={options}
             value={connections}
             onChange={setConnections}

@@ -3,17 +3,17 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController
 import { mountResources } from '@/api';
 import { liveChannel } from '@/api/live';
 
-import { Callers } from './lib/accounts/callers';
-import { replyWithError } from './lib/http/errors';
-import { acceptJson } from './lib/http/input';
-import { documentApi } from './lib/http/openapi';
-import { createRateLimits } from './lib/http/rateLimits';
-import { Routes } from './lib/http/routes';
-import { Hub } from './lib/live/hub';
-import { hearSignals } from './lib/live/signals';
-import { notFound } from './lib/refusal';
-import type { Services } from './lib/services';
-import { sweep } from './lib/sweep';
+import { Callers } from './lib/platform/access/callers';
+import { replyWithError } from './lib/platform/http/errors';
+import { acceptJson } from './lib/platform/http/input';
+import { documentApi } from './lib/platform/http/openapi';
+import { createRateLimits } from './lib/platform/http/rateLimits';
+import { Routes } from './lib/platform/http/routes';
+import { Hub } from './lib/platform/live/hub';
+import { hearSignals } from './lib/platform/live/signals';
+import { notFound } from './lib/platform/refusal';
+import type { Services } from './lib/platform/services';
+import { sweep } from './lib/workflows/sweep';
 
 declare module 'fastify' {
   interface FastifyInstance {

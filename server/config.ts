@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
-import { OperatorError } from './lib/operatorError';
+import { OperatorError } from './lib/platform/operatorError';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i;
 

@@ -5,7 +5,7 @@ import { createSecureContext } from 'node:tls';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 
 import type { Config } from './config';
-import { errorCode, explain, OperatorError } from './lib/operatorError';
+import { errorCode, explain, OperatorError } from './lib/platform/operatorError';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 const DRAIN_TIMEOUT_MS = 8000;

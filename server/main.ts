@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { version } from '../package.json';
 import { readConfig } from './config';
-import { errorCode, OperatorError } from './lib/operatorError';
+import { errorCode, OperatorError } from './lib/platform/operatorError';
 
 const USAGE = `Usage: beach-volleyball-club [command]
 

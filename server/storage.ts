@@ -1,9 +1,9 @@
 import type { Config } from './config';
-import { connectDatabase, type DatabaseSource } from './lib/database/open';
-import { claimFolder, type FolderClaim } from './lib/dataFolder/claim';
-import { databaseFolder, prepareDataFolder } from './lib/dataFolder/layout';
-import { explain } from './lib/operatorError';
-import type { Database } from './lib/services';
+import { connectDatabase, type DatabaseSource } from './lib/platform/database/open';
+import { claimFolder, type FolderClaim } from './lib/platform/dataFolder/claim';
+import { databaseFolder, prepareDataFolder } from './lib/platform/dataFolder/layout';
+import { explain } from './lib/platform/operatorError';
+import type { Database } from './lib/platform/services';
 
 export interface Storage {
   database: Database;

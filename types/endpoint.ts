@@ -23,7 +23,7 @@ export interface Endpoint<
   /** Status of a success, when it is not 200. */
   status?: 201 | 202;
   /** A read goes stale when one of these topics changes; a write makes them stale. */
-  topics: readonly Topic[];
+  topics?: readonly Topic[];
 }
 
 export const endpoint = <Input extends z.ZodType, Reply extends z.ZodType, Caller extends Access>(

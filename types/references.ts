@@ -17,7 +17,15 @@ export const referencesSchema = z
     eventId: z.string(),
     teamId: z.string(),
     newsId: z.string(),
+    seriesId: z.string(),
+    blockId: z.string(),
+    agreedMatchId: z.string(),
+    rotationId: z.string(),
     start: instantSchema,
+    end: instantSchema,
+    /** Where and when it was before a move. */
+    formerCourtId: z.string(),
+    formerStart: instantSchema,
     count: z.number(),
   })
   .partial();

@@ -2,11 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { ClubInfo } from '@/components/club/ClubInfo';
 import { ClubTitle } from '@/components/club/ClubTitle';
+import { TabScreen } from '@/components/frames/TabScreen';
 import { MemberDirectory } from '@/components/members/MemberDirectory';
 import { NewsFeed } from '@/components/news/NewsFeed';
 import { PostNewsButton } from '@/components/news/PostNewsButton';
 import { Segments } from '@/components/ui/Segments';
-import { TabScreen } from '@/components/ui/TabScreen';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 

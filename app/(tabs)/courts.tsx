@@ -1,5 +1,5 @@
+import { TabScreen } from '@/components/frames/TabScreen';
 import { CourtsView } from '@/components/grid/CourtsView';
-import { TabScreen } from '@/components/ui/TabScreen';
 import { useText } from '@/lib/i18n';
 
 export default function CourtsScreen() {

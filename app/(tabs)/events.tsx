@@ -1,7 +1,7 @@
 import { EventList } from '@/components/events/EventList';
 import { NewEventButton } from '@/components/events/NewEventButton';
+import { TabScreen } from '@/components/frames/TabScreen';
 import { TeamsRow } from '@/components/teams/TeamsRow';
-import { TabScreen } from '@/components/ui/TabScreen';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 

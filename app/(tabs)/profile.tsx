@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { AdminEntry } from '@/components/admin/AdminEntry';
+import { TabScreen } from '@/components/frames/TabScreen';
 import { ProfilePhoto } from '@/components/photos/ProfilePhoto';
 import { PlayerProgress } from '@/components/ranking/PlayerProgress';
 import { Badge } from '@/components/ui/Badge';
@@ -9,7 +10,6 @@ import { Fill, Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Shortcuts } from '@/components/ui/Shortcuts';
-import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { refreshEverything } from '@/lib/client/queryClient';
 import { useConnections } from '@/lib/hooks/useConnections';

@@ -30,7 +30,7 @@ export default function SettingsScreen() {
       />
       <MenuRow
         icon="notifications-outline"
-        label={t('profile.notifications.title')}
+        label={t('notifications.settings.title')}
         onPress={() => router.push('/settings/notifications')}
       />
       <MenuRow

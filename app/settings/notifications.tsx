@@ -11,20 +11,20 @@ export default function NotificationSettingsScreen() {
   const { t } = useText();
   const { notificationPrefs } = useMe().user;
   return (
-    <Screen title={t('profile.notifications.title')} backTo="/settings">
+    <Screen title={t('notifications.settings.title')} backTo="/settings">
       <PushBanner />
       {notificationPrefsSchema.keyof().options.map((kind) => (
         <Card key={kind}>
           <PreferenceToggle
-            label={t(`profile.notifications.${kind}.label`)}
-            hint={t(`profile.notifications.${kind}.hint`)}
+            label={t(`notifications.settings.${kind}.label`)}
+            hint={t(`notifications.settings.${kind}.hint`)}
             saved={notificationPrefs[kind]}
             change={(value) => ({ notificationPrefs: { [kind]: value } })}
           />
         </Card>
       ))}
       <Text variant="small" tone="muted">
-        {t('profile.notifications.intro')}
+        {t('notifications.settings.intro')}
       </Text>
     </Screen>
   );

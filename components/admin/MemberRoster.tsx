@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { openMember } from '@/components/members/openMember';
+import { openMember } from '@/components/people/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';

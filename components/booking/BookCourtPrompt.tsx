@@ -6,6 +6,6 @@ import { useText } from '@/lib/i18n';
 /** An empty state that leads to the grid. */
 export function BookCourtPrompt(props: { icon: IconName; title: string; message?: string }) {
   const { t } = useText();
-  const action = { label: t('booking.schedule.bookCourt'), onPress: () => openTab('/courts') };
+  const action = { label: t('schedule.bookCourt'), onPress: () => openTab('/courts') };
   return <EmptyState {...props} action={action} />;
 }

@@ -27,7 +27,7 @@ export function BookingTerms({ wanted, purpose, isLastOfDay }: Props) {
 
   function nameOf(entry: ScheduleEntry) {
     if (entry.kind === 'booking') return entry.booking.courtName;
-    return entry.kind === 'registration' ? entry.event.title : t(`booking.schedule.${entry.format}`);
+    return entry.kind === 'registration' ? entry.event.title : t(`schedule.${entry.format}`);
   }
 
   return (

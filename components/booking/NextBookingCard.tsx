@@ -17,8 +17,8 @@ export function NextBookingCard() {
   return (
     <Column gap="sm">
       <SectionHead
-        title={t('booking.schedule.nextBooking')}
-        action={{ label: t('booking.schedule.title'), onPress: () => router.push('/schedule') }}
+        title={t('schedule.nextBooking')}
+        action={{ label: t('schedule.title'), onPress: () => router.push('/schedule') }}
       />
       <QueryView query={query}>
         {({ next }) =>
@@ -27,8 +27,8 @@ export function NextBookingCard() {
           ) : (
             <MenuRow
               icon="add-circle"
-              label={t('booking.schedule.bookCourt')}
-              detail={t('booking.schedule.noBooking')}
+              label={t('schedule.bookCourt')}
+              detail={t('schedule.noBooking')}
               onPress={() => router.navigate('/courts')}
             />
           )

@@ -1,5 +1,5 @@
-import { openMember } from '@/components/members/openMember';
-import { PersonStrip } from '@/components/members/PersonStrip';
+import { openMember } from '@/components/people/openMember';
+import { PersonStrip } from '@/components/people/PersonStrip';
 import { Card } from '@/components/ui/Card';
 import { useText } from '@/lib/i18n';
 import type { Person } from '@/types/people';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { openMember } from '@/components/members/openMember';
+import { openMember } from '@/components/people/openMember';
 import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/Card';
 import { SectionHead } from '@/components/ui/SectionHead';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { openPlayer } from '@/components/members/openMember';
+import { openPlayer } from '@/components/people/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';

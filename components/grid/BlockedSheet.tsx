@@ -42,7 +42,7 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
   }
 
   return (
-    <Sheet visible title={t('booking.block.title')} onClose={onClose}>
+    <Sheet visible title={t('grid.block.title')} onClose={onClose}>
       <Card title={block.courtName}>
         <FactRow icon="time-outline" text={time.span(block.start, block.end)} />
         {block.reason !== '' && <FactRow icon="information-circle-outline" text={block.reason} />}
@@ -53,13 +53,13 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
       {mayManage && (
         <>
           <ConfirmButton
-            label={t('booking.block.remove')}
+            label={t('grid.block.remove')}
             title={t('courtAdmin.blocks.removeTitle', { count: 1 })}
             message={t('courtAdmin.blocks.removeMessage')}
             confirmLabel={t('common.remove')}
             onConfirm={remove}
           />
-          <Button variant="plain" label={t('booking.block.manage')} onPress={manage} />
+          <Button variant="plain" label={t('grid.block.manage')} onPress={manage} />
         </>
       )}
     </Sheet>

@@ -73,7 +73,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
 
   return (
     <PinnedFrame
-      label={text.t('booking.grid.label')}
+      label={text.t('grid.label')}
       headerHeight={measures.headerHeight}
       sideWidth={measures.timesWidth}
       bodyWidth={courts.length * courtWidth}

@@ -91,7 +91,7 @@ export function CourtsView() {
       <Sheet
         visible={Boolean(sheet.nextFree)}
         scroll={false}
-        title={t('booking.nextFree.title')}
+        title={t('grid.nextFree.title')}
         onClose={close}
       >
         <NextFreeCourts onPick={pickFree} />

@@ -43,7 +43,7 @@ function StripDay({ date, marking, onPress }: DayProps) {
     <Touchable
       role="radio"
       aria-checked={isChosen}
-      aria-label={marking?.marked ? `${time.date(day)}, ${t('booking.schedule.marked')}` : time.date(day)}
+      aria-label={marking?.marked ? `${time.date(day)}, ${t('schedule.marked')}` : time.date(day)}
       disabled={marking?.disabled}
       onPressIn={() => prefetchDay(day)}
       onPress={() => onPress?.(date)}
@@ -90,7 +90,7 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
       <Row gap="xs" style={styles.head}>
         <Fill>
           <Touchable
-            aria-label={`${t('booking.grid.pickDay')}: ${time.month(date)}`}
+            aria-label={`${t('grid.pickDay')}: ${time.month(date)}`}
             onPress={() => setPicking(true)}
             style={styles.month}
           >
@@ -101,15 +101,15 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
         {date !== time.today && (
           <Button compact variant="plain" label={t('common.today')} onPress={() => onChange(time.today)} />
         )}
-        <IconButton icon="chevron-back" label={t('booking.grid.previousWeek')} onPress={() => turn(-1)} />
+        <IconButton icon="chevron-back" label={t('grid.previousWeek')} onPress={() => turn(-1)} />
         <IconButton
           icon="chevron-forward"
-          label={t('booking.grid.nextWeek')}
+          label={t('grid.nextWeek')}
           disabled={date >= lastDay}
           onPress={() => turn(1)}
         />
       </Row>
-      <View role="radiogroup" aria-label={t('booking.grid.pickDay')} {...swipe}>
+      <View role="radiogroup" aria-label={t('grid.pickDay')} {...swipe}>
         <Week
           current={date}
           firstDay={new Date(time.today).getUTCDay()}
@@ -122,7 +122,7 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
       </View>
       <DaySheet
         visible={isPicking}
-        title={t('booking.grid.pickDay')}
+        title={t('grid.pickDay')}
         value={date}
         max={lastDay}
         onChange={onChange}

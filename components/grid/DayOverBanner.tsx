@@ -17,7 +17,7 @@ export function DayOverBanner({ day, onPickDay }: { day: Availability; onPickDay
   if (day.date !== today || day.courts.length === 0 || !lastSlot || !hasPassed(lastSlot.start, now))
     return null;
   return (
-    <GridBanner tone="muted" message={t('booking.grid.dayOver')}>
+    <GridBanner tone="muted" message={t('grid.dayOver')}>
       <Button
         compact
         variant="plain"

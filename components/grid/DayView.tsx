@@ -49,20 +49,20 @@ export function DayView({ query, openAt, onPick, onFindFree }: Props) {
     courts.length === 0 ? (
       <EmptyState
         icon="grid-outline"
-        title={t('booking.grid.noCourts')}
-        message={t(isAdmin ? 'booking.grid.noCourtsAdmin' : 'booking.grid.noCourtsMember')}
+        title={t('grid.noCourts')}
+        message={t(isAdmin ? 'grid.noCourtsAdmin' : 'grid.noCourtsMember')}
         action={
           isAdmin
-            ? { label: t('booking.grid.addCourt'), onPress: () => router.push('/admin/courts?add=1') }
+            ? { label: t('grid.addCourt'), onPress: () => router.push('/admin/courts?add=1') }
             : undefined
         }
       />
     ) : (
       <EmptyState
         icon="moon-outline"
-        title={t('booking.grid.closedDay')}
-        message={t('booking.grid.closedDayMessage')}
-        action={{ label: t('booking.nextFree.title'), onPress: onFindFree }}
+        title={t('grid.closedDay')}
+        message={t('grid.closedDayMessage')}
+        action={{ label: t('grid.nextFree.title'), onPress: onFindFree }}
       />
     );
   return (

@@ -16,7 +16,7 @@ const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 export const CourtNames = memo(function CourtNames({ courts, width }: { courts: Court[]; width: number }) {
   const { t } = useText();
   return courts.map(({ id, name, surface, active }) => {
-    const note = active ? surface : t('booking.grid.outOfUse');
+    const note = active ? surface : t('grid.outOfUse');
     return (
       <View key={id} aria-hidden style={[styles.court, { width }]}>
         <Text {...oneLine} numberOfLines={note ? 1 : 2} variant="overline" center style={styles.name}>
@@ -48,7 +48,7 @@ export const RowTimes = memo(function RowTimes(props: RowTimesProps) {
       </Text>
       {repeated && (
         <Text {...oneLine} variant="tiny" tone="accent">
-          {t('booking.grid.repeated')}
+          {t('grid.repeated')}
         </Text>
       )}
     </View>

@@ -11,11 +11,11 @@ export function GridShortcuts({ onFindFree }: { onFindFree: () => void }) {
   const { role } = useClub();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-      <Chip icon="flash" label={t('booking.nextFree.title')} onPress={onFindFree} />
+      <Chip icon="flash" label={t('grid.nextFree.title')} onPress={onFindFree} />
       <Chip icon="people" label={t('booking.session.list')} onPress={() => router.push('/sessions')} />
-      <Chip icon="calendar" label={t('booking.schedule.title')} onPress={() => router.push('/schedule')} />
+      <Chip icon="calendar" label={t('schedule.title')} onPress={() => router.push('/schedule')} />
       {role === 'admin' && (
-        <Chip icon="ban" label={t('booking.grid.blockCourts')} onPress={() => router.push('/admin/blocks')} />
+        <Chip icon="ban" label={t('grid.blockCourts')} onPress={() => router.push('/admin/blocks')} />
       )}
     </ScrollView>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { DurationChips } from '@/components/booking/DurationChips';
 import { CourtTimeRow } from '@/components/booking/CourtTimeRow';
+import { DurationChips } from '@/components/booking/DurationChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { QueryView } from '@/components/ui/QueryView';
@@ -35,8 +35,8 @@ export function NextFreeCourts({ onPick }: { onPick: (free: FreeCourt) => void }
           {() => (
             <EmptyState
               icon="hourglass-outline"
-              title={t('booking.nextFree.none')}
-              message={t('booking.nextFree.noneMessage')}
+              title={t('grid.nextFree.none')}
+              message={t('grid.nextFree.noneMessage')}
             />
           )}
         </QueryView>

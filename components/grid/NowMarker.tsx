@@ -20,7 +20,7 @@ export function NowTag({ top, time }: { top: number; time: string }) {
   const { t } = useText();
   return (
     <View style={[styles.room, { top: Math.max(top, TAG_ROOM / 4) - TAG_ROOM / 2 }]}>
-      <View accessible role="img" aria-label={t('booking.grid.now', { time })} style={styles.tag}>
+      <View accessible role="img" aria-label={t('grid.now', { time })} style={styles.tag}>
         <Text variant="tiny" tone="onAccent" tabular center maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {time}
         </Text>

@@ -13,8 +13,8 @@ export function PurposeBanner({ purpose, onDrop }: { purpose: BookingPurpose; on
   const start = useInvitation(purpose.invitationId).data?.start;
   if (!purpose.invitationId && !purpose.inviteUserId) return null;
   const message = purpose.invitationId
-    ? t('booking.grid.forMatch', { when: start ? time.dayTime(start) : '…' })
-    : t('booking.grid.forInvite');
+    ? t('grid.forMatch', { when: start ? time.dayTime(start) : '…' })
+    : t('grid.forInvite');
   return (
     <GridBanner tone="partner" message={message}>
       <IconButton icon="close" label={t('common.cancel')} onPress={onDrop} />

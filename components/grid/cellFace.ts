@@ -37,7 +37,7 @@ function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: V
 
   if (booking.owner.id === userId || hasJoined(booking, userId)) {
     const isOwner = booking.owner.id === userId;
-    const role = isOwner ? t('booking.grid.yours') : t('booking.grid.playingWith', { name });
+    const role = isOwner ? t('grid.yours') : t('grid.playingWith', { name });
     return {
       look: isOver ? 'over' : 'mine',
       icon: 'checkmark-circle',
@@ -48,26 +48,26 @@ function bookingFace(booking: Booking, { text, userId, connectedIds, passed }: V
   }
   if (isJoinable) {
     const starred = everyoneOn(booking).some((id) => connectedIds.has(id));
-    const spoken = [t('booking.grid.sessionBy', { name }), placesSpoken];
+    const spoken = [t('grid.sessionBy', { name }), placesSpoken];
     return {
       look: count > 0 ? 'session' : 'full',
       icon: starred ? 'star' : 'people',
       title: placesShown,
       detail: name,
-      spoken: (starred ? [...spoken, t('booking.grid.withConnection')] : spoken).join(', '),
+      spoken: (starred ? [...spoken, t('grid.withConnection')] : spoken).join(', '),
     };
   }
   return {
     look: isOver ? 'over' : 'booked',
     icon: 'lock-closed',
-    title: t('booking.grid.booked'),
+    title: t('grid.booked'),
     detail: name,
-    spoken: t('booking.grid.bookedBy', { name }),
+    spoken: t('grid.bookedBy', { name }),
   };
 }
 
 function blockFace({ reason }: Block, { t }: Translator): CellFace {
-  const title = t('booking.grid.blocked');
+  const title = t('grid.blocked');
   return {
     look: 'blocked',
     icon: 'ban',
@@ -81,15 +81,13 @@ function blockFace({ reason }: Block, { t }: Translator): CellFace {
 export function cellFaces(rows: GridRow[], viewer: Viewer, { timeRange }: TimeFormats) {
   const { t } = viewer.text;
   const plain = (look: CellLook, title: string): CellFace => ({ look, title, spoken: title });
-  const free = plain('free', t('booking.grid.free'));
-  const past = plain('idle', t('booking.grid.past'));
-  const closed = plain('idle', t('booking.grid.closed'));
+  const free = plain('free', t('grid.free'));
+  const past = plain('idle', t('grid.past'));
+  const closed = plain('idle', t('grid.closed'));
 
   function timeOf({ start, end }: TimeRange) {
     const isRepeated = rows.some((row) => row.repeated && row.start === start);
-    return isRepeated
-      ? `${timeRange(start, end)} (${t('booking.grid.afterClockChange')})`
-      : timeRange(start, end);
+    return isRepeated ? `${timeRange(start, end)} (${t('grid.afterClockChange')})` : timeRange(start, end);
   }
   const rowTimes = new Map(rows.map((row) => [row.start + row.end, timeOf(row)]));
 

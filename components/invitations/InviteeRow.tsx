@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { openMember } from '@/components/members/openMember';
+import { openMember } from '@/components/people/openMember';
 import { IconButton } from '@/components/ui/IconButton';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { quickAction } from '@/components/ui/quickAction';

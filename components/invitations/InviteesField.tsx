@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { MemberPicker } from '@/components/members/MemberPicker';
-import { PersonStrip } from '@/components/members/PersonStrip';
+import { MemberPicker } from '@/components/people/MemberPicker';
+import { PersonStrip } from '@/components/people/PersonStrip';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';

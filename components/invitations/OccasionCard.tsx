@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { openMember } from '@/components/members/openMember';
+import { openMember } from '@/components/people/openMember';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { ConnectionButtons } from '@/components/connections/ConnectionButtons';
-import { MemberRow } from '@/components/members/MemberRow';
+import { MemberRow } from '@/components/people/MemberRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useConnections } from '@/lib/hooks/useConnections';
 import { useInvitations } from '@/lib/hooks/useInvitations';

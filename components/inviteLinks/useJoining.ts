@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { quickAction } from '@/components/ui/quickAction';
 import { startOver } from '@/components/ui/navigation';
+import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useFollowInviteLink } from '@/lib/hooks/useInviteLinks';
 import { useAdmission } from '@/lib/hooks/useMe';

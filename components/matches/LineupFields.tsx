@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { MemberPicker } from '@/components/members/MemberPicker';
+import { MemberPicker } from '@/components/people/MemberPicker';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';

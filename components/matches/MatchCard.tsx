@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RatingChange } from '@/components/ranking/RatingChange';
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';

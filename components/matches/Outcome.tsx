@@ -1,4 +1,4 @@
-import { RatingChange } from '@/components/ranking/RatingChange';
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/lib/hooks/useMe';

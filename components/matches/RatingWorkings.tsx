@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { signed } from '@/components/ranking/figures';
-import { openPlayer } from '@/components/members/openMember';
-import { RatingChange } from '@/components/ranking/RatingChange';
+import { openPlayer } from '@/components/people/openMember';
+import { signed } from '@/components/rating/figures';
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { signed } from '@/components/ranking/figures';
-import { RatingChange } from '@/components/ranking/RatingChange';
+import { signed } from '@/components/rating/figures';
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { RatingChange } from '@/components/ranking/RatingChange';
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Column, Fill, Row } from '@/components/ui/Layout';

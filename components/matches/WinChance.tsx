@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { percent } from '@/components/ranking/figures';
+import { percent } from '@/components/rating/figures';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/lib/i18n';

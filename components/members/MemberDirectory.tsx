@@ -3,6 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SuggestedMembers } from '@/components/connections/SuggestedMembers';
+import { ConnectedMark } from '@/components/people/ConnectedMark';
+import { MemberRow } from '@/components/people/MemberRow';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,9 +17,6 @@ import { useDirectory } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { type Level, levelSchema } from '@/types/people';
-
-import { ConnectedMark } from './ConnectedMark';
-import { MemberRow } from './MemberRow';
 
 /** The club's members with search and filters. It scrolls itself, under `header`. */
 export function MemberDirectory({ header }: { header?: ReactNode }) {

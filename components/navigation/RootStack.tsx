@@ -2,11 +2,11 @@ import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import { useFontsReady } from '@/components/app/useFontsReady';
 import { ToastHost } from '@/components/ui/Toast';
 import { colors } from '@/lib/theme';
 
 import { RouteGuard } from './RouteGuard';
+import { useFontsReady } from './useFontsReady';
 
 void SplashScreen.preventAutoHideAsync();
 

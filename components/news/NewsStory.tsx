@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ServerImage } from '@/components/app/ServerImage';
+import { ServerImage } from '@/components/ui/ServerImage';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';

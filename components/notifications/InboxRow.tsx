@@ -14,7 +14,8 @@ import { useText } from '@/lib/i18n';
 import { alertOf } from '@/lib/i18n/notificationText';
 import { colors, radius, useAccent } from '@/lib/theme';
 import { useCurrentClub } from '@/store/useCurrentClub';
-import { type Notification, type NotificationPrefs, notificationToggles } from '@/types/notifications';
+import { noticeKinds } from '@/types/notices';
+import type { Notification, NotificationPrefs } from '@/types/notifications';
 
 import { openInboxRow } from './openNotification';
 
@@ -63,7 +64,7 @@ export function InboxRow({ notification, onUnreadShown }: Props) {
           <Avatar person={names.actor} size={32} />
         ) : (
           <View style={styles.disc}>
-            <Icon name={ICONS[notificationToggles[type]]} size={18} tone="accent" />
+            <Icon name={ICONS[noticeKinds[type].toggle ?? 'club']} size={18} tone="accent" />
           </View>
         )}
         <Fill>

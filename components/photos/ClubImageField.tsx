@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { ServerImage } from '@/components/app/ServerImage';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { ServerImage } from '@/components/ui/ServerImage';
 import { useText } from '@/lib/i18n';
 import { colors, radius } from '@/lib/theme';
 import type { Problem } from '@/types/errors';

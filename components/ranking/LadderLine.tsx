@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/Card';
 import { Fill } from '@/components/ui/Layout';
@@ -9,7 +10,6 @@ import { radius, space } from '@/lib/theme';
 
 import type { LadderLineProps } from './ladderLineProps';
 import { LadderRank } from './LadderRank';
-import { RatingChange } from './RatingChange';
 
 export function LadderLine({ entry, facts, spoken, hasMoved, borderColor, ...presses }: LadderLineProps) {
   const { user, rank, rating, lastChange } = entry;

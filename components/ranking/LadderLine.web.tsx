@@ -1,12 +1,12 @@
 import type { CSSProperties } from 'react';
 
+import { changeLook } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/Card';
 import { colors, fonts, radius, space, useTones } from '@/lib/theme';
 
 import type { LadderLineProps } from './ladderLineProps';
 import { rankLook } from './LadderRank';
-import { changeLook } from './RatingChange';
 
 /** Bare elements: a fling redraws every row in one frame, and react-native-web's take far longer. */
 export function LadderLine({

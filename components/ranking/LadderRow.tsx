@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
-import { openPlayer } from '@/components/members/openMember';
+import { openPlayer } from '@/components/people/openMember';
+import { describeChange } from '@/components/rating/RatingChange';
 import { prefetchProgress } from '@/lib/hooks/useRanking';
 import { type Translate, useText } from '@/lib/i18n';
 import { matchesStillNeeded } from '@/lib/rules/rating';
@@ -8,7 +9,6 @@ import { colors, useAccent } from '@/lib/theme';
 import type { LadderEntry } from '@/types/ranking';
 
 import { LadderLine } from './LadderLine';
-import { describeChange } from './RatingChange';
 
 export const spokenRank = (t: Translate, rank: number | null) =>
   rank === null ? t('matches.ladder.provisional') : t('matches.ladder.rank', { rank });

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 
+import { TabScreen } from '@/components/frames/TabScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
@@ -10,7 +11,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Segments } from '@/components/ui/Segments';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { TabScreen } from '@/components/ui/TabScreen';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useConnectedIds } from '@/lib/hooks/useConnections';
 import { useMe } from '@/lib/hooks/useMe';

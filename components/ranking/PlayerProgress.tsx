@@ -1,5 +1,6 @@
 import { RecentMatches } from '@/components/matches/MatchHistory';
-import { openPlayer } from '@/components/members/openMember';
+import { openPlayer } from '@/components/people/openMember';
+import { percent } from '@/components/rating/figures';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -11,7 +12,6 @@ import { useText } from '@/lib/i18n';
 import { successRate } from '@/lib/rules/ladder';
 import type { Progress } from '@/types/ranking';
 
-import { percent } from './figures';
 import { HeadToHead } from './HeadToHead';
 import { RatingChart } from './RatingChart';
 import { RatingHeadline } from './RatingHeadline';

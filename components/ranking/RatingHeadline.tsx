@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { RatingChange } from '@/components/rating/RatingChange';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/lib/i18n';
 import { matchesStillNeeded } from '@/lib/rules/rating';
 import type { Progress } from '@/types/ranking';
-
-import { RatingChange } from './RatingChange';
 
 /** The rating, its 30-day change, and the rank or what is missing for one. */
 export function RatingHeadline({ progress }: { progress: Progress }) {

@@ -1,4 +1,4 @@
-import { openMember } from '@/components/members/openMember';
+import { openMember } from '@/components/people/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

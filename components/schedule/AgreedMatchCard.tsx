@@ -49,10 +49,10 @@ export function AgreedMatchCard({ entry }: { entry: Extract<ScheduleEntry, { kin
   return (
     <>
       <Card title={dayTime(entry.start)} onPress={open} actions={actions}>
-        <FactRow icon="trophy-outline" text={t(`booking.schedule.${entry.format}`)} />
+        <FactRow icon="trophy-outline" text={t(`schedule.${entry.format}`)} />
         <FactRow icon="people-outline" text={entry.players.map(nameOf).join(', ')} />
         {step === 'bookCourt' && (
-          <FactRow icon="location-outline" tone="accent" text={t('booking.schedule.noCourt')} />
+          <FactRow icon="location-outline" tone="accent" text={t('schedule.noCourt')} />
         )}
       </Card>
       {isAsking && invitation && (

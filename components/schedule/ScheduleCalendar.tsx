@@ -24,7 +24,7 @@ export function ScheduleCalendar() {
   const entries = query.data?.items ?? [];
   const daysOf = (entry: ScheduleEntry) => daysOfEntry(entry, time.timeZone);
   const bookCourt = {
-    label: t('booking.schedule.bookCourt'),
+    label: t('schedule.bookCourt'),
     onPress: () => openTab({ pathname: '/courts', params: { date } }),
   };
 
@@ -37,7 +37,7 @@ export function ScheduleCalendar() {
             onChange={setDate}
             onMonthChange={setDate}
             marked={entries.flatMap(daysOf)}
-            markLabel={t('booking.schedule.marked')}
+            markLabel={t('schedule.marked')}
           />
           <SectionHead title={time.day(date)} action={date >= time.today ? bookCourt : undefined} />
         </>
@@ -47,9 +47,7 @@ export function ScheduleCalendar() {
       renderItem={renderEntry}
       onRefresh={query.refetch}
       empty={
-        <QueryView query={query}>
-          {() => <Text tone="muted">{t('booking.schedule.nothingThatDay')}</Text>}
-        </QueryView>
+        <QueryView query={query}>{() => <Text tone="muted">{t('schedule.nothingThatDay')}</Text>}</QueryView>
       }
     />
   );

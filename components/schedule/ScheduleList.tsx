@@ -18,8 +18,8 @@ export function ScheduleList({ when }: { when: 'upcoming' | 'past' }) {
       empty={
         <BookCourtPrompt
           icon="calendar-outline"
-          title={t(when === 'past' ? 'booking.schedule.nothingPast' : 'booking.schedule.nothingUpcoming')}
-          message={t('booking.schedule.nothingUpcomingMessage')}
+          title={t(when === 'past' ? 'schedule.nothingPast' : 'schedule.nothingUpcoming')}
+          message={t('schedule.nothingUpcomingMessage')}
         />
       }
     />

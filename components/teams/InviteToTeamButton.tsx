@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MemberPicker } from '@/components/members/MemberPicker';
+import { MemberPicker } from '@/components/people/MemberPicker';
 import { Button } from '@/components/ui/Button';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ServerImage } from '@/components/app/ServerImage';
 import { avatarPastels, colors, fonts, radius } from '@/lib/theme';
 import { isFormerMember, type Person } from '@/types/people';
 
 import { Icon } from './Icon';
+import { ServerImage } from './ServerImage';
 import { Text } from './Text';
 
 const initialsOf = (name: string) =>

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '@/components/app/OfflineBanner';
 import { colors, COLUMN_WIDTH, space, useAccent } from '@/lib/theme';
 
 import { FormScroll } from './FormScroll';
 import { Column, Fill } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
 import { ScrollPadding } from './scrollPadding';
 import { useRefreshControl } from './useRefreshControl';
 

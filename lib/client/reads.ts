@@ -40,7 +40,7 @@ export const readOptions = <E extends Endpoint>(endpoint: E, input: InputOf<E>, 
   queryOptions({
     queryKey: keyOf('whole', endpoint, input, scope),
     queryFn: (): Promise<ReplyOf<E>> => call(endpoint, input, scope),
-    meta: { topics: endpoint.topics, isVital: VITAL_READS.includes(endpoint) },
+    meta: { topics: endpoint.topics ?? [], isVital: VITAL_READS.includes(endpoint) },
   });
 
 export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
@@ -56,7 +56,7 @@ export const pagedOptions = <Input extends z.ZodType, Item>(
       call(endpoint, Object.assign({}, input, { cursor: pageParam || undefined }), scope),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    meta: { topics: endpoint.topics },
+    meta: { topics: endpoint.topics ?? [] },
   });
 
 /** Loads a read ahead of its screen. A failure shows there, if it is still one by then. */

@@ -23,7 +23,7 @@ function forgetLostWrites(topics: readonly Topic[]) {
 
 /** Sends a write. A double tap, or a retry after a lost reply, repeats its key and so takes effect once. */
 export async function write<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ReplyOf<E>> {
-  const { method, path, topics } = endpoint;
+  const { method, path, topics = [] } = endpoint;
   const request = JSON.stringify([method, path, useCurrentClub.getState().clubId, input]);
   const idempotencyKey = unanswered.get(request)?.idempotencyKey ?? randomUUID();
   unanswered.set(request, { idempotencyKey, topics, isLost: false });

@@ -26,7 +26,7 @@ async function pickAndUpload(source: ImageSource, kind: ImageKind) {
     headers: { 'Content-Type': 'image/jpeg', 'X-Club-Id': useCurrentClub.getState().clubId },
     timeout: UPLOAD_TIMEOUT_MS,
   });
-  await refreshTopics(endpoint.topics);
+  await refreshTopics(endpoint.topics ?? []);
   return stored;
 }
 

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { usePreferences } from '@/store/usePreferences';
 
 import { accentPairs, colors } from './colors';
@@ -7,6 +9,23 @@ export * from './measures';
 
 /** The accent pair that the member chose. */
 export const useAccent = () => accentPairs[usePreferences((preferences) => preferences.accent)];
+
+export type Colors = Record<keyof typeof colors, string>;
+
+export const useColors = (): Colors => colors;
+
+/** A hook for styles that hold colours. They are made once for each theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Colors) => Styles,
+) {
+  const made = new WeakMap<Colors, Styles>();
+  return function useStyles() {
+    const current = useColors();
+    const styles = made.get(current) ?? StyleSheet.create(make(current));
+    made.set(current, styles);
+    return styles;
+  };
+}
 
 /** The colours that text and icons may take, all readable on the page, on cards and on raised parts. */
 export function useTones() {

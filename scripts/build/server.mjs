@@ -9,7 +9,10 @@ import { ROOT } from './run.mjs';
 export async function buildServer() {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
-    entryPoints: { main: 'server/main.ts', passwordWorker: 'server/lib/accounts/passwordWorker.cjs' },
+    entryPoints: {
+      main: 'server/main.ts',
+      passwordWorker: 'server/lib/features/accounts/passwordWorker.cjs',
+    },
     outExtension: { '.js': '.cjs' },
     outdir: 'dist/server',
     bundle: true,

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { buildApp } from '@/server/app';
-import type { Services } from '@/server/lib/services';
+import type { Services } from '@/server/lib/platform/services';
 
 import { seedBooking } from './booking';
 import { callerOf, type Demo } from './demo';

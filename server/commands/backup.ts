@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 
 import type { Config } from '../config';
-import { askForBackup } from '../lib/backup/whileRunning';
-import { writeBackup } from '../lib/backup/write';
-import { connectToHolder } from '../lib/dataFolder/claim';
-import { databaseFolder } from '../lib/dataFolder/layout';
-import { storedSecret } from '../lib/dataFolder/secret';
-import { explain, OperatorError } from '../lib/operatorError';
+import { askForBackup } from '../lib/platform/backup/whileRunning';
+import { writeBackup } from '../lib/platform/backup/write';
+import { connectToHolder } from '../lib/platform/dataFolder/claim';
+import { databaseFolder } from '../lib/platform/dataFolder/layout';
+import { storedSecret } from '../lib/platform/dataFolder/secret';
+import { explain, OperatorError } from '../lib/platform/operatorError';
 import { databaseName, withStorage } from '../storage';
 
 async function save(config: Config, file: string): Promise<void> {

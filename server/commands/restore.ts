@@ -1,10 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
 import type { Config } from '../config';
-import { batchesIn, checkBackup } from '../lib/backup/read';
-import { restoreBackup } from '../lib/backup/restore';
-import { secretFile } from '../lib/dataFolder/layout';
-import { explain } from '../lib/operatorError';
+import { batchesIn, checkBackup } from '../lib/platform/backup/read';
+import { restoreBackup } from '../lib/platform/backup/restore';
+import { secretFile } from '../lib/platform/dataFolder/layout';
+import { explain } from '../lib/platform/operatorError';
 import { databaseName, withStorage } from '../storage';
 
 export async function restore(config: Config, file: string, options: { overwrite: boolean }): Promise<void> {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { commitWrites } from '@/server/lib/http/clubWrites';
-import { inGroups } from '@/server/lib/http/writeGroups';
+import { commitWrites } from '@/server/lib/platform/http/clubWrites';
+import { inGroups } from '@/server/lib/platform/http/writeGroups';
 
 import { gridOf, on } from '../support/courtClub';
 import { serverForFile } from '../support/suite';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { DAILY_SENDS } from '@/server/lib/connections/approaches';
+import { DAILY_SENDS } from '@/server/lib/features/connections/approaches';
 
 import { berlinTime, on, openSession, told } from '../support/courtClub';
 import { ask, connect, propose } from '../support/social';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { seedDemoClub } from '@/scripts/demo';
-import { fates } from '@/server/lib/departure/fates';
+import { fates } from '@/server/lib/workflows/deletion/fates';
 
 import { clientOf } from '../support/client';
 import { serverForFile } from '../support/suite';

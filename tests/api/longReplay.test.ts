@@ -4,8 +4,8 @@ import { beforeAll, expect, test } from 'vitest';
 import { RatingTable } from '@/lib/rules/replay';
 import { seedClub } from '@/scripts/bench/data/club';
 import { seededRandom } from '@/scripts/bench/data/random';
-import { changeClub } from '@/server/lib/changes';
-import { isReplaying, MATCHES_PER_STEP, removeFromLedger } from '@/server/lib/ranking/voiding';
+import { isReplaying, MATCHES_PER_STEP, removeFromLedger } from '@/server/lib/features/ranking/voiding';
+import { changeClub } from '@/server/lib/platform/transactions';
 
 import { clientOf } from '../support/client';
 import { serverForFile } from '../support/suite';

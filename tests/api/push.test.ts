@@ -4,8 +4,8 @@ import Fastify from 'fastify';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 import { notificationText } from '@/lib/i18n/notificationText';
-import { pushGateway } from '@/server/lib/push/gateway';
-import { notificationToggles, type NotificationType } from '@/types/notifications';
+import { pushGateway } from '@/server/lib/platform/push/gateway';
+import { noticeKinds, type NotificationType } from '@/types/notices';
 
 import { on, openSession } from '../support/courtClub';
 import { startServer } from '../support/server';
@@ -152,7 +152,7 @@ test.each(['en', 'es', 'it'] as const)(
   (language) => {
     const person = { id: '1', displayName: 'Ana', photoUrl: null };
     const names = { actor: person, user: person, club: 'C', court: 'K', event: 'E', team: 'T', news: 'N' };
-    const sentences = Object.keys(notificationToggles).map((type: NotificationType) =>
+    const sentences = Object.keys(noticeKinds).map((type: NotificationType) =>
       notificationText({ type, names, params: { start: NOW }, timeZone: 'UTC' }, language),
     );
     expect(sentences.filter((sentence) => /missing|%\{/.test(sentence))).toEqual([]);

@@ -7,8 +7,8 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { DEMO_PASSWORD } from '@/scripts/demo/people';
-import { lastMigration, migrate } from '@/server/lib/database/migrate';
-import { connectDatabase, openDatabase } from '@/server/lib/database/open';
+import { lastMigration, migrate } from '@/server/lib/platform/database/migrate';
+import { connectDatabase, openDatabase } from '@/server/lib/platform/database/open';
 import { migrations } from '@/server/migrations';
 
 import { ALWAYS_OPEN, busyClub, PLAYERS } from './support/play';

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { connectDatabase } from '@/server/lib/database/open';
+import { connectDatabase } from '@/server/lib/platform/database/open';
 
 import { startCluster } from '../support/cluster';
 import { openLine } from '../support/line';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { openDatabase } from '@/server/lib/database/open';
-import { tidyEmbedded } from '@/server/lib/database/upkeep';
+import { openDatabase } from '@/server/lib/platform/database/open';
+import { tidyEmbedded } from '@/server/lib/platform/database/upkeep';
 
 import { emptyStorage, eventually, launch, scratchFolder } from './support/program';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { openDatabase } from '@/server/lib/database/open';
+import { openDatabase } from '@/server/lib/platform/database/open';
 import { closeCodes } from '@/types/live';
 
 import { ALWAYS_OPEN, confirmedMatches, nthHour, singles } from './support/play';

@@ -2,8 +2,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { shiftDay } from '@/lib/rules/clubTime';
 
-import { gridOf, on, openSession, TOMORROW } from '../support/courtClub';
 import { clientOf } from '../support/client';
+import { gridOf, on, openSession, TOMORROW } from '../support/courtClub';
 import { startServer } from '../support/server';
 import { serverForFile } from '../support/suite';
 

@@ -1,7 +1,5 @@
 import { RefreshControl } from 'react-native';
 
-import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
-import { playMatch } from '../support/matches';
 import {
   fireEvent,
   network,
@@ -13,6 +11,8 @@ import {
   waitFor,
   within,
 } from './support';
+import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
+import { playMatch } from '../support/matches';
 
 const TOMORROWS_GRID = `/courts?date=${TOMORROW}`;
 

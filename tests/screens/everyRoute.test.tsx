@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { queryClient } from '@/lib/client/queryClient';
 import { reportError } from '@/lib/device/crashReporter';
 
+import { openApp, screen, server, waitFor } from './support';
 import { berlinTime, book, on } from '../support/courtClub';
 import { addressOf, everyRoute, userFor } from '../support/everyRoute';
-import { openApp, screen, server, waitFor } from './support';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

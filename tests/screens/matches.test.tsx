@@ -1,7 +1,7 @@
 import { queryClient } from '@/lib/client/queryClient';
 
-import { playMatch, recordMatch } from '../support/matches';
 import { fireEvent, network, openApp, restartApp, screen, server, waitFor } from './support';
+import { playMatch, recordMatch } from '../support/matches';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 

@@ -9,7 +9,6 @@ import { openSettings } from '@/lib/device/openSettings';
 import { tokenStorage } from '@/lib/device/tokenStorage';
 import * as inboxHooks from '@/lib/hooks/useInbox';
 
-import { berlinTime, book, on, openSession, TODAY } from '../support/courtClub';
 import {
   fireEvent,
   localPush,
@@ -21,6 +20,7 @@ import {
   setAppState,
   waitFor,
 } from './support';
+import { berlinTime, book, on, openSession, TODAY } from '../support/courtClub';
 import { LOCAL_TOKEN } from './support/localPush';
 
 jest.mock('@/lib/device/openSettings', () => ({ openSettings: jest.fn() }));

@@ -1,8 +1,8 @@
 import { hashSync } from 'bcryptjs';
 
-import { startSession } from '@/server/lib/accounts/sessions';
-import { createUser } from '@/server/lib/accounts/users';
-import { transact } from '@/server/lib/changes';
+import { startSession } from '@/server/lib/features/accounts/sessions';
+import { createUser } from '@/server/lib/features/accounts/users';
+import { transact } from '@/server/lib/platform/transactions';
 
 import { type Actor, clientOf, clubMakers, newEmail, PASSWORD } from './client';
 

@@ -6,10 +6,10 @@ import path from 'node:path';
 
 import pg from 'pg';
 
-import { embeddedDatabase, startPglite } from '@/server/lib/database/embedded';
-import { migrate } from '@/server/lib/database/migrate';
-import { openDatabase } from '@/server/lib/database/open';
-import type { Database } from '@/server/lib/services';
+import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
+import { migrate } from '@/server/lib/platform/database/migrate';
+import { openDatabase } from '@/server/lib/platform/database/open';
+import type { Database } from '@/server/lib/platform/services';
 
 /** A fresh, migrated database: in memory, or on TEST_DATABASE_URL when TEST_ENGINE is postgres. */
 export async function openTestDatabase(): Promise<Database> {

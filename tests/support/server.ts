@@ -2,8 +2,8 @@ import { createSecretKey, randomBytes } from 'node:crypto';
 
 import { buildApp } from '@/server/app';
 
-import { openTestDatabase } from './database';
 import { actorsOf } from './actors';
+import { openTestDatabase } from './database';
 
 /** A clock that stands still at `start` until it is moved. Without `start` it runs, from the real time. */
 export function movableClock(start?: string) {

@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { accountErrors } from './account';
 import { bookingErrors } from './booking';
 import { commonErrors } from './common';
+import { courtErrors } from './courts';
+import { deliveryErrors } from './delivery';
 import { eventErrors } from './events';
 import { matchErrors } from './matches';
 import { mediaErrors } from './media';
@@ -13,6 +15,8 @@ export const errorSentences = {
   ...commonErrors,
   ...accountErrors,
   ...bookingErrors,
+  ...courtErrors,
+  ...deliveryErrors,
   ...matchErrors,
   ...socialErrors,
   ...eventErrors,

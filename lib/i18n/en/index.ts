@@ -9,11 +9,13 @@ import { courtAdmin } from './courtAdmin';
 import { deletion } from './deletion';
 import { device } from './device';
 import { events } from './events';
+import { grid } from './grid';
 import { home } from './home';
 import { legal } from './legal';
 import { matches } from './matches';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { schedule } from './schedule';
 import { social } from './social';
 import { teams } from './teams';
 
@@ -27,11 +29,13 @@ export const en = {
   deletion,
   device,
   events,
+  grid,
   home,
   legal,
   matches,
   notifications,
   profile,
+  schedule,
   social,
   teams,
   errors: errorSentences,

@@ -21,31 +21,6 @@ export const profile = {
   connectionsOnlyHint: 'Others can still ask to connect',
   blocked: 'Blocked members',
   about: 'Your data and the terms',
-  notifications: {
-    title: 'Notifications',
-    intro:
-      'What you switch off reaches neither your inbox nor your phone. Anything that needs your answer still shows on Home.',
-    bookings: {
-      label: 'Bookings',
-      hint: 'Reminders, cancellations and who joins your sessions',
-    },
-    matches: {
-      label: 'Matches',
-      hint: 'Results to confirm, and how they end',
-    },
-    events: {
-      label: 'Events',
-      hint: 'Reminders, changes and places off the waitlist',
-    },
-    club: {
-      label: 'Club',
-      hint: 'News, join requests and approvals',
-    },
-    social: {
-      label: 'Members',
-      hint: 'Connections, invitations and teams',
-    },
-  },
   password: {
     change: 'Change password',
     set: 'Set a password',

@@ -1,4 +1,12 @@
+import type { deliveryErrors as englishErrors } from '@/types/errors/delivery';
+
 import type { notifications as english } from '../en/notifications';
+import { bookingNotices } from './notices/booking';
+import { clubNotices } from './notices/club';
+import { eventNotices } from './notices/events';
+import { matchNotices } from './notices/matches';
+import { memberNotices } from './notices/members';
+import { socialNotices } from './notices/social';
 
 export const notifications: typeof english = {
   title: 'Notificaciones',
@@ -14,67 +22,43 @@ export const notifications: typeof english = {
   leftClub: 'Ya no formas parte de ese club',
   finishFormFirst: 'Es de otro club. Guarda o descarta antes tus cambios',
   deleted: '(ya no existe)',
+  settings: {
+    title: 'Notificaciones',
+    intro:
+      'Lo que desactives no llegará a tu bandeja ni a tu móvil. Lo que necesite tu respuesta seguirá en Inicio.',
+    bookings: {
+      label: 'Reservas',
+      hint: 'Recordatorios, cancelaciones y quién se une a tus sesiones',
+    },
+    matches: {
+      label: 'Partidos',
+      hint: 'Resultados por confirmar y cómo acaban',
+    },
+    events: {
+      label: 'Eventos',
+      hint: 'Recordatorios, cambios y plazas de la lista de espera',
+    },
+    club: {
+      label: 'Club',
+      hint: 'Noticias, solicitudes y aprobaciones',
+    },
+    social: {
+      label: 'Miembros',
+      hint: 'Contactos, invitaciones y equipos',
+    },
+  },
   types: {
-    booking: {
-      reminder: 'Recuerda: juegas en %{court}, %{when}',
-      cancelled: 'Se ha cancelado la reserva de %{court}, %{when}',
-    },
-    session: {
-      joined: '%{actor} se ha unido a la sesión de %{court}, %{when}',
-      left: '%{actor} ha dejado la sesión de %{court}, %{when}',
-      removed: 'Te han quitado de la sesión de %{court}, %{when}',
-      placeFreed: 'Hay una plaza libre en la sesión de %{court}, %{when}',
-      openedByConnection: '%{actor} busca con quién jugar en %{court}, %{when}',
-    },
-    slot: {
-      freed: '%{court} vuelve a estar libre, %{when}',
-    },
-    match: {
-      toConfirm: '%{actor} ha anotado un partido contra ti. ¿Es correcto el resultado?',
-      confirmed: 'Tu partido está confirmado. Mira cómo cambia tu puntuación',
-      disputed: '%{actor} ha impugnado tu partido. Lo decidirá un admin',
-      toRule: 'Un partido impugnado espera tu decisión',
-      voided: 'Uno de tus partidos se ha anulado y no cuenta',
-    },
-    event: {
-      reminder: 'Recuerda: %{event} empieza el %{when}',
-      changed: 'Hay cambios en %{event}. Revisa los detalles',
-      cancelled: 'Se ha cancelado %{event}, %{when}',
-      promoted: 'Se ha liberado una plaza: ya estás dentro de %{event}',
-      teamRegistered: 'Tu equipo %{team} se ha apuntado a %{event}',
-      teamWithdrawn: 'Tu equipo %{team} se ha retirado de %{event}',
-    },
-    team: {
-      invited: '%{actor} te invita al equipo %{team}',
-      joined: '%{actor} se ha unido al equipo %{team}',
-      removed: 'Ya no estás en el equipo %{team}',
-      captained: 'Ahora capitaneas el equipo %{team}',
-    },
-    membership: {
-      requested: '%{actor} quiere unirse a %{club}',
-      approved: '¡Ya formas parte de %{club}! Han aprobado tu solicitud',
-      promoted: 'Ahora eres admin de %{club}',
-    },
-    connection: {
-      requested: '%{actor} quiere conectar contigo',
-      accepted: '%{actor} ya está en tus contactos',
-    },
-    member: {
-      reported: 'Tienes pendiente una denuncia sobre %{user}',
-    },
-    news: {
-      published: 'Noticias del club: %{news}',
-    },
-    invitation: {
-      received: '%{actor} te invita a jugar el %{when}',
-      accepted: '%{actor} ha aceptado tu invitación para el %{when}',
-      declined: '%{actor} no puede jugar el %{when}',
-      withdrawn: 'Se ha retirado la invitación para jugar el %{when}',
-      courtBooked: '%{actor} ha reservado pista para vuestro partido del %{when}',
-    },
+    ...bookingNotices,
+    ...clubNotices,
+    ...eventNotices,
+    ...matchNotices,
+    ...memberNotices,
+    ...socialNotices,
   },
   teamDeleted: 'Tu equipo con %{actor} se ha eliminado',
   deletedTeamWithdrawn: 'Tu equipo se ha retirado de %{event}',
   cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',
   cancelledBecause: '%{actor} ha cancelado la reserva de %{court}, %{when}: %{reason}',
 };
+
+export const deliveryErrors: typeof englishErrors = {};

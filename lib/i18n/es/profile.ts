@@ -23,31 +23,6 @@ export const profile: typeof english = {
   connectionsOnlyHint: 'Los demás aún pueden pedirte conectar',
   blocked: 'Miembros bloqueados',
   about: 'Tus datos y las condiciones',
-  notifications: {
-    title: 'Notificaciones',
-    intro:
-      'Lo que desactives no llegará a tu bandeja ni a tu móvil. Lo que necesite tu respuesta seguirá en Inicio.',
-    bookings: {
-      label: 'Reservas',
-      hint: 'Recordatorios, cancelaciones y quién se une a tus sesiones',
-    },
-    matches: {
-      label: 'Partidos',
-      hint: 'Resultados por confirmar y cómo acaban',
-    },
-    events: {
-      label: 'Eventos',
-      hint: 'Recordatorios, cambios y plazas de la lista de espera',
-    },
-    club: {
-      label: 'Club',
-      hint: 'Noticias, solicitudes y aprobaciones',
-    },
-    social: {
-      label: 'Miembros',
-      hint: 'Contactos, invitaciones y equipos',
-    },
-  },
   password: {
     change: 'Cambiar contraseña',
     set: 'Crear una contraseña',

@@ -1,18 +1,20 @@
 import type { en } from '../en';
 import { account, accountErrors } from './account';
 import { admin } from './admin';
-import { booking } from './booking';
+import { booking, bookingErrors } from './booking';
 import { club } from './club';
 import { common, commonErrors } from './common';
-import { courtAdmin, bookingErrors } from './courtAdmin';
+import { courtAdmin, courtErrors } from './courtAdmin';
 import { deletion } from './deletion';
 import { device, mediaErrors } from './device';
 import { events, eventErrors } from './events';
+import { grid } from './grid';
 import { home } from './home';
 import { legal } from './legal';
 import { matches, matchErrors } from './matches';
-import { notifications } from './notifications';
+import { deliveryErrors, notifications } from './notifications';
 import { profile } from './profile';
+import { schedule } from './schedule';
 import { social, socialErrors } from './social';
 import { teams } from './teams';
 
@@ -26,17 +28,21 @@ export const it: typeof en = {
   deletion,
   device,
   events,
+  grid,
   home,
   legal,
   matches,
   notifications,
   profile,
+  schedule,
   social,
   teams,
   errors: {
     ...accountErrors,
     ...commonErrors,
     ...bookingErrors,
+    ...courtErrors,
+    ...deliveryErrors,
     ...mediaErrors,
     ...eventErrors,
     ...matchErrors,

@@ -1,4 +1,12 @@
+import type { deliveryErrors as englishErrors } from '@/types/errors/delivery';
+
 import type { notifications as english } from '../en/notifications';
+import { bookingNotices } from './notices/booking';
+import { clubNotices } from './notices/club';
+import { eventNotices } from './notices/events';
+import { matchNotices } from './notices/matches';
+import { memberNotices } from './notices/members';
+import { socialNotices } from './notices/social';
 
 export const notifications: typeof english = {
   title: 'Notifiche',
@@ -14,67 +22,43 @@ export const notifications: typeof english = {
   leftClub: 'Non fai più parte di quel club',
   finishFormFirst: 'Riguarda un altro club. Prima salva o scarta le modifiche',
   deleted: '(non esiste più)',
+  settings: {
+    title: 'Notifiche',
+    intro:
+      'Quello che disattivi non arriva né in app né sul telefono. Ciò che aspetta una tua risposta resta nella Home.',
+    bookings: {
+      label: 'Prenotazioni',
+      hint: 'Promemoria, annullamenti e chi si unisce alle tue sessioni',
+    },
+    matches: {
+      label: 'Partite',
+      hint: 'Risultati da confermare e come finiscono',
+    },
+    events: {
+      label: 'Eventi',
+      hint: 'Promemoria, modifiche e posti dalla lista d’attesa',
+    },
+    club: {
+      label: 'Club',
+      hint: 'Notizie, richieste e approvazioni',
+    },
+    social: {
+      label: 'Membri',
+      hint: 'Contatti, inviti e squadre',
+    },
+  },
   types: {
-    booking: {
-      reminder: 'Promemoria: giochi su %{court}, %{when}',
-      cancelled: 'La prenotazione di %{court}, %{when}, è stata annullata',
-    },
-    session: {
-      joined: '%{actor} partecipa alla sessione su %{court}, %{when}',
-      left: '%{actor} ha lasciato la sessione su %{court}, %{when}',
-      removed: 'Non fai più parte della sessione su %{court}, %{when}',
-      placeFreed: 'Si è liberato un posto nella sessione su %{court}, %{when}',
-      openedByConnection: '%{actor} cerca con chi giocare su %{court}, %{when}',
-    },
-    slot: {
-      freed: '%{court} è di nuovo disponibile, %{when}',
-    },
-    match: {
-      toConfirm: '%{actor} ha registrato una partita contro di te. Il punteggio è giusto?',
-      confirmed: 'La tua partita è confermata. Guarda come cambia il tuo rating',
-      disputed: '%{actor} ha contestato la tua partita. Deciderà un admin',
-      toRule: 'Una partita contestata aspetta la tua decisione',
-      voided: 'Una tua partita è stata annullata e non conta',
-    },
-    event: {
-      reminder: 'Promemoria: %{event} inizia %{when}',
-      changed: 'Ci sono novità su %{event}. Controlla i dettagli',
-      cancelled: 'Evento annullato: %{event}, %{when}',
-      promoted: 'Si è liberato un posto: ora partecipi a %{event}',
-      teamRegistered: 'La tua squadra %{team} si è iscritta a %{event}',
-      teamWithdrawn: 'La tua squadra %{team} è stata ritirata da %{event}',
-    },
-    team: {
-      invited: '%{actor} ti invita nella squadra %{team}',
-      joined: '%{actor} ora fa parte della squadra %{team}',
-      removed: 'Non fai più parte della squadra %{team}',
-      captained: 'Ora guidi tu la squadra %{team}',
-    },
-    membership: {
-      requested: '%{actor} chiede di entrare in %{club}',
-      approved: 'Ora fai parte di %{club}! La tua richiesta è stata approvata',
-      promoted: 'Ora sei admin di %{club}',
-    },
-    connection: {
-      requested: '%{actor} vuole aggiungerti ai contatti',
-      accepted: '%{actor} ora è tra i tuoi contatti',
-    },
-    member: {
-      reported: 'C’è una segnalazione su %{user} da esaminare',
-    },
-    news: {
-      published: 'Novità dal club: %{news}',
-    },
-    invitation: {
-      received: '%{actor} ti invita a giocare %{when}',
-      accepted: '%{actor} ha accettato il tuo invito per %{when}',
-      declined: '%{actor} non può giocare %{when}',
-      withdrawn: 'L’invito a giocare %{when} è stato ritirato',
-      courtBooked: '%{actor} ha prenotato il campo per la vostra partita, %{when}',
-    },
+    ...bookingNotices,
+    ...clubNotices,
+    ...eventNotices,
+    ...matchNotices,
+    ...memberNotices,
+    ...socialNotices,
   },
   teamDeleted: 'La tua squadra con %{actor} è stata eliminata',
   deletedTeamWithdrawn: 'La tua squadra è stata ritirata da %{event}',
   cancelledBy: '%{actor} ha annullato la prenotazione di %{court}, %{when}',
   cancelledBecause: '%{actor} ha annullato la prenotazione di %{court}, %{when}: %{reason}',
 };
+
+export const deliveryErrors: typeof englishErrors = {};

@@ -23,31 +23,6 @@ export const profile: typeof english = {
   connectionsOnlyHint: 'Gli altri possono comunque chiederti il contatto',
   blocked: 'Membri bloccati',
   about: 'I tuoi dati e i termini',
-  notifications: {
-    title: 'Notifiche',
-    intro:
-      'Quello che disattivi non arriva né in app né sul telefono. Ciò che aspetta una tua risposta resta nella Home.',
-    bookings: {
-      label: 'Prenotazioni',
-      hint: 'Promemoria, annullamenti e chi si unisce alle tue sessioni',
-    },
-    matches: {
-      label: 'Partite',
-      hint: 'Risultati da confermare e come finiscono',
-    },
-    events: {
-      label: 'Eventi',
-      hint: 'Promemoria, modifiche e posti dalla lista d’attesa',
-    },
-    club: {
-      label: 'Club',
-      hint: 'Notizie, richieste e approvazioni',
-    },
-    social: {
-      label: 'Membri',
-      hint: 'Contatti, inviti e squadre',
-    },
-  },
   password: {
     change: 'Cambia password',
     set: 'Imposta una password',

@@ -4,8 +4,8 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 
 import { addSite } from '@/server/site';
 
-import { startServer, type TestServer } from '../../support/server';
 import { openLine } from '../../support/line';
+import { startServer, type TestServer } from '../../support/server';
 
 export { expect };
 

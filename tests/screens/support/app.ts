@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, render, waitFor } from '@testing-library/react-native';
 // First, since it installs the mocks that the router needs.
-import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
 import { AppState } from 'react-native';
 
@@ -17,9 +17,9 @@ import { useOfflineCache } from '@/store/useOfflineCache';
 import { usePreferences } from '@/store/usePreferences';
 import { useSession } from '@/store/useSession';
 
-import type { Actor } from '../../support/client';
 import { localPush } from './localPush';
 import { network } from './network';
+import type { Actor } from '../../support/client';
 
 const appStateListeners = new Set<(state: string) => void>();
 AppState.currentState = 'active';

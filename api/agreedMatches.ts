@@ -1,0 +1,3 @@
+import type { Routes } from '@/server/lib/platform/http/routes';
+
+export function agreedMatchRoutes(_routes: Routes) {}

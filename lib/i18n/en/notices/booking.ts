@@ -1,0 +1,16 @@
+export const bookingNotices = {
+  booking: {
+    reminder: 'Reminder: you play on %{court}, %{when}',
+    cancelled: 'The booking on %{court}, %{when}, was cancelled',
+  },
+  session: {
+    joined: '%{actor} joined the session on %{court}, %{when}',
+    left: '%{actor} left the session on %{court}, %{when}',
+    removed: 'You were taken off the session on %{court}, %{when}',
+    placeFreed: 'A place is free in the session on %{court}, %{when}',
+    openedByConnection: '%{actor} is looking for players on %{court}, %{when}',
+  },
+  slot: {
+    freed: '%{court} is free again, %{when}',
+  },
+};

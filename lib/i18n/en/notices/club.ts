@@ -1,0 +1,5 @@
+export const clubNotices = {
+  news: {
+    published: 'Club news: %{news}',
+  },
+};

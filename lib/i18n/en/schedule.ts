@@ -1,0 +1,18 @@
+export const schedule = {
+  title: 'My schedule',
+  view: 'What to show',
+  upcoming: 'Upcoming',
+  past: 'Past',
+  calendar: 'Calendar',
+  nextBooking: 'Next booking',
+  nothingUpcoming: 'Nothing planned',
+  nothingUpcomingMessage: 'Your bookings, matches and events show here.',
+  noBooking: 'No court booked',
+  nothingPast: 'Nothing played yet',
+  nothingThatDay: 'Nothing on this day.',
+  marked: 'you play',
+  bookCourt: 'Book a court',
+  singles: 'Singles match',
+  doubles: 'Doubles match',
+  noCourt: 'No court yet',
+};

@@ -1,0 +1,20 @@
+import type { schedule as english } from '../en/schedule';
+
+export const schedule: typeof english = {
+  title: 'Mi agenda',
+  view: 'Qué mostrar',
+  upcoming: 'Próximo',
+  past: 'Pasado',
+  calendar: 'Calendario',
+  nextBooking: 'Próxima reserva',
+  nothingUpcoming: 'Nada previsto',
+  nothingUpcomingMessage: 'Aquí aparecen tus reservas, partidos y eventos.',
+  noBooking: 'No tienes pista reservada',
+  nothingPast: 'Aún no has jugado',
+  nothingThatDay: 'No tienes nada este día.',
+  marked: 'juegas',
+  bookCourt: 'Reservar pista',
+  singles: 'Partido individual',
+  doubles: 'Partido de dobles',
+  noCourt: 'Aún sin pista',
+};

@@ -1,0 +1,7 @@
+import type { clubNotices as english } from '../../en/notices/club';
+
+export const clubNotices: typeof english = {
+  news: {
+    published: 'Novità dal club: %{news}',
+  },
+};

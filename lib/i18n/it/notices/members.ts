@@ -1,0 +1,9 @@
+import type { memberNotices as english } from '../../en/notices/members';
+
+export const memberNotices: typeof english = {
+  membership: {
+    requested: '%{actor} chiede di entrare in %{club}',
+    approved: 'Ora fai parte di %{club}! La tua richiesta è stata approvata',
+    promoted: 'Ora sei admin di %{club}',
+  },
+};

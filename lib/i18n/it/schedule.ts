@@ -1,0 +1,20 @@
+import type { schedule as english } from '../en/schedule';
+
+export const schedule: typeof english = {
+  title: 'La mia agenda',
+  view: 'Cosa mostrare',
+  upcoming: 'In arrivo',
+  past: 'Passato',
+  calendar: 'Calendario',
+  nextBooking: 'Prossima prenotazione',
+  nothingUpcoming: 'Niente in programma',
+  nothingUpcomingMessage: 'Qui trovi prenotazioni, partite ed eventi.',
+  noBooking: 'Nessun campo prenotato',
+  nothingPast: 'Non hai ancora giocato',
+  nothingThatDay: 'Niente in questo giorno.',
+  marked: 'giochi',
+  bookCourt: 'Prenota un campo',
+  singles: 'Partita di singolo',
+  doubles: 'Partita di doppio',
+  noCourt: 'Ancora senza campo',
+};

@@ -1,6 +1,0 @@
-import type { Job } from '../services';
-
-const dropPastWatches: Job = ({ database, clock }) =>
-  database.db.deleteFrom('slotWatches').where('endsAt', '<=', clock().toISOString()).execute();
-
-export const bookingJobs = [dropPastWatches];

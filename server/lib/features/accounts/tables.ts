@@ -1,0 +1,44 @@
+import type { ColumnType, Generated } from 'kysely';
+
+import type { NotificationPrefs } from '@/types/notifications';
+import type { Language, Level } from '@/types/people';
+
+import type { Instant } from '../../platform/database/columns';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    /** A deleted account keeps its row, with every personal column null or back at its default. */
+    users: {
+      id: Generated<string>;
+      email: string | null;
+      emailProvenAt: Instant | null;
+      passwordHash: string | null;
+      displayName: string;
+      searchName: string;
+      photoId: string | null;
+      level: Generated<Level>;
+      language: Generated<Language>;
+      invitesFromConnectionsOnly: Generated<boolean>;
+      mutedNotifications: ColumnType<
+        (keyof NotificationPrefs)[],
+        (keyof NotificationPrefs)[] | undefined,
+        (keyof NotificationPrefs)[]
+      >;
+      createdAt: Instant;
+      deletionRequestedAt: Instant | null;
+    };
+    sessions: {
+      id: Generated<string>;
+      userId: string;
+      method: 'password' | 'code';
+      createdAt: Instant;
+      expiresAt: Instant;
+    };
+    signInCodes: {
+      email: string;
+      codeHash: string;
+      tries: number;
+      expiresAt: Instant;
+    };
+  }
+}

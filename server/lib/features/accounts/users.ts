@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+
+import { foldForSearch } from '@/lib/rules/search';
+import type { accountEndpoints, Me, User } from '@/types/account';
+import type { ParsedInputOf } from '@/types/endpoint';
+import { notificationPrefsSchema } from '@/types/notifications';
+import type { Language, Level } from '@/types/people';
+import type { Topic } from '@/types/topics';
+
+import type { Change, Moment, UserChange } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { imageUrlOf } from '../../platform/people';
+import { refusal } from '../../platform/refusal';
+import { reviewAccess } from '../../platform/transactions';
+
+const toggles = notificationPrefsSchema.keyof().options;
+
+export const findByEmail = (db: Db, email: string) =>
+  db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
+
+export async function loadUser(db: Db, userId: string): Promise<User> {
+  const { email, mutedNotifications, ...user } = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'displayName', 'level', 'language', 'createdAt'])
+    .select(['invitesFromConnectionsOnly', 'mutedNotifications', imageUrlOf('photoId').as('photoUrl')])
+    .select(sql<boolean>`email_proven_at is not null`.as('emailProven'))
+    .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!email) throw refusal('signed_out');
+  const switches = toggles.map((toggle) => [toggle, !mutedNotifications.includes(toggle)]);
+  return { ...user, email, notificationPrefs: notificationPrefsSchema.parse(Object.fromEntries(switches)) };
+}
+
+export async function loadMe({ db, userId }: Moment & { userId: string }): Promise<Me> {
+  const memberships = await db
+    .selectFrom('memberships')
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select(['clubId', 'name as clubName', 'timeZone', 'role', 'status'])
+    .where('userId', '=', userId)
+    .orderBy('searchName')
+    .execute();
+  return { user: await loadUser(db, userId), memberships };
+}
+
+interface NewUser {
+  email: string;
+  displayName: string;
+  passwordHash?: string;
+  level?: Level;
+  language?: Language;
+}
+
+export async function createUser({ db, nowIso }: Change, user: NewUser) {
+  const { id } = await db
+    .insertInto('users')
+    .values({ ...user, searchName: foldForSearch(user.displayName), createdAt: nowIso })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => refusal('email_taken', { field: 'email' }));
+  return id;
+}
+
+const TOPICS_WITH_PEOPLE: Topic[] = [
+  'members',
+  'grid',
+  'bookings',
+  'matches',
+  'connections',
+  'events',
+  'teams',
+  'news',
+  'notifications',
+  'audit',
+];
+
+/** Call after changing how a user appears to others: it refreshes every club that shows them. */
+export async function announceProfile(change: Change, userId: string) {
+  const clubs = await change.db
+    .selectFrom('memberships')
+    .select('clubId')
+    .where('userId', '=', userId)
+    .execute();
+  for (const { clubId } of clubs) {
+    change.signal({ kind: 'event', clubId, event: { type: 'data.changed', topics: TOPICS_WITH_PEOPLE } });
+    // Unlike its topic, this has the phones fetch the ladder at different moments.
+    change.signal({ kind: 'event', clubId, event: { type: 'ranking.changed' } });
+  }
+}
+
+export async function updateUser(
+  change: UserChange,
+  { notificationPrefs, ...fields }: ParsedInputOf<typeof accountEndpoints.updateMe>,
+) {
+  const { db, userId } = change;
+  const before = await loadUser(db, userId);
+  const { displayName = before.displayName, level = before.level } = fields;
+  const prefs = { ...before.notificationPrefs, ...notificationPrefs };
+  await db
+    .updateTable('users')
+    .set({
+      ...fields,
+      searchName: foldForSearch(displayName),
+      mutedNotifications: toggles.filter((toggle) => !prefs[toggle]),
+    })
+    .where('id', '=', userId)
+    .execute();
+  if (displayName !== before.displayName || level !== before.level) await announceProfile(change, userId);
+  reviewAccess(change, userId);
+  return loadUser(db, userId);
+}

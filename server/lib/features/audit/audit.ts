@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+
+import type { AuditAction } from '@/types/audit';
+import type { PageInput } from '@/types/fields';
+import type { References } from '@/types/references';
+
+import type { ClubChange, ClubReading } from '../../platform/context';
+import { sendWithNext } from '../../platform/database/statements';
+import { paginate } from '../../platform/paging';
+import { announce } from '../../platform/transactions';
+import { namesOf } from '../references';
+
+type AdminChange = ClubChange & { userId: string };
+
+/** Records that the acting admin did the same to each of several things. */
+export async function auditEach(
+  change: AdminChange,
+  action: AuditAction,
+  subjects: References[],
+  reason?: string | null,
+) {
+  const { db, club, userId, nowIso } = change;
+  const params = JSON.stringify(subjects.map((references) => ({ ...references, actorId: userId })));
+  await sendWithNext(
+    db,
+    sql`insert into audit_entries (club_id, actor_id, action, params, reason, created_at)
+      select ${club.id}, ${userId}, ${action}, params, ${reason || null}, ${nowIso}
+      from jsonb_array_elements(${params}) as params`,
+  );
+  announce(change, ['audit']);
+}
+
+/** Records what the acting admin did. */
+export const audit = (
+  change: AdminChange,
+  action: AuditAction,
+  references: References = {},
+  reason?: string | null,
+) => auditEach(change, action, [references], reason);
+
+export const listAudit = ({ db, club }: ClubReading, page: PageInput) =>
+  paginate(
+    db
+      .selectFrom('auditEntries')
+      .select(['id', 'action', 'params', 'reason', 'createdAt', namesOf('auditEntries').as('names')])
+      .where('clubId', '=', club.id),
+    page,
+    { by: ['createdAt', 'seq'], direction: 'desc' },
+  );

@@ -1,0 +1,2 @@
+export { audit, auditEach, listAudit } from './audit';
+export { auditData } from './personalData';

@@ -1,0 +1,98 @@
+import { type NotNull, type RawBuilder, sql } from 'kysely';
+
+import { minutesAfter } from '@/lib/rules/ranges';
+import type { Booking, BookingsHit, SessionPlayer, TimeRange } from '@/types/bookings';
+import type { Person } from '@/types/people';
+
+import type { ClubReading } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { personIn, personOf } from '../../platform/people';
+import { notFound } from '../../platform/refusal';
+
+/** The table's own limit, which gives a search by start time its lower bound. */
+const LONGEST_BOOKING_MINUTES = 26 * 60;
+const BOOKINGS_HIT_SHOWN = 50;
+
+/** No booking that is still running at `instant` started before this. */
+export const earliestStartFor = (instant: string) => minutesAfter(instant, -LONGEST_BOOKING_MINUTES);
+
+type InClub = Pick<ClubReading, 'db' | 'club'>;
+
+export const COURT_COLUMNS = ['id', 'name', 'surface', 'active'] as const;
+
+export const courtsOf = (db: Db, clubId: string) =>
+  db.selectFrom('courts').select(COURT_COLUMNS).where('clubId', '=', clubId).orderBy('seq').execute();
+
+/** The columns that bookings and blocks share, in the contract's names. */
+const reservationsIn = ({ db, club }: InClub) =>
+  db
+    .selectFrom('reservations')
+    .innerJoin('courts', 'courts.id', 'reservations.courtId')
+    .select([
+      'reservations.id',
+      'courtId',
+      'courts.name as courtName',
+      'startsAt as start',
+      'endsAt as end',
+      'status',
+      'version',
+    ])
+    .where('reservations.clubId', '=', club.id);
+
+export const blocksIn = (reading: InClub) =>
+  reservationsIn(reading)
+    .select(['seriesId', sql<string>`coalesce(reason, '')`.as('reason')])
+    .where('seriesId', 'is not', null)
+    .$narrowType<{ seriesId: NotNull }>();
+
+const bookingsWith = <Player extends Person>(
+  reading: InClub,
+  describe: (userIdColumn: string) => RawBuilder<Player>,
+) =>
+  reservationsIn(reading)
+    .select([
+      'isOpenSession',
+      'playersNeeded',
+      describe('reservations.ownerId').as('owner'),
+      sql<Player[]>`(select coalesce(json_agg(${describe('joined.userId')} order by joined.seq), '[]')
+        from booking_players as joined where joined.booking_id = reservations.id)`.as('players'),
+    ])
+    .where('kind', '=', 'booking');
+
+export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
+
+const sessionPlayerOf = (userIdColumn: string) => sql<SessionPlayer>`(
+  select ${personIn('users')}::jsonb || jsonb_build_object('level', users.level, 'rating', memberships.rating)
+  from users join memberships on memberships.user_id = users.id and memberships.club_id = reservations.club_id
+  where users.id = ${sql.ref(userIdColumn)})`;
+
+export const bookingDetailsIn = (reading: ClubReading) =>
+  bookingsWith(reading, sessionPlayerOf).select('reason as cancelReason');
+
+export const findBooking = (reading: ClubReading, bookingId: string): Promise<Booking> =>
+  bookingsIn(reading).where('reservations.id', '=', bookingId).executeTakeFirstOrThrow(notFound);
+
+export const bookingsById = (reading: ClubReading, ids: string[]) =>
+  bookingsIn(reading)
+    .where(sql<boolean>`reservations.id = any(${ids}::uuid[])`)
+    .orderBy('startsAt')
+    .orderBy('courts.seq');
+
+/** Condition on a booking: it stands, and overlaps the range. */
+export const confirmedDuring = ({ start, end }: TimeRange) =>
+  sql<boolean>`status = 'confirmed' and starts_at > ${earliestStartFor(start)} and starts_at < ${end}
+    and ends_at > ${start}`;
+
+/** `ids` come soonest first. */
+export const describeHit = async (reading: ClubReading, ids: string[]): Promise<BookingsHit> => ({
+  total: ids.length,
+  bookings: await bookingsById(reading, ids.slice(0, BOOKINGS_HIT_SHOWN)).execute(),
+});
+
+/** What a notification says about a booking. */
+export const referencesTo = ({ id, courtId, start }: Booking, actorId?: string) => ({
+  bookingId: id,
+  courtId,
+  start,
+  actorId,
+});

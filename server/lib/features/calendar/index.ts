@@ -1,0 +1,2 @@
+export { calendarFileOf } from './calendarFile';
+export { calendarData } from './personalData';

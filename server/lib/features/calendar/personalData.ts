@@ -1,0 +1,6 @@
+import { personalData } from '../../platform/personalData';
+
+export const calendarData = personalData({
+  sections: () => ({}),
+  fates: {},
+});

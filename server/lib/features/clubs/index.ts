@@ -1,0 +1,1 @@
+export { clubColumns, createClub, searchClubs } from './clubs';

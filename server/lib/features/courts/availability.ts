@@ -1,0 +1,57 @@
+import { durationProblem, lastBookableDay } from '@/lib/rules/booking';
+import { dayOf, dayRange, shiftDay } from '@/lib/rules/clubTime';
+import { freeGaps } from '@/lib/rules/freeGaps';
+import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
+import type { Club } from '@/types/clubs';
+import type { Availability, courtEndpoints, FreeCourt } from '@/types/courts';
+import type { ParsedInputOf } from '@/types/endpoint';
+
+import type { ClubReading } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { Refusal } from '../../platform/refusal';
+import { blocksIn, bookingsIn, confirmedDuring, courtsOf } from '../booking';
+
+const DAYS_SEARCHED = 14;
+
+/** One day of the grid. It is cached, so every change to it must publish `slot.changed` or announce `grid`. */
+export async function availabilityOf(db: Db, club: Club, date: string): Promise<Availability> {
+  const day = dayRange(date, club.timeZone);
+  const [courts, bookings, blocks] = await Promise.all([
+    courtsOf(db, club.id),
+    bookingsIn({ db, club }).where(confirmedDuring(day)).orderBy('startsAt').orderBy('courts.seq').execute(),
+    blocksIn({ db, club })
+      .where('endsAt', '>', day.start)
+      .where('startsAt', '<', day.end)
+      .orderBy('startsAt')
+      .execute(),
+  ]);
+  return {
+    date,
+    timeZone: club.timeZone,
+    slots: slotsOfDay(club, date),
+    closedSlots: closedSlotsUnder(bookings, club, date),
+    courts: courts.filter(({ id, active }) => active || bookings.some(({ courtId }) => courtId === id)),
+    bookings,
+    blocks,
+  };
+}
+
+export async function nextFreeCourts(
+  { club, now, nowIso }: ClubReading,
+  { minutes, from = nowIso, limit }: ParsedInputOf<typeof courtEndpoints.nextFree>,
+  loadDay: (date: string) => Promise<Availability>,
+) {
+  const problem = durationProblem(club, minutes);
+  if (problem) throw new Refusal(problem);
+  const firstDay = dayOf(from > nowIso ? from : nowIso, club.timeZone);
+  const days = Array.from({ length: DAYS_SEARCHED }, (_, index) => shiftDay(firstDay, index));
+
+  const found = new Map<string, FreeCourt>();
+  for (const date of days.filter((day) => day <= lastBookableDay(club, now))) {
+    for (const gap of freeGaps(await loadDay(date), minutes, now)) {
+      if (gap.start >= from && !found.has(gap.start)) found.set(gap.start, gap);
+    }
+    if (found.size >= limit) break;
+  }
+  return { items: [...found.values()].slice(0, limit), nextCursor: null };
+}

@@ -1,0 +1,62 @@
+import type { ClubChange, ClubReading } from '../../platform/context';
+import { announce } from '../../platform/transactions';
+import { notify } from '../notifications';
+import { withdrawEntry } from './places';
+import { liveEntries, liveEntriesOf } from './reading';
+
+/** The club's live entries in events that are still to be played. */
+export const comingEntries = (change: ClubReading) =>
+  liveEntries(change)
+    .innerJoin('events', 'events.id', 'registrations.eventId')
+    .where('events.clubId', '=', change.club.id)
+    .where('events.status', '<>', 'cancelled')
+    .where('events.startsAt', '>', change.nowIso)
+    .select([
+      'registrations.id',
+      'registrations.teamId',
+      'registrations.eventId',
+      'events.startsAt as start',
+    ]);
+
+export const comingEntriesOf = (change: ClubReading, userId: string) =>
+  comingEntries(change).where(
+    'registrations.id',
+    'in',
+    liveEntriesOf(change, userId).select('registrations.id'),
+  );
+
+/** The team's longest-standing member who is not in the event yet. */
+function findSubstitute(change: ClubChange, teamId: string, eventId: string) {
+  const entered = liveEntries(change)
+    .innerJoin('registrationPlayers', 'registrationId', 'registrations.id')
+    .select('userId')
+    .where('eventId', '=', eventId);
+  return change.db
+    .selectFrom('teamMembers')
+    .select('userId')
+    .where('teamId', '=', teamId)
+    .where('status', '=', 'accepted')
+    .where('userId', 'not in', entered)
+    .orderBy('seq')
+    .executeTakeFirst();
+}
+
+/** Takes someone who left a team out of its line-ups. With nobody to step in, the team is withdrawn. */
+export async function dropFromLineUps(change: ClubChange, teamId: string, userId: string) {
+  for (const entry of await comingEntriesOf(change, userId).where('teamId', '=', teamId).execute()) {
+    const { eventId, start } = entry;
+    const substitute = await findSubstitute(change, teamId, eventId);
+    if (substitute) {
+      await change.db
+        .updateTable('registrationPlayers')
+        .set(substitute)
+        .where('registrationId', '=', entry.id)
+        .where('userId', '=', userId)
+        .execute();
+      await notify(change, [substitute.userId], 'event.teamRegistered', { eventId, start, teamId });
+    } else {
+      await withdrawEntry(change, entry);
+    }
+  }
+  announce(change, ['events']);
+}

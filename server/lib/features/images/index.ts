@@ -1,0 +1,2 @@
+export { loadVisibleImage, removePhoto, replacePhoto, storeImage } from './images';
+export { imagesData } from './personalData';

@@ -1,0 +1,3 @@
+import type { Job } from '../../platform/services';
+
+export const invitationJobs: Job[] = [];

@@ -1,0 +1,2 @@
+export { createLink, findLink, followLink, listLinks, revokeLink } from './links';
+export { inviteLinksData } from './personalData';

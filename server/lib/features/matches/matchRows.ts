@@ -1,0 +1,115 @@
+import { sql } from 'kysely';
+
+import { type MatchActor, movesFor } from '@/lib/rules/matchMoves';
+import { lineupOf, sideOf } from '@/lib/rules/matchResult';
+import { type RatedPlayer, rateMatch } from '@/lib/rules/rating';
+import type { ParsedInputOf } from '@/types/endpoint';
+import type { Page, PageInput } from '@/types/fields';
+import type { Match, matchEndpoints, MatchStep, RatingWorking } from '@/types/matches';
+import type { Person } from '@/types/people';
+
+import type { ClubReading, MemberReading } from '../../platform/context';
+import { type Order, paginate } from '../../platform/paging';
+import { personOf } from '../../platform/people';
+import { notFound } from '../../platform/refusal';
+
+/** The user ids of a row of `matches`, by seat. */
+export const playerIdsOfMatch = sql<string[]>`(
+  select array_agg(user_id order by seat) from match_players where match_id = matches.id)`;
+
+const seatsOfMatch = sql<(RatedPlayer & { person: Person })[]>`(
+  select json_agg(json_build_object(
+    'userId', seated.user_id, 'person', ${personOf('seated.userId')},
+    'rating', rating, 'ratedMatches', rated_matches) order by seat)
+  from match_players as seated join memberships using (club_id, user_id)
+  where seated.match_id = matches.id)`;
+
+const appliedToMatch = sql<RatingWorking[] | null>`(
+  select json_agg(json_build_object(
+    'userId', user_id, 'ratingBefore', rating_before, 'expected', expected, 'k', k, 'change', change) order by seat)
+  from rating_changes where match_id = matches.id)`;
+
+const stepsOfMatch = sql<MatchStep[] | null>`(
+  select json_agg(json_build_object(
+    'move', move, 'actor', ${personOf('step.actorId')}, 'reason', reason, 'createdAt', step.created_at) order by seq)
+  from match_steps as step where step.match_id = matches.id)`;
+
+const selectMatches = ({ db, club }: ClubReading) =>
+  db
+    .selectFrom('matches')
+    .selectAll('matches')
+    .select([seatsOfMatch.as('seats'), appliedToMatch.as('applied'), stepsOfMatch.as('steps')])
+    .where('matches.clubId', '=', club.id);
+
+type MatchRow = Awaited<ReturnType<ReturnType<typeof selectMatches>['executeTakeFirstOrThrow']>>;
+
+function present({ seats, applied, steps, ...row }: MatchRow, viewer: MatchActor): Match {
+  const match = { ...row, ...lineupOf(seats.map((seat) => seat.userId)) };
+  const isUndecided = match.status === 'pending' || match.status === 'disputed';
+  const seesReasons = sideOf(match, viewer.userId) !== null || viewer.adminIds.includes(viewer.userId);
+  return {
+    ...match,
+    players: seats.map((seat) => seat.person),
+    ratingDeltas: Object.fromEntries((applied ?? []).map(({ userId, change }) => [userId, change])),
+    workings: isUndecided ? rateMatch(seats, match.winner) : (applied ?? []),
+    steps: (steps ?? []).map((step) => ({
+      ...step,
+      reason: seesReasons ? step.reason : null,
+      createdAt: new Date(step.createdAt).toISOString(),
+    })),
+    moves: movesFor(match, viewer),
+  };
+}
+
+export async function adminIdsOf({ db, club }: ClubReading) {
+  const admins = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('clubId', '=', club.id)
+    .where('role', '=', 'admin')
+    .execute();
+  return admins.map((admin) => admin.userId);
+}
+
+export const actorOf = async (reading: MemberReading): Promise<MatchActor> => ({
+  userId: reading.userId,
+  adminIds: reading.role === 'admin' ? await adminIdsOf(reading) : [],
+});
+
+export async function getMatch(reading: MemberReading, { matchId }: { matchId: string }) {
+  const row = await selectMatches(reading)
+    .where('matches.id', '=', matchId)
+    .executeTakeFirstOrThrow(notFound);
+  return present(row, await actorOf(reading));
+}
+
+async function presentPage(reading: MemberReading, page: Page<MatchRow>) {
+  const viewer = await actorOf(reading);
+  return { ...page, items: page.items.map((row) => present(row, viewer)) };
+}
+
+const NEWEST_FIRST: Order = { by: ['matches.playedAt', 'matches.seq'], direction: 'desc' };
+const PLAYERS_NEWEST_FIRST: Order = { by: ['own.playedAt', 'own.matchSeq'], direction: 'desc' };
+
+export async function listMatches(
+  reading: MemberReading,
+  { userId, status, ...page }: ParsedInputOf<typeof matchEndpoints.list>,
+) {
+  const all = selectMatches(reading);
+  const matches = status ? all.where('matches.status', '=', status) : all;
+  if (!userId) return presentPage(reading, await paginate(matches, page, NEWEST_FIRST));
+  const played = matches
+    .innerJoin('matchPlayers as own', 'own.matchId', 'matches.id')
+    .where('own.userId', '=', userId)
+    .where('own.clubId', '=', reading.club.id);
+  return presentPage(reading, await paginate(played, page, PLAYERS_NEWEST_FIRST));
+}
+
+export async function listMatchesToConfirm(reading: MemberReading, page: PageInput) {
+  const sideOfPlayer = (userId: unknown) =>
+    sql`(select side from match_players where match_id = matches.id and user_id = ${userId})`;
+  const waiting = selectMatches(reading)
+    .where('matches.status', '=', 'pending')
+    .where(sideOfPlayer(reading.userId), '<>', sideOfPlayer(sql.ref('matches.recordedBy')));
+  return presentPage(reading, await paginate(waiting, page, NEWEST_FIRST));
+}

@@ -1,0 +1,3 @@
+export { deleteNews, editNews, listNews, postNews, readNews, removeNewsBy } from './posts';
+export { deleteSparePictures } from './sparePictures';
+export { newsData } from './personalData';

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+
+import type { PageInput } from '@/types/fields';
+
+import type { Moment, SignedIn } from '../../platform/context';
+import type { Db } from '../../platform/database/tables';
+import { paginate } from '../../platform/paging';
+import { namesOf } from '../references';
+import type { InboxKey } from './notify';
+
+const selectNotifications = (db: Db) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('clubs', 'clubs.id', 'notifications.clubId')
+    .select(['notifications.id', 'userId', 'clubId', 'timeZone', 'type', 'params', 'readAt'])
+    .select(['notifications.createdAt', namesOf('notifications').as('names')]);
+
+export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[]) {
+  if (keys.length === 0) return [];
+  const wanted = sql`(select * from unnest(${keys.map(({ id }) => id)}::uuid[], ${keys.map(({ userId }) => userId)}::uuid[]))`;
+  return selectNotifications(db)
+    .where(sql<boolean>`(notifications.id, user_id) in ${wanted}`)
+    .orderBy('seq')
+    .execute();
+}
+
+export const listInbox = ({ db, userId }: Moment & SignedIn, page: PageInput) =>
+  paginate(selectNotifications(db).where('userId', '=', userId), page, {
+    by: ['notifications.createdAt', 'seq'],
+    direction: 'desc',
+  });
+
+export const countUnread = ({ db, userId }: Moment & SignedIn) =>
+  db
+    .selectFrom('notifications')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+
+export async function markRead({ db, userId, nowIso }: Moment & SignedIn, { ids }: { ids?: string[] }) {
+  const unread = db
+    .updateTable('notifications')
+    .set({ readAt: nowIso })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null);
+  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+  return {};
+}

@@ -1,0 +1,3 @@
+export { countUnread, listInbox, markRead, notificationsAt } from './inbox';
+export { type InboxKey, notify, notifyEach } from './notify';
+export { notificationsData } from './personalData';

@@ -1,0 +1,4 @@
+export { readLadder } from './ladder';
+export { addToLedger } from './ledger';
+export { readProgress } from './progress';
+export { finishReplay, isReplaying, previewVoid, removeFromLedger } from './voiding';

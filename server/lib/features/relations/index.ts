@@ -1,0 +1,11 @@
+export { fellowPlayersOf } from './fellowPlayers';
+export {
+  blockedBetween,
+  blockedIds,
+  blockedWith,
+  connectedIds,
+  connectionsOf,
+  invitableBy,
+  involves,
+  isBetween,
+} from './relations';

@@ -1,0 +1,2 @@
+export { rosterData } from './personalData';
+export { rosterJobs } from './jobs';

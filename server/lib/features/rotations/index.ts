@@ -1,0 +1,1 @@
+export { rotationsData } from './personalData';

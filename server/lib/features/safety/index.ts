@@ -1,0 +1,2 @@
+export { closeReport, listReports, reportMember, reportsFor } from './reports';
+export { safetyData } from './personalData';

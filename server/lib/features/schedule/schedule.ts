@@ -1,0 +1,103 @@
+import { sql } from 'kysely';
+
+import { dayRange } from '@/lib/rules/clubTime';
+import type { ParsedInputOf } from '@/types/endpoint';
+import type { Person } from '@/types/people';
+import type { scheduleEndpoints, ScheduleEntry } from '@/types/schedule';
+
+import type { MemberReading } from '../../platform/context';
+import { paginate } from '../../platform/paging';
+import { personOf } from '../../platform/people';
+import { bookingsById, earliestStartFor } from '../booking';
+import { registeredEvents } from '../events';
+
+type Key = Pick<ScheduleEntry, 'kind' | 'id' | 'start' | 'end'>;
+
+const bookingKeys = ({ club, userId }: MemberReading) => sql`
+  select 'booking'::text as kind, id, starts_at as start, ends_at as "end" from reservations
+  where owner_id = ${userId} and club_id = ${club.id} and status = 'confirmed'
+  union all
+  select 'booking'::text, id, starts_at, ends_at from booking_players join reservations on id = booking_id
+  where user_id = ${userId} and club_id = ${club.id} and status = 'confirmed'`;
+
+const IS_MATCH_WITHOUT_COURT = sql<boolean>`kind = 'match' and status = 'accepted' and booking_id is null`;
+
+/** One member's invitations for one time make one match. */
+const invitationKeys = ({ club, userId }: MemberReading) => sql`
+  select 'invitation', (array_agg(id order by seq))[1], starts_at, starts_at from invitations
+  where club_id = ${club.id} and (from_id = ${userId} or to_id = ${userId}) and ${IS_MATCH_WITHOUT_COURT}
+  group by from_id, starts_at`;
+
+const registrationKeys = (reading: MemberReading) =>
+  sql`select 'registration', id, start, "end" from ${registeredEvents(reading)} as registered`;
+
+const matchesWithoutCourt = ({ db, userId }: MemberReading, ids: string[]) =>
+  db
+    .selectFrom('invitations as mine')
+    .select([
+      'id',
+      sql<'singles' | 'doubles'>`format`.as('format'),
+      sql<Person[]>`(select json_agg(${personOf('side.userId')}) from (
+        select mine.from_id as user_id
+        union
+        select to_id from invitations
+        where club_id = mine.club_id and from_id = mine.from_id and starts_at = mine.starts_at
+          and ${IS_MATCH_WITHOUT_COURT}
+      ) as side where side.user_id <> ${userId})`.as('players'),
+    ])
+    .where('id', 'in', ids);
+
+/** Fills in a page of keys, with one query for each kind on it. */
+async function entriesOf(reading: MemberReading, keys: Key[]) {
+  async function load<Row extends { id: string }>(
+    kind: Key['kind'],
+    query: (ids: string[]) => { execute(): Promise<Row[]> },
+  ) {
+    const ids = keys.filter((key) => key.kind === kind).map(({ id }) => id);
+    return new Map((ids.length > 0 ? await query(ids).execute() : []).map((row) => [row.id, row]));
+  }
+  const [bookings, matches, events] = await Promise.all([
+    load('booking', (ids) => bookingsById(reading, ids)),
+    load('invitation', (ids) => matchesWithoutCourt(reading, ids)),
+    load('registration', (ids) => registeredEvents(reading).where('events.id', 'in', ids)),
+  ]);
+  return keys.flatMap((key): ScheduleEntry[] => {
+    const [booking, match, event] = [bookings.get(key.id), matches.get(key.id), events.get(key.id)];
+    if (booking) return [{ ...key, kind: 'booking', booking }];
+    if (match) return [{ ...key, ...match, kind: 'invitation' }];
+    return event ? [{ ...key, kind: 'registration', event }] : [];
+  });
+}
+
+export async function readSchedule(
+  reading: MemberReading,
+  {
+    from,
+    to,
+    when = from || to ? undefined : 'upcoming',
+    bookingsOnly,
+    ...page
+  }: ParsedInputOf<typeof scheduleEndpoints.list>,
+) {
+  const { db, club, nowIso } = reading;
+  const sources = bookingsOnly ? [bookingKeys] : [bookingKeys, invitationKeys, registrationKeys];
+  const union = sql.join(
+    sources.map((keysOf) => keysOf(reading)),
+    sql` union all `,
+  );
+  let keys = db.selectFrom(sql<Key>`(${union})`.as('entry')).selectAll();
+  // Events may be longer than bookings. Without this bound, ten years of those would be read.
+  if (when === 'upcoming')
+    keys = keys.where(sql<boolean>`(kind <> 'booking' or start > ${earliestStartFor(nowIso)})`);
+  if (when) keys = keys.where('end', when === 'upcoming' ? '>' : '<=', nowIso);
+  if (to) keys = keys.where('start', '<', dayRange(to, club.timeZone).end);
+  if (from) {
+    const { start } = dayRange(from, club.timeZone);
+    keys = keys.where(({ eb, or }) => or([eb('end', '>', start), eb('start', '=', start)]));
+  }
+  const { items, nextCursor } = await paginate(keys, page, {
+    by: ['entry.start', 'entry.id'],
+    direction: when === 'past' ? 'desc' : 'asc',
+  });
+  return { items: await entriesOf(reading, items), nextCursor };
+}

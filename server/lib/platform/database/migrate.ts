@@ -1,0 +1,31 @@
+import { Migrator, type Migration } from 'kysely';
+
+import { migrations } from '../../../migrations';
+import { OperatorError } from '../operatorError';
+import type { Db } from './tables';
+
+function migratorOf(db: Db): Migrator {
+  const steps = Object.entries(migrations).map(([name, schema]): [string, Migration] => [
+    name,
+    { up: async (transaction) => void (await schema.execute(transaction)) },
+  ]);
+  return new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
+}
+
+/** The name of the last migration that has run, if any has. */
+export async function lastMigration(db: Db): Promise<string | undefined> {
+  const known = await migratorOf(db).getMigrations();
+  return known.filter(({ executedAt }) => executedAt).at(-1)?.name;
+}
+
+/** Kysely's migrator holds a database lock, so servers that start together migrate once. */
+export async function migrate(db: Db, upTo?: string): Promise<void> {
+  const migrator = migratorOf(db);
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new OperatorError(
+      'The database was upgraded by a newer release. Run that release, or restore a backup.',
+    );
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { Access } from '@/types/endpoint';
+
+import type { ClubChange, MemberChange, SignedIn } from '../context';
+import type { Db } from '../database/tables';
+import { Refusal, refusal } from '../refusal';
+import type { Services } from '../services';
+import { transactLocked, withinClub } from '../transactions';
+import { roleFor } from './clubAccess';
+import { type Attempt, onceByKey, type Outcome } from './idempotency';
+
+/** A member's request to change their club. */
+export interface ClubWrite<Input> {
+  clubId: string;
+  signedIn: SignedIn;
+  input: Input;
+  attempt?: Attempt;
+}
+
+/** A write that has been let in, with its member's view of the transaction. */
+export interface Admitted<Input> {
+  change: MemberChange;
+  input: Input;
+}
+
+/** Looks again under the locks, since a removal or new settings may have committed during the wait. */
+function findClubAndCallers(db: Db, clubId: string, sessionIds: string[]) {
+  const callers = db
+    .selectFrom('sessions')
+    .innerJoin('memberships', 'memberships.userId', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'role', 'status'])
+    .where(sql<boolean>`sessions.id = any(${sessionIds}::uuid[])`)
+    .where('clubId', '=', clubId);
+  return db
+    .selectFrom('clubs')
+    .selectAll()
+    .select(jsonArrayFrom(callers).as('callers'))
+    .where('id', '=', clubId)
+    .executeTakeFirstOrThrow(() => refusal('not_a_member'));
+}
+
+/**
+ * Runs different members' writes to one club in one transaction, under their locks and the club's.
+ * `handle` gives an outcome for each, in order. If it throws, all of them are rolled back.
+ */
+export function commitWrites<Input>(
+  services: Services,
+  { clubId, access }: { clubId: string; access: Access },
+  writes: ClubWrite<Input>[],
+  handle: (admitted: Admitted<Input>[], change: ClubChange) => Promise<Outcome[]>,
+) {
+  const locks = { userIds: writes.map(({ signedIn }) => signedIn.userId), clubIds: [clubId] };
+  const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
+  const lookAgain = (db: Db) => findClubAndCallers(db, clubId, sessionIds);
+
+  return transactLocked(services, locks, lookAgain, async (locked, { callers, ...club }) => {
+    const change = withinClub(locked, club);
+    const checked = writes.map(({ signedIn, input, attempt }) => {
+      const role = roleFor(
+        access,
+        callers.find(({ sessionId }) => sessionId === signedIn.sessionId),
+      );
+      return role instanceof Refusal ? role : { change: { ...change, ...signedIn, role }, input, attempt };
+    });
+    const admitted = checked.flatMap((write) => (write instanceof Refusal ? [] : write));
+    const outcomes = await onceByKey(change, admitted, (fresh) => handle(fresh, change));
+    return checked.map((write) => (write instanceof Refusal ? write : outcomes.get(write)));
+  });
+}

@@ -1,0 +1,24 @@
+import { type Expression, sql } from 'kysely';
+
+import { foldForSearch } from '@/lib/rules/search';
+import type { Person } from '@/types/people';
+
+const IMAGE_PATH = sql.lit('/api/images/');
+
+/** The address of the image whose id is in `column`; null when that is null. */
+export const imageUrlOf = (column: string) => sql<string | null>`${IMAGE_PATH} || ${sql.ref(column)}`;
+
+/** The Person in a row of `users` that the query already joins under this name. */
+export const personIn = (users: string) => sql<Person>`json_build_object(
+  'id', ${sql.ref(`${users}.id`)},
+  'displayName', ${sql.ref(`${users}.displayName`)},
+  'photoUrl', ${imageUrlOf(`${users}.photoId`)})`;
+
+/** The Person whose user id is in a column, named with its table, or in an expression that may be null. */
+export const personOf = <Found extends Person | null = Person>(userId: string | Expression<unknown>) =>
+  sql<Found>`(select ${personIn('person')} from users as person
+    where person.id = ${typeof userId === 'string' ? sql.ref(userId) : userId})`;
+
+/** True when a `search_name` column holds what was typed, whatever its case and accents. */
+export const nameContains = (searchColumn: string, typed: string) =>
+  sql<boolean>`strpos(${sql.ref(searchColumn)}, ${foldForSearch(typed)}) > 0`;

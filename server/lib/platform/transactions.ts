@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+
+import type { Club } from '@/types/clubs';
+import type { Topic } from '@/types/topics';
+
+import { findClub } from './access/clubRows';
+import { type Change, type ClubChange, momentOf, type SignedIn, type UserChange } from './context';
+import { sendWithNext } from './database/statements';
+import type { Db } from './database/tables';
+import { sendSignals, type Signal } from './live/signals';
+import { refusal } from './refusal';
+import type { Services } from './services';
+
+/**
+ * Locks held until commit. Every change takes them in one order, users' by id and then clubs' by id,
+ * so changes cannot deadlock. A club's lock makes a change the only one in its club.
+ */
+export interface Locks {
+  userIds?: readonly string[];
+  clubIds?: readonly string[];
+}
+
+/** The locks are held by the time that the next statement runs. */
+export async function takeLocks(db: Db, { userIds = [], clubIds = [] }: Locks) {
+  const ids = [...[...userIds].sort(), ...[...clubIds].sort()];
+  await sendWithNext(
+    db,
+    sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`,
+  );
+}
+
+/**
+ * Runs `work` in one transaction. `lookAgain` is the query that sees what committed during the wait for the locks.
+ * The clock is read once it has answered, and so under the locks, which makes instants follow commit order.
+ */
+export function transactLocked<Found, Result>(
+  { database, clock }: Services,
+  locks: Locks,
+  lookAgain: (db: Db) => Promise<Found>,
+  work: (change: Change, found: Found) => Promise<Result>,
+) {
+  return database.db.transaction().execute(async (db) => {
+    await takeLocks(db, locks);
+    const found = await lookAgain(db);
+    const signals: Signal[] = [];
+    const result = await work({ ...momentOf(db, clock()), signal: (signal) => signals.push(signal) }, found);
+    await sendSignals(db, signals);
+    return result;
+  });
+}
+
+/** The same for a change that has nothing to check first. */
+export const transact = <Result>(
+  services: Services,
+  locks: Locks,
+  work: (change: Change) => Promise<Result>,
+) => transactLocked(services, locks, (db) => sql`select`.execute(db), work);
+
+/** Narrows a change to a club whose lock it holds. */
+export const withinClub = <Outer extends Change>(change: Outer, club: Club): Outer & ClubChange => ({
+  ...change,
+  club,
+  publish: (event, toUserIds) => change.signal({ kind: 'event', clubId: club.id, event, toUserIds }),
+});
+
+/** A change that no member asked for, such as timed work. It is skipped if the club has closed. */
+export function changeClub<Result>(
+  services: Services,
+  clubId: string,
+  work: (change: ClubChange) => Promise<Result>,
+) {
+  return transactLocked(
+    services,
+    { clubIds: [clubId] },
+    (db) => findClub(db, clubId),
+    async (change, club) => club && work(withinClub(change, club)),
+  );
+}
+
+/** Tells phones, and every server's caches, that what they hold on these topics is stale. */
+export const announce = (change: ClubChange, topics: Topic[], toUserIds?: readonly string[]) =>
+  change.publish({ type: 'data.changed', topics }, toUserIds);
+
+/** Makes every server look again at a user's sign-ins and memberships, and close sockets that lost theirs. */
+export const reviewAccess = (change: Change, userId: string) => change.signal({ kind: 'access', userId });
+
+/** A change by a signed-in user, under their lock. */
+export function changeUser<Result>(
+  services: Services,
+  { userId, sessionId }: SignedIn,
+  work: (change: UserChange) => Promise<Result>,
+) {
+  // A sign-out or deletion may have committed while this change waited for the lock.
+  const requireSession = (db: Db) =>
+    db
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .executeTakeFirstOrThrow(() => refusal('signed_out'));
+  return transactLocked(services, { userIds: [userId] }, requireSession, (change) =>
+    work({ ...change, userId, sessionId }),
+  );
+}
+
+/** Takes a club's lock in a change that holds no other club's yet. */
+export async function lockClub<Outer extends Change>(change: Outer, clubId: string) {
+  await takeLocks(change.db, { clubIds: [clubId] });
+  const club = await findClub(change.db, clubId);
+  if (!club) throw refusal('not_found');
+  return withinClub(change, club);
+}

@@ -1,0 +1,47 @@
+import { accountsData } from '../../features/accounts';
+import { auditData } from '../../features/audit';
+import { bookingData } from '../../features/booking';
+import { calendarData } from '../../features/calendar';
+import { connectionsData } from '../../features/connections';
+import { courtsData } from '../../features/courts';
+import { deliveryData } from '../../features/delivery';
+import { eventsData } from '../../features/events';
+import { imagesData } from '../../features/images';
+import { invitationsData } from '../../features/invitations';
+import { inviteLinksData } from '../../features/inviteLinks';
+import { matchesData } from '../../features/matches';
+import { membersData } from '../../features/members';
+import { newsData } from '../../features/news';
+import { notificationsData } from '../../features/notifications';
+import { rosterData } from '../../features/roster';
+import { rotationsData } from '../../features/rotations';
+import { safetyData } from '../../features/safety';
+import { teamsData } from '../../features/teams';
+import type { Fate } from '../../platform/personalData';
+
+export const allPersonalData = [
+  accountsData,
+  imagesData,
+  notificationsData,
+  deliveryData,
+  membersData,
+  auditData,
+  bookingData,
+  courtsData,
+  matchesData,
+  rotationsData,
+  connectionsData,
+  invitationsData,
+  inviteLinksData,
+  safetyData,
+  teamsData,
+  eventsData,
+  newsData,
+  calendarData,
+  rosterData,
+];
+
+/** What account deletion does with every column that refers to a user. */
+export const fates: Record<string, Fate> = Object.fromEntries(
+  allPersonalData.flatMap((data) => Object.entries(data.fates)),
+);

@@ -1,0 +1,49 @@
+import type { PageInput } from '@/types/fields';
+
+import { cutTie, requireOtherMember } from '../features/connections';
+import { withdrawOpenInvitations } from '../features/invitations';
+import { BY_NAME } from '../features/members';
+import { isBetween } from '../features/relations';
+import { withdrawTeamInvitesBetween } from '../features/teams';
+import type { MemberChange, MemberReading } from '../platform/context';
+import { paginate } from '../platform/paging';
+import { personIn } from '../platform/people';
+import { announce } from '../platform/transactions';
+
+type Target = { userId: string };
+
+export const listBlocked = ({ db, club, userId }: MemberReading, page: PageInput) =>
+  paginate(
+    db
+      .selectFrom('memberBlocks')
+      .innerJoin('users', 'users.id', 'memberBlocks.toId')
+      .select(personIn('users').as('user'))
+      .where((where) => where.and({ clubId: club.id, fromId: userId })),
+    page,
+    { by: BY_NAME, direction: 'asc' },
+  );
+
+export async function blockMember(change: MemberChange, { userId: otherId }: Target) {
+  const { db, club, userId, nowIso } = change;
+  await requireOtherMember(change, otherId);
+  await db
+    .insertInto('memberBlocks')
+    .values({ clubId: club.id, fromId: userId, toId: otherId, createdAt: nowIso })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await cutTie(change, otherId);
+  await withdrawOpenInvitations(change, isBetween(userId, otherId), userId);
+  await withdrawTeamInvitesBetween(change, userId, otherId);
+  announce(change, ['connections'], [userId, otherId]);
+  return {};
+}
+
+export async function unblockMember(change: MemberChange, { userId: otherId }: Target) {
+  const { db, club, userId } = change;
+  await db
+    .deleteFrom('memberBlocks')
+    .where((where) => where.and({ clubId: club.id, fromId: userId, toId: otherId }))
+    .execute();
+  announce(change, ['connections'], [userId]);
+  return {};
+}

@@ -1,0 +1,10 @@
+export const courtErrors = {
+  court_limit: 'A club can have up to %{max} courts',
+  court_name_taken: 'Another court already has that name',
+  court_needed: 'Choose one court, or all courts',
+  no_active_court: 'The club has no court in use',
+  already_blocked: 'Some or all of that time is already blocked',
+  block_too_long: 'A block can last up to %{days} days',
+  repeat_too_long: 'A block can repeat for up to %{weeks} weeks',
+  repeat_before_start: 'The last day cannot be before the first',
+};

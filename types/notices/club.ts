@@ -1,0 +1,6 @@
+import type { NoticeKinds } from './kind';
+
+export const clubNotices = {
+  // newsId.
+  'news.published': { toggle: 'club' },
+} satisfies NoticeKinds;
