@@ -4,7 +4,7 @@ import { membershipStatusSchema, roleSchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
 import { failsWith, instantSchema } from './fields';
 import { notificationPrefsSchema } from './notifications';
-import { displayNameInput, languageSchema, levelSchema, personSchema } from './people';
+import { displayNameInput, divisionSchema, languageSchema, levelSchema, personSchema } from './people';
 
 /** bcrypt ignores whatever follows, so longer passwords are refused instead of cut. */
 const PASSWORD_MAX_BYTES = 72;
@@ -35,6 +35,7 @@ const codeInput = z
 export const userSchema = personSchema.extend({
   email: z.string(),
   level: levelSchema,
+  division: divisionSchema.nullable(),
   language: languageSchema,
   emailProven: z.boolean(),
   hasPassword: z.boolean(),
@@ -126,12 +127,13 @@ export const accountEndpoints = {
   updateMe: endpoint({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change name, level, language or preferences',
+    summary: 'Change name, level, division, language or preferences',
     access: 'user',
     input: z
       .object({
         displayName: displayNameInput,
         level: levelSchema,
+        division: divisionSchema.nullable(),
         language: languageSchema,
         invitesFromConnectionsOnly: z.boolean(),
         notificationPrefs: notificationPrefsSchema.partial(),

@@ -21,6 +21,9 @@ export const displayNameInput = line(2, 40).refine(
 export const levelSchema = z.enum(['beginner', 'intermediate', 'advanced']);
 export type Level = z.infer<typeof levelSchema>;
 
+export const divisionSchema = z.enum(['women', 'men']);
+export type Division = z.infer<typeof divisionSchema>;
+
 export const languageSchema = z.enum(['en', 'es', 'it']);
 export type Language = z.infer<typeof languageSchema>;
 

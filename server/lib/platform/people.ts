@@ -1,6 +1,6 @@
 import { type Expression, sql } from 'kysely';
 
-import { foldForSearch } from '@/lib/rules/search';
+import { searchWords } from '@/lib/rules/search';
 import type { Person } from '@/types/people';
 
 const IMAGE_PATH = sql.lit('/api/images/');
@@ -19,6 +19,8 @@ export const personOf = <Found extends Person | null = Person>(userId: string | 
   sql<Found>`(select ${personIn('person')} from users as person
     where person.id = ${typeof userId === 'string' ? sql.ref(userId) : userId})`;
 
-/** True when a `search_name` column holds what was typed, whatever its case and accents. */
-export const nameContains = (searchColumn: string, typed: string) =>
-  sql<boolean>`strpos(${sql.ref(searchColumn)}, ${foldForSearch(typed)}) > 0`;
+/** True when a `search_name` column holds each typed word, in any order. */
+export function nameContains(searchColumn: string, typed: string) {
+  const patterns = searchWords(typed).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql<boolean>`${sql.ref(searchColumn)} like all(${patterns}::text[])`;
+}

@@ -1,7 +1,7 @@
 import type { ColumnType, Generated } from 'kysely';
 
 import type { NotificationPrefs } from '@/types/notifications';
-import type { Language, Level } from '@/types/people';
+import type { Division, Language, Level } from '@/types/people';
 
 import type { Instant } from '../../platform/database/columns';
 
@@ -17,6 +17,7 @@ declare module '../../platform/database/tables' {
       searchName: string;
       photoId: string | null;
       level: Generated<Level>;
+      division: Division | null;
       language: Generated<Language>;
       invitesFromConnectionsOnly: Generated<boolean>;
       mutedNotifications: ColumnType<

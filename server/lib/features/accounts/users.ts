@@ -21,7 +21,7 @@ export const findByEmail = (db: Db, email: string) =>
 export async function loadUser(db: Db, userId: string): Promise<User> {
   const { email, mutedNotifications, ...user } = await db
     .selectFrom('users')
-    .select(['id', 'email', 'displayName', 'level', 'language', 'createdAt'])
+    .select(['id', 'email', 'displayName', 'level', 'division', 'language', 'createdAt'])
     .select(['invitesFromConnectionsOnly', 'mutedNotifications', imageUrlOf('photoId').as('photoUrl')])
     .select(sql<boolean>`email_proven_at is not null`.as('emailProven'))
     .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
@@ -94,7 +94,7 @@ export async function updateUser(
 ) {
   const { db, userId } = change;
   const before = await loadUser(db, userId);
-  const { displayName = before.displayName, level = before.level } = fields;
+  const { displayName = before.displayName, level = before.level, division = before.division } = fields;
   const prefs = { ...before.notificationPrefs, ...notificationPrefs };
   await db
     .updateTable('users')
@@ -105,7 +105,8 @@ export async function updateUser(
     })
     .where('id', '=', userId)
     .execute();
-  if (displayName !== before.displayName || level !== before.level) await announceProfile(change, userId);
+  if (displayName !== before.displayName || level !== before.level || division !== before.division)
+    await announceProfile(change, userId);
   reviewAccess(change, userId);
   return loadUser(db, userId);
 }

@@ -1,2 +1,2 @@
-export { audit, auditEach, listAudit } from './audit';
+export { audit, auditEach, auditEdit, listAudit } from './audit';
 export { auditData } from './personalData';

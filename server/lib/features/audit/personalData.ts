@@ -4,7 +4,7 @@ import { personalData } from '../../platform/personalData';
 
 export const auditData = personalData({
   sections: (me) => ({
-    adminActions: sql`select club_id, action, reason, created_at from audit_entries
+    adminActions: sql`select club_id, action, reason, changes, created_at from audit_entries
     where actor_id = ${me} order by seq`,
   }),
   fates: {

@@ -1,6 +1,6 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 
-import type { AuditAction } from '@/types/audit';
+import type { AuditAction, FieldChange } from '@/types/audit';
 import type { References } from '@/types/references';
 
 import type { Instant, Json } from '../../platform/database/columns';
@@ -15,6 +15,7 @@ declare module '../../platform/database/tables' {
       action: AuditAction;
       params: Json<References>;
       reason: string | null;
+      changes: ColumnType<FieldChange[] | null, string | undefined, string | null>;
       createdAt: Instant;
     };
   }

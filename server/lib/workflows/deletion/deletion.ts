@@ -53,7 +53,7 @@ async function erase({ db, userId, nowIso }: UserChange, email: string) {
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();
   await db.deleteFrom('idempotentReplies').where('reply', 'like', `%${userId}%`).execute();
   await sql`update users set
-      email = null, email_proven_at = null, password_hash = null, photo_id = null,
+      email = null, email_proven_at = null, password_hash = null, photo_id = null, division = null,
       display_name = ${FORMER_MEMBER}, search_name = '', level = default, language = default,
       invites_from_connections_only = default, muted_notifications = default, deletion_requested_at = ${nowIso}
     where id = ${userId}`.execute(db);
