@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   scheme: 'beachvolleyballclub',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'dark',
+  userInterfaceStyle: 'automatic',
   backgroundColor: PAGE_COLOR,
   icon: './assets/images/icon.png',
   locales: Object.fromEntries(Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }])),

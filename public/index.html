@@ -30,6 +30,29 @@
       .pressable:active {
         opacity: 0.7;
       }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-enter] {
+          animation: enter 200ms cubic-bezier(0.33, 1, 0.68, 1);
+        }
+      }
+      [data-enter='rise'] {
+        --from: translateY(24px);
+      }
+      [data-enter='drop'] {
+        --from: translateY(-24px);
+      }
+      [data-enter='grow'] {
+        --from: scale(0.92);
+      }
+      [data-enter='fade'] {
+        --from: none;
+      }
+      @keyframes enter {
+        from {
+          opacity: 0;
+          transform: var(--from);
+        }
+      }
       textarea {
         field-sizing: content;
       }

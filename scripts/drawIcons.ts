@@ -1,7 +1,7 @@
 // Draws the app's icons into assets/images and public. Run it with: npx tsx scripts/drawIcons.ts
 import sharp from 'sharp';
 
-import { accentPairs, colors } from '@/lib/theme/colors';
+import { accentPairs, palettes } from '@/lib/theme/colors';
 
 // One third of a volleyball: three curved strips, from the middle of the ball outwards.
 const STRIPS = [
@@ -10,7 +10,7 @@ const STRIPS = [
   'M82 59C71 44 72 24 84 6L100 0L100 77C95 70 89 64 82 59Z',
 ];
 
-const { accent, partner } = accentPairs.sand;
+const { accent, partner } = accentPairs.dark.sand;
 
 const panels = [0, 120, 240].flatMap((degrees) =>
   STRIPS.map(
@@ -25,7 +25,7 @@ function picture(pixels: number, margin: number) {
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${box}">
       <clipPath id="ball"><circle cx="50" cy="50" r="48"/></clipPath>
-      <g clip-path="url(#ball)" stroke="${colors.page}" stroke-width="3">${panels.join('')}</g>
+      <g clip-path="url(#ball)" stroke="${palettes.dark.page}" stroke-width="3">${panels.join('')}</g>
     </svg>`),
   );
 }
@@ -42,14 +42,14 @@ function silhouette(pixels: number) {
 }
 
 const pictures = {
-  'assets/images/icon': picture(1024, 18).flatten({ background: colors.page }),
+  'assets/images/icon': picture(1024, 18).flatten({ background: palettes.dark.page }),
   // Android masks all but the middle two thirds.
   'assets/images/adaptive-icon': picture(1024, 46),
   'assets/images/splash-icon': picture(512, 22),
   'assets/images/notification-icon': silhouette(96),
   'assets/images/logo': picture(216, 0),
   'assets/images/favicon': picture(96, 0),
-  'public/app-icon': picture(512, 18).flatten({ background: colors.page }),
+  'public/app-icon': picture(512, 18).flatten({ background: palettes.dark.page }),
 };
 
 for (const [name, image] of Object.entries(pictures)) {

@@ -3,12 +3,13 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { AccentName } from '@/lib/theme/colors';
+import type { AccentName, Scheme } from '@/lib/theme/colors';
 import { type Language, languageSchema } from '@/types/people';
 
 interface Preferences {
   language: Language;
   accent: AccentName;
+  theme: Scheme | 'system';
 }
 
 const phoneLanguage = () =>
@@ -18,7 +19,7 @@ const phoneLanguage = () =>
 
 /** Choices that belong to this phone and outlast a sign-out. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: phoneLanguage(), accent: 'sand' }), {
+  persist((): Preferences => ({ language: phoneLanguage(), accent: 'sand', theme: 'dark' }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { useText } from '@/lib/i18n';
-import { colors, COLUMN_WIDTH, fonts, useAccent } from '@/lib/theme';
+import { COLUMN_WIDTH, fonts, useTones } from '@/lib/theme';
 
 const BAR_HEIGHT = 58;
 
@@ -21,7 +21,7 @@ const TABS = [
 
 export default function TabLayout() {
   const { t } = useText();
-  const { accent } = useAccent();
+  const { accent, muted } = useTones();
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const navigation = useNavigation();
@@ -38,7 +38,7 @@ export default function TabLayout() {
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: accent,
-        tabBarInactiveTintColor: colors.muted,
+        tabBarInactiveTintColor: muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,

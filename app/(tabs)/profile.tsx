@@ -40,7 +40,9 @@ export default function ProfileScreen() {
       <Row gap="lg">
         <ProfilePhoto />
         <Fill gap="xs">
-          <Text variant="title">{user.displayName}</Text>
+          <Text variant="title" typed>
+            {user.displayName}
+          </Text>
           <Text variant="small" tone="secondary">
             {club.name}
           </Text>

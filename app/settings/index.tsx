@@ -4,6 +4,7 @@ import { AccountExits } from '@/components/account/AccountExits';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { AccentPicker } from '@/components/settings/AccentPicker';
 import { PreferenceToggle } from '@/components/settings/PreferenceToggle';
+import { ThemePicker } from '@/components/settings/ThemePicker';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
@@ -72,6 +73,7 @@ export default function SettingsScreen() {
           update.mutate({ language }, { onError: ({ problem }) => toastProblem(problem) })
         }
       />
+      <ThemePicker />
       <AccentPicker />
 
       <SectionHead title={t('profile.about')} />

@@ -1,15 +1,16 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { reportError } from '@/lib/device/crashReporter';
 import { useText } from '@/lib/i18n';
-import { colors, COLUMN_WIDTH, space } from '@/lib/theme';
+import { COLUMN_WIDTH, space, themedStyles } from '@/lib/theme';
 
 /** A layout's `ErrorBoundary`. It uses no provider, since the error may have come from one. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const styles = useStyles();
   const { t } = useText();
 
   useEffect(() => reportError(error), [error]);
@@ -32,7 +33,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { backgroundColor: colors.page },
   column: {
     flexGrow: 1,
@@ -43,4 +44,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
-});
+}));

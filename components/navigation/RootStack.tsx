@@ -1,19 +1,13 @@
-import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
 import { ToastHost } from '@/components/ui/Toast';
-import { colors } from '@/lib/theme';
 
 import { RouteGuard } from './RouteGuard';
+import { Themed } from './Themed';
 import { useFontsReady } from './useFontsReady';
 
 void SplashScreen.preventAutoHideAsync();
-
-const theme = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.page, card: colors.card, border: colors.border },
-};
 
 export function RootStack() {
   const isReady = useFontsReady();
@@ -24,13 +18,12 @@ export function RootStack() {
 
   if (!isReady) return null;
   return (
-    <ThemeProvider value={theme}>
-      <StatusBar style="light" />
+    <Themed>
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
       />
       <ToastHost />
-    </ThemeProvider>
+    </Themed>
   );
 }

@@ -18,7 +18,7 @@ interface Props {
 /** Stands in for a whole screen that cannot be shown yet. */
 export function WaitingScreen({ problem, onRetry, children }: Props) {
   const { t } = useText();
-  const { accent } = useAccent();
+  const { accentText } = useAccent();
   return (
     <Frame>
       <Column style={styles.centred}>
@@ -28,7 +28,7 @@ export function WaitingScreen({ problem, onRetry, children }: Props) {
             {children}
           </>
         ) : (
-          <ActivityIndicator size="large" color={accent} aria-label={t('common.loading')} />
+          <ActivityIndicator size="large" color={accentText} aria-label={t('common.loading')} />
         )}
       </Column>
     </Frame>

@@ -1,11 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { useText } from '@/lib/i18n';
-import { colors, radius } from '@/lib/theme';
+import { radius, themedStyles } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 import { imagePath } from '@/types/images';
 
@@ -21,6 +19,7 @@ interface ClubImageFieldProps {
 
 /** A form's picture. It is uploaded as soon as it is picked, so saving the form only names it. */
 export function ClubImageField({ label, value, onChange, problem }: ClubImageFieldProps) {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <Field label={label} problem={problem}>
@@ -41,6 +40,6 @@ export function ClubImageField({ label, value, onChange, problem }: ClubImageFie
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   preview: { aspectRatio: 16 / 9, borderRadius: radius.input, backgroundColor: colors.card },
-});
+}));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -11,12 +11,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRemovePhoto } from '@/lib/hooks/useImages';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { colors, radius, useAccent } from '@/lib/theme';
+import { radius, themedStyles, useAccent } from '@/lib/theme';
 
 import { ImageSources } from './ImageSources';
 
 /** The member's own avatar, which they tap to pick, take or remove their photo. */
 export function ProfilePhoto() {
+  const styles = useStyles();
   const { t } = useText();
   const { user } = useMe();
   const { accent } = useAccent();
@@ -62,7 +63,7 @@ export function ProfilePhoto() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   photo: { alignSelf: 'center' },
   badge: {
     position: 'absolute',
@@ -76,4 +77,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.page,
   },
-});
+}));

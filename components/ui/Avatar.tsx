@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { avatarPastels, colors, fonts, radius } from '@/lib/theme';
+import { avatarPastels, fonts, radius, useColors } from '@/lib/theme';
 import { isFormerMember, type Person } from '@/types/people';
 
 import { Icon } from './Icon';
@@ -24,6 +24,7 @@ interface Props {
 
 /** Decorative, like an icon: show the name beside it. */
 export function Avatar({ person, size = 32 }: Props) {
+  const colors = useColors();
   const gone = isFormerMember(person);
   const backgroundColor = gone ? colors.raised : pastelOf(person);
   return (

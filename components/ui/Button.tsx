@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { colors, edge, radius, space, TOUCH_TARGET, useAccent, useTones } from '@/lib/theme';
+import { edge, radius, space, TOUCH_TARGET, useAccent, useColors, useTones } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,6 +21,7 @@ interface Props {
 }
 
 export function Button(props: Props) {
+  const colors = useColors();
   const { label, onPress, variant = 'accent', icon, loading, disabled, compact, pill } = props;
   const { accent, partner } = useAccent();
   const tones = useTones();

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { colors, edge, radius, space, useAccent } from '@/lib/theme';
+import { colors, edge, radius, space, themedStyles, useTones } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
   title?: string;
+  /** The title is a name or a headline that someone typed. */
+  typedTitle?: boolean;
   trailing?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -22,13 +25,14 @@ interface Props {
 }
 
 export function Card(props: Props) {
+  const styles = useStyles();
   const { title, trailing, onPress, highlight, cancelled, actions, children } = props;
-  const pair = useAccent();
+  const tones = useTones();
   const content = (
     <>
       {title !== undefined && (
         <Row spread>
-          <Text variant="cardTitle" tone={cancelled ? 'muted' : highlight}>
+          <Text variant="cardTitle" typed={props.typedTitle} tone={cancelled ? 'muted' : highlight}>
             {title}
           </Text>
           {trailing ?? (onPress && <Icon name="chevron-forward" tone="muted" size={18} />)}
@@ -41,7 +45,7 @@ export function Card(props: Props) {
     <View
       style={[
         styles.card,
-        highlight && { borderColor: edge(pair[highlight]) },
+        highlight && { borderColor: edge(tones[highlight]) },
         cancelled && styles.cancelled,
         props.style,
       ]}
@@ -58,16 +62,12 @@ export function Card(props: Props) {
   );
 }
 
-export const cardSurface = {
-  backgroundColor: colors.card,
-  borderColor: colors.border,
-  borderWidth: 1,
-  borderRadius: radius.card,
-} as const;
+const darkCard = cardSurface(colors);
+export { darkCard as cardSurface };
 
-const styles = StyleSheet.create({
-  card: cardSurface,
+const useStyles = themedStyles((colors) => ({
+  card: cardSurface(colors),
   cancelled: { borderLeftWidth: 3, borderLeftColor: colors.danger },
   body: { padding: space.lg, gap: space.sm, borderRadius: radius.card },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
-});
+}));

@@ -1,6 +1,6 @@
-import { type Role, StyleSheet, View } from 'react-native';
+import { type Role, View } from 'react-native';
 
-import { colors, radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useAccent } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,13 +10,16 @@ import type { Action } from './types';
 interface Props extends Action {
   /** Makes the chip a checkbox. */
   selected?: boolean;
+  /** The label is a name that someone typed. */
+  typed?: boolean;
   icon?: IconName;
   disabled?: boolean;
   role?: Role;
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, selected, icon, disabled, role, accessibilityLabel, onPress }: Props) {
+export function Chip({ label, selected, typed, icon, disabled, role, accessibilityLabel, onPress }: Props) {
+  const styles = useStyles();
   const { accent } = useAccent();
   const tone = selected ? 'onAccent' : 'secondary';
   return (
@@ -30,7 +33,7 @@ export function Chip({ label, selected, icon, disabled, role, accessibilityLabel
     >
       <View style={[styles.pill, selected && { backgroundColor: accent, borderColor: accent }]}>
         {icon && <Icon name={icon} size={15} tone={tone} />}
-        <Text variant="overline" tone={tone} numberOfLines={1}>
+        <Text variant="overline" typed={typed} tone={tone} numberOfLines={1}>
           {label}
         </Text>
       </View>
@@ -38,7 +41,7 @@ export function Chip({ label, selected, icon, disabled, role, accessibilityLabel
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -58,4 +61,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-});
+}));

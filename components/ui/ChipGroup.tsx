@@ -29,6 +29,7 @@ export function ChipGroup<const Value>({
           key={String(option.value)}
           role="radio"
           label={option.label}
+          typed={option.typed}
           disabled={option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 
-import { cardSurface } from './Card';
 import { FormScroll } from './FormScroll';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 
 interface Props {
@@ -19,10 +18,11 @@ interface Props {
 
 /** The frame of a question in the middle of the screen. */
 export function Dialog({ title, message, buttons, onClose, children }: Props) {
+  const styles = useStyles();
   return (
     <Overlay label={title} onClose={onClose} style={styles.centre}>
       <FormScroll style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" typed role="heading">
           {title}
         </Text>
         {message ? <Text tone="secondary">{message}</Text> : null}
@@ -35,7 +35,7 @@ export function Dialog({ title, message, buttons, onClose, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   centre: {
     justifyContent: 'center',
     alignItems: 'center',
@@ -43,13 +43,13 @@ const styles = StyleSheet.create({
     paddingBottom: space.xl,
   },
   dialog: {
-    ...cardSurface,
+    ...cardSurface(colors),
     borderColor: colors.inputEdge,
-    boxShadow: '0 8px 32px #000000cc',
+    boxShadow: `0 8px 32px ${colors.shadow}`,
     flexGrow: 0,
     width: '100%',
     maxWidth: 400,
   },
   content: { padding: 20, gap: space.md },
   buttons: { marginTop: space.xs },
-});
+}));

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 
 import { Button } from './Button';
-import { cardSurface } from './Card';
 import { Icon, type IconName } from './Icon';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import type { Action } from './types';
 import { useTinted } from './useTinted';
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, action }: Props) {
+  const styles = useStyles();
   const tinted = useTinted('accent');
   return (
     <View style={styles.card}>
@@ -36,8 +37,8 @@ export function EmptyState({ icon, title, message, action }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { ...cardSurface, alignItems: 'center', gap: space.sm, padding: space.xl },
+const useStyles = themedStyles((colors) => ({
+  card: { ...cardSurface(colors), alignItems: 'center', gap: space.sm, padding: space.xl },
   disc: {
     width: 56,
     height: 56,
@@ -48,4 +49,4 @@ const styles = StyleSheet.create({
   },
   words: { alignSelf: 'stretch' },
   action: { marginTop: space.sm, maxWidth: '100%', paddingHorizontal: space.xl },
-});
+}));

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useText } from '@/lib/i18n';
-import { colors, radius } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 
 import { Text } from './Text';
@@ -39,15 +38,5 @@ export function Field({ label, hint, problem, children }: Partial<FieldProps> & 
     </View>
   );
 }
-
-export const inputSurface = {
-  minHeight: 52,
-  flexDirection: 'row',
-  alignItems: 'center',
-  backgroundColor: colors.card,
-  borderColor: colors.inputEdge,
-  borderWidth: 1,
-  borderRadius: radius.input,
-} as const;
 
 const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -12,6 +12,7 @@ interface Props extends Action {
 }
 
 export function FloatingButton({ icon = 'add', ...props }: Props) {
+  const styles = useStyles();
   return (
     <View style={styles.floating}>
       <Button {...props} icon={icon} pill style={styles.button} />
@@ -19,7 +20,7 @@ export function FloatingButton({ icon = 'add', ...props }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   floating: {
     position: 'absolute',
     right: space.xl,
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     // A pressed or disabled button is see-through, and the list would show behind its label.
     backgroundColor: colors.page,
-    boxShadow: '0 4px 14px #00000099',
+    boxShadow: `0 4px 14px ${colors.shadow}`,
   },
   button: { minHeight: 52, paddingHorizontal: 20 },
-});
+}));

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, COLUMN_WIDTH, space, useAccent } from '@/lib/theme';
+import { COLUMN_WIDTH, space, themedStyles, useAccent } from '@/lib/theme';
 
 import { FormScroll } from './FormScroll';
 import { Column, Fill } from './Layout';
@@ -41,6 +41,7 @@ export function Frame({
   onRefresh,
   children,
 }: Props) {
+  const styles = useStyles();
   const { accent } = useAccent();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -85,7 +86,7 @@ export function Frame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   wash: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '45%', pointerEvents: 'none' },
   fill: { flex: 1 },
@@ -96,4 +97,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-});
+}));

@@ -8,19 +8,21 @@ import { usePageTitle } from './usePageTitle';
 
 interface Props {
   title: string;
+  typedTitle?: boolean;
   left: ReactNode;
   right: ReactNode;
   /** The room kept on each side of the title, so that it is centred. */
   sideWidth: number;
 }
 
-export function Header({ title, left, right, sideWidth }: Props) {
+export function Header({ title, typedTitle, left, right, sideWidth }: Props) {
   usePageTitle(title);
   return (
     <View style={styles.header}>
       <View style={[styles.side, { minWidth: sideWidth }]}>{left}</View>
       <Text
         variant="cardTitle"
+        typed={typedTitle}
         role="heading"
         aria-level={1}
         center

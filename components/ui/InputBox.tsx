@@ -1,9 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, fonts, space, useAccent } from '@/lib/theme';
+import { fonts, radius, space, themedStyles, useAccent, useColors, useScheme } from '@/lib/theme';
 
-import { inputSurface } from './Field';
+import { inputSurface } from './surfaces';
 import { MAX_TEXT_SCALE } from './Text';
 
 export interface InputBoxProps extends TextInputProps {
@@ -15,16 +15,20 @@ export interface InputBoxProps extends TextInputProps {
 
 /** The framed input that text and search fields share. */
 export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, ...props }: InputBoxProps) {
-  const { accent } = useAccent();
+  const colors = useColors();
+  const styles = useStyles();
+  const { accent, accentText } = useAccent();
+  const scheme = useScheme();
   const [focused, setFocused] = useState(false);
-  const color = invalid ? colors.dangerText : focused ? accent : colors.inputEdge;
+  const color = invalid ? colors.dangerText : focused ? accentText : colors.inputEdge;
   return (
     <View style={[styles.box, { borderColor: color }, focused && { boxShadow: `0 0 0 1px ${color}` }]}>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <TextInput
         placeholderTextColor={colors.muted}
         selectionColor={accent}
-        keyboardAppearance="dark"
+        keyboardAppearance={scheme}
+        cursorColor={accentText}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
         aria-invalid={invalid}
         {...props}
@@ -43,8 +47,8 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
   );
 }
 
-const styles = StyleSheet.create({
-  box: inputSurface,
+const useStyles = themedStyles((colors) => ({
+  box: inputSurface(colors),
   leading: { paddingLeft: space.md, marginRight: -space.xs },
   input: {
     flex: 1,
@@ -52,7 +56,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: 14,
     paddingVertical: space.md,
-    borderRadius: inputSurface.borderRadius,
+    borderRadius: radius.input,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
@@ -61,4 +65,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, maxHeight: 240, textAlignVertical: 'top' },
-});
+}));

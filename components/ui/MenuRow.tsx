@@ -1,11 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { space, themedStyles } from '@/lib/theme';
 
-import { space } from '@/lib/theme';
-
-import { cardSurface } from './Card';
 import { CountBubble } from './CountBubble';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './Layout';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
@@ -19,6 +17,7 @@ interface Props extends Action {
 }
 
 export function MenuRow({ icon, label, detail, count, danger, disabled, onPress }: Props) {
+  const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
       <Icon name={icon} size={22} tone={danger ? 'danger' : 'accent'} />
@@ -38,9 +37,9 @@ export function MenuRow({ icon, label, detail, count, danger, disabled, onPress 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
-    ...cardSurface,
+    ...cardSurface(colors),
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,4 +47,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
-});
+}));

@@ -34,7 +34,7 @@ const Choice = createContext<(Props & { time: TimeFormats }) | null>(null);
 
 function Day({ date }: { date?: DateData }) {
   const choice = use(Choice);
-  const { accent } = useAccent();
+  const { accent, accentText } = useAccent();
   if (!date || !choice) return null;
   const { value, onChange, min, max, marked, markLabel, time } = choice;
   const day = date.dateString;
@@ -49,10 +49,15 @@ function Day({ date }: { date?: DateData }) {
       onPress={() => onChange(day)}
       style={[styles.day, chosen && { backgroundColor: accent }]}
     >
-      <Text variant="strong" tabular tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={1.2}
+        tabular
+        tone={chosen ? 'onAccent' : day === time.today ? 'accent' : 'text'}
+      >
         {date.day}
       </Text>
-      {!chosen && hasDot && <View style={[styles.dot, { backgroundColor: accent }]} />}
+      {!chosen && hasDot && <View style={[styles.dot, { backgroundColor: accentText }]} />}
     </Touchable>
   );
 }
@@ -92,7 +97,14 @@ export function MonthCalendar(props: Props) {
       </Row>
       <View aria-hidden style={styles.weekdays}>
         {weekdaySchema.options.map((weekday) => (
-          <Text key={weekday} variant="caption" tone="muted" center style={styles.weekday}>
+          <Text
+            key={weekday}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.2}
+            center
+            style={styles.weekday}
+          >
             {t(`common.weekdays.${weekday}`).slice(0, 3)}
           </Text>
         ))}
@@ -127,5 +139,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.input,
   },
-  dot: { position: 'absolute', bottom: 5, width: 5, height: 5, borderRadius: radius.pill },
+  dot: { position: 'absolute', bottom: 3, width: 5, height: 5, borderRadius: radius.pill },
 });

@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useLastUpdated } from '@/lib/hooks/useLastUpdated';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { colors, edge, space, tint } from '@/lib/theme';
+import { edge, space, themedStyles, tint } from '@/lib/theme';
 import { useSession } from '@/store/useSession';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 function Banner() {
+  const styles = useStyles();
   const { t } = useText();
   const { time, date, dayOf, today } = useClubTime();
   const updatedAt = useLastUpdated();
@@ -36,7 +37,7 @@ export function OfflineBanner() {
   return isSignedIn && !isOnline ? <Banner /> : null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -49,4 +50,4 @@ const styles = StyleSheet.create({
     borderBottomColor: edge(colors.danger),
   },
   message: { flexShrink: 1 },
-});
+}));

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { radius, space, useAccent } from '@/lib/theme';
+import { radius, space, themedStyles, useAccent } from '@/lib/theme';
 
-import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { Fill } from './Layout';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
@@ -17,14 +16,15 @@ interface Props extends Action {
 }
 
 export function OptionRow({ label, chosen, leading, disabled, onPress }: Props) {
-  const { accent } = useAccent();
+  const styles = useStyles();
+  const { accentText } = useAccent();
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.row, chosen && { borderColor: accent }]}
+      style={[styles.row, chosen && { borderColor: accentText }]}
     >
       {leading}
       <Fill>
@@ -35,9 +35,9 @@ export function OptionRow({ label, chosen, leading, disabled, onPress }: Props) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
-    ...cardSurface,
+    ...cardSurface(colors),
     borderRadius: radius.input,
     minHeight: 48,
     flexDirection: 'row',
@@ -46,4 +46,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-});
+}));

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 
 import { ToastHost } from './Toast';
 import { TopLayer } from './TopLayer';
@@ -21,6 +21,7 @@ const CoverParent = createContext<((isCovered: boolean) => void) | null>(null);
 
 /** The scrim under a sheet or dialog. Its content stays above the keyboard. */
 export function Overlay({ label, onClose, style, children }: Props) {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isCovered, setCovered] = useState(false);
   const coverParent = use(CoverParent);
@@ -44,7 +45,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   layer: { flex: 1, pointerEvents: 'box-none' },
-});
+}));

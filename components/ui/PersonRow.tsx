@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useText } from '@/lib/i18n';
-import { radius, space, useAccent } from '@/lib/theme';
+import { radius, space, themedStyles, useAccent } from '@/lib/theme';
 import type { Person } from '@/types/people';
 
 import { Avatar } from './Avatar';
-import { cardSurface } from './Card';
 import { Icon } from './Icon';
 import { Fill } from './Layout';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,9 +31,10 @@ interface Props {
 }
 
 export function PersonRow(props: Props) {
+  const styles = useStyles();
   const { person, detail, badge, leading, trailing, actions, selected, plain, disabled, onPress } = props;
   const { nameOf } = useText();
-  const { accent } = useAccent();
+  const { accentText } = useAccent();
   const checkable = selected !== undefined;
   const content = (
     <>
@@ -60,7 +61,7 @@ export function PersonRow(props: Props) {
     </>
   );
   return (
-    <View style={[!plain && styles.surface, selected && { borderColor: accent }]}>
+    <View style={[!plain && styles.surface, selected && { borderColor: accentText }]}>
       <View style={styles.line}>
         {onPress ? (
           <Touchable
@@ -82,9 +83,9 @@ export function PersonRow(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   surface: {
-    ...cardSurface,
+    ...cardSurface(colors),
     borderRadius: radius.input,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
@@ -99,4 +100,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   actions: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
-});
+}));

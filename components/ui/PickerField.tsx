@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useText } from '@/lib/i18n';
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 
-import { Field, type FieldProps, inputSurface } from './Field';
+import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { inputSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,7 @@ interface Props extends FieldProps {
 
 /** A field that shows its value and opens a sheet to change it. */
 export function PickerField({ shown, icon, renderSheet, ...field }: Props) {
+  const styles = useStyles();
   const { t } = useText();
   const [open, setOpen] = useState(false);
   const value = shown ?? t('common.choose');
@@ -39,13 +41,13 @@ export function PickerField({ shown, icon, renderSheet, ...field }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: {
-    ...inputSurface,
+    ...inputSurface(colors),
     justifyContent: 'space-between',
     gap: space.xs,
     paddingLeft: 14,
     paddingRight: space.md,
   },
   invalid: { borderColor: colors.dangerText },
-});
+}));

@@ -12,6 +12,8 @@ import { UnsavedGuard } from './UnsavedGuard';
 
 interface Props extends FrameProps {
   title: string;
+  /** The title is a name or a headline that someone typed. */
+  typedTitle?: boolean;
   actions?: ReactNode;
   /** Where back leads when there is no screen underneath; null for a screen with no way back. */
   backTo?: Href | null;
@@ -19,7 +21,7 @@ interface Props extends FrameProps {
   unsaved?: boolean;
 }
 
-export function Screen({ title, actions, backTo, unsaved, ...frame }: Props) {
+export function Screen({ title, typedTitle, actions, backTo, unsaved, ...frame }: Props) {
   const { t } = useText();
   const back = backTo !== null && (
     <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />
@@ -28,7 +30,15 @@ export function Screen({ title, actions, backTo, unsaved, ...frame }: Props) {
     <>
       <Frame
         {...frame}
-        header={<Header title={title} left={back} right={actions} sideWidth={TOUCH_TARGET} />}
+        header={
+          <Header
+            title={title}
+            typedTitle={typedTitle}
+            left={back}
+            right={actions}
+            sideWidth={TOUCH_TARGET}
+          />
+        }
       />
       {unsaved && <UnsavedGuard />}
     </>

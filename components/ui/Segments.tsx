@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useAccent } from '@/lib/theme';
 
-import { cardSurface } from './Card';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { ChoiceProps } from './types';
@@ -13,6 +13,7 @@ export function Segments<const Value>({
   onChange,
   label,
 }: ChoiceProps<Value> & { label: string }) {
+  const styles = useStyles();
   const { accent } = useAccent();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -27,7 +28,7 @@ export function Segments<const Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && { backgroundColor: accent }]}
           >
-            <Text variant="overline" tone={chosen ? 'onAccent' : 'secondary'} center>
+            <Text variant="overline" typed={option.typed} tone={chosen ? 'onAccent' : 'secondary'} center>
               {option.label}
             </Text>
           </Touchable>
@@ -37,8 +38,8 @@ export function Segments<const Value>({
   );
 }
 
-const styles = StyleSheet.create({
-  track: { ...cardSurface, borderRadius: radius.input, flexDirection: 'row', padding: 2 },
+const useStyles = themedStyles((colors) => ({
+  track: { ...cardSurface(colors), borderRadius: radius.input, flexDirection: 'row', padding: 2 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.row,
   },
-});
+}));

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/lib/i18n';
-import { colors, COLUMN_WIDTH, radius, space } from '@/lib/theme';
+import { COLUMN_WIDTH, radius, space, themedStyles } from '@/lib/theme';
 
 import { DiscardDialog } from './DiscardDialog';
+import { Enter } from './Enter';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Column, Fill, Row } from './Layout';
@@ -17,6 +17,8 @@ import { Text } from './Text';
 interface Props {
   visible: boolean;
   title: string;
+  /** The title is a name or a headline that someone typed. */
+  typedTitle?: boolean;
   onClose: () => void;
   footer?: ReactNode;
   /** False around a list, which scrolls by itself. */
@@ -30,7 +32,8 @@ export function Sheet(props: Props) {
   return props.visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }: Props) {
+function OpenSheet({ title, typedTitle, onClose, footer, scroll = true, unsaved, children }: Props) {
+  const styles = useStyles();
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
@@ -39,9 +42,9 @@ function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }:
 
   return (
     <Overlay label={title} onClose={close} style={styles.bottom}>
-      <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: bottom }]}>
+      <Enter motion="rise" style={[styles.sheet, !scroll && styles.tall, { paddingBottom: bottom }]}>
         <Row spread style={styles.head}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" typed={typedTitle} role="heading">
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={close} />
@@ -58,13 +61,13 @@ function OpenSheet({ title, onClose, footer, scroll = true, unsaved, children }:
             {footer}
           </Column>
         ) : null}
-      </View>
+      </Enter>
       <DiscardDialog visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </Overlay>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bottom: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
@@ -82,4 +85,4 @@ const styles = StyleSheet.create({
   padding: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   spaced: { gap: space.md },
   footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
-});
+}));

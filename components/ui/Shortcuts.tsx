@@ -1,12 +1,12 @@
 import { type Href, router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 
-import { cardSurface } from './Card';
 import { CountBubble } from './CountBubble';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,7 @@ interface Shortcut {
 }
 
 export function Shortcuts({ links }: { links: Shortcut[] }) {
+  const styles = useStyles();
   return (
     <Row equal>
       {links.map(({ icon, label, href, count }) => (
@@ -41,9 +42,9 @@ export function Shortcuts({ links }: { links: Shortcut[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
-    ...cardSurface,
+    ...cardSurface(colors),
     flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   count: { position: 'absolute', top: space.sm, right: space.sm },
-});
+}));

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useText } from '@/lib/i18n';
+import { themedStyles } from '@/lib/theme';
 
-import { Field, type FieldProps, inputSurface } from './Field';
+import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
+import { inputSurface } from './surfaces';
 import { Text } from './Text';
 
 interface Props extends FieldProps {
@@ -27,6 +29,7 @@ export function Stepper({
   hint,
   problem,
 }: Props) {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <Field problem={problem}>
@@ -63,7 +66,7 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({
-  control: { ...inputSurface, minHeight: 0 },
+const useStyles = themedStyles((colors) => ({
+  control: { ...inputSurface(colors), minHeight: 0 },
   value: { minWidth: 40 },
-});
+}));

@@ -9,6 +9,8 @@ export type TextVariant = keyof typeof variants;
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
+  /** For what someone typed, such as a name or a headline: upright and in its own case. */
+  typed?: boolean;
   center?: boolean;
   /** Digits of equal width, for scores, ratings and times. */
   tabular?: boolean;
@@ -19,7 +21,7 @@ const inks: Record<string, TextStyle> = {};
 /** In a browser a sheet's style is a class, while an inline one is worked out again at each render. */
 const inkOf = (color: string) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
-export function Text({ variant = 'body', tone = 'text', center, tabular, style, ...props }: Props) {
+export function Text({ variant = 'body', tone = 'text', typed, center, tabular, style, ...props }: Props) {
   const color = useTones()[tone];
   return (
     <NativeText
@@ -30,6 +32,7 @@ export function Text({ variant = 'body', tone = 'text', center, tabular, style, 
         styles.text,
         variants[variant],
         inkOf(color),
+        typed && styles.typed,
         center && styles.center,
         tabular && styles.tabular,
         style,
@@ -58,6 +61,7 @@ const variants = StyleSheet.create({
 const styles = StyleSheet.create({
   // Without these bounds, a browser lets one long word push a text out of its row.
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  typed: { fontFamily: fonts.strong, textTransform: 'none', letterSpacing: 0 },
   center: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

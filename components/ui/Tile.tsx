@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { space, type Tone } from '@/lib/theme';
+import { space, themedStyles, type Tone } from '@/lib/theme';
 
-import { cardSurface } from './Card';
+import { cardSurface } from './surfaces';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function Tile({ value, label, tone, onPress }: Props) {
+  const styles = useStyles();
   const content = (
     <>
       <Text variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
@@ -35,12 +36,12 @@ export function Tile({ value, label, tone, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
-    ...cardSurface,
+    ...cardSurface(colors),
     flexGrow: 1,
     alignItems: 'center',
     paddingVertical: space.md,
     paddingHorizontal: space.xs,
   },
-});
+}));

@@ -1,10 +1,10 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { currentText } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 import type { Problem } from '@/types/errors';
 
 import { Icon } from './Icon';
@@ -29,6 +29,7 @@ export const toastProblem = (problem: Problem) => toast(currentText().explain(pr
 
 /** A modal covers the whole app, so each one has a host too, and the newest host shows the toast. */
 export function ToastHost() {
+  const styles = useStyles();
   const id = useId();
   const { top } = useSafeAreaInsets();
   const shown = useToasts((toasts) => (toasts.hosts.at(-1) === id ? toasts.shown : null));
@@ -56,7 +57,7 @@ export function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   host: {
     position: 'absolute',
     left: space.lg,
@@ -70,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.raised,
-    boxShadow: '0 4px 16px #000000b3',
+    boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-});
+}));

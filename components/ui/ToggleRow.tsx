@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, Switch } from 'react-native';
 
-import { colors, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { TOUCH_TARGET, useAccent, useColors } from '@/lib/theme';
 
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -13,11 +13,11 @@ interface Props {
   disabled?: boolean;
 }
 
-// The web's switch takes the colour of its "on" thumb from a prop of its own.
-const thumb = { thumbColor: colors.onDanger, activeThumbColor: colors.onDanger };
-
 export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
+  const colors = useColors();
   const { accent } = useAccent();
+  // The web's switch takes the colour of its "on" thumb from a prop of its own.
+  const thumb = { thumbColor: colors.paper, activeThumbColor: colors.paper };
   return (
     <Row gap="md">
       <Pressable

@@ -1,14 +1,11 @@
-import { useAccent } from '@/lib/theme';
-
 import { Text } from './Text';
 
 /** The app's two-colour mark. It is a logo, the same in every language. */
 export function Wordmark() {
-  const { partner } = useAccent();
   return (
     <Text variant="title" tone="accent" allowFontScaling={false} aria-hidden>
       BV
-      <Text variant="title" allowFontScaling={false} style={{ color: partner }}>
+      <Text variant="title" allowFontScaling={false} tone="partner">
         C
       </Text>
     </Text>

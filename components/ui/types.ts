@@ -6,6 +6,8 @@ export interface Action {
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** The label is a name that someone typed. */
+  typed?: boolean;
   disabled?: boolean;
 }
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { colors, useAccent } from '@/lib/theme';
+import { useAccent, useColors } from '@/lib/theme';
 
 /** Pull to refresh. Its spinner shows for the member's own pull, and not for background refetches. */
 export function useRefreshControl(refresh: (() => unknown) | undefined) {
-  const { accent } = useAccent();
+  const colors = useColors();
+  const { accentText } = useAccent();
   const [refreshing, setRefreshing] = useState(false);
   if (!refresh) return undefined;
   return (
@@ -16,8 +17,8 @@ export function useRefreshControl(refresh: (() => unknown) | undefined) {
         await refresh();
         setRefreshing(false);
       }}
-      tintColor={accent}
-      colors={[accent]}
+      tintColor={accentText}
+      colors={[accentText]}
       progressBackgroundColor={colors.raised}
     />
   );

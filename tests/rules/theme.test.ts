@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { accentPairs, avatarPastels, colors, tint } from '@/lib/theme/colors';
+import { accentPairs, accentNames, avatarPastels, palettes, schemes, tint } from '@/lib/theme/colors';
 
 const AA_TEXT = 4.5;
 const AA_CONTROL = 3;
@@ -30,10 +30,15 @@ test('the measure agrees with the published values of WCAG', () => {
   expect(contrast('#767676', '#ffffff')).toBeCloseTo(4.54);
 });
 
-describe.each(Object.entries(accentPairs))('with the %s accents', (_, { accent, partner, partnerText }) => {
+const themes = schemes.flatMap((scheme) => accentNames.map((name) => [scheme, name] as const));
+
+describe.each(themes)('in the %s theme with the %s accents', (scheme, name) => {
+  const colors = palettes[scheme];
+  const { accent, accentText, partner, partnerText } = accentPairs[scheme][name];
+
   test('every text colour is readable on every surface', () => {
     const { text, secondary, muted, successText, dangerText } = colors;
-    for (const ink of [text, secondary, muted, successText, dangerText, accent, partnerText]) {
+    for (const ink of [text, secondary, muted, successText, dangerText, accentText, partnerText]) {
       for (const surface of [colors.page, colors.card, colors.raised]) {
         expect(contrast(ink, surface), `${ink} on ${surface}`).toBeGreaterThanOrEqual(AA_TEXT);
       }
@@ -42,7 +47,7 @@ describe.each(Object.entries(accentPairs))('with the %s accents', (_, { accent, 
 
   test('badges and notices are readable on their tint', () => {
     const tinted = [
-      [accent, accent],
+      [accentText, accent],
       [partnerText, partner],
       [colors.successText, colors.success],
       [colors.dangerText, colors.danger],
@@ -71,7 +76,11 @@ describe.each(Object.entries(accentPairs))('with the %s accents', (_, { accent, 
   });
 });
 
-test('a danger button is readable and an input has a visible edge', () => {
-  expect(contrast(colors.onDanger, colors.danger)).toBeGreaterThanOrEqual(AA_TEXT);
-  expect(contrast(colors.inputEdge, colors.card)).toBeGreaterThanOrEqual(AA_CONTROL);
-});
+test.each(schemes)(
+  'in the %s theme a danger button is readable and an input has a visible edge',
+  (scheme) => {
+    const colors = palettes[scheme];
+    expect(contrast(colors.onDanger, colors.danger)).toBeGreaterThanOrEqual(AA_TEXT);
+    expect(contrast(colors.inputEdge, colors.card)).toBeGreaterThanOrEqual(AA_CONTROL);
+  },
+);

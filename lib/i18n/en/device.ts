@@ -5,6 +5,13 @@ export const device = {
     nothingSaved: 'Offline – nothing saved yet',
   },
   openSettings: 'Open Settings',
+  theme: {
+    title: 'Theme',
+    hint: 'Light is easier to read in the sun.',
+    dark: 'Dark',
+    light: 'Light',
+    system: 'System',
+  },
   photo: {
     title: 'Profile photo',
     change: 'Change your profile photo',

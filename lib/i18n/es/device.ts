@@ -9,6 +9,13 @@ export const device: typeof english = {
     nothingSaved: 'Sin conexión – aún no hay nada guardado',
   },
   openSettings: 'Abrir Ajustes',
+  theme: {
+    title: 'Tema',
+    hint: 'El claro se lee mejor al sol.',
+    dark: 'Oscuro',
+    light: 'Claro',
+    system: 'Sistema',
+  },
   photo: {
     title: 'Foto de perfil',
     change: 'Cambiar tu foto de perfil',

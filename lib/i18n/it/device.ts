@@ -9,6 +9,13 @@ export const device: typeof english = {
     nothingSaved: 'Offline – ancora nessun dato salvato',
   },
   openSettings: 'Apri Impostazioni',
+  theme: {
+    title: 'Tema',
+    hint: 'Quello chiaro si legge meglio al sole.',
+    dark: 'Scuro',
+    light: 'Chiaro',
+    system: 'Sistema',
+  },
   photo: {
     title: 'Foto del profilo',
     change: 'Cambia la tua foto del profilo',
