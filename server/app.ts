@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController
 import { mountResources } from '@/api';
 import { liveChannel } from '@/api/live';
 
+import { notificationsAt } from './lib/features/notifications';
 import { Callers } from './lib/platform/access/callers';
 import { replyWithError } from './lib/platform/http/errors';
 import { acceptJson } from './lib/platform/http/input';
@@ -59,7 +60,7 @@ export async function buildApp(
       acceptJson(api);
       api.setNotFoundHandler(() => Promise.reject(notFound()));
       await documentApi(api);
-      await liveChannel(api, new Hub(services, callers, feed, app.log), services.settings);
+      await liveChannel(api, new Hub(services, callers, notificationsAt, feed, app.log), services.settings);
       const limits = await createRateLimits(api, services.settings.rateLimitFactor);
       await mountResources(new Routes(api, services, limits, feed, callers));
     },

@@ -12,6 +12,19 @@ const webAddress = z.url({
 });
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
 
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/);
+
+const listOf = <Item extends z.ZodType>(item: Item, what: string) =>
+  z.string().transform((text, context) => {
+    const items = item.array().safeParse(text.split(/\s*,\s*/));
+    if (items.success) return items.data;
+    context.addIssue(`must be ${what}, separated by commas`);
+    return z.NEVER;
+  });
+
 /** How many proxies stand in front, or their addresses. Zero means none. */
 const trustedProxies = z.string().transform((text, context) => {
   const value = text.toLowerCase();
@@ -50,6 +63,12 @@ const variables = z.object({
   TLS_KEY: z.string().optional(),
   TRUST_PROXY: trustedProxies.default(0),
   PUSH_GATEWAY_URL: webAddress.optional(),
+  WEB_PUSH_ALLOW: listOf(z.union([z.ipv4(), z.ipv6()]), 'IP addresses').optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be the 10 capitals and digits that Apple shows as Team ID')
+    .optional(),
+  ANDROID_CERT_SHA256: listOf(fingerprint, 'SHA-256 fingerprints like 14:6D:E9:…').optional(),
   APP_ID: z.string().default('club.beachvolleyball.app'),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number above 0').positive().default(1),
   OPERATOR_CONTACT: z.string().max(500, 'must be at most 500 characters').optional(),

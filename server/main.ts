@@ -2,20 +2,21 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { version } from '../package.json';
+import type { SeedDemo } from './commands/demo';
 import { readConfig } from './config';
 import { errorCode, OperatorError } from './lib/platform/operatorError';
 
 const USAGE = `Usage: beach-volleyball-club [command]
 
   serve [--api-only]          Serve the web app and the API (the default)
-  demo [--api-only]           Serve a sample club from ./data-demo, made anew each time
+  demo [--api-only]           Serve a sample club, which is kept in memory only
   backup FILE                 Save all data to FILE, also while the server runs
   restore FILE [--overwrite]  Load a backup, with the server stopped
   --help, --version
 
 Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL and the others in docs/operations.md.`;
 
-async function run(): Promise<void> {
+async function run(seedDemo: SeedDemo): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -36,7 +37,7 @@ async function run(): Promise<void> {
   const webRoot = values['api-only'] ? undefined : path.join(__dirname, '../web');
   if (!file) {
     if (command === 'serve') return (await import('./commands/serve')).serve(readConfig(env), { webRoot });
-    if (command === 'demo') return (await import('./commands/demo')).demo(env, webRoot);
+    if (command === 'demo') return (await import('./commands/demo')).demo(env, webRoot, seedDemo);
   } else if (extra.length === 0) {
     if (command === 'backup') return (await import('./commands/backup')).backup(readConfig(env), file);
     if (command === 'restore')
@@ -45,11 +46,13 @@ async function run(): Promise<void> {
   throw new OperatorError(USAGE);
 }
 
-run().then(
-  () => process.exit(0),
-  (error: unknown) => {
-    const isExpected = error instanceof OperatorError || errorCode(error)?.startsWith('ERR_PARSE_ARGS');
-    console.error(isExpected && error instanceof Error ? error.message : error);
-    process.exit(1);
-  },
-);
+/** Runs the command line, and ends the process. */
+export const main = (seedDemo: SeedDemo) =>
+  run(seedDemo).then(
+    () => process.exit(0),
+    (error: unknown) => {
+      const isExpected = error instanceof OperatorError || errorCode(error)?.startsWith('ERR_PARSE_ARGS');
+      console.error(isExpected && error instanceof Error ? error.message : error);
+      process.exit(1);
+    },
+  );

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** Files under these folders have a hash of their content in their name. */
 const HASHED_FILE = /^(_expo|assets)\//;
@@ -28,7 +28,7 @@ async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
 
 /** Adds what a browser needs to the API: security headers, and the web app. */
 export async function addSite(app: FastifyInstance, { webRoot, encrypted }: SiteOptions): Promise<void> {
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: encrypted && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -46,6 +46,9 @@ export async function addSite(app: FastifyInstance, { webRoot, encrypted }: Site
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (webRoot) return serveWebApp(app, webRoot);
   // In development, Expo serves the web app from another port.
   const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];

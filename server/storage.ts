@@ -18,7 +18,7 @@ export const databaseName = (config: Config) =>
 export async function withStorage(
   config: Config,
   work: (storage: Storage) => Promise<void>,
-  onceClaimed?: () => Promise<void>,
+  { inMemory = false } = {},
 ): Promise<void> {
   const { DATA_DIR, DATABASE_URL } = config;
   const cannotOpen = explain(`Cannot open ${databaseName(config)}`);
@@ -26,8 +26,7 @@ export async function withStorage(
   await prepareDataFolder(DATA_DIR);
   const claim = DATABASE_URL ? undefined : await claimFolder(DATA_DIR).catch(cannotOpen);
   try {
-    await onceClaimed?.();
-    const database = await connectDatabase(source).catch(cannotOpen);
+    const database = await connectDatabase(inMemory ? { inMemory } : source).catch(cannotOpen);
     await work({ database, claim }).finally(() => database.close());
   } finally {
     await claim?.release();

@@ -10,7 +10,7 @@ export async function buildServer() {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
     entryPoints: {
-      main: 'server/main.ts',
+      main: 'scripts/program.ts',
       passwordWorker: 'server/lib/features/accounts/passwordWorker.cjs',
     },
     outExtension: { '.js': '.cjs' },

@@ -12,11 +12,11 @@ import { databaseName, withStorage } from '../storage';
 
 async function save(config: Config, file: string): Promise<void> {
   if (!config.DATABASE_URL) {
+    const server = existsSync(config.DATA_DIR) && (await connectToHolder(config.DATA_DIR));
+    if (server) return askForBackup(server, file);
     if (!existsSync(databaseFolder(config.DATA_DIR))) {
       throw new OperatorError(`There is no database in DATA_DIR (${config.DATA_DIR}).`);
     }
-    const server = await connectToHolder(config.DATA_DIR);
-    if (server) return askForBackup(server, file);
   }
   const secret = await storedSecret(config.DATA_DIR);
   await withStorage(config, ({ database }) => writeBackup(database.db, file, secret));

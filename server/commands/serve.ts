@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 
 import { buildApp } from '../app';
+import { serveAppLinks } from '../appLinks';
 import { hasPublicAddress, isEncrypted, isLoopback, type Config } from '../config';
 import { offerBackups } from '../lib/platform/backup/whileRunning';
 import { migrate } from '../lib/platform/database/migrate';
@@ -23,8 +24,8 @@ const SOUND_SECRET_LENGTH = 32;
 
 export interface ServeOptions {
   webRoot?: string;
-  /** Runs while the data folder is held and its database is not yet open. */
-  onceClaimed?: () => Promise<void>;
+  /** Keeps the embedded database out of the data folder. */
+  inMemory?: boolean;
   beforeListening?: (services: Services) => Promise<void>;
 }
 
@@ -64,7 +65,7 @@ function stopSignal(): AbortSignal {
 /** Serves until the process is told to stop. */
 export async function serve(
   config: Config,
-  { webRoot, onceClaimed, beforeListening }: ServeOptions,
+  { webRoot, inMemory, beforeListening }: ServeOptions,
 ): Promise<void> {
   const options = await serverOptions(config);
   await withStorage(
@@ -77,6 +78,7 @@ export async function serve(
       const app = await buildApp(services, options);
       try {
         await addSite(app, { webRoot, encrypted: isEncrypted(config) });
+        serveAppLinks(app, config);
         const signal = stopSignal();
         console.log(
           `Beach Volleyball Club${webRoot ? '' : ' (API only)'} is ready at ${await listen(app, config)}`,
@@ -90,6 +92,6 @@ export async function serve(
         await drain(app);
       }
     },
-    onceClaimed,
+    { inMemory },
   );
 }

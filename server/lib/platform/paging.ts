@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import type { Page, PageInput } from '@/types/fields';
 
+import { errorCode } from './operatorError';
 import { refusal } from './refusal';
 
 export interface Order {
@@ -11,6 +12,8 @@ export interface Order {
   direction: 'asc' | 'desc';
 }
 
+const badCursor = () => refusal('bad_value', { field: 'cursor' });
+
 function readCursor(cursor: string, length: number) {
   try {
     return z
@@ -18,7 +21,7 @@ function readCursor(cursor: string, length: number) {
       .length(length)
       .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw refusal('bad_value', { field: 'cursor' });
+    throw badCursor();
   }
 }
 
@@ -41,7 +44,13 @@ export async function paginate<Tables, From extends keyof Tables, Row>(
     );
   }
 
-  const rows = await page.$if(true, (all) => all.select(position.as('pagePosition'))).execute();
+  const rows = await page
+    .$if(true, (all) => all.select(position.as('pagePosition')))
+    .execute()
+    .catch((error: unknown) => {
+      // Only the database knows the types of the sort keys. SQLSTATE class 22 is a value that it cannot read.
+      throw cursor && errorCode(error)?.startsWith('22') ? badCursor() : error;
+    });
   const items = rows.slice(0, limit);
   if (rows.length <= limit) return { items, nextCursor: null };
   const { pagePosition } = positionSchema.parse(items.at(-1));

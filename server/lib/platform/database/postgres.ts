@@ -4,7 +4,7 @@ import type { Database } from '../services';
 import { types } from './columnParsers';
 import { NotificationListener } from './notificationListener';
 import { queryBuilderOn } from './queryBuilder';
-import { lend, SESSION_SETTINGS } from './statements';
+import { withPreparedStatements, SESSION_SETTINGS } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -24,7 +24,7 @@ export function postgresDatabase(url: string): Database {
       .join(' '),
     types,
   };
-  const pool = new pg.Pool({ ...config, pipeline: true });
+  const pool = new pg.Pool(config);
   // A lost connection fails the query that uses it. Unheard, the same error would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -32,7 +32,7 @@ export function postgresDatabase(url: string): Database {
 
   async function connect() {
     const client = await pool.connect();
-    return lend(client, client.release);
+    return withPreparedStatements(client, client.release);
   }
 
   return {

@@ -25,7 +25,7 @@ export interface Admitted<Input> {
   input: Input;
 }
 
-/** Looks again under the locks, since a removal or new settings may have committed during the wait. */
+/** Reads again under the locks, since a removal or new settings may have committed during the wait. */
 function findClubAndCallers(db: Db, clubId: string, sessionIds: string[]) {
   const callers = db
     .selectFrom('sessions')
@@ -53,9 +53,9 @@ export function commitWrites<Input>(
 ) {
   const locks = { userIds: writes.map(({ signedIn }) => signedIn.userId), clubIds: [clubId] };
   const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
-  const lookAgain = (db: Db) => findClubAndCallers(db, clubId, sessionIds);
+  const readUnderLocks = (db: Db) => findClubAndCallers(db, clubId, sessionIds);
 
-  return transactLocked(services, locks, lookAgain, async (locked, { callers, ...club }) => {
+  return transactLocked(services, locks, readUnderLocks, async (locked, { callers, ...club }) => {
     const change = withinClub(locked, club);
     const checked = writes.map(({ signedIn, input, attempt }) => {
       const role = roleFor(

@@ -40,8 +40,6 @@ function asRefusal(error: FastifyError) {
   const { statusCode = 500, code = '', message } = error;
   if (statusCode < 500) return refusal(FRAMEWORK_CODES[statusCode] ?? 'unreadable');
   if (code === '23P01') return refusal('slot_taken');
-  // Class 22 is a value that the database cannot read, as in a forged cursor.
-  if (/^22\w{3}$/.test(code)) return refusal('invalid_input');
   const databaseAway = DATABASE_AWAY_CODE.test(code) || DATABASE_AWAY_MESSAGE.test(message);
   return refusal(databaseAway ? 'unavailable' : 'server_fault');
 }

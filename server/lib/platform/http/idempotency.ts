@@ -4,7 +4,6 @@ import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Change } from '../context';
-import { sendWithNext } from '../database/statements';
 import { type Refusal, refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 255;
@@ -16,7 +15,7 @@ export interface Attempt {
   requestHash: string;
 }
 
-/** A serialised reply, or a refusal that has changed nothing. */
+/** A serialised reply, or a refusal. */
 export type Outcome = string | Refusal;
 
 /** Undefined for a request that has no Idempotency-Key. */
@@ -43,12 +42,9 @@ async function firstTriesOf({ db }: Change, attempts: Attempt[]) {
 
 async function storeReplies({ db, nowIso }: Change, replies: (Attempt & { reply: string })[]) {
   if (replies.length === 0) return;
-  await sendWithNext(
-    db,
-    sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
+  await sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
       select *, ${nowIso}::timestamptz from json_to_recordset(${JSON.stringify(replies)})
-        as stored ("userId" uuid, key text, "requestHash" text, reply text)`,
-  );
+        as stored ("userId" uuid, key text, "requestHash" text, reply text)`.execute(db);
 }
 
 /**

@@ -1,19 +1,39 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
+import type { Endpoint } from '@/types/endpoint';
 import { inEnglish } from '@/types/errors';
 import { check } from '@/types/errors/fieldProblems';
 import { idSchema } from '@/types/fields';
 
 import { Refusal, refusal } from '../refusal';
 
-/** Accepts JSON only, and takes an empty body as none. */
+/** The endpoints whose body may be of any type. */
+export const takingAnyBody = new WeakSet<Endpoint>();
+
+/** Accepts JSON, and takes an empty body as none. Any other body stays unread, and is refused unless expected. */
 export function acceptJson(api: FastifyInstance) {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
+  api.addContentTypeParser('*', async ({ routeOptions: { config } }: FastifyRequest) => {
+    if (!config.endpoint || !takingAnyBody.has(config.endpoint)) throw refusal('wrong_type');
+  });
+}
+
+/** Reads a body that is not JSON. Handlers call it once the caller is known, so that strangers cannot fill the memory. */
+export async function readBody({ raw, headers }: FastifyRequest, maxBytes: number, tooLarge: () => Refusal) {
+  if (Number(headers['content-length']) > maxBytes) throw tooLarge();
+  const chunks: Buffer[] = [];
+  let size = 0;
+  for await (const chunk of raw.iterator({ destroyOnReturn: false })) {
+    size += chunk.length;
+    if (size > maxBytes) throw tooLarge();
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
 }
 
 /** Gathers path, query and body into the one object that an endpoint's `input` describes, path first. */

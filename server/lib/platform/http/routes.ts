@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
@@ -7,7 +9,7 @@ import type { Endpoint } from '@/types/endpoint';
 import { chooseClub, roleFor } from './clubAccess';
 import { type Admitted, type ClubWrite, commitWrites } from './clubWrites';
 import { attemptOf, onceByKey, type Outcome } from './idempotency';
-import { gatherInput, parseInput } from './input';
+import { gatherInput, parseInput, takingAnyBody } from './input';
 import type { RateLimits } from './rateLimits';
 import { inGroups } from './writeGroups';
 import type { Callers } from '../access/callers';
@@ -37,10 +39,10 @@ declare module 'fastify' {
 const JSON_TYPE = 'application/json; charset=utf-8';
 const REMEMBERED_CLUBS = 2000;
 
-/** A reply that is sent as it is: a file, or JSON that is already serialised. */
+/** A reply that is sent as it is: a file, a stream, or JSON that is already serialised. */
 export class RawReply {
   constructor(
-    readonly body: string | Uint8Array,
+    readonly body: string | Uint8Array | Readable,
     readonly headers: Record<string, string> = { 'content-type': JSON_TYPE },
     readonly status?: number,
   ) {}
@@ -49,6 +51,9 @@ export class RawReply {
 /** Passing through the schema drops every field that the contract does not name. */
 export const serialise = <Reply extends z.ZodType>({ reply }: { reply: Reply }, result: z.input<Reply>) =>
   JSON.stringify(reply.parse(result));
+
+const outcomeOf = <Reply extends z.ZodType>(endpoint: { reply: Reply }, result: z.input<Reply> | Refusal) =>
+  result instanceof Refusal ? result : serialise(endpoint, result);
 
 function replyOf(outcome: Outcome | undefined) {
   if (typeof outcome !== 'string') throw outcome ?? new Error('A write was left without an outcome');
@@ -79,6 +84,11 @@ export class Routes {
     private readonly callers: Callers,
   ) {
     this.recallClub = clubMemory<Club | undefined>(feed, 'club', REMEMBERED_CLUBS);
+  }
+
+  /** Lets an endpoint take a file or a form. Its handler reads that with `readBody`, or ignores it. */
+  takeAnyBody(endpoint: Endpoint) {
+    takingAnyBody.add(endpoint);
   }
 
   /** No sign-in and no transaction. */
@@ -135,10 +145,13 @@ export class Routes {
     });
   }
 
-  /** The same in a transaction that holds the user's lock and the club's. */
+  /**
+   * The same in a transaction that holds the user's lock and the club's.
+   * A refusal that is thrown rolls it back. One that is returned is sent after the commit.
+   */
   clubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: ClubEndpoint<Input, Reply>,
-    handle: Handler<MemberChange, Input, z.input<Reply>>,
+    handle: Handler<MemberChange, Input, z.input<Reply> | Refusal>,
     { afterCommit }: { afterCommit?: (services: Services, clubId: string) => Promise<void> } = {},
   ) {
     this.mount(endpoint, async (request) => {
@@ -150,7 +163,7 @@ export class Routes {
         (admitted) =>
           Promise.all(
             admitted.map(async ({ change, input }) =>
-              serialise(endpoint, await handle(change, input, request)),
+              outcomeOf(endpoint, await handle(change, input, request)),
             ),
           ),
       );
@@ -170,9 +183,7 @@ export class Routes {
   ) {
     const commit = (clubId: string, group: ClubWrite<z.output<Input>>[]) =>
       commitWrites(this.services, { clubId, access: endpoint.access }, group, async (admitted, change) =>
-        (await handle(admitted, change)).map((result) =>
-          result instanceof Refusal ? result : serialise(endpoint, result),
-        ),
+        (await handle(admitted, change)).map((result) => outcomeOf(endpoint, result)),
       );
     const commitInGroup = inGroups(commit);
 

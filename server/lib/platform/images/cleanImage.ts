@@ -1,7 +1,8 @@
-import type { IncomingMessage } from 'node:http';
+import type { FastifyRequest } from 'fastify';
 
 import { IMAGE_MAX_MEGABYTES, IMAGE_MAX_MEGAPIXELS, IMAGE_SIDES, type ImageKind } from '@/types/images';
 
+import { readBody } from '../http/input';
 import { refusal } from '../refusal';
 
 const MAX_BYTES = IMAGE_MAX_MEGABYTES * 1024 * 1024;
@@ -12,17 +13,7 @@ const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const tooLarge = () => refusal('image_too_large', { megabytes: IMAGE_MAX_MEGABYTES });
 const notAnImage = () => Promise.reject(refusal('not_an_image'));
 
-export async function readUpload(request: IncomingMessage) {
-  if (Number(request.headers['content-length']) > MAX_BYTES) throw tooLarge();
-  const chunks: Buffer[] = [];
-  let size = 0;
-  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-    size += chunk.length;
-    if (size > MAX_BYTES) throw tooLarge();
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
+export const readUpload = (request: FastifyRequest) => readBody(request, MAX_BYTES, tooLarge);
 
 /** Encodes an upload afresh as JPEG: upright, no larger than it is shown, and without its metadata. */
 export async function cleanImage(upload: Uint8Array, kind: ImageKind) {

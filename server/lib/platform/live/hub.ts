@@ -3,9 +3,9 @@ import type { WebSocket } from 'ws';
 
 import { closeCodes, type LiveEvent } from '@/types/live';
 
-import { notificationsAt } from '../../features/notifications';
 import type { Callers } from '../access/callers';
 import type { SignedIn } from '../context';
+import type { Db } from '../database/tables';
 import type { Services } from '../services';
 import type { Signal, SignalFeed } from './signals';
 
@@ -21,6 +21,11 @@ interface Listener extends SignedIn {
   /** The latest check; an earlier one that answers late is ignored. */
   review?: Promise<unknown>;
 }
+
+type InboxRow = Extract<LiveEvent, { type: 'notification.created' }>['notification'] & { userId: string };
+
+/** Reads the inbox rows that a signal names. */
+type ReadInbox = (db: Db, keys: { id: string; userId: string }[]) => Promise<InboxRow[]>;
 
 const encode = (event: LiveEvent) => Buffer.from(JSON.stringify(event));
 
@@ -52,6 +57,7 @@ export class Hub {
   constructor(
     private readonly services: Services,
     private readonly callers: Callers,
+    private readonly readInbox: ReadInbox,
     feed: SignalFeed,
     log: FastifyBaseLogger,
   ) {
@@ -92,7 +98,7 @@ export class Hub {
           (userId ? [userId] : [...this.byUser.keys()]).map((userId) => ({ id, userId })),
         )
         .filter(({ userId }) => this.byUser.has(userId));
-      for (const { userId, ...notification } of await notificationsAt(this.services.database.db, keys)) {
+      for (const { userId, ...notification } of await this.readInbox(this.services.database.db, keys)) {
         for (const { socket, status } of this.listenersOf(userId)) {
           if (status) sendEvent(socket, { type: 'notification.created', notification });
         }
