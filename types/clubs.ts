@@ -1,7 +1,16 @@
 import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
-import { failsWith, idSchema, line, pageInput, pageOf, paragraphs, searchText } from './fields';
+import {
+  failsWith,
+  idSchema,
+  instantSchema,
+  line,
+  pageInput,
+  pageOf,
+  paragraphs,
+  searchText,
+} from './fields';
 
 export const roleSchema = z.enum(['member', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -23,7 +32,7 @@ export const clockTimeInput = z
   )
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'bad_clock_time');
 
-const openingHoursSchema = z.partialRecord(
+export const openingHoursSchema = z.partialRecord(
   weekdaySchema,
   z
     .tuple([clockTimeInput, clockTimeInput])
@@ -50,6 +59,18 @@ const timeZoneInput = z
   .min(1, 'bad_time_zone');
 
 export const SLOTS_MAX = 48;
+export const FAIR_USE_MAX = { upcoming: 1000, peakPerWeek: 100, guests: 7 } as const;
+
+/** The hours that everyone wants, and how many of a member's bookings may touch them in a week. */
+const peakSchema = z
+  .object({
+    days: z.array(weekdaySchema).min(1, 'required').max(7),
+    from: clockTimeInput,
+    to: clockTimeInput,
+    maxPerWeek: z.int().min(0).max(FAIR_USE_MAX.peakPerWeek),
+  })
+  .refine(({ from, to }) => from < to, failsWith('end_before_start', {}, 'to'));
+export type Peak = z.infer<typeof peakSchema>;
 
 export const clubSettingsInput = z.object({
   name: line(3, 60),
@@ -63,16 +84,24 @@ export const clubSettingsInput = z.object({
   cancelCutoffHours: z.int().min(0).max(8760),
   bookAheadDays: z.int().min(1).max(3650),
   openingHours: openingHoursSchema,
+  maxUpcomingBookings: z.int().min(1).max(FAIR_USE_MAX.upcoming).nullable(),
+  peak: peakSchema.nullable(),
+  maxGuests: z.int().min(0).max(FAIR_USE_MAX.guests),
 });
+
+export type ClubSettings = z.output<typeof clubSettingsInput>;
 
 export const clubSchema = clubSettingsInput.extend({
   id: z.string(),
   timeZone: z.string(),
   createdBy: z.string(),
+  logoUrl: z.string().nullable(),
 });
 export type Club = z.infer<typeof clubSchema>;
 
-export const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
+export const clubListingSchema = clubSchema
+  .pick({ id: true, name: true, address: true, description: true, logoUrl: true, timeZone: true })
+  .extend({ createdAt: instantSchema });
 export type ClubListing = z.infer<typeof clubListingSchema>;
 
 export const clubIdInput = z.object({ clubId: idSchema });
@@ -112,7 +141,7 @@ export const clubEndpoints = {
     path: '/clubs/:clubId/join',
     summary: 'Ask to join',
     access: 'user',
-    input: clubIdInput,
+    input: clubIdInput.extend({ note: line(0, 200).optional(), shareEmail: z.boolean().optional() }),
     reply: membershipReplySchema,
     topics: ['me'],
   }),
@@ -121,7 +150,7 @@ export const clubEndpoints = {
     path: '/clubs/:clubId/leave',
     summary: 'Leave the club, or withdraw a request to join it',
     access: 'user',
-    input: clubIdInput,
+    input: clubIdInput.extend({ successorId: idSchema.optional() }),
     reply: membershipReplySchema,
     topics: ['me'],
   }),

@@ -2,17 +2,38 @@ import * as z from 'zod';
 
 import { blockSchema } from './blocks';
 import { bookingSchema, bookingsHitSchema, courtTimeSchema, reasonInput, timeRangeSchema } from './bookings';
-import { clubIdInput, clubSchema, clubSettingsInput } from './clubs';
+import { clubIdInput, clubSchema, clubSettingsInput, openingHoursSchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
-import { daySchema, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
+import { daySchema, failsWith, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
+
+const PERIODS_MAX = 12;
+
+/** A day of any year, as MM-DD. 2000 was a leap year, so 02-29 is one. */
+const monthDayInput = z
+  .string()
+  .trim()
+  .refine((monthDay) => daySchema.safeParse(`2000-${monthDay}`).success, failsWith('bad_date'));
+
+/** A part of every year, both days included, with its weekly hours. It may cross New Year. */
+const periodSchema = z.object({ from: monthDayInput, to: monthDayInput, openingHours: openingHoursSchema });
+export type Period = z.infer<typeof periodSchema>;
 
 const courtSchema = z.object({
   id: z.string(),
   name: z.string(),
   surface: z.string().nullable(),
   active: z.boolean(),
+  indoor: z.boolean(),
+  /** With no period the court keeps the club's hours. With any, it is open only inside them. */
+  hours: z.array(periodSchema),
 });
 export type Court = z.infer<typeof courtSchema>;
+
+const courtOnDaySchema = courtSchema.extend({
+  /** When the court is open that day. Empty when it is out of season or out of use. */
+  open: z.array(timeRangeSchema),
+});
+export type CourtOnDay = z.infer<typeof courtOnDaySchema>;
 
 const slotSchema = timeRangeSchema.extend({
   /** The start on the club's clock, as HH:mm. */
@@ -30,7 +51,7 @@ const availabilitySchema = z.object({
   /** Rows that nobody can book, under the bookings that were kept outside the opening hours. */
   closedSlots: z.array(slotSchema),
   /** The active courts, and any other that has a booking that day. */
-  courts: z.array(courtSchema),
+  courts: z.array(courtOnDaySchema),
   bookings: z.array(bookingSchema),
   blocks: z.array(blockSchema),
 });
@@ -39,7 +60,12 @@ export type Availability = z.infer<typeof availabilitySchema>;
 const freeCourtSchema = courtTimeSchema.extend({ courtName: z.string(), date: z.string() });
 export type FreeCourt = z.infer<typeof freeCourtSchema>;
 
-export const courtInput = z.object({ name: line(1, 40), surface: line(0, 40).nullish() });
+export const courtInput = z.object({
+  name: line(1, 40),
+  surface: line(0, 40).nullish(),
+  indoor: z.boolean().optional(),
+  hours: z.array(periodSchema).max(PERIODS_MAX).nullish(),
+});
 const courtIdInput = z.object({ courtId: idSchema });
 
 /** The bookings that a change leaves out of place are kept, unless it says to cancel them. */

@@ -22,6 +22,8 @@ export default function CourtAdminScreen() {
     name: t('courtAdmin.courts.nameExample', { number: (courts?.length ?? 0) + 1 }),
     surface: courts?.at(-1)?.surface ?? null,
     active: true,
+    indoor: courts?.at(-1)?.indoor ?? false,
+    hours: [],
   };
 
   return (

@@ -1,21 +1,22 @@
 import type { CourtTime } from '@/types/bookings';
-import type { Availability, Court, FreeCourt } from '@/types/courts';
+import type { Availability, CourtOnDay, FreeCourt } from '@/types/courts';
 
 import { allowedDurations, type BookingSettings } from './booking';
+import { liesWithin } from './courtHours';
 import { byStart, hasPassed, minutesOf, overlaps } from './ranges';
 
 type Day = Pick<Availability, 'date' | 'slots' | 'courts'> & { bookings: CourtTime[]; blocks: CourtTime[] };
 
 /** The times on one court where a booking of that length fits. */
-function gapsOn(court: Court, day: Day, minutes: number, now: Date): FreeCourt[] {
-  if (!court.active) return [];
+function gapsOn(court: CourtOnDay, day: Day, minutes: number, now: Date): FreeCourt[] {
   const taken = [...day.bookings, ...day.blocks].filter(({ courtId }) => courtId === court.id);
   return day.slots
     .flatMap((first, index) => {
       const last = day.slots[index + minutes / minutesOf(first) - 1];
       return last ? [{ start: first.start, end: last.end }] : [];
     })
-    .filter((range) => !hasPassed(range.start, now) && !taken.some((other) => overlaps(other, range)))
+    .filter((range) => !hasPassed(range.start, now) && liesWithin(range, court.open))
+    .filter((range) => !taken.some((other) => overlaps(other, range)))
     .map((range) => ({ ...range, courtId: court.id, courtName: court.name, date: day.date }));
 }
 

@@ -1,6 +1,19 @@
 import { sql } from 'kysely';
 
 export const schema = sql`
+  alter table clubs
+    add max_upcoming_bookings integer,
+    add peak jsonb,
+    add max_guests integer not null default 3,
+    add logo_id uuid references images on delete set null,
+    add logo_url text generated always as ('/api/images/' || logo_id::text) stored;
+  create index on clubs (logo_id) where logo_id is not null;
+  create index on clubs (created_by);
+
+  alter table courts
+    add indoor boolean not null default false,
+    add hours jsonb not null default '[]';
+
   create table series (
     id uuid primary key default gen_random_uuid(),
     club_id uuid not null references clubs on delete cascade,

@@ -3,6 +3,8 @@ export const courtErrors = {
   court_name_taken: 'Another court already has that name',
   court_needed: 'Choose one court, or all courts',
   no_active_court: 'The club has no court in use',
+  court_closed: 'That court is closed at that time',
+  club_limit: 'One account can create up to %{max} clubs. Close one first',
   already_blocked: 'Some or all of that time is already blocked',
   block_too_long: 'A block can last up to %{days} days',
   repeat_too_long: 'A block can repeat for up to %{weeks} weeks',

@@ -107,6 +107,8 @@ export const courtErrors: typeof englishErrors = {
   court_name_taken: 'Ya hay otra pista con ese nombre',
   court_needed: 'Elige una pista o todas',
   no_active_court: 'El club no tiene ninguna pista en uso',
+  court_closed: 'Esa pista está cerrada a esa hora',
+  club_limit: 'Una cuenta puede crear hasta %{max} clubes. Cierra uno antes',
   already_blocked: 'Ese horario ya está cerrado, del todo o en parte',
   block_too_long: 'Un cierre puede durar hasta %{days} días',
   repeat_too_long: 'Un cierre puede repetirse hasta %{weeks} semanas',

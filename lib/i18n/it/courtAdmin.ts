@@ -107,6 +107,8 @@ export const courtErrors: typeof englishErrors = {
   court_name_taken: 'Un altro campo ha già quel nome',
   court_needed: 'Scegli un campo o tutti',
   no_active_court: 'Il club non ha campi in uso',
+  court_closed: 'Quel campo è chiuso a quell’ora',
+  club_limit: 'Un account può creare fino a %{max} club. Prima chiudine uno',
   already_blocked: 'Quell’orario è già chiuso, del tutto o in parte',
   block_too_long: 'Una chiusura può durare fino a %{days} giorni',
   repeat_too_long: 'Una chiusura può ripetersi fino a %{weeks} settimane',

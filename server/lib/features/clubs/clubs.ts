@@ -1,5 +1,5 @@
 import { foldForSearch } from '@/lib/rules/search';
-import { type Club, type clubEndpoints, weekdaySchema } from '@/types/clubs';
+import { type Club, type clubEndpoints, type ClubSettings, weekdaySchema } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 
 import type { Moment, UserChange } from '../../platform/context';
@@ -7,6 +7,8 @@ import { paginate } from '../../platform/paging';
 import { nameContains } from '../../platform/people';
 import { refusal } from '../../platform/refusal';
 import { reviewAccess } from '../../platform/transactions';
+
+const CREATED_CLUBS_MAX = 20;
 
 const NEW_CLUB = {
   description: '',
@@ -18,23 +20,38 @@ const NEW_CLUB = {
   cancelCutoffHours: 2,
   bookAheadDays: 365,
   openingHours: Object.fromEntries(weekdaySchema.options.map((day) => [day, ['08:00', '22:00']])),
+  maxUpcomingBookings: null,
+  peak: null,
+  maxGuests: 3,
 } satisfies Partial<Club>;
 
-/** Checks a club's settings together and gives them as the columns to store. */
-export function clubColumns(settings: Omit<Club, 'id' | 'createdBy'>) {
-  if (settings.minSlots > settings.maxSlots) throw refusal('min_above_max', { field: 'maxSlots' });
+/** Gives settings as the columns to store. */
+export function clubColumns<Settings extends Partial<ClubSettings> & Pick<Club, 'name' | 'openingHours'>>({
+  peak,
+  ...settings
+}: Settings) {
   return {
     ...settings,
     searchName: foldForSearch(settings.name),
     openingHours: JSON.stringify(settings.openingHours),
+    peak: peak ? JSON.stringify(peak) : null,
   };
 }
 
-export async function createClub(change: UserChange, settings: ParsedInputOf<typeof clubEndpoints.create>) {
+/** Refuses settings that are each in range but do not go together. */
+export function checkSettings({ minSlots, maxSlots }: ClubSettings) {
+  if (minSlots > maxSlots) throw refusal('min_above_max', { field: 'maxSlots' });
+}
+
+export async function createClub(change: UserChange, sent: ParsedInputOf<typeof clubEndpoints.create>) {
   const { db, userId, nowIso } = change;
+  const created = await db.selectFrom('clubs').select('id').where('createdBy', '=', userId).execute();
+  if (created.length >= CREATED_CLUBS_MAX) throw refusal('club_limit', { max: CREATED_CLUBS_MAX });
+  const settings = { ...NEW_CLUB, ...sent };
+  checkSettings(settings);
   const club = await db
     .insertInto('clubs')
-    .values({ ...clubColumns({ ...NEW_CLUB, ...settings }), createdBy: userId, createdAt: nowIso })
+    .values({ ...clubColumns(settings), createdBy: userId, createdAt: nowIso })
     .returningAll()
     .executeTakeFirstOrThrow();
   await db
@@ -49,7 +66,7 @@ export const searchClubs = ({ db }: Moment, { q, ...page }: ParsedInputOf<typeof
   paginate(
     db
       .selectFrom('clubs')
-      .select(['id', 'name', 'address', 'description'])
+      .select(['id', 'name', 'address', 'description', 'logoUrl', 'timeZone', 'createdAt'])
       .where(nameContains('searchName', q)),
     page,
     { by: ['searchName', 'id'], direction: 'asc' },

@@ -1,1 +1,1 @@
-export { clubColumns, createClub, searchClubs } from './clubs';
+export { checkSettings, clubColumns, createClub, searchClubs } from './clubs';

@@ -1,6 +1,6 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
-import type { OpeningHours } from '@/types/clubs';
+import type { OpeningHours, Peak } from '@/types/clubs';
 
 import type { Instant, Json } from '../../platform/database/columns';
 
@@ -20,6 +20,11 @@ declare module '../../platform/database/tables' {
       cancelCutoffHours: number;
       bookAheadDays: number;
       openingHours: Json<OpeningHours>;
+      maxUpcomingBookings: Generated<number | null>;
+      peak: ColumnType<Peak | null, string | null | undefined, string | null>;
+      maxGuests: Generated<number>;
+      logoId: Generated<string | null>;
+      logoUrl: GeneratedAlways<string | null>;
       createdBy: string;
       createdAt: Instant;
     };

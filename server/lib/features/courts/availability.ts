@@ -1,5 +1,6 @@
 import { durationProblem, lastBookableDay } from '@/lib/rules/booking';
 import { dayOf, dayRange, shiftDay } from '@/lib/rules/clubTime';
+import { courtsOnDay } from '@/lib/rules/courtHours';
 import { freeGaps } from '@/lib/rules/freeGaps';
 import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
 import type { Club } from '@/types/clubs';
@@ -9,7 +10,8 @@ import type { ParsedInputOf } from '@/types/endpoint';
 import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { Refusal } from '../../platform/refusal';
-import { blocksIn, bookingsIn, confirmedDuring, courtsOf } from '../booking';
+import { blocksIn, bookingsIn, confirmedDuring } from '../booking';
+import { courtsOf } from './courtRows';
 
 const DAYS_SEARCHED = 14;
 
@@ -30,7 +32,9 @@ export async function availabilityOf(db: Db, club: Club, date: string): Promise<
     timeZone: club.timeZone,
     slots: slotsOfDay(club, date),
     closedSlots: closedSlotsUnder(bookings, club, date),
-    courts: courts.filter(({ id, active }) => active || bookings.some(({ courtId }) => courtId === id)),
+    courts: courtsOnDay(club, courts, date).filter(
+      ({ id, active }) => active || bookings.some(({ courtId }) => courtId === id),
+    ),
     bookings,
     blocks,
   };

@@ -9,7 +9,7 @@ import type { ClubReading, MemberChange } from '../../platform/context';
 import { announce } from '../../platform/transactions';
 import { audit } from '../audit';
 import { cancelAsAdmin, describeHit, tellWatchersOfFreeTime } from '../booking';
-import { clubColumns } from '../clubs';
+import { checkSettings, clubColumns } from '../clubs';
 
 /** The upcoming bookings that fit today's settings and not the new ones. One kept earlier stays kept. */
 async function bookingsOutOfPlace({ db, club, now, nowIso }: ClubReading, changed: Club) {
@@ -31,8 +31,7 @@ export async function previewSettings(
   { clubId: _, ...changes }: ParsedInputOf<typeof clubSettingsEndpoints.preview>,
 ) {
   const changed = { ...reading.club, ...changes };
-  // Refuses settings that could not be saved.
-  clubColumns(changed);
+  checkSettings(changed);
   return describeHit(reading, await bookingsOutOfPlace(reading, changed));
 }
 
@@ -41,7 +40,13 @@ export async function updateSettings(
   { clubId, cancelBookings, reason, ...changes }: ParsedInputOf<typeof clubSettingsEndpoints.update>,
 ) {
   const club = { ...change.club, ...changes };
-  await change.db.updateTable('clubs').set(clubColumns(club)).where('id', '=', clubId).execute();
+  checkSettings(club);
+  const { name, openingHours, peak } = club;
+  await change.db
+    .updateTable('clubs')
+    .set(clubColumns({ ...changes, name, openingHours, peak }))
+    .where('id', '=', clubId)
+    .execute();
   const changed = { ...change, club };
   if (cancelBookings) {
     const cancelled = await cancelAsAdmin(changed, await bookingsOutOfPlace(change, club), reason);

@@ -6,7 +6,8 @@ import type { ClubReading, MemberChange } from '../../platform/context';
 import { notFound, refusal } from '../../platform/refusal';
 import { announce } from '../../platform/transactions';
 import { audit } from '../audit';
-import { cancelAsAdmin, COURT_COLUMNS, courtsOf, describeHit, earliestStartFor } from '../booking';
+import { cancelAsAdmin, describeHit, earliestStartFor } from '../booking';
+import { COURT_COLUMNS, courtsOf } from './courtRows';
 
 const COURTS_MAX = 100;
 
@@ -23,7 +24,7 @@ export const listCourts = async ({ db, club }: ClubReading) => ({
 
 export async function addCourt(
   change: MemberChange,
-  { name, surface }: ParsedInputOf<typeof courtEndpoints.create>,
+  { name, surface, indoor, hours }: ParsedInputOf<typeof courtEndpoints.create>,
 ) {
   const { db, club } = change;
   const others = await courtsOf(db, club.id);
@@ -31,7 +32,7 @@ export async function addCourt(
   requireNewName(name, others);
   const court = await db
     .insertInto('courts')
-    .values({ clubId: club.id, name, surface: surface || null })
+    .values({ clubId: club.id, name, surface: surface || null, indoor, hours: JSON.stringify(hours ?? []) })
     .returning(COURT_COLUMNS)
     .executeTakeFirstOrThrow();
   await audit(change, 'court.added', { courtId: court.id });
@@ -73,5 +74,5 @@ export async function updateCourt(
   if (!active && cancelBookings) await cancelAsAdmin(change, await bookingsLeftOn(change, courtId), reason);
   await audit(change, before.active && !active ? 'court.deactivated' : 'court.changed', { courtId }, reason);
   announce(change, ['club', 'grid', 'bookings']);
-  return { id: courtId, ...columns };
+  return { ...before, ...columns };
 }

@@ -3,3 +3,5 @@ export { createBlocks, listBlocks, listBlockSeries, previewBlock, removeBlocks }
 export { previewSettings, updateSettings } from './clubSettings';
 export { addCourt, listCourts, previewDeactivation, updateCourt } from './courts';
 export { courtsData } from './personalData';
+export { courtsOf } from './courtRows';
+export { createSeries } from './series';

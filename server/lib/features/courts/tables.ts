@@ -1,4 +1,6 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
+
+import type { Period } from '@/types/courts';
 
 import type { Instant } from '../../platform/database/columns';
 
@@ -19,6 +21,8 @@ declare module '../../platform/database/tables' {
       name: string;
       surface: string | null;
       active: Generated<boolean>;
+      indoor: Generated<boolean>;
+      hours: ColumnType<Period[], string | undefined, string>;
     };
   }
 }
