@@ -15,7 +15,7 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 /** What an alert carries so that a tap can open its subject. Push services take only flat strings. */
 export const alertDataSchema = referencesSchema
-  .omit({ count: true })
+  .omit({ count: true, more: true, urgent: true })
   .extend({ id: z.string().optional(), clubId: z.string(), type: notificationSchema.shape.type });
 export type AlertData = z.infer<typeof alertDataSchema>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
 import { idSchema, instantSchema, PAGE_MAX, pageInput, pageOf } from './fields';
-import { noticeKinds, type NotificationType } from './notices';
+import { type NotificationType, notificationTypes } from './notices';
 import { namesSchema, referencesSchema } from './references';
 
 export const notificationPrefsSchema = z.object({
@@ -16,13 +16,11 @@ export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 
 export type { NotificationType };
 
-const isNotificationType = (type: string): type is NotificationType => Object.hasOwn(noticeKinds, type);
-
 export const notificationSchema = z.object({
   id: z.string(),
   clubId: z.string(),
   timeZone: z.string(),
-  type: z.enum(Object.keys(noticeKinds).filter(isNotificationType)),
+  type: z.enum(notificationTypes),
   params: referencesSchema,
   names: namesSchema,
   readAt: instantSchema.nullable(),

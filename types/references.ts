@@ -27,6 +27,10 @@ export const referencesSchema = z
     formerCourtId: z.string(),
     formerStart: instantSchema,
     count: z.number(),
+    /** How many further things of the same kind the action did to the reader. */
+    more: z.number(),
+    /** News that an admin marked as urgent. */
+    urgent: z.boolean(),
   })
   .partial();
 export type References = z.infer<typeof referencesSchema>;
@@ -40,7 +44,18 @@ export const namesSchema = z.object({
   event: z.string().nullable(),
   team: z.string().nullable(),
   news: z.string().nullable(),
-  /** Why an admin cancelled the booking, in the notification that says so. */
+  formerCourt: z.string().nullable(),
+  /** Why an admin cancelled the booking, in the notification that says so, or why the courts are blocked. */
   reason: z.string().nullable(),
+  match: z
+    .object({
+      teamA: z.array(personSchema),
+      teamB: z.array(personSchema),
+      sets: z.array(z.object({ a: z.number(), b: z.number() })),
+      playedAt: z.string(),
+      /** The side that the reader played on. */
+      mySide: z.enum(['A', 'B']).nullable(),
+    })
+    .nullable(),
 });
 export type Names = z.infer<typeof namesSchema>;

@@ -16,4 +16,13 @@ const declared = {
 };
 
 export type NotificationType = keyof typeof declared;
-export const noticeKinds: Record<NotificationType, NoticeKind> = declared;
+
+type WordingOf<Kind> = Kind extends { wording: (...given: never[]) => infer Key } ? Key & string : never;
+
+export const noticeKinds: Record<
+  NotificationType,
+  NoticeKind<WordingOf<(typeof declared)[NotificationType]>>
+> = declared;
+
+const isNotificationType = (type: string): type is NotificationType => Object.hasOwn(declared, type);
+export const notificationTypes = Object.keys(declared).filter(isNotificationType);

@@ -52,6 +52,8 @@ export const notifications = {
     ...memberNotices,
     ...socialNotices,
   },
+  andMore: '%{notice} (and %{more} more)',
+  versus: '%{one} vs %{other}',
   teamDeleted: 'Your team with %{actor} was deleted',
   deletedTeamWithdrawn: 'Your team was withdrawn from %{event}',
   cancelledBy: 'The booking on %{court}, %{when}, was cancelled by %{actor}',

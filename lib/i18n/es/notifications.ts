@@ -55,6 +55,8 @@ export const notifications: typeof english = {
     ...memberNotices,
     ...socialNotices,
   },
+  andMore: '%{notice} (y %{more} más)',
+  versus: '%{one} contra %{other}',
   teamDeleted: 'Tu equipo con %{actor} se ha eliminado',
   deletedTeamWithdrawn: 'Tu equipo se ha retirado de %{event}',
   cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',

@@ -55,6 +55,8 @@ export const notifications: typeof english = {
     ...memberNotices,
     ...socialNotices,
   },
+  andMore: '%{notice} (e ancora %{more})',
+  versus: '%{one} contro %{other}',
   teamDeleted: 'La tua squadra con %{actor} è stata eliminata',
   deletedTeamWithdrawn: 'La tua squadra è stata ritirata da %{event}',
   cancelledBy: '%{actor} ha annullato la prenotazione di %{court}, %{when}',

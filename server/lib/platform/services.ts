@@ -15,9 +15,13 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  /** Where a mail program's own unsubscribe button posts to (RFC 8058). */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
+  /** Rejects with a `MailFailure`. */
   send(mail: Mail): Promise<void>;
   /** Erases the mail to an address that this server itself still holds. */
   forget(address: string): Promise<void>;

@@ -38,12 +38,21 @@ export const countUnread = ({ db, userId }: Moment & SignedIn) =>
     .where('readAt', 'is', null)
     .executeTakeFirstOrThrow();
 
+/** It passes over a row that another change holds, which is being answered or erased, so it can never deadlock. */
 export async function markRead({ db, userId, nowIso }: Moment & SignedIn, { ids }: { ids?: string[] }) {
   const unread = db
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .$if(ids !== undefined, (all) => all.where(sql<boolean>`id = any(${ids}::uuid[])`))
+    .forUpdate()
+    .skipLocked();
+  await db
     .updateTable('notifications')
     .set({ readAt: nowIso })
     .where('userId', '=', userId)
-    .where('readAt', 'is', null);
-  await (ids ? unread.where('id', 'in', ids) : unread).execute();
+    .where('id', 'in', unread)
+    .execute();
   return {};
 }

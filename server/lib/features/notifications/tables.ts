@@ -14,6 +14,10 @@ declare module '../../platform/database/tables' {
       clubId: string;
       type: NotificationType;
       params: Json<References>;
+      urgent: boolean;
+      awaitsAnswer: boolean;
+      /** When its subject is past. */
+      pastAt: Instant | null;
       readAt: Instant | null;
       createdAt: Instant;
     };

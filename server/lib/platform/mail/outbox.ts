@@ -6,6 +6,7 @@ import path from 'node:path';
 import { createTransport } from 'nodemailer';
 
 import type { Mailer } from '../services';
+import { messageOf } from './message';
 
 const FROM = 'Beach Volleyball Club <club@localhost>';
 
@@ -17,14 +18,9 @@ export function outboxMailer(folder: string, print: (text: string) => void): Mai
   const composer = createTransport({ streamTransport: true, buffer: true });
   mkdirSync(folder, { recursive: true });
   return {
-    async send({ to, subject, text }) {
-      const { message } = await composer.sendMail({
-        from: FROM,
-        to,
-        subject,
-        text,
-        textEncoding: 'quoted-printable',
-      });
+    async send(mail) {
+      const { to, subject, text } = mail;
+      const { message } = await composer.sendMail(messageOf(mail, FROM));
       const name = `${Date.now()}-${randomUUID().slice(0, 8)}-${fileEndingFor(to)}`;
       await writeFile(path.join(folder, name), message, { mode: 0o600 });
       print(`Mail to ${to}: ${subject}\n${text}`);

@@ -1,11 +1,28 @@
 import { createTransport } from 'nodemailer';
+import * as z from 'zod';
 
 import type { Mailer } from '../services';
+import { MailFailure } from './failure';
+import { messageOf } from './message';
 
 /** Short enough for the member to hear that mail is down before the app gives up on the request. */
 const TIMEOUT_MS = 5000;
 
-export function smtpMailer(url: string, from: string): Mailer {
+const smtpErrorSchema = z.object({
+  message: z.string(),
+  command: z.string().optional(),
+  responseCode: z.number().optional(),
+});
+
+function failureOf(error: unknown) {
+  const { message, command, responseCode } = smtpErrorSchema.parse(error);
+  if (!responseCode || (command !== 'RCPT TO' && command !== 'DATA'))
+    return new MailFailure('server', message);
+  // The server's own words often repeat the recipient's address.
+  return new MailFailure(responseCode < 500 ? 'later' : 'never', `SMTP ${responseCode} at ${command}`);
+}
+
+export function smtpMailer(url: string, from: string): Mailer & { verify(): Promise<unknown> } {
   const transport = createTransport({
     url,
     connectionTimeout: TIMEOUT_MS,
@@ -13,9 +30,10 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: TIMEOUT_MS,
   });
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    async send(mail) {
+      await transport.sendMail(messageOf(mail, from)).catch((error) => Promise.reject(failureOf(error)));
     },
+    verify: () => transport.verify(),
     // Sent mail leaves no copy here.
     forget: async () => {},
   };
