@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'android', 'ios', 'data', 'data-demo', 'test-results', 'expo-env.d.ts'] },
+  { ignores: ['dist', '.expo', 'android', 'ios', 'data', 'test-results', 'expo-env.d.ts'] },
   expo,
   {
     linterOptions: { noInlineConfig: true },

@@ -26,6 +26,7 @@ import { rotationRoutes } from './rotations';
 import { safetyRoutes } from './safety';
 import { scheduleRoutes } from './schedule';
 import { teamRoutes } from './teams';
+import { writeRoutes } from './writes';
 
 const resources: ((routes: Routes) => void | Promise<void>)[] = [
   adminRoutes,
@@ -54,6 +55,7 @@ const resources: ((routes: Routes) => void | Promise<void>)[] = [
   safetyRoutes,
   scheduleRoutes,
   teamRoutes,
+  writeRoutes,
 ];
 
 export async function mountResources(routes: Routes) {

@@ -6,7 +6,7 @@ import { onSignOut, personalStorage } from './personal';
 
 interface OfflineCache {
   /** The newest replies of the query cache, each keyed by user and club. */
-  saved?: { owner: string; replies: DehydratedState };
+  saved?: { replies: DehydratedState };
   clockOffset: number;
 }
 

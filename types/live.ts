@@ -3,14 +3,15 @@ import * as z from 'zod';
 import { notificationSchema } from './notifications';
 import { rankingChangedSchema } from './rankingEvents';
 import { slotChangedSchema } from './slotEvents';
-import { topicSchema } from './topics';
+import { dataChangedSchema } from './topics';
 
 export const liveEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('ready') }),
+  /** `quietMs` is how long the server has had nothing to tell this listener, so newer reads need no repeat. */
+  z.object({ type: z.literal('ready'), quietMs: z.number().optional() }),
   z.object({ type: z.literal('pong') }),
   /** The server may have missed events, so everything on screen needs a refetch. */
   z.object({ type: z.literal('resync') }),
-  z.object({ type: z.literal('data.changed'), topics: z.array(topicSchema) }),
+  dataChangedSchema,
   z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
   slotChangedSchema,
   rankingChangedSchema,

@@ -10,7 +10,8 @@ import { ApiError } from './ApiError';
 import { forgetEverything } from './forgetEverything';
 import { serverOrigin } from './serverOrigin';
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 8000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 const GATEWAY_FAILURES = [502, 503, 504];
 /** The Date header counts whole seconds and takes time to arrive, so a smaller difference is noise. */
 const CLOCK_NOISE_MS = 5000;
@@ -38,8 +39,10 @@ function isAnsweredByServer(response: AxiosResponse) {
 }
 
 /** Sends a request under /api as the signed-in user. Rejects with an `ApiError`. */
-export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-  const { token } = useSession.getState();
+export async function send<Reply>(
+  request: AxiosRequestConfig,
+  token = useSession.getState().token,
+): Promise<Reply> {
   const response = await axios
     .request<Reply>({
       baseURL: `${serverOrigin()}/api`,
@@ -67,24 +70,31 @@ export async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   throw new ApiError(problem);
 }
 
-interface CallOptions {
+export interface CallOptions {
   /** The club to act in, when it is not the current one. */
   clubId?: string | null;
   idempotencyKey?: string;
+  /** Sent as the body, in place of the input. */
+  file?: { bytes: ArrayBuffer; type: string };
 }
 
 /** Calls an endpoint. Values that its path names travel there, the rest in the query or the body. */
 export function call<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { clubId = useCurrentClub.getState().clubId, idempotencyKey }: CallOptions = {},
+  { clubId = useCurrentClub.getState().clubId, idempotencyKey, file }: CallOptions = {},
 ) {
   const { method } = endpoint;
   const { url, values } = addressOf(endpoint, input);
   return send<ReplyOf<E>>({
     method,
     url,
-    [method === 'GET' ? 'params' : 'data']: values,
-    headers: { 'X-Club-Id': clubId ?? undefined, 'Idempotency-Key': idempotencyKey },
+    [method === 'GET' || file ? 'params' : 'data']: values,
+    ...(file && { data: file.bytes, timeout: UPLOAD_TIMEOUT_MS }),
+    headers: {
+      'X-Club-Id': clubId ?? undefined,
+      'Idempotency-Key': idempotencyKey,
+      ...(file && { 'Content-Type': file.type }),
+    },
   });
 }

@@ -1,7 +1,9 @@
 import { type LiveEvent, liveEventSchema } from '@/types/live';
 
-const PING_AFTER_MS = 15_000;
-const ANSWER_WITHIN_MS = 8000;
+// With the probe that follows, these two find a hanging network within ten seconds.
+const PING_AFTER_MS = 3500;
+const ANSWER_WITHIN_MS = 3000;
+const OPEN_WITHIN_MS = 6500;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -59,7 +61,7 @@ export function openLiveChannel({ url, token, onEvent, onDown }: LiveChannelOpti
     close();
     heardAt = undefined;
     socket = new WebSocket(url);
-    schedule(retryLater, ANSWER_WITHIN_MS);
+    schedule(retryLater, OPEN_WITHIN_MS);
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
     socket.onclose = ({ code }) => retryLater(code);
     socket.onmessage = ({ data }) => {

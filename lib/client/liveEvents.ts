@@ -1,22 +1,25 @@
 import type { LiveEvent } from '@/types/live';
 
-export type LiveEventOf<Type extends LiveEvent['type']> = Extract<LiveEvent, { type: Type }>;
+/** What the server sends, and what this app's own writes come to. */
+export type AppEvent = LiveEvent | { type: 'write.answered' } | { type: 'write.settled'; saved: boolean };
 
-const listeners = new Set<(event: LiveEvent) => void>();
+export type LiveEventOf<Type extends AppEvent['type']> = Extract<AppEvent, { type: Type }>;
 
-/** Hears one type of event on the current club's live channel. Returns how to stop. */
-export function onLiveEvent<Type extends LiveEvent['type']>(
+const listeners = new Set<(event: AppEvent) => void>();
+
+/** Hears one type of event. Returns how to stop. */
+export function onLiveEvent<Type extends AppEvent['type']>(
   type: Type,
   handler: (event: LiveEventOf<Type>) => void,
 ) {
-  const isWanted = (event: LiveEvent): event is LiveEventOf<Type> => event.type === type;
-  const listener = (event: LiveEvent) => {
+  const isWanted = (event: AppEvent): event is LiveEventOf<Type> => event.type === type;
+  const listener = (event: AppEvent) => {
     if (isWanted(event)) handler(event);
   };
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
 
-export function dispatchLiveEvent(event: LiveEvent) {
+export function dispatchLiveEvent(event: AppEvent) {
   for (const listener of listeners) listener(event);
 }

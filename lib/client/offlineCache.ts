@@ -1,21 +1,28 @@
-import { dehydrate, hydrate, type Query } from '@tanstack/react-query';
+import { dehydrate, type Query } from '@tanstack/react-query';
 
-import { buildSettings } from '@/lib/device/buildSettings';
 import { useConnection } from '@/store/useConnection';
 import { useOfflineCache } from '@/store/useOfflineCache';
 import { useSession } from '@/store/useSession';
-import type { Topic } from '@/types/topics';
 
 import { queryClient } from './queryClient';
+import { pathOf } from './reads';
+import { adoptSavedReplies } from './savedReplies';
 
 const SAVE_DELAY_MS = 300;
 /** Android reads a stored value through a 2 MB window, and a character takes up to three bytes. */
 const MAX_CHARACTERS = 600_000;
-const GRIDS_KEPT_FIRST = 8;
-const LADDERS_KEPT_FIRST = 4;
-
-/** Another version's replies may have another shape, and another user's are not ours to show. */
-const owner = () => `${buildSettings.version} ${useSession.getState().userId}`;
+/** How many replies of each read are saved ahead of the rest: the account, the member's plans, grids and ladders. */
+const SAVED_FIRST = {
+  '/me': 1,
+  '/clubs/:clubId': 20,
+  '/schedule': 6,
+  '/bookings/:bookingId': 80,
+  '/agreed-matches/:agreedMatchId': 20,
+  '/rotations/:rotationId': 2,
+  '/courts/availability': 8,
+  '/events/:eventId': 20,
+  '/ranking': 4,
+};
 
 const sizes = new WeakMap<object, number>();
 
@@ -27,19 +34,16 @@ function sizeOf({ state: { data }, queryHash }: Query) {
   return size + 2 * queryHash.length + 500;
 }
 
-/** The account and the clubs come first, then the latest grids and ladders, then the newest of the rest. */
 function worthSaving() {
   const answered = queryClient
     .getQueryCache()
     .findAll({ predicate: ({ state }) => state.data !== undefined })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const about = (topic: Topic) => answered.filter(({ meta }) => meta?.topics.includes(topic));
-  const byWorth = new Set([
-    ...answered.filter(({ meta }) => meta?.isVital),
-    ...about('grid').slice(0, GRIDS_KEPT_FIRST),
-    ...about('ranking').slice(0, LADDERS_KEPT_FIRST),
-    ...answered,
-  ]);
+  const first = Object.entries(SAVED_FIRST).flatMap(([path, count]) =>
+    answered.filter((query) => pathOf(query) === path).slice(0, count),
+  );
+  const byWorth = new Set([...first, ...answered]);
+
   const kept = new Set<Query>();
   let room = MAX_CHARACTERS;
   for (const query of byWorth) {
@@ -68,7 +72,7 @@ export function saveOfflineCache() {
     };
   }
   useOfflineCache.setState({
-    saved: { owner: owner(), replies },
+    saved: { replies },
     clockOffset: useConnection.getState().clockOffset,
   });
 }
@@ -77,7 +81,10 @@ export async function restoreOfflineCache() {
   await useOfflineCache.persist.rehydrate();
   const { saved, clockOffset } = useOfflineCache.getState();
   useConnection.setState({ clockOffset });
-  if (saved?.owner === owner()) hydrate(queryClient, saved.replies);
+  const queries = saved?.replies.queries.filter(
+    ({ queryKey }) => queryKey[0] === useSession.getState().userId,
+  );
+  if (queries) adoptSavedReplies({ mutations: [], queries });
 }
 
 /** Saves the cache soon after each burst of changes. Returns how to stop. */

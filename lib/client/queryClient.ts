@@ -8,8 +8,7 @@ import { type ApiError, problemOf } from './ApiError';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    /** The app cannot start offline without a vital reply. */
-    queryMeta: { topics: readonly Topic[]; isVital?: boolean };
+    queryMeta: { topics: readonly Topic[] };
   }
 }
 
@@ -48,22 +47,43 @@ function repeatAfterReply(query: { state: { fetchStatus: FetchStatus } }, change
     missedChanges.set(query, [...(missedChanges.get(query) ?? []), change]);
 }
 
-const invalidate = (predicate: (query: Query) => boolean) =>
-  queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+type Predicate = (query: Query) => boolean;
 
-/** A request in flight is left to finish and then repeated, so a stream of changes cannot starve a slow phone. */
-export function refreshWhere(predicate: (query: Query) => boolean) {
-  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
-    repeatAfterReply(query, () => void invalidate((other) => other === query));
+/**
+ * Marks reads as stale, and refetches those on screen, after `delay` if one is given.
+ * A request in flight is left to finish and then judged by its reply, so a stream of changes cannot starve a slow phone.
+ */
+export async function refreshWhere(predicate: Predicate, delay = 0) {
+  const cache = queryClient.getQueryCache();
+  const stale = new Set(cache.findAll({ predicate }));
+  for (const query of cache.findAll({ fetchStatus: 'fetching' })) {
+    const isAgain: Predicate = (other) => other === query && (stale.has(query) || predicate(query));
+    repeatAfterReply(query, () => void refreshWhere(isAgain, delay));
   }
-  return invalidate(predicate);
+  for (const query of stale) query.invalidate();
+  if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
+  await queryClient.refetchQueries(
+    { type: 'active', stale: true, predicate: (query) => stale.has(query) },
+    { cancelRefetch: false },
+  );
 }
 
-/** Refetches what is on screen of these topics, and marks the rest of them stale. */
-export const refreshTopics = (topics: readonly Topic[]) =>
-  refreshWhere((query) => query.meta?.topics.some((topic) => topics.includes(topic)) ?? false);
-
 export const refreshEverything = () => refreshWhere(() => true);
+
+export const refreshTopics = (_topics: readonly Topic[]) => refreshEverything();
+
+const askedAt = new WeakMap<Query, number>();
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type === 'updated' && event.action.type === 'fetch') askedAt.set(event.query, Date.now());
+});
+
+/** Refreshes what was last asked for before `time`, or was only read back from storage. */
+export function refreshOlderThan(time: number) {
+  const older = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => (askedAt.get(query) ?? 0) < time });
+  return refreshWhere((query) => older.includes(query));
+}
 
 /** Changes cached data without making it count as fresher. `update` must be safe to apply twice. */
 export function patchQuery<Data>(queryKey: QueryKey, update: (data: Data) => Data) {

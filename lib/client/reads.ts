@@ -1,15 +1,14 @@
-import { hashKey, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { hashKey, infiniteQueryOptions, type Query, queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import { accountEndpoints } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
 import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 import type { Page } from '@/types/fields';
 
 import { call } from './call';
 import { patchQuery, queryClient, refreshWhere } from './queryClient';
+import { checkSavedReply } from './savedReplies';
 
 /** Whose data a read is. */
 export interface Scope {
@@ -24,23 +23,21 @@ export const currentScope = (): Scope => ({
 
 export const needsClub = ({ access }: Endpoint) => access === 'member' || access === 'admin';
 
-const VITAL_READS: Endpoint[] = [accountEndpoints.me, clubEndpoints.get];
 const SHAPES = ['whole', 'paged'] as const;
 
 /** The one key factory: no reply can be shown to another user or in another club. */
-const keyOf = (shape: (typeof SHAPES)[number], endpoint: Endpoint, input: unknown, scope: Scope) => [
-  scope.userId,
-  needsClub(endpoint) ? scope.clubId : null,
-  endpoint.path,
-  shape,
-  input,
-];
+function keyOf(shape: (typeof SHAPES)[number], endpoint: Endpoint, input: unknown, scope: Scope) {
+  const key = [scope.userId, needsClub(endpoint) ? scope.clubId : null, endpoint.path, shape, input];
+  checkSavedReply(key, endpoint.reply, shape === 'paged');
+  return key;
+}
+
+export const pathOf = ({ queryKey }: Pick<Query, 'queryKey'>) => String(queryKey[2]);
 
 export const readOptions = <E extends Endpoint>(endpoint: E, input: InputOf<E>, scope = currentScope()) =>
   queryOptions({
     queryKey: keyOf('whole', endpoint, input, scope),
     queryFn: (): Promise<ReplyOf<E>> => call(endpoint, input, scope),
-    meta: { topics: endpoint.topics ?? [], isVital: VITAL_READS.includes(endpoint) },
   });
 
 export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
@@ -56,7 +53,6 @@ export const pagedOptions = <Input extends z.ZodType, Item>(
       call(endpoint, Object.assign({}, input, { cursor: pageParam || undefined }), scope),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    meta: { topics: endpoint.topics ?? [] },
   });
 
 /** Loads a read ahead of its screen. A failure shows there, if it is still one by then. */

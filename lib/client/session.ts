@@ -11,6 +11,7 @@ import { forgetEverything } from './forgetEverything';
 import { restoreOfflineCache } from './offlineCache';
 import { queryClient } from './queryClient';
 import { currentScope, readOptions } from './reads';
+import { keepForRevoking, revokeKeptTokens } from './revoking';
 
 export const meOptions = () => readOptions(accountEndpoints.me, {});
 
@@ -68,6 +69,7 @@ export async function restoreSession() {
     await forgetEverything();
   }
   useSession.setState({ restored: true });
+  void revokeKeptTokens();
 }
 
 export async function startSession({ token, user }: SignIn) {
@@ -75,7 +77,9 @@ export async function startSession({ token, user }: SignIn) {
   useSession.setState({ token, userId: user.id, wasRevoked: false });
 }
 
-/** The phone forgets the member even when the server cannot be told. */
+/** The phone forgets the member at once. The server is told as soon as it can be reached. */
 export async function signOut() {
-  await Promise.allSettled([call(accountEndpoints.signOut, {}), forgetEverything()]);
+  const { token } = useSession.getState();
+  if (token) await keepForRevoking(token);
+  await Promise.all([revokeKeptTokens(), forgetEverything()]);
 }

@@ -2,34 +2,58 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { useConnection } from '@/store/useConnection';
+import { useCurrentClub } from '@/store/useCurrentClub';
 import { closeCodes, type LiveEvent } from '@/types/live';
 
 import { send } from './call';
 import { forgetEverything } from './forgetEverything';
 import { openLiveChannel } from './liveChannel';
-import { dispatchLiveEvent } from './liveEvents';
+import { dispatchLiveEvent, onLiveEvent } from './liveEvents';
 import { saveOfflineCache } from './offlineCache';
-import { confirmCurrentUntil, refreshEverything, refreshTopics } from './queryClient';
+import { keepOwnPlans } from './ownPlans';
+import { confirmCurrentUntil, refreshEverything, refreshOlderThan } from './queryClient';
 import { serverOrigin } from './serverOrigin';
+import { applyChange, applyPassedTime } from './staleness';
+import { settleLostWrites } from './write';
 
 const POLL_MS = 30_000;
-const PROBE_MS = 4000;
+const PROBE_MS = 3000;
+/** A socket that is up has told of a write, or answered a ping, well within this. */
+const ECHO_MS = 700;
+/** The phone's idea of the server's clock can be ahead by this much. */
+const CLOCK_STEP_MS = 5000;
 
 // NetInfo would otherwise test the connection against a third party's host. Our own server is the test.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Any request records whether the server is reachable; this is the cheapest. */
-const probe = () => void send({ url: '/health' }).catch(() => {});
+const probe = () => void send({ url: '/health', timeout: PROBE_MS }).catch(() => {});
 
 function whileInForeground(step: () => void, every: number) {
   const timer = setInterval(() => AppState.currentState !== 'background' && step(), every);
   return () => clearInterval(timer);
 }
 
+function followClock() {
+  const surelyPassed = () => Date.now() + useConnection.getState().clockOffset - CLOCK_STEP_MS;
+  let seenUntil: number | undefined;
+  return whileInForeground(() => {
+    const from = seenUntil ?? surelyPassed() - CLOCK_STEP_MS;
+    seenUntil = Math.max(from, surelyPassed());
+    void applyPassedTime(from, seenUntil);
+  }, CLOCK_STEP_MS);
+}
+
 function applyToCache(event: LiveEvent) {
-  if (event.type === 'ready' || event.type === 'resync') void refreshEverything();
-  if (event.type === 'data.changed') void refreshTopics(event.topics);
-  if (event.type === 'notification.created') void refreshTopics(['notifications']);
+  if (event.type === 'ready') void refreshOlderThan(Date.now() - (event.quietMs ?? -1));
+  if (event.type === 'resync') void refreshEverything();
+  if (event.type === 'data.changed') applyChange(event);
+  if (event.type === 'notification.created') applyChange({ topics: ['notifications'], ids: [] });
+  if (event.type === 'ranking.changed' && !event.rows) applyChange({ topics: ['ranking'], ids: [] });
+  if (event.type === 'slot.changed' && event.booking) {
+    const { id, owner, players } = event.booking;
+    applyChange({ topics: ['bookings'], ids: [id], userIds: [owner, ...players].map((person) => person.id) });
+  }
 }
 
 /**
@@ -38,6 +62,7 @@ function applyToCache(event: LiveEvent) {
  */
 export function staySynced(token: string, clubId: string | null) {
   let isLive = false;
+  let echo: ReturnType<typeof setTimeout> | undefined;
 
   const channel =
     clubId === null
@@ -47,6 +72,7 @@ export function staySynced(token: string, clubId: string | null) {
           token,
           onEvent(event) {
             isLive = true;
+            clearTimeout(echo);
             applyToCache(event);
             dispatchLiveEvent(event);
           },
@@ -54,7 +80,7 @@ export function staySynced(token: string, clubId: string | null) {
             isLive = false;
             if (heardAt) confirmCurrentUntil(heardAt);
             if (closeCode === closeCodes.signedOut) void forgetEverything({ wasRevoked: true });
-            else if (closeCode === closeCodes.notAMember) void refreshTopics(['me']);
+            else if (closeCode === closeCodes.notAMember) applyChange({ topics: ['me'], ids: [] });
             else probe();
           },
         });
@@ -62,21 +88,35 @@ export function staySynced(token: string, clubId: string | null) {
   function catchUp() {
     channel?.wake();
     void refreshEverything();
+    void settleLostWrites();
+  }
+
+  /** The socket tells what a write changed. Without it, or to an applicant, who hears little, anything may have. */
+  function showOwnWrite() {
+    if (!isLive || !useCurrentClub.getState().club) return void refreshEverything();
+    channel?.wake();
+    clearTimeout(echo);
+    echo = setTimeout(refreshEverything, ECHO_MS);
   }
 
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') catchUp();
     if (state === 'background') saveOfflineCache();
   });
+
   const stops = [
     () => channel?.close(),
     () => appState.remove(),
+    () => clearTimeout(echo),
+    onLiveEvent('write.answered', showOwnWrite),
     NetInfo.addEventListener(
       ({ isConnected }) => isConnected !== useConnection.getState().reachable && probe(),
     ),
     useConnection.subscribe((now, before) => now.reachable && !before.reachable && catchUp()),
-    whileInForeground(() => !useConnection.getState().reachable && probe(), PROBE_MS),
+    whileInForeground(() => (useConnection.getState().reachable ? settleLostWrites() : probe()), PROBE_MS),
     whileInForeground(() => !isLive && void refreshEverything(), POLL_MS),
+    followClock(),
+    keepOwnPlans(),
   ];
   return () => stops.forEach((stop) => stop());
 }

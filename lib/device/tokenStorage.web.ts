@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const KEY = 'token';
-
 /** A browser has no keychain; the page's content security policy guards its storage. */
-export const tokenStorage = {
-  read: () => AsyncStorage.getItem(KEY),
-  write: (token: string) => AsyncStorage.setItem(KEY, token),
-  erase: () => AsyncStorage.removeItem(KEY),
-};
+const secret = (key: string) => ({
+  read: () => AsyncStorage.getItem(key),
+  write: (value: string) => AsyncStorage.setItem(key, value),
+  erase: () => AsyncStorage.removeItem(key),
+});
+
+export const tokenStorage = secret('token');
+export const signedOutTokens = secret('signedOutTokens');

@@ -9,7 +9,9 @@ import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 
-export { refreshTopics } from '@/lib/client/queryClient';
+import { useClearWhenOnline } from './useOnline';
+
+export { refreshEverything, refreshTopics } from '@/lib/client/queryClient';
 export { patchRead, prefetch, refreshRead } from '@/lib/client/reads';
 
 interface ReadOptions {
@@ -65,5 +67,7 @@ interface WriteOptions<E extends Endpoint> {
 }
 
 export function useWrite<E extends Endpoint>(endpoint: E, options: WriteOptions<E> = {}) {
-  return useMutation({ mutationFn: (input: InputOf<E>) => write(endpoint, input), ...options });
+  const mutation = useMutation({ mutationFn: (input: InputOf<E>) => write(endpoint, input), ...options });
+  useClearWhenOnline(mutation.error?.problem, mutation.reset);
+  return mutation;
 }

@@ -6,19 +6,25 @@ import { reportError } from '@/lib/device/crashReporter';
 import type { Problem } from '@/types/errors';
 import { check, type FieldProblems, fieldProblemsOf } from '@/types/errors/fieldProblems';
 
+import { useClearWhenOnline } from './useOnline';
+
 /** The field that a dotted path such as `sets.0.a` belongs to. */
 const fieldOf = (path: string) => path.split('.')[0] ?? path;
 
-/** A form in plain state, checked by the same schema as the request that it ends in. */
-export function useForm<Schema extends z.ZodType, Values extends object>(schema: Schema, initial: Values) {
-  const [saved, setSaved] = useState(initial);
-  const [values, setValues] = useState(initial);
+/** The checking and saving of a form, wherever its values are kept. */
+export function useFormChecks<Schema extends z.ZodType, Values extends object>(
+  schema: Schema,
+  values: Values,
+  setValue: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void,
+  markSaved: () => void,
+) {
   const [problems, setProblems] = useState<FieldProblems>({});
   const [isSubmitting, setSubmitting] = useState(false);
   const isBusy = useRef(false);
+  useClearWhenOnline(problems[''], () => setProblems({}));
 
   function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
-    setValues((current) => ({ ...current, [name]: value }));
+    setValue(name, value);
     setProblems((current) =>
       Object.fromEntries(
         Object.entries(current).filter(([path]) => fieldOf(path) !== name && fieldOf(path) in values),
@@ -41,7 +47,7 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
     isBusy.current = true;
     setSubmitting(true);
     try {
-      if ((await save(checked.value)) !== 'waiting') setSaved(values);
+      if ((await save(checked.value)) !== 'waiting') markSaved();
       return true;
     } catch (error) {
       if (error instanceof Error && !(error instanceof ApiError)) reportError(error);
@@ -69,8 +75,23 @@ export function useForm<Schema extends z.ZodType, Values extends object>(schema:
     problem: firstProblem((field) => !(field in values)),
     submit,
     isSubmitting,
+    markSaved,
+  };
+}
+
+/** A form in plain state, checked by the same schema as the request that it ends in. */
+export function useForm<Schema extends z.ZodType, Values extends object>(schema: Schema, initial: Values) {
+  const [saved, setSaved] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const form = useFormChecks(
+    schema,
+    values,
+    (name, value) => setValues((current) => ({ ...current, [name]: value })),
+    () => setSaved(values),
+  );
+  return {
+    ...form,
     /** Whether leaving would lose something. Not while saving, which may itself end in leaving. */
-    isDirty: !isSubmitting && JSON.stringify(values) !== JSON.stringify(saved),
-    markSaved: () => setSaved(values),
+    isDirty: !form.isSubmitting && JSON.stringify(values) !== JSON.stringify(saved),
   };
 }

@@ -2,7 +2,9 @@ import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { queryClient } from '@/lib/client/queryClient';
+import { pathOf } from '@/lib/client/reads';
 import { useConnection } from '@/store/useConnection';
+import { courtEndpoints } from '@/types/courts';
 
 const subscribe = (onChange: () => void) =>
   queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
@@ -12,7 +14,7 @@ function lastUpdate() {
   const shown = queryClient
     .getQueryCache()
     .findAll({ type: 'active', predicate: ({ state }) => state.data !== undefined });
-  const grids = shown.filter(({ meta }) => meta?.topics.includes('grid'));
+  const grids = shown.filter((query) => pathOf(query) === courtEndpoints.availability.path);
   return Math.min(...(grids.length > 0 ? grids : shown).map(({ state }) => state.dataUpdatedAt));
 }
 

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { type LiveEventOf, onLiveEvent } from '@/lib/client/liveEvents';
-import type { LiveEvent } from '@/types/live';
+import { type AppEvent, type LiveEventOf, onLiveEvent } from '@/lib/client/liveEvents';
 
 export { onLiveEvent };
 
 /** Hears one type of live event while the component is mounted. */
-export function useLiveEvent<Type extends LiveEvent['type']>(
+export function useLiveEvent<Type extends AppEvent['type']>(
   type: Type,
   handler: (event: LiveEventOf<Type>) => void,
 ) {

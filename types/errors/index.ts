@@ -9,6 +9,7 @@ import { eventErrors } from './events';
 import { matchErrors } from './matches';
 import { mediaErrors } from './media';
 import { socialErrors } from './social';
+import { syncErrors } from './sync';
 
 /** The English sentence of every error code, for the API's `message` and the app's English texts. */
 export const errorSentences = {
@@ -21,6 +22,7 @@ export const errorSentences = {
   ...socialErrors,
   ...eventErrors,
   ...mediaErrors,
+  ...syncErrors,
 };
 export type ErrorCode = keyof typeof errorSentences;
 

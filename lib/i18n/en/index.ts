@@ -17,6 +17,7 @@ import { notifications } from './notifications';
 import { profile } from './profile';
 import { schedule } from './schedule';
 import { social } from './social';
+import { sync } from './sync';
 import { teams } from './teams';
 
 export const en = {
@@ -37,6 +38,7 @@ export const en = {
   profile,
   schedule,
   social,
+  sync,
   teams,
   errors: errorSentences,
 };

@@ -16,6 +16,7 @@ import { deliveryErrors, notifications } from './notifications';
 import { profile } from './profile';
 import { schedule } from './schedule';
 import { social, socialErrors } from './social';
+import { sync, syncErrors } from './sync';
 import { teams } from './teams';
 
 export const es: typeof en = {
@@ -36,6 +37,7 @@ export const es: typeof en = {
   profile,
   schedule,
   social,
+  sync,
   teams,
   errors: {
     ...accountErrors,
@@ -47,5 +49,6 @@ export const es: typeof en = {
     ...eventErrors,
     ...matchErrors,
     ...socialErrors,
+    ...syncErrors,
   },
 };

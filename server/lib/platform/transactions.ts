@@ -5,7 +5,6 @@ import type { Topic } from '@/types/topics';
 
 import { findClub } from './access/clubRows';
 import { type Change, type ClubChange, momentOf, type SignedIn, type UserChange } from './context';
-import { sendWithNext } from './database/statements';
 import type { Db } from './database/tables';
 import { sendSignals, type Signal } from './live/signals';
 import { refusal } from './refusal';
@@ -20,28 +19,26 @@ export interface Locks {
   clubIds?: readonly string[];
 }
 
-/** The locks are held by the time that the next statement runs. */
 export async function takeLocks(db: Db, { userIds = [], clubIds = [] }: Locks) {
   const ids = [...[...userIds].sort(), ...[...clubIds].sort()];
-  await sendWithNext(
+  await sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`.execute(
     db,
-    sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`,
   );
 }
 
 /**
- * Runs `work` in one transaction. `lookAgain` is the query that sees what committed during the wait for the locks.
+ * Runs `work` in one transaction. `recheck` is the query that sees what committed during the wait for the locks.
  * The clock is read once it has answered, and so under the locks, which makes instants follow commit order.
  */
 export function transactLocked<Found, Result>(
   { database, clock }: Services,
   locks: Locks,
-  lookAgain: (db: Db) => Promise<Found>,
+  recheck: (db: Db) => Promise<Found>,
   work: (change: Change, found: Found) => Promise<Result>,
 ) {
   return database.db.transaction().execute(async (db) => {
     await takeLocks(db, locks);
-    const found = await lookAgain(db);
+    const found = await recheck(db);
     const signals: Signal[] = [];
     const result = await work({ ...momentOf(db, clock()), signal: (signal) => signals.push(signal) }, found);
     await sendSignals(db, signals);
@@ -54,7 +51,7 @@ export const transact = <Result>(
   services: Services,
   locks: Locks,
   work: (change: Change) => Promise<Result>,
-) => transactLocked(services, locks, (db) => sql`select`.execute(db), work);
+) => transactLocked(services, locks, async () => {}, work);
 
 /** Narrows a change to a club whose lock it holds. */
 export const withinClub = <Outer extends Change>(change: Outer, club: Club): Outer & ClubChange => ({
@@ -77,7 +74,7 @@ export function changeClub<Result>(
   );
 }
 
-/** Tells phones, and every server's caches, that what they hold on these topics is stale. */
+/** The database announces written rows by itself. This is for what it leaves out: new bookings, when too many to send. */
 export const announce = (change: ClubChange, topics: Topic[], toUserIds?: readonly string[]) =>
   change.publish({ type: 'data.changed', topics }, toUserIds);
 

@@ -36,7 +36,7 @@ export class Memory<Value> {
 }
 
 /**
- * Remembers something about each club until a change to `topic` or to the club itself is announced.
+ * Remembers something about each club until a change to `topic`, the club or a member's profile is announced.
  * On the grid's topic the key is the day, which a `slot.changed` forgets alone.
  * On the ranking's there is no key, and `withRows` applies the figures that a `ranking.changed` carries.
  */
@@ -50,6 +50,7 @@ export function clubMemory<Value>(
   const generations = new Map<string, number>();
   const keyOf = (clubId: string, key: string) => `${clubId} ${generations.get(clubId)} ${key}`;
 
+  const outdates = (changed: Topic) => [topic, 'club', 'people'].includes(changed);
   feed.on('signal', (signal) => {
     if (signal.kind !== 'event') return;
     const { clubId, event } = signal;
@@ -59,9 +60,7 @@ export function clubMemory<Value>(
       const { rows } = event;
       return memory.amend(keyOf(clubId, ''), (value) => withRows(value, rows));
     }
-    const allStale =
-      isNewRanking ||
-      (event.type === 'data.changed' && event.topics.some((stale) => stale === topic || stale === 'club'));
+    const allStale = isNewRanking || (event.type === 'data.changed' && event.topics.some(outdates));
     if (allStale) generations.set(clubId, (generations.get(clubId) ?? 0) + 1);
   });
 

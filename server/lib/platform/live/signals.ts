@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import type { LiveEvent } from '@/types/live';
 
 import type { InboxKey } from '../../features/notifications';
-import { sendWithNext } from '../database/statements';
 import type { Db } from '../database/tables';
 import type { Database } from '../services';
 
@@ -18,10 +17,10 @@ export type Signal =
 /** `gap` means that signals may have been lost, so nothing derived from them can be trusted. */
 export type SignalFeed = EventEmitter<{ signal: [Signal]; gap: [] }>;
 
-const CHANNEL = 'club_signals';
+export const SIGNAL_CHANNEL = 'club_signals';
 
 // NOTIFY carries under 8,000 bytes, so long lists travel in parts.
-const IDS_PER_PART = 60;
+export const IDS_PER_PART = 60;
 
 const inParts = <Item>(items: readonly Item[]) =>
   Array.from({ length: Math.ceil(items.length / IDS_PER_PART) }, (_, part) =>
@@ -38,17 +37,14 @@ function split(signal: Signal): Signal[] {
 
 export async function sendSignals(db: Db, signals: Signal[]) {
   if (signals.length === 0) return;
-  await sendWithNext(
-    db,
-    sql`select pg_notify(${CHANNEL}, payload)
-    from json_array_elements_text(${JSON.stringify(signals.flatMap(split))}::json) as payload`,
-  );
+  await sql`select pg_notify(${SIGNAL_CHANNEL}, payload)
+    from json_array_elements_text(${JSON.stringify(signals.flatMap(split))}::json) as payload`.execute(db);
 }
 
 export async function hearSignals(database: Database): Promise<SignalFeed> {
   const feed: SignalFeed = new EventEmitter();
   await database.listen(
-    CHANNEL,
+    SIGNAL_CHANNEL,
     (payload) => feed.emit('signal', JSON.parse(payload)),
     () => feed.emit('gap'),
   );

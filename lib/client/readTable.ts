@@ -1,0 +1,77 @@
+import type { Topic } from '@/types/topics';
+
+/**
+ * Any read goes stale when something that it names or shows changes, or when an instant in it passes.
+ * A rule adds what that cannot tell: the changes that may bring something new into it.
+ */
+export interface ReadRule {
+  /** Every change on these topics. */
+  any?: Topic[];
+  /** Those that concern the reader, or the member that the read names. */
+  own?: Topic[];
+  /** Topics that it does not show, though it may name the same ids, or that events patch into it. */
+  ignores?: (Topic | 'clock')[];
+}
+
+const PLANS: Topic[] = ['bookings', 'invitations', 'events', 'teams', 'matches', 'rotations'];
+const NO_RATINGS: ReadRule['ignores'] = ['ratings'];
+/** The grid and the ladder are on many phones at once, and name many members. */
+const WIDELY_SHOWN: ReadRule['ignores'] = ['ratings', 'bookings', 'clock'];
+
+/** Every read, by its path. A test holds the table to the server's routes. */
+export const readTable: Record<string, ReadRule> = {
+  '/me': { any: ['me'], ignores: NO_RATINGS },
+  '/me/departure': { any: ['me', 'members', 'connections', 'news'], own: PLANS },
+  '/me/export': {},
+  '/me/reminders': { any: ['me'], own: ['bookings', 'invitations', 'events'], ignores: NO_RATINGS },
+  '/me/writes/:key': {},
+  '/operator': {},
+  '/images/:imageId': {},
+  '/notifications': { any: ['notifications'], ignores: NO_RATINGS },
+  '/notifications/unread': { any: ['notifications'], ignores: NO_RATINGS },
+
+  '/clubs': {},
+  '/clubs/:clubId': { ignores: NO_RATINGS },
+  '/members': { any: ['members', 'people', 'connections', 'ratings'], own: ['bookings', 'matches'] },
+  '/members/:userId': { any: ['connections'], own: ['bookings', 'matches'] },
+  '/admin/waiting': { any: ['members', 'matches', 'reports'] },
+  '/audit': { any: ['audit'], ignores: NO_RATINGS },
+
+  '/courts': { ignores: NO_RATINGS },
+  '/courts/availability': { any: ['grid'], ignores: [...WIDELY_SHOWN, 'members'] },
+  '/courts/next-free': { any: ['grid', 'bookings'] },
+  '/blocks': { any: ['grid'] },
+  '/blocks/series': { any: ['grid'] },
+  '/bookings/:bookingId': { any: ['connections'], own: ['invitations'] },
+  '/bookings/:bookingId/calendar': {},
+  '/open-sessions': { any: ['bookings', 'connections'] },
+  '/watches': { any: ['watches'], ignores: NO_RATINGS },
+  '/schedule': { own: PLANS, ignores: NO_RATINGS },
+
+  '/matches': { any: ['matches'], ignores: NO_RATINGS },
+  '/matches/to-confirm': { own: ['matches'] },
+  '/matches/:matchId': { any: ['members'] },
+  '/matches/:matchId/void-preview': { any: ['matches'] },
+  '/ranking': { any: ['ranking', 'members'], ignores: WIDELY_SHOWN },
+  '/ranking/:userId': { any: ['ranking', 'ratings', 'members'], own: ['matches'] },
+
+  '/connections': { any: ['connections'] },
+  '/connections/ids': { any: ['connections'], ignores: NO_RATINGS },
+  '/connections/suggestions': {
+    any: ['connections', 'members', 'people', 'ratings'],
+    own: ['bookings', 'matches'],
+  },
+  '/blocked-members': { any: ['connections'], ignores: NO_RATINGS },
+  '/reports': { any: ['reports', 'members'] },
+  '/invitations': { any: ['invitations', 'connections'], own: ['bookings', 'matches'], ignores: NO_RATINGS },
+  '/invitations/:invitationId': { any: ['invitations', 'connections'], own: ['bookings', 'matches'] },
+  '/invite-links': { any: ['inviteLinks', 'members'] },
+  '/join/:token': { any: ['inviteLinks'] },
+
+  '/events': { any: ['events'], ignores: NO_RATINGS },
+  '/events/:eventId': {},
+  '/teams': { own: ['teams'], any: ['events'], ignores: NO_RATINGS },
+  '/teams/:teamId': { any: ['events'] },
+  '/news': { any: ['news'], ignores: NO_RATINGS },
+  '/news/:newsId': { ignores: NO_RATINGS },
+};
