@@ -1,14 +1,13 @@
 import {
   answerTeamInvite,
   createTeam,
-  disbandTeam,
   inviteToTeam,
   listTeams,
   readTeam,
-  removeFromTeam,
   renameTeam,
 } from '@/server/lib/features/teams';
 import type { Routes } from '@/server/lib/platform/http/routes';
+import { disbandTeam, removeFromTeam } from '@/server/lib/workflows/teams';
 import { teamEndpoints } from '@/types/teams';
 
 export function teamRoutes(routes: Routes) {

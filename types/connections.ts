@@ -42,7 +42,6 @@ export const connectionEndpoints = {
     access: 'member',
     input: pageInput.extend({ status: connectionStatusSchema.optional() }),
     reply: pageOf(connectionSchema),
-    topics: ['connections', 'members'],
   }),
   ids: endpoint({
     method: 'GET',
@@ -51,7 +50,6 @@ export const connectionEndpoints = {
     access: 'member',
     input: nothing,
     reply: z.object({ userIds: z.array(z.string()) }),
-    topics: ['connections'],
   }),
   suggestions: endpoint({
     method: 'GET',
@@ -60,7 +58,6 @@ export const connectionEndpoints = {
     access: 'member',
     input: nothing,
     reply: pageOf(suggestionSchema),
-    topics: ['connections', 'members'],
   }),
   request: endpoint({
     method: 'POST',
@@ -69,7 +66,6 @@ export const connectionEndpoints = {
     access: 'member',
     input: userIdInput,
     reply: connectionSchema,
-    topics: ['connections'],
   }),
   end: endpoint({
     method: 'DELETE',
@@ -78,7 +74,6 @@ export const connectionEndpoints = {
     access: 'member',
     input: userIdInput,
     reply: nothing,
-    topics: ['connections'],
   }),
   profile: endpoint({
     method: 'GET',
@@ -87,6 +82,5 @@ export const connectionEndpoints = {
     access: 'member',
     input: userIdInput,
     reply: memberProfileSchema,
-    topics: ['connections', 'members'],
   }),
 };

@@ -7,11 +7,12 @@ import { personSchema } from './people';
 
 export const INVITEES_MAX = 20;
 export const NOTE_MAX = 200;
+export const OFFERED_TIMES_MAX = 4;
 
 const kindSchema = z.enum(['session', 'match']);
 const statusSchema = z.enum(['pending', 'accepted', 'declined', 'withdrawn', 'expired']);
 
-const invitationSchema = z.object({
+export const invitationSchema = z.object({
   id: z.string(),
   kind: kindSchema,
   status: statusSchema,
@@ -19,27 +20,39 @@ const invitationSchema = z.object({
   to: personSchema,
   /** Null for a session. */
   format: matchFormatSchema.nullable(),
+  /** Null for a session that is not a match's booking. */
+  agreedMatchId: z.string().nullable(),
+  /** While times are on offer, the first that is still to come. */
   start: instantSchema,
+  /** Empty once the time is fixed. `suits` is the invitee's tick. */
+  offeredTimes: z.array(z.object({ start: instantSchema, suits: z.boolean() })),
   /** This, `bookingId` and `courtName` are null while a match has no court. */
   end: instantSchema.nullable(),
   bookingId: z.string().nullable(),
   courtName: z.string().nullable(),
   note: z.string(),
-  /** Who plays so far: the booking's owner and players, or the inviter and all who accepted. */
+  /** Who plays so far: the booking's owner and players, or those who are in the match. */
   players: z.array(personSchema),
   /** Whether every place is taken. */
   full: z.boolean(),
+  /** The place in line, from 1, of a pending invitation that was accepted too late. */
+  standby: z.number().nullable(),
+  nudged: z.boolean(),
   /** The result that was recorded for it. */
   matchId: z.string().nullable(),
   createdAt: instantSchema,
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
+const timesInput = z.array(instantInput).min(1).max(OFFERED_TIMES_MAX);
+
 const occasionInput = z.object({
   kind: kindSchema,
   bookingId: idSchema.optional(),
+  agreedMatchId: idSchema.optional().describe('To ask more players to a match that the caller is in'),
   proposedAt: instantInput.optional().describe('For a match without a booking'),
-  format: matchFormatSchema.default('doubles').describe('For a match'),
+  proposedTimes: timesInput.optional().describe('In place of `proposedAt`: times for the invitees to tick'),
+  format: matchFormatSchema.optional().describe('For a match. A new one is doubles by default'),
   note: line(0, NOTE_MAX).default(''),
 });
 export type OccasionInput = z.output<typeof occasionInput>;
@@ -55,7 +68,6 @@ export const invitationEndpoints = {
     input: occasionInput.extend({ userId: idSchema }),
     reply: invitationSchema,
     status: 201,
-    topics: ['invitations'],
   }),
   sendSeveral: endpoint({
     method: 'POST',
@@ -70,7 +82,6 @@ export const invitationEndpoints = {
     }),
     reply: pageOf(invitationSchema),
     status: 201,
-    topics: ['invitations'],
   }),
   list: endpoint({
     method: 'GET',
@@ -89,7 +100,6 @@ export const invitationEndpoints = {
       bookingId: idSchema.optional(),
     }),
     reply: pageOf(invitationSchema),
-    topics: ['invitations', 'bookings', 'matches'],
   }),
   get: endpoint({
     method: 'GET',
@@ -98,16 +108,17 @@ export const invitationEndpoints = {
     access: 'member',
     input: invitationIdInput,
     reply: invitationSchema,
-    topics: ['invitations', 'bookings', 'matches'],
   }),
   accept: endpoint({
     method: 'POST',
     path: '/invitations/:invitationId/accept',
-    summary: 'Accept an invitation, taking a place if one is left',
+    summary:
+      'Accept an invitation, taking a place. With none left: `session_full`, and the caller is on standby',
     access: 'member',
-    input: invitationIdInput,
+    input: invitationIdInput.extend({
+      starts: timesInput.optional().describe('The time that was shown, or the offered times that suit'),
+    }),
     reply: invitationSchema,
-    topics: ['invitations', 'bookings', 'grid'],
   }),
   decline: endpoint({
     method: 'POST',
@@ -116,7 +127,16 @@ export const invitationEndpoints = {
     access: 'member',
     input: invitationIdInput,
     reply: invitationSchema,
-    topics: ['invitations'],
+  }),
+  nudge: endpoint({
+    method: 'POST',
+    path: '/invitations/nudge',
+    summary: 'Remind those who have not answered, once each, as a player of the match or booking',
+    access: 'member',
+    input: z
+      .object({ agreedMatchId: idSchema.optional(), bookingId: idSchema.optional() })
+      .refine((game) => game.agreedMatchId ?? game.bookingId, failsWith('required', {}, 'bookingId')),
+    reply: z.object({ nudged: z.number() }),
   }),
   withdraw: endpoint({
     method: 'DELETE',
@@ -125,6 +145,5 @@ export const invitationEndpoints = {
     access: 'member',
     input: invitationIdInput,
     reply: invitationSchema,
-    topics: ['invitations', 'bookings'],
   }),
 };

@@ -35,7 +35,6 @@ export const inviteLinkEndpoints = {
     input: z.object({ approves: z.boolean().default(false), days: z.int().min(1).max(90).default(14) }),
     reply: inviteLinkSchema,
     status: 201,
-    topics: ['inviteLinks'],
   }),
   list: endpoint({
     method: 'GET',
@@ -44,7 +43,6 @@ export const inviteLinkEndpoints = {
     access: 'member',
     input: pageInput.extend({ everyone: queryFlag.default(false) }),
     reply: pageOf(inviteLinkSchema),
-    topics: ['inviteLinks', 'members'],
   }),
   revoke: endpoint({
     method: 'DELETE',
@@ -53,7 +51,6 @@ export const inviteLinkEndpoints = {
     access: 'member',
     input: z.object({ linkId: idSchema }),
     reply: nothing,
-    topics: ['inviteLinks', 'audit'],
   }),
   preview: endpoint({
     method: 'GET',
@@ -62,7 +59,6 @@ export const inviteLinkEndpoints = {
     access: 'public',
     input: tokenInput,
     reply: linkPreviewSchema,
-    topics: ['inviteLinks'],
   }),
   follow: endpoint({
     method: 'POST',
@@ -71,6 +67,5 @@ export const inviteLinkEndpoints = {
     access: 'user',
     input: tokenInput,
     reply: membershipReplySchema.extend({ clubId: z.string() }),
-    topics: ['me'],
   }),
 };

@@ -25,7 +25,6 @@ export const safetyEndpoints = {
     access: 'member',
     input: pageInput,
     reply: pageOf(z.object({ user: personSchema })),
-    topics: ['connections'],
   }),
   block: endpoint({
     method: 'PUT',
@@ -34,7 +33,6 @@ export const safetyEndpoints = {
     access: 'member',
     input: userIdInput,
     reply: nothing,
-    topics: ['connections', 'invitations', 'bookings'],
   }),
   unblock: endpoint({
     method: 'DELETE',
@@ -43,7 +41,6 @@ export const safetyEndpoints = {
     access: 'member',
     input: userIdInput,
     reply: nothing,
-    topics: ['connections', 'bookings'],
   }),
   report: endpoint({
     method: 'POST',
@@ -53,7 +50,6 @@ export const safetyEndpoints = {
     input: userIdInput.extend({ reason: paragraphs(1, 2000) }),
     reply: z.object({ id: z.string() }),
     status: 201,
-    topics: ['reports'],
   }),
   reports: endpoint({
     method: 'GET',
@@ -62,7 +58,6 @@ export const safetyEndpoints = {
     access: 'admin',
     input: pageInput.extend({ closed: queryFlag.default(false) }),
     reply: pageOf(reportSchema),
-    topics: ['reports', 'members'],
   }),
   closeReport: endpoint({
     method: 'POST',
@@ -71,6 +66,5 @@ export const safetyEndpoints = {
     access: 'admin',
     input: z.object({ reportId: idSchema }),
     reply: nothing,
-    topics: ['reports', 'audit'],
   }),
 };

@@ -6,14 +6,16 @@ import { eventSummarySchema } from './events';
 import { daySchema, pageInput, pageOf, queryFlag } from './fields';
 import { personSchema } from './people';
 
-/** `id` is that of the booking, the invitation or the event. */
+/** `id` is that of the booking, the event, or the caller's invitation to the match if there is one. */
 const entry = timeRangeSchema.extend({ id: z.string() });
 
 const scheduleEntrySchema = z.discriminatedUnion('kind', [
-  entry.extend({ kind: z.literal('booking'), booking: bookingSchema }),
+  entry.extend({ kind: z.literal('booking'), booking: bookingSchema, agreedMatchId: z.string().nullable() }),
   /** An agreed match that has no court yet, so it ends as it starts. `players` are the others. */
   entry.extend({
     kind: z.literal('invitation'),
+    agreedMatchId: z.string(),
+    organising: z.boolean(),
     format: z.enum(['singles', 'doubles']),
     players: z.array(personSchema),
   }),
@@ -37,6 +39,5 @@ export const scheduleEndpoints = {
       bookingsOnly: queryFlag.default(false),
     }),
     reply: pageOf(scheduleEntrySchema),
-    topics: ['bookings', 'invitations', 'events'],
   }),
 };

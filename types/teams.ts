@@ -31,7 +31,6 @@ export const teamEndpoints = {
     access: 'member',
     input: pageInput.extend({ status: teamMemberStatusSchema.exclude(['declined']).default('accepted') }),
     reply: pageOf(teamSchema),
-    topics: ['teams'],
   }),
   get: endpoint({
     method: 'GET',
@@ -40,7 +39,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput,
     reply: teamSchema,
-    topics: ['teams'],
   }),
   create: endpoint({
     method: 'POST',
@@ -50,7 +48,6 @@ export const teamEndpoints = {
     input: teamNameInput.extend({ memberIds: inviteesInput.default([]) }),
     reply: teamSchema,
     status: 201,
-    topics: ['teams'],
   }),
   rename: endpoint({
     method: 'PATCH',
@@ -59,7 +56,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput.extend(teamNameInput.shape),
     reply: teamSchema,
-    topics: ['teams', 'events'],
   }),
   disband: endpoint({
     method: 'DELETE',
@@ -68,7 +64,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput,
     reply: nothing,
-    topics: ['teams', 'events'],
   }),
   invite: endpoint({
     method: 'POST',
@@ -77,7 +72,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput.extend({ memberIds: inviteesInput.min(1) }),
     reply: teamSchema,
-    topics: ['teams'],
   }),
   removeMember: endpoint({
     method: 'DELETE',
@@ -86,7 +80,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput.extend({ userId: idSchema }),
     reply: nothing,
-    topics: ['teams', 'events'],
   }),
   accept: endpoint({
     method: 'POST',
@@ -95,7 +88,6 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput,
     reply: teamSchema,
-    topics: ['teams'],
   }),
   decline: endpoint({
     method: 'POST',
@@ -104,6 +96,5 @@ export const teamEndpoints = {
     access: 'member',
     input: teamIdInput,
     reply: nothing,
-    topics: ['teams'],
   }),
 };

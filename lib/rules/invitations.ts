@@ -1,13 +1,24 @@
 import type { Booking } from '@/types/bookings';
 import type { Invitation } from '@/types/invitations';
 import type { MatchFormat } from '@/types/matches';
+import type { Person } from '@/types/people';
 import type { ScheduleEntry } from '@/types/schedule';
 
-import { hasJoined } from './openSessions';
+import { hasJoined, placesLeft } from './openSessions';
 import { hasPassed, minutesAfter, overlaps } from './ranges';
 
 /** How many players a match has room for, besides the inviter. */
 export const MATCH_PLACES: Record<MatchFormat, number> = { singles: 1, doubles: 3 };
+
+/** How long a free place is offered to one member on standby before the next is told too. */
+export const OFFER_MINUTES = 30;
+
+/** A match's format limits its places, unless its booking is open to the club and so has places for anyone. */
+export function freePlaces(game: { booking: Booking | null; format: MatchFormat | null; players: Person[] }) {
+  const { booking, format, players } = game;
+  const inFormat = format && !booking?.isOpenSession ? MATCH_PLACES[format] + 1 - players.length : Infinity;
+  return Math.max(0, Math.min(inFormat, booking ? placesLeft(booking) : Infinity));
+}
 
 /** How long a match without a court is taken to last. */
 const ASSUMED_MINUTES = 60;

@@ -85,7 +85,7 @@ describe('match invitations', () => {
     expect(idsOf(booking.players).sort()).toEqual([ana.id, cleo.id].sort());
     expect((await accept(dan, forDan)).body).toMatchObject({ bookingId: booking.id, start: berlinTime(19) });
     expect(await schedule(dan)).toEqual(['booking']);
-    expect(await told(ana, 'invitation.courtBooked')).toHaveLength(1);
+    expect(await told(ana, 'agreedMatch.moved')).toHaveLength(1);
     expect(await waiting(dan)).toEqual([]);
 
     server.clock.set(berlinTime(20));
@@ -101,16 +101,17 @@ describe('match invitations', () => {
     expect(await waiting(dan)).toEqual([]);
   });
 
-  test('is withdrawn when its inviter leaves the court that the invitee booked', async () => {
+  test('lives on when its inviter leaves the court that the invitee booked', async () => {
     const { ana, ben, court } = await club();
     const invitation = await propose(ana, ben, { format: 'singles' });
     await accept(ben, invitation);
     const booking = await book(ben, on(court, 18), { invitationId: invitation.id });
     await ana.must('POST', `/bookings/${booking.id}/leave`);
 
-    expect(await statusOf(ben, invitation)).toBe('withdrawn');
+    expect(await statusOf(ben, invitation)).toBe('accepted');
+    expect(await told(ben, 'session.left')).toHaveLength(1);
     server.clock.set(berlinTime(19));
-    expect([await waiting(ana), await waiting(ben)]).toEqual([[], []]);
+    expect([await waiting(ana), await waiting(ben)]).toEqual([[], [invitation.id]]);
   });
 
   test('a singles match has one place, which calling off frees', async () => {
@@ -121,7 +122,7 @@ describe('match invitations', () => {
     expect((await accept(cleo, forCleo)).code).toBe('session_full');
 
     await ben.must('DELETE', `/invitations/${forBen.id}`);
-    expect(await told(ana, 'invitation.withdrawn')).toHaveLength(1);
+    expect(await told(ana, 'agreedMatch.left')).toHaveLength(1);
     expect((await accept(cleo, forCleo)).body.status).toBe('accepted');
   });
 

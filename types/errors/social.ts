@@ -16,6 +16,13 @@ export const socialErrors = {
   invitation_answered: 'This invitation has already been answered',
   invitation_not_accepted: 'Accept the invitation before you book a court for it',
   invitation_has_court: 'That match already has a court',
+  time_changed: 'The time has changed. Look at the new one and answer again',
+  times_needed: 'Tick the times that suit you',
+  time_not_offered: 'Choose one of the times that were offered',
+  already_playing_with: 'You are already in a match with %{name} at that time',
+  booking_has_match: 'That booking already belongs to another match',
+  booking_not_for_match: 'That booking cannot be used for this match. Book another court',
+  nobody_to_nudge: 'Everyone has answered or was already reminded',
   link_expired: 'This invite link has expired. Ask for a new one',
   link_revoked: 'This invite link is no longer in use. Ask for a new one',
 };

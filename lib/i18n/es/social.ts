@@ -233,6 +233,13 @@ export const socialErrors: typeof englishErrors = {
   invitation_answered: 'Esta invitación ya tiene respuesta',
   invitation_not_accepted: 'Acepta la invitación antes de reservar pista',
   invitation_has_court: 'Ese partido ya tiene pista',
+  time_changed: 'La hora ha cambiado. Mira la nueva y responde otra vez',
+  times_needed: 'Marca las horas que te vienen bien',
+  time_not_offered: 'Elige una de las horas propuestas',
+  already_playing_with: 'Ya tienes un partido con %{name} a esa hora',
+  booking_has_match: 'Esa reserva ya es de otro partido',
+  booking_not_for_match: 'Esa reserva no sirve para este partido. Reserva otra pista',
+  nobody_to_nudge: 'Todos han respondido o ya recibieron un recordatorio',
   link_expired: 'Este enlace de invitación ha caducado. Pide uno nuevo',
   link_revoked: 'Este enlace de invitación ya no está activo. Pide uno nuevo',
 };

@@ -235,6 +235,13 @@ export const socialErrors: typeof englishErrors = {
   invitation_answered: 'Questo invito ha già una risposta',
   invitation_not_accepted: 'Accetta l’invito prima di prenotare il campo',
   invitation_has_court: 'Quella partita ha già un campo',
+  time_changed: 'L’orario è cambiato. Guarda quello nuovo e rispondi di nuovo',
+  times_needed: 'Spunta gli orari che ti vanno bene',
+  time_not_offered: 'Scegli uno degli orari proposti',
+  already_playing_with: 'Hai già una partita con %{name} a quell’ora',
+  booking_has_match: 'Quella prenotazione è già di un’altra partita',
+  booking_not_for_match: 'Quella prenotazione non si può usare per questa partita. Prenota un altro campo',
+  nobody_to_nudge: 'Tutti hanno risposto o hanno già ricevuto un promemoria',
   link_expired: 'Questo link di invito è scaduto. Chiedine uno nuovo',
   link_revoked: 'Questo link di invito non è più attivo. Chiedine uno nuovo',
 };

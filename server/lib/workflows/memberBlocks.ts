@@ -1,14 +1,12 @@
 import type { PageInput } from '@/types/fields';
 
 import { cutTie, requireOtherMember } from '../features/connections';
-import { withdrawOpenInvitations } from '../features/invitations';
+import { keepApart } from '../features/invitations';
 import { BY_NAME } from '../features/members';
-import { isBetween } from '../features/relations';
 import { withdrawTeamInvitesBetween } from '../features/teams';
 import type { MemberChange, MemberReading } from '../platform/context';
 import { paginate } from '../platform/paging';
 import { personIn } from '../platform/people';
-import { announce } from '../platform/transactions';
 
 type Target = { userId: string };
 
@@ -32,9 +30,8 @@ export async function blockMember(change: MemberChange, { userId: otherId }: Tar
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await cutTie(change, otherId);
-  await withdrawOpenInvitations(change, isBetween(userId, otherId), userId);
+  await keepApart(change, otherId);
   await withdrawTeamInvitesBetween(change, userId, otherId);
-  announce(change, ['connections'], [userId, otherId]);
   return {};
 }
 
@@ -44,6 +41,5 @@ export async function unblockMember(change: MemberChange, { userId: otherId }: T
     .deleteFrom('memberBlocks')
     .where((where) => where.and({ clubId: club.id, fromId: userId, toId: otherId }))
     .execute();
-  announce(change, ['connections'], [userId]);
   return {};
 }

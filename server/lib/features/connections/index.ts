@@ -1,5 +1,5 @@
 export { countSends, requireInvitable, requireOtherMember } from './approaches';
 export { listConnections, readMemberProfile } from './reading';
-export { cutTie, endConnection, requestConnection } from './requests';
+export { cutTie, endConnection, endConnectionsOf, requestConnection } from './requests';
 export { suggestMembers } from './suggestions';
 export { connectionsData } from './personalData';

@@ -6,9 +6,8 @@ import { countSends, requireOtherMember } from './approaches';
 import { declinesLapsedBy } from './standing';
 import type { ClubChange, MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
-import { announce } from '../../platform/transactions';
-import { notify } from '../notifications';
-import { blockedBetween, isBetween } from '../relations';
+import { markAnswered, notify } from '../notifications';
+import { blockedBetween, involves, isBetween } from '../relations';
 
 /** The pair's row, unless it is a decline that has lapsed. */
 const findTie = (change: MemberChange, otherId: string) =>
@@ -43,8 +42,10 @@ async function recallRequestNotice(change: ClubChange, fromId: string, toId: str
     .where((where) => where.and({ clubId: change.club.id, userId: toId, type: 'connection.requested' }))
     .where(sql<boolean>`params ->> 'actorId' = ${fromId}`)
     .execute();
-  announce(change, ['notifications'], [toId]);
 }
+
+const closeRequest = (change: MemberChange, fromId: string) =>
+  markAnswered(change, 'connection.requested', { actorId: fromId }, [change.userId]);
 
 export async function requestConnection(
   change: MemberChange,
@@ -55,7 +56,6 @@ export async function requestConnection(
   if (await blockedBetween(db, club.id, userId, otherId)) throw refusal('cannot_connect');
   const tie = await findTie(change, otherId);
   if (tie?.status === 'connected') return { ...other, status: 'connected' };
-  announce(change, ['connections'], [userId, otherId]);
 
   // Asking again within a week of a decline looks like any request, but the other is not bothered.
   if (tie?.fromId === userId) {
@@ -66,6 +66,7 @@ export async function requestConnection(
   // A request that the caller declined still stands in its sender's eyes, so this connects too.
   if (tie?.status === 'requested') {
     await updateTie(change, otherId).set({ status: 'connected', declinedAt: null }).execute();
+    await closeRequest(change, otherId);
     await notify(change, [otherId], 'connection.accepted', { actorId: userId });
     return { ...other, status: 'connected' };
   }
@@ -89,13 +90,17 @@ export async function endConnection(change: MemberChange, { userId: otherId }: {
   if (tie.status === 'connected' || (isSender && !tie.declinedAt)) {
     await deleteTie(change, otherId);
     if (tie.status === 'requested') await recallRequestNotice(change, userId, otherId);
-    announce(change, ['connections'], [userId, otherId]);
     return {};
   }
 
   // A decline, and whatever follows one, must change nothing that the other side can see.
   const fields = isSender ? ({ status: 'withdrawn' } as const) : { declinedAt: tie.declinedAt ?? nowIso };
   await updateTie(change, otherId).set(fields).execute();
-  announce(change, ['connections'], [userId]);
+  await closeRequest(change, otherId);
   return {};
+}
+
+/** For a member who leaves the club. Their blocks stay, so that joining again shakes none off. */
+export async function endConnectionsOf({ db, club }: ClubChange, userId: string) {
+  await db.deleteFrom('connections').where('clubId', '=', club.id).where(involves(userId)).execute();
 }

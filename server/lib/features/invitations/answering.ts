@@ -1,16 +1,24 @@
 import { sql } from 'kysely';
 
-import { nextStep } from '@/lib/rules/invitations';
-import type { Invitation } from '@/types/invitations';
+import { freePlaces } from '@/lib/rules/invitations';
+import { hasPassed } from '@/lib/rules/ranges';
+import type { ParsedInputOf } from '@/types/endpoint';
+import type { Invitation, invitationEndpoints } from '@/types/invitations';
+import type { NotificationType } from '@/types/notifications';
 
+import { matchesAt } from './agreedMatchRows';
+import { findGame, type Game, isTo, playerIdsOf, referencesOf } from './games';
 import { findInvitation } from './invitationRows';
-import { moveInvitations, tellOtherSide } from './status';
+import { addPlayers, dropPlayer, settleGame } from './lineUp';
+import { putOnStandby } from './standby';
+import { closeQuestions, endInvitations, hasIdOf, IS_PENDING, tellInvitees } from './status';
+import { tickTimes } from './times';
+import { joinSession } from './untilBookingMoves';
 import type { MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
-import { findBooking, joinSession } from '../booking';
+import { notify } from '../notifications';
 
 type Target = { invitationId: string };
-type Ending = 'accepted' | 'declined' | 'withdrawn';
 
 const WHY_NOT_PENDING = {
   accepted: 'invitation_answered',
@@ -23,31 +31,80 @@ function requirePending({ status }: Invitation) {
   if (status !== 'pending') throw refusal(WHY_NOT_PENDING[status]);
 }
 
-async function end(change: MemberChange, { id }: Invitation, ending: Ending) {
-  for (const invitation of await moveInvitations(change, sql<boolean>`id = ${id}`, ending)) {
-    await tellOtherSide(change, invitation, `invitation.${ending}`, change.userId);
-  }
-}
-
 async function findReceived(change: MemberChange, target: Target) {
   const invitation = await findInvitation(change, target);
   if (invitation.to.id !== change.userId) throw refusal('forbidden');
   return invitation;
 }
 
-export async function acceptInvitation(change: MemberChange, target: Target) {
+/** The inviter hears the answer, or in their place the organiser, once the inviter has dropped out. */
+function askerOf(game: Game, { from }: Invitation) {
+  const playerIds = playerIdsOf(game);
+  return playerIds.includes(from.id) ? from.id : (playerIds[0] ?? from.id);
+}
+
+const tellAsker = (change: MemberChange, game: Game, invitation: Invitation, type: NotificationType) =>
+  notify(change, [askerOf(game, invitation)], type, {
+    ...referencesOf(game, change.userId),
+    invitationId: invitation.id,
+  });
+
+/**
+ * Members who invite each other for the same time must not end up in two copies of one match.
+ * So the caller's other matches then share no player with this one, and stop asking its players.
+ */
+async function ruleOutCopies(change: MemberChange, game: Game) {
+  const playerIds = playerIdsOf(game);
+  for (const other of await matchesAt(change, game.start)) {
+    const shared = other.players.find(({ id }) => playerIds.includes(id));
+    if (shared) throw refusal('already_playing_with', { name: shared.displayName });
+    const asksThem = sql<boolean>`${isTo(other)} and ${IS_PENDING} and to_id = any(${playerIds}::uuid[])`;
+    await endInvitations(change, asksThem, 'withdrawn');
+  }
+}
+
+async function takePlace(change: MemberChange, game: Game, invitation: Invitation) {
+  const invitedBy = askerOf(game, invitation);
+  if (game.agreedMatchId) await ruleOutCopies(change, game);
+  await tellAsker(change, game, invitation, 'invitation.accepted');
+  if (game.booking) await joinSession(change, game.booking.id, { invitedBy });
+  else if (game.agreedMatchId) {
+    await addPlayers(change, game.agreedMatchId, [change.userId]);
+    const othersIds = playerIdsOf(game).filter((id) => id !== invitedBy);
+    await notify(change, othersIds, 'agreedMatch.joined', referencesOf(game, change.userId));
+  }
+  await settleGame(change, invitation);
+}
+
+/** Returns its refusal and doesn't throw it, so that the place in line is kept. */
+async function joinStandby(change: MemberChange, game: Game, invitation: Invitation) {
+  if (invitation.standby === null) {
+    await putOnStandby(change, game, invitation.id);
+    await tellAsker(change, game, invitation, 'invitation.standby');
+  }
+  const { standby } = await findInvitation(change, { invitationId: invitation.id });
+  return refusal('session_full', { standby });
+}
+
+export async function acceptInvitation(
+  change: MemberChange,
+  { starts, ...target }: ParsedInputOf<typeof invitationEndpoints.accept>,
+) {
   const invitation = await findReceived(change, target);
   if (invitation.status === 'accepted') return invitation;
   requirePending(invitation);
-  if (invitation.full) throw refusal('session_full');
-  await end(change, invitation, 'accepted');
+  const game = await findGame(change, invitation);
+  const { booking, agreedMatchId } = game;
+  await closeQuestions(change, [{ id: invitation.id, toId: change.userId }]);
 
-  if (invitation.bookingId) {
-    const { owner, isOpenSession } = await findBooking(change, invitation.bookingId);
-    // A fellow player's invitation is good only while the owner keeps the session open.
-    if (invitation.kind === 'session' && !isOpenSession && owner.id !== invitation.from.id)
+  if (game.offeredTimes.length > 0) await tickTimes(change, game, invitation.id, starts ?? []);
+  else {
+    if (starts && !starts.includes(game.start)) throw refusal('time_changed');
+    // A fellow player's invitation to a session is good only while the owner keeps it open.
+    if (!agreedMatchId && !booking?.isOpenSession && booking?.owner.id !== invitation.from.id)
       throw refusal('session_closed');
-    await joinSession(change, invitation.bookingId);
+    if (freePlaces(game) === 0) return joinStandby(change, game, invitation);
+    await takePlace(change, game, invitation);
   }
   return findInvitation(change, target);
 }
@@ -56,18 +113,27 @@ export async function declineInvitation(change: MemberChange, target: Target) {
   const invitation = await findReceived(change, target);
   if (invitation.status === 'declined') return invitation;
   requirePending(invitation);
-  await end(change, invitation, 'declined');
+  await endInvitations(change, hasIdOf([invitation]), 'declined');
+  await tellAsker(change, await settleGame(change, invitation), invitation, 'invitation.declined');
   return findInvitation(change, target);
 }
 
-/** Once there is a court, players drop out through the booking. Until then this is their way out. */
+/** Takes back a pending invitation. Until there is a court, either side may also end an accepted one. */
 export async function withdrawInvitation(change: MemberChange, target: Target) {
+  const { userId, now } = change;
   const invitation = await findInvitation(change, target);
   if (invitation.status === 'withdrawn') return invitation;
-  if (nextStep(invitation, change.now) !== 'bookCourt') {
-    if (invitation.from.id !== change.userId) throw refusal('forbidden');
+  const game = await findGame(change, invitation);
+
+  if (invitation.status === 'accepted' && !game.booking && !hasPassed(game.start, now)) {
+    if (!playerIdsOf(game).includes(userId)) throw refusal('forbidden');
+    await dropPlayer(change, game, invitation.to.id, userId);
+  } else {
+    if (invitation.from.id !== userId) throw refusal('forbidden');
     requirePending(invitation);
+    const withdrawn = await endInvitations(change, hasIdOf([invitation]), 'withdrawn');
+    await tellInvitees(change, game, withdrawn, 'invitation.withdrawn', { actorId: userId });
+    await settleGame(change, invitation);
   }
-  await end(change, invitation, 'withdrawn');
   return findInvitation(change, target);
 }

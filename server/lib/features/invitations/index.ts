@@ -1,7 +1,22 @@
+export {
+  agreedMatchOfResult,
+  listAgreedMatches,
+  matchesWithoutCourt,
+  readAgreedMatch,
+} from './agreedMatchRows';
 export { acceptInvitation, declineInvitation, withdrawInvitation } from './answering';
-export { attachInvitation, settleInvitation, withdrawInvitationsFor } from './bookingLinks';
-export { findInvitation, invitationsById, listInvitations } from './invitationRows';
-export { sendInvitations } from './sending';
-export { withdrawOpenInvitations } from './status';
-export { invitationsData } from './personalData';
+export {
+  attachInvitation,
+  settleInvitation,
+  followLineUp,
+  followMovedBookings,
+  giveCourtToMatch,
+  giveOwnBooking,
+  withdrawInvitationsFor,
+} from './bookingLinks';
+export { findInvitation, listInvitations } from './invitationRows';
 export { invitationJobs } from './jobs';
+export { keepApart, leaveAgreedMatch, leaveInvitations } from './parting';
+export { invitationsData } from './personalData';
+export { inviteRegulars, nudgeInvitees, sendInvitations } from './sending';
+export { chooseTime } from './times';

@@ -1,113 +1,98 @@
-import { dayOf, daysBetween } from '@/lib/rules/clubTime';
-import { mayInviteTo } from '@/lib/rules/invitations';
-import { everyoneOn, lineUpProblem } from '@/lib/rules/openSessions';
-import { hasPassed } from '@/lib/rules/ranges';
+import { sql } from 'kysely';
+
+import type { Booking } from '@/types/bookings';
 import type { OccasionInput } from '@/types/invitations';
-import type { Person } from '@/types/people';
 
-import type { MemberChange } from '../../platform/context';
-import { Refusal, refusal } from '../../platform/refusal';
-import { findBooking } from '../booking';
+import { findGame, type Game, type GameKey, isTo, keyOf, playerIdsOf, requireOwnComingGame } from './games';
+import { invitationsById } from './invitationRows';
+import { gameFor } from './proposing';
+import { hasIdOf, pendingTo, tellInvitees } from './status';
+import type { ClubChange, MemberChange } from '../../platform/context';
+import { refusal } from '../../platform/refusal';
 import { requireInvitable } from '../connections';
-import { blockedIds } from '../relations';
-import { announceInvitations, INVITATION_KEYS, tellOtherSide } from './status';
+import { peopleIn } from '../members';
+import { blockedWithAny, invitableBy } from '../relations';
 
-/** When the game is, and who cannot be invited to it. */
-interface Game {
-  startsAt: string;
-  playing: string[];
-  invited: string[];
-  /** Those who could not join the owner's booking, although the inviter may invite them elsewhere. */
-  unwelcome: string[];
-}
+type Asking = Pick<OccasionInput, 'kind' | 'note'> & { fromId: string };
 
-async function gameOnBooking(
-  change: MemberChange,
-  bookingId: string,
-  kind: OccasionInput['kind'],
-): Promise<Game> {
-  const { db, club, userId, now } = change;
-  const booking = await findBooking(change, bookingId);
-  if (!mayInviteTo(booking, userId, kind)) throw refusal('forbidden');
-  const over = lineUpProblem(booking, now);
-  if (over) throw new Refusal(over);
-  const pending = await db
-    .selectFrom('invitations')
-    .select('toId')
-    .where((where) => where.and({ bookingId, status: 'pending' }))
-    .execute();
-  return {
-    startsAt: booking.start,
-    playing: everyoneOn(booking),
-    invited: pending.map(({ toId }) => toId),
-    unwelcome: await blockedIds(db, club.id, booking.owner.id),
-  };
-}
+/** Members, each with what stands in the way of inviting them to this game, if anything. */
+const candidatesFor = (change: ClubChange, game: Game, userIds: string[]) =>
+  peopleIn(change)
+    .select(
+      sql<'invitee_playing' | 'cannot_invite' | 'already_invited' | null>`case
+        when users.id = any(${playerIdsOf(game)}::uuid[]) then 'invitee_playing'
+        when users.id in ${blockedWithAny(change.club.id, playerIdsOf(game))} then 'cannot_invite'
+        when users.id in (select to_id from invitations where ${isTo(game)} and invitations.status = 'pending')
+          then 'already_invited' end`.as('obstacle'),
+    )
+    .where(sql<boolean>`users.id = any(${userIds}::uuid[])`)
+    .where('status', '=', 'active');
 
-async function proposedGame(
-  change: MemberChange,
-  startsAt: string,
-  format: OccasionInput['format'],
-): Promise<Game> {
-  const { db, club, userId, now } = change;
-  const field = 'proposedAt';
-  if (hasPassed(startsAt, now)) throw refusal('invitation_in_past', { field });
-  if (daysBetween(dayOf(now, club.timeZone), dayOf(startsAt, club.timeZone)) > club.bookAheadDays)
-    throw refusal('invitation_too_far', { field, days: club.bookAheadDays });
-
-  const standing = await db
-    .selectFrom('invitations')
-    .select(['toId', 'status', 'format'])
-    .where((where) => where.and({ clubId: club.id, fromId: userId, startsAt }))
-    .where('bookingId', 'is', null)
-    .where('status', 'in', ['pending', 'accepted'])
-    .execute();
-  if (standing.some((invitation) => invitation.format !== format))
-    throw refusal('invitation_other_format', { field: 'format' });
-  const invitees = (status: string) =>
-    standing.filter((row) => row.status === status).map(({ toId }) => toId);
-  return { startsAt, playing: invitees('accepted'), invited: invitees('pending'), unwelcome: [] };
-}
-
-function gameOf(change: MemberChange, { kind, bookingId, proposedAt, format }: OccasionInput) {
-  if (kind === 'session' && !bookingId) throw refusal('invitation_needs_booking', { field: 'bookingId' });
-  if (bookingId && !proposedAt) return gameOnBooking(change, bookingId, kind);
-  if (proposedAt && !bookingId) return proposedGame(change, proposedAt, format);
-  throw refusal('invitation_needs_time', { field: 'bookingId' });
-}
-
-function requireRoomFor({ id, displayName: name }: Person, game: Game) {
-  if (game.playing.includes(id)) throw refusal('invitee_playing', { name });
-  if (game.unwelcome.includes(id)) throw refusal('cannot_invite', { name });
-  if (game.invited.includes(id)) throw refusal('already_invited', { name });
-}
-
-/** Invites all of these members or none, and returns the invitations' ids. */
-export async function sendInvitations(change: MemberChange, userIds: string[], occasion: OccasionInput) {
-  const { db, club, userId, nowIso } = change;
-  const game = await gameOf(change, occasion);
-  const inviteeIds = [...new Set(userIds)];
-  for (const invitee of await requireInvitable(change, inviteeIds)) requireRoomFor(invitee, game);
-
-  const sent = await db
+async function invite(change: ClubChange, game: Game, inviteeIds: string[], asking: Asking) {
+  const sent = await change.db
     .insertInto('invitations')
     .values(
       inviteeIds.map((toId) => ({
-        clubId: club.id,
-        kind: occasion.kind,
-        status: 'pending' as const,
-        fromId: userId,
+        ...asking,
+        ...keyOf(game),
         toId,
-        bookingId: occasion.bookingId,
-        format: occasion.kind === 'match' ? occasion.format : null,
-        startsAt: game.startsAt,
-        note: occasion.note,
-        createdAt: nowIso,
+        clubId: change.club.id,
+        status: 'pending' as const,
+        format: asking.kind === 'match' ? game.format : null,
+        startsAt: game.offeredTimes.at(-1)?.start ?? game.start,
+        createdAt: change.nowIso,
       })),
     )
-    .returning(INVITATION_KEYS)
+    .returning(['id', 'toId'])
     .execute();
-  for (const invitation of sent) await tellOtherSide(change, invitation, 'invitation.received', userId);
-  await announceInvitations(change, sent);
+  await tellInvitees(change, game, sent, 'invitation.received', { actorId: asking.fromId });
   return sent.map(({ id }) => id);
+}
+
+/** Invites all of these members or none. */
+export async function sendInvitations(change: MemberChange, userIds: string[], occasion: OccasionInput) {
+  const game = await gameFor(change, occasion);
+  const inviteeIds = [...new Set(userIds)];
+  await requireInvitable(change, inviteeIds);
+  for (const { user, obstacle } of await candidatesFor(change, game, inviteeIds).execute()) {
+    if (obstacle) throw refusal(obstacle, { name: user.displayName });
+  }
+  const { kind, note } = occasion;
+  return invitationsById(
+    change,
+    await invite(change, game, inviteeIds, { kind, note, fromId: change.userId }),
+  );
+}
+
+/** Asks these members on the owner's behalf, and passes over whoever can't be asked or has been before. */
+export async function inviteRegulars(
+  change: ClubChange,
+  { id: bookingId, owner }: Booking,
+  userIds: string[],
+) {
+  const game = await findGame(change, { bookingId });
+  const candidates = await candidatesFor(change, game, userIds)
+    .where(invitableBy(change.club.id, owner.id))
+    .where('users.id', 'not in', change.db.selectFrom('invitations').select('toId').where(isTo(game)))
+    .execute();
+  const inviteeIds = candidates.filter(({ obstacle }) => !obstacle).map(({ user }) => user.id);
+  if (inviteeIds.length > 0)
+    await invite(change, game, inviteeIds, { kind: 'session', note: '', fromId: owner.id });
+}
+
+/** Reminds those who have not answered. Each is reminded once, whichever player asks. */
+export async function nudgeInvitees(change: MemberChange, key: GameKey) {
+  const game = requireOwnComingGame(await findGame(change, key), change);
+  const hasTicked = (id: string) => game.offeredTimes.some(({ tickedBy }) => tickedBy.includes(id));
+  const silent = (await pendingTo(change, game)).filter(
+    ({ id, standbySeq, nudgedAt }) => standbySeq === null && !nudgedAt && !hasTicked(id),
+  );
+  if (silent.length === 0) throw refusal('nobody_to_nudge');
+  await change.db
+    .updateTable('invitations')
+    .set({ nudgedAt: change.nowIso })
+    .where(hasIdOf(silent))
+    .execute();
+  await tellInvitees(change, game, silent, 'invitation.nudged', { actorId: change.userId });
+  return { nudged: silent.length };
 }

@@ -1,88 +1,83 @@
 import { type Expression, type SqlBool, sql } from 'kysely';
 
 import type { NotificationType } from '@/types/notifications';
+import type { References } from '@/types/references';
 
-import type { ClubChange } from '../../platform/context';
+import { type Game, isTo, referencesOf } from './games';
+import type { ClubChange, ClubReading } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
-import { announce } from '../../platform/transactions';
-import { notify } from '../notifications';
+import { markAnswered, notifyEach } from '../notifications';
 
-export const INVITATION_KEYS = ['id', 'fromId', 'toId', 'bookingId', 'startsAt', 'status'] as const;
+const INVITATION_KEYS = ['id', 'fromId', 'toId', 'agreedMatchId', 'bookingId', 'startsAt'] as const;
 
-interface InvitationKeys {
-  id: string;
-  fromId: string;
-  toId: string;
-  bookingId: string | null;
-  startsAt: string;
-}
+export const IS_PENDING = sql<boolean>`status = 'pending'`;
 
-/** Tells whichever of an invitation's two members did not act. */
-export const tellOtherSide = (
-  change: ClubChange,
-  { id, fromId, toId, bookingId, startsAt }: InvitationKeys,
-  type: NotificationType,
-  actorId: string,
-) =>
-  notify(change, [fromId, toId], type, {
-    invitationId: id,
-    actorId,
-    start: startsAt,
-    bookingId: bookingId ?? undefined,
-  });
+export const hasIdOf = (invitations: { id: string }[]) =>
+  sql<boolean>`id = any(${invitations.map(({ id }) => id)}::uuid[])`;
 
-/** Refreshes the inviter's phones and every invitee's, since each sees who else plays and what is left. */
-export async function announceInvitations(change: ClubChange, changed: InvitationKeys[]) {
-  if (changed.length === 0) return;
-  const alongside = await change.db
+/** A game's unanswered invitations, those on standby first and in their order. */
+export const pendingTo = ({ db }: ClubReading, game: Game) =>
+  db
     .selectFrom('invitations')
-    .select(['fromId', 'toId'])
-    .distinct()
-    .where('clubId', '=', change.club.id)
-    .where(
-      sql<boolean>`(from_id, starts_at) in (select from_id, starts_at from invitations
-        where id = any(${changed.map(({ id }) => id)}::uuid[]))`,
-    )
+    .select([...INVITATION_KEYS, 'standbySeq', 'placeOfferedAt', 'nudgedAt'])
+    .where(isTo(game))
+    .where(IS_PENDING)
+    .orderBy('standbySeq')
+    .orderBy('seq')
     .execute();
-  const userIds = new Set(alongside.flatMap(({ fromId, toId }) => [fromId, toId]));
-  announce(change, ['invitations'], [...userIds]);
-}
 
-/** Moves the club's invitations that match and are still to come. Returns them as they were before. */
-export async function moveInvitations(
+const QUESTIONS = [
+  'invitation.received',
+  'invitation.nudged',
+  'invitation.moved',
+  'invitation.timeFixed',
+  'invitation.placeFree',
+] as const;
+
+/** Takes the buttons off the inbox rows that ask about these invitations. */
+export const closeQuestions = (change: ClubChange, invitations: { id: string; toId: string }[]) =>
+  markAnswered(
+    change,
+    QUESTIONS,
+    invitations.map(({ id }) => ({ invitationId: id })),
+    invitations.map(({ toId }) => toId),
+  );
+
+/** Gives a status to the club's invitations that match and are still to come, and returns them. */
+export async function endInvitations(
   change: ClubChange,
   matching: Expression<SqlBool>,
-  status: Tables['invitations']['status'],
+  status: Exclude<Tables['invitations']['status'], 'pending'>,
 ) {
-  const moved = await change.db
-    .selectFrom('invitations')
-    .select(INVITATION_KEYS)
+  const ended = await change.db
+    .updateTable('invitations')
+    .set({ status, standbySeq: null, placeOfferedAt: null })
     .where('clubId', '=', change.club.id)
     .where('startsAt', '>', change.nowIso)
     .where(matching)
+    .returning(INVITATION_KEYS)
     .execute();
-  if (moved.length === 0) return moved;
-  await change.db
-    .updateTable('invitations')
-    .set({ status })
-    .where(sql<boolean>`id = any(${moved.map(({ id }) => id)}::uuid[])`)
-    .execute();
-  await announceInvitations(change, moved);
-  return moved;
+  await closeQuestions(change, ended);
+  return ended;
 }
 
-/**
- * For a departure or a block by `actorId`: withdraws what is pending, and agreed matches with no court yet.
- * The other side hears only of a match that they were counting on.
- */
-export async function withdrawOpenInvitations(
+/** Tells each invitee about their own invitation. The newest notice is the only one that asks for an answer. */
+export async function tellInvitees(
   change: ClubChange,
-  between: Expression<SqlBool>,
-  actorId: string,
+  game: Game,
+  invitations: { id: string; toId: string }[],
+  type: NotificationType,
+  about: References = {},
 ) {
-  const isOpen = sql<boolean>`${between} and (status = 'pending' or (status = 'accepted' and booking_id is null))`;
-  for (const invitation of await moveInvitations(change, isOpen, 'withdrawn')) {
-    if (invitation.status === 'accepted')
-      await tellOtherSide(change, invitation, 'invitation.withdrawn', actorId);
-  }
+  const lastOffer = game.offeredTimes.at(-1);
+  const offers = lastOffer && { count: game.offeredTimes.length, end: lastOffer.start };
+  await closeQuestions(change, invitations);
+  await notifyEach(
+    change,
+    type,
+    invitations.map(({ id, toId }) => ({
+      recipients: [toId],
+      references: { ...referencesOf(game), ...offers, invitationId: id, ...about },
+    })),
+  );
 }

@@ -1,2 +1,2 @@
-export { createLink, findLink, followLink, listLinks, revokeLink } from './links';
+export { createLink, findLink, followLink, listLinks, revokeLink, revokeLinksOf } from './links';
 export { inviteLinksData } from './personalData';

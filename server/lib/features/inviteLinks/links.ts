@@ -6,11 +6,18 @@ import { sql } from 'kysely';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { inviteLinkEndpoints, LinkPreview } from '@/types/inviteLinks';
 
-import type { ClubReading, MemberChange, MemberReading, Moment, UserChange } from '../../platform/context';
+import type {
+  ClubChange,
+  ClubReading,
+  MemberChange,
+  MemberReading,
+  Moment,
+  UserChange,
+} from '../../platform/context';
 import { paginate } from '../../platform/paging';
 import { personOf } from '../../platform/people';
 import { notFound, refusal } from '../../platform/refusal';
-import { announce, lockClub } from '../../platform/transactions';
+import { lockClub } from '../../platform/transactions';
 import { audit } from '../audit';
 import { countSends } from '../connections';
 import { findMembership, requestMembership } from '../members';
@@ -42,7 +49,6 @@ export async function createLink(change: MemberChange, { approves, days }: Input
     .insertInto('inviteLinks')
     .values({ clubId: club.id, createdBy: userId, token, approves, createdAt: nowIso, expiresAt })
     .execute();
-  announce(change, ['inviteLinks']);
   return linksIn(change).where('token', '=', token).executeTakeFirstOrThrow();
 }
 
@@ -65,8 +71,17 @@ export async function revokeLink(change: MemberChange, { linkId }: Input<'revoke
   if (link.revokedAt) return {};
   await db.updateTable('inviteLinks').set({ revokedAt: nowIso }).where('id', '=', linkId).execute();
   if (role === 'admin') await audit(change, 'link.revoked');
-  announce(change, ['inviteLinks']);
   return {};
+}
+
+/** For a member who leaves the club. */
+export async function revokeLinksOf({ db, club, nowIso }: ClubChange, userId: string) {
+  await db
+    .updateTable('inviteLinks')
+    .set({ revokedAt: nowIso })
+    .where((where) => where.and({ clubId: club.id, createdBy: userId }))
+    .where('revokedAt', 'is', null)
+    .execute();
 }
 
 export const findLink = ({ db, nowIso }: Moment, { token }: Input<'preview'>) =>
@@ -100,7 +115,6 @@ export async function followLink(unlocked: UserChange, input: Input<'follow'>) {
       .set({ uses: sql`uses + 1` })
       .where('token', '=', input.token)
       .execute();
-    announce(change, ['inviteLinks']);
   }
   return { clubId, status };
 }

@@ -3,6 +3,7 @@ export {
   blockedBetween,
   blockedIds,
   blockedWith,
+  blockedWithAny,
   connectedIds,
   connectionsOf,
   invitableBy,

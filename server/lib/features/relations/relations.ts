@@ -11,12 +11,14 @@ export const connectionsOf = (clubId: string, userId: string) => sql<string>`(
   where club_id = ${clubId} and to_id = ${userId} and status = 'connected'
 )`;
 
-/** Subquery of the ids of those whom a member blocked, or who blocked the member. */
-export const blockedWith = (clubId: string, userId: string) => sql<string>`(
-  select to_id as other_id from member_blocks where club_id = ${clubId} and from_id = ${userId}
+/** Subquery of the ids of those whom one of these members blocked, or who blocked one of them. */
+export const blockedWithAny = (clubId: string, userIds: readonly string[]) => sql<string>`(
+  select to_id as other_id from member_blocks where club_id = ${clubId} and from_id = any(${userIds}::uuid[])
   union all
-  select from_id from member_blocks where club_id = ${clubId} and to_id = ${userId}
+  select from_id from member_blocks where club_id = ${clubId} and to_id = any(${userIds}::uuid[])
 )`;
+
+export const blockedWith = (clubId: string, userId: string) => blockedWithAny(clubId, [userId]);
 
 /** Condition on a `users` row: whether `userId` may invite that member. */
 export const invitableBy = (clubId: string, userId: string) => sql<boolean>`(

@@ -7,11 +7,10 @@ import type { MemberChange, MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';
 import { personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
-import { announce } from '../../platform/transactions';
 import { audit } from '../audit';
 import { countSends, requireOtherMember } from '../connections';
 import { otherMembers } from '../members';
-import { notify } from '../notifications';
+import { markAnswered, notify } from '../notifications';
 
 type Input<Name extends keyof typeof safetyEndpoints> = ParsedInputOf<(typeof safetyEndpoints)[Name]>;
 
@@ -40,7 +39,6 @@ export async function reportMember(change: MemberChange, { userId: otherId, reas
   const readers = admins.length > 0 ? admins : [otherId];
   const told = readers.filter((readerId) => readerId !== userId);
   await notify(change, told, 'member.reported', { userId: otherId });
-  announce(change, ['reports'], readers);
   return report;
 }
 
@@ -64,8 +62,8 @@ export const listReports = (reading: MemberReading, { closed, ...page }: Input<'
   );
 
 export async function closeReport(change: MemberChange, { reportId }: Input<'closeReport'>) {
-  const { closedAt } = await reportsFor(change)
-    .select('closedAt')
+  const { closedAt, toId } = await reportsFor(change)
+    .select(['closedAt', 'toId'])
     .where('id', '=', reportId)
     .executeTakeFirstOrThrow(notFound);
   if (closedAt) return {};
@@ -74,9 +72,8 @@ export async function closeReport(change: MemberChange, { reportId }: Input<'clo
     .set({ closedAt: change.nowIso })
     .where('id', '=', reportId)
     .execute();
-  const admins = (await adminsBesides(change, change.userId).execute()).map((admin) => admin.userId);
+  await markAnswered(change, 'member.reported', { userId: toId });
   // The entry names nobody, since a reported admin reads the audit log too.
   await audit(change, 'report.closed');
-  announce(change, ['reports'], [change.userId, ...admins]);
   return {};
 }

@@ -10,6 +10,8 @@ import { paginate } from '../../platform/paging';
 import { personOf } from '../../platform/people';
 import { bookingsById, earliestStartFor } from '../booking';
 import { registeredEvents } from '../events';
+import { matchesWithoutCourt } from '../invitations';
+import { involves } from '../relations';
 
 type Key = Pick<ScheduleEntry, 'kind' | 'id' | 'start' | 'end'>;
 
@@ -20,30 +22,31 @@ const bookingKeys = ({ club, userId }: MemberReading) => sql`
   select 'booking'::text, id, starts_at, ends_at from booking_players join reservations on id = booking_id
   where user_id = ${userId} and club_id = ${club.id} and status = 'confirmed'`;
 
-const IS_MATCH_WITHOUT_COURT = sql<boolean>`kind = 'match' and status = 'accepted' and booking_id is null`;
-
-/** One member's invitations for one time make one match. */
-const invitationKeys = ({ club, userId }: MemberReading) => sql`
-  select 'invitation', (array_agg(id order by seq))[1], starts_at, starts_at from invitations
-  where club_id = ${club.id} and (from_id = ${userId} or to_id = ${userId}) and ${IS_MATCH_WITHOUT_COURT}
-  group by from_id, starts_at`;
+const matchKeys = ({ club, userId }: MemberReading) => sql`
+  select 'invitation', id, starts_at, starts_at from ${matchesWithoutCourt(userId)} as agreed
+  where club_id = ${club.id}`;
 
 const registrationKeys = (reading: MemberReading) =>
   sql`select 'registration', id, start, "end" from ${registeredEvents(reading)} as registered`;
 
-const matchesWithoutCourt = ({ db, userId }: MemberReading, ids: string[]) =>
+const bookingsWithMatches = (reading: MemberReading, ids: string[]) =>
+  bookingsById(reading, ids).select(
+    sql<string | null>`(select id from agreed_matches where booking_id = reservations.id)`.as(
+      'agreedMatchId',
+    ),
+  );
+
+const matchesById = ({ db, userId }: MemberReading, ids: string[]) =>
   db
-    .selectFrom('invitations as mine')
+    .selectFrom('agreedMatches')
     .select([
       'id',
-      sql<'singles' | 'doubles'>`format`.as('format'),
-      sql<Person[]>`(select json_agg(${personOf('side.userId')}) from (
-        select mine.from_id as user_id
-        union
-        select to_id from invitations
-        where club_id = mine.club_id and from_id = mine.from_id and starts_at = mine.starts_at
-          and ${IS_MATCH_WITHOUT_COURT}
-      ) as side where side.user_id <> ${userId})`.as('players'),
+      'format',
+      sql<Person[]>`(select json_agg(${personOf('player.userId')} order by seq)
+        from agreed_match_players as player where agreed_match_id = agreed_matches.id)`.as('players'),
+      sql<string | null>`(select id from invitations
+        where agreed_match_id = agreed_matches.id and status = 'accepted' and ${involves(userId)}
+        order by seq limit 1)`.as('invitationId'),
     ])
     .where('id', 'in', ids);
 
@@ -57,14 +60,24 @@ async function entriesOf(reading: MemberReading, keys: Key[]) {
     return new Map((ids.length > 0 ? await query(ids).execute() : []).map((row) => [row.id, row]));
   }
   const [bookings, matches, events] = await Promise.all([
-    load('booking', (ids) => bookingsById(reading, ids)),
-    load('invitation', (ids) => matchesWithoutCourt(reading, ids)),
+    load('booking', (ids) => bookingsWithMatches(reading, ids)),
+    load('invitation', (ids) => matchesById(reading, ids)),
     load('registration', (ids) => registeredEvents(reading).where('events.id', 'in', ids)),
   ]);
   return keys.flatMap((key): ScheduleEntry[] => {
     const [booking, match, event] = [bookings.get(key.id), matches.get(key.id), events.get(key.id)];
-    if (booking) return [{ ...key, kind: 'booking', booking }];
-    if (match) return [{ ...key, ...match, kind: 'invitation' }];
+    if (booking) return [{ ...key, kind: 'booking', booking, agreedMatchId: booking.agreedMatchId }];
+    if (match) {
+      const { id: agreedMatchId, invitationId, format, players } = match;
+      const others = players.filter(({ id }) => id !== reading.userId);
+      const agreed = {
+        agreedMatchId,
+        format,
+        players: others,
+        organising: players[0]?.id === reading.userId,
+      };
+      return [{ ...key, ...agreed, id: invitationId ?? agreedMatchId, kind: 'invitation' }];
+    }
     return event ? [{ ...key, kind: 'registration', event }] : [];
   });
 }
@@ -80,7 +93,7 @@ export async function readSchedule(
   }: ParsedInputOf<typeof scheduleEndpoints.list>,
 ) {
   const { db, club, nowIso } = reading;
-  const sources = bookingsOnly ? [bookingKeys] : [bookingKeys, invitationKeys, registrationKeys];
+  const sources = bookingsOnly ? [bookingKeys] : [bookingKeys, matchKeys, registrationKeys];
   const union = sql.join(
     sources.map((keysOf) => keysOf(reading)),
     sql` union all `,

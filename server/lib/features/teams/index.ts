@@ -1,4 +1,4 @@
-export { captainedTeam, listTeams, readTeam, teamsOfClub } from './reading';
-export { dropFromTeam, withdrawTeamInvitesBetween } from './roster';
-export { answerTeamInvite, createTeam, disbandTeam, inviteToTeam, removeFromTeam, renameTeam } from './teams';
 export { teamsData } from './personalData';
+export { captainedTeam, findTeam, listTeams, readTeam, teamsOf } from './reading';
+export { deleteTeam, dropFromTeam, successorIn, withdrawTeamInvitesBetween } from './roster';
+export { answerTeamInvite, createTeam, inviteToTeam, renameTeam } from './teams';

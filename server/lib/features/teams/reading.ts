@@ -12,7 +12,7 @@ const members = sql<Team['members']>`(
   select json_agg(json_build_object('user', ${personOf('member.userId')}, 'status', status) order by seq)
   from team_members as member where team_id = teams.id)`;
 
-export const teamsOfClub = ({ db, club }: ClubReading) =>
+const teamsOfClub = ({ db, club }: ClubReading) =>
   db
     .selectFrom('teams')
     .select(['teams.id', 'teams.name', 'teams.captainId', members.as('members')])
@@ -41,3 +41,13 @@ export async function captainedTeam(reading: MemberReading, teamId: string) {
   if (team.captainId !== reading.userId) throw refusal('captain_only');
   return team;
 }
+
+/** The teams that a member is in, or was asked to. */
+export const teamsOf = (reading: ClubReading, userId: string) =>
+  teamsOfClub(reading)
+    .where(
+      'teams.id',
+      'in',
+      reading.db.selectFrom('teamMembers').select('teamId').where('userId', '=', userId),
+    )
+    .execute();

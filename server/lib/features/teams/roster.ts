@@ -2,39 +2,25 @@ import { teamPlayers } from '@/lib/rules/teams';
 import type { Team } from '@/types/teams';
 
 import type { ClubChange } from '../../platform/context';
-import { announce } from '../../platform/transactions';
-import { comingEntries, dropFromLineUps, withdrawEntry } from '../events';
-import { notify } from '../notifications';
+import { markAnswered, notify } from '../notifications';
 
-export const announceTeam = (change: ClubChange, team: Team) =>
-  announce(
-    change,
-    ['teams'],
-    team.members.map(({ user }) => user.id),
-  );
-
-/** Its entries in past events stay, under their players' names. */
-export async function deleteTeam(change: ClubChange, team: Team, actorId?: string) {
-  for (const entry of await comingEntries(change).where('teamId', '=', team.id).execute()) {
-    await withdrawEntry(change, entry, actorId);
-  }
-  await change.db.deleteFrom('teams').where('id', '=', team.id).execute();
-  announceTeam(change, team);
+export async function deleteTeam(change: ClubChange, teamId: string) {
+  await change.db.deleteFrom('teams').where('id', '=', teamId).execute();
+  await markAnswered(change, 'team.invited', { teamId });
 }
 
-/** Ends someone's place in a team, or their invitation. A captain hands over; the last one out deletes it. */
+/** Who leads the team once this member is out of it. With nobody, the team ends. */
+export const successorIn = (team: Team, userId: string) => teamPlayers(team).find(({ id }) => id !== userId);
+
+/** Ends someone's place in a team, or their invitation. A captain hands over. */
 export async function dropFromTeam(change: ClubChange, team: Team, userId: string) {
   const { db } = change;
-  const successor = teamPlayers(team).find(({ id }) => id !== userId);
-  if (!successor) return deleteTeam(change, team, userId);
-
   await db.deleteFrom('teamMembers').where('teamId', '=', team.id).where('userId', '=', userId).execute();
-  if (team.captainId === userId) {
-    await db.updateTable('teams').set({ captainId: successor.id }).where('id', '=', team.id).execute();
-    await notify(change, [successor.id], 'team.captained', { teamId: team.id });
-  }
-  await dropFromLineUps(change, team.id, userId);
-  announceTeam(change, team);
+  await markAnswered(change, 'team.invited', { teamId: team.id }, [userId]);
+  const successor = successorIn(team, userId);
+  if (team.captainId !== userId || !successor) return;
+  await db.updateTable('teams').set({ captainId: successor.id }).where('id', '=', team.id).execute();
+  await notify(change, [successor.id], 'team.captained', { teamId: team.id });
 }
 
 /** Ends the open invitations that either of two members has to a team that the other captains. */
@@ -45,11 +31,12 @@ export async function withdrawTeamInvitesBetween(change: ClubChange, oneId: stri
     .select('id')
     .where('clubId', '=', change.club.id)
     .where('captainId', 'in', pair);
-  await change.db
+  const withdrawn = await change.db
     .deleteFrom('teamMembers')
     .where('status', '=', 'pending')
     .where('userId', 'in', pair)
     .where('teamId', 'in', theirTeams)
+    .returning('teamId')
     .execute();
-  announce(change, ['teams'], pair);
+  await markAnswered(change, 'team.invited', withdrawn, pair);
 }

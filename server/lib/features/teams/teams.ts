@@ -1,16 +1,14 @@
 import { sql } from 'kysely';
 
-import { teamPlacesTaken, teamPlayers } from '@/lib/rules/teams';
+import { teamPlacesTaken } from '@/lib/rules/teams';
 import type { ParsedInputOf } from '@/types/endpoint';
 import { TEAM_SIZE_MAX, type teamEndpoints } from '@/types/teams';
 
 import { captainedTeam, findTeam } from './reading';
-import { announceTeam, deleteTeam, dropFromTeam } from './roster';
 import type { MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
-import { announce } from '../../platform/transactions';
 import { requireInvitable } from '../connections';
-import { notify } from '../notifications';
+import { markAnswered, notify } from '../notifications';
 
 type Input<Name extends keyof typeof teamEndpoints> = ParsedInputOf<(typeof teamEndpoints)[Name]>;
 
@@ -18,12 +16,6 @@ const CAPTAINED_TEAMS_MAX = 20;
 
 /** Sending a row to the back of `seq` makes its member the newest. */
 const newestSeq = sql<number>`default`;
-
-async function announcedTeam(change: MemberChange, teamId: string) {
-  const team = await findTeam(change, teamId);
-  announceTeam(change, team);
-  return team;
-}
 
 export async function createTeam(change: MemberChange, { name, memberIds }: Input<'create'>) {
   const { db, club, userId, nowIso } = change;
@@ -63,7 +55,7 @@ export async function inviteToTeam(change: MemberChange, { teamId, memberIds }: 
       .execute();
     await notify(change, inviteeIds, 'team.invited', { teamId, actorId: change.userId });
   }
-  return announcedTeam(change, teamId);
+  return findTeam(change, teamId);
 }
 
 export async function answerTeamInvite(
@@ -83,33 +75,14 @@ export async function answerTeamInvite(
     .where('teamId', '=', teamId)
     .where('userId', '=', userId)
     .execute();
+  await markAnswered(change, 'team.invited', { teamId }, [userId]);
   if (answer === 'accepted')
     await notify(change, [team.captainId], 'team.joined', { teamId, actorId: userId });
-  return announcedTeam(change, teamId);
+  return findTeam(change, teamId);
 }
 
 export async function renameTeam(change: MemberChange, { teamId, name }: Input<'rename'>) {
   await captainedTeam(change, teamId);
   await change.db.updateTable('teams').set({ name }).where('id', '=', teamId).execute();
-  announce(change, ['events']);
-  return announcedTeam(change, teamId);
-}
-
-export async function removeFromTeam(change: MemberChange, { teamId, userId }: Input<'removeMember'>) {
-  const team = await (userId === change.userId ? findTeam : captainedTeam)(change, teamId);
-  const member = team.members.find(({ user }) => user.id === userId);
-  if (!member) throw refusal('not_found');
-  await dropFromTeam(change, team, userId);
-  if (member.status === 'accepted') {
-    await notify(change, [userId], 'team.removed', { teamId, actorId: change.userId });
-  }
-  return {};
-}
-
-export async function disbandTeam(change: MemberChange, { teamId }: Input<'disband'>) {
-  const team = await captainedTeam(change, teamId);
-  await deleteTeam(change, team, change.userId);
-  const playerIds = teamPlayers(team).map(({ id }) => id);
-  await notify(change, playerIds, 'team.removed', { teamId, actorId: change.userId });
-  return {};
+  return findTeam(change, teamId);
 }
