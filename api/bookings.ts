@@ -1,31 +1,58 @@
 import {
   addWatch,
-  cancelOneBooking,
-  createBookings,
-  editSession,
-  joinOpenSession,
-  leaveSession,
+  listHeld,
   listOpenSessions,
   listWatches,
-  needsOwnTransaction,
   readBooking,
-  removePlayer,
+  readSeries,
   removeWatch,
+  stopBeingRegular,
 } from '@/server/lib/features/booking';
 import { calendarFileOf } from '@/server/lib/features/calendar';
+import type { ClubChange } from '@/server/lib/platform/context';
+import type { Admitted } from '@/server/lib/platform/http/clubWrites';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { bookingEndpoints, watchEndpoints } from '@/types/bookings';
+import {
+  bookCourt,
+  bookPlainly,
+  cancelBooking,
+  changeBooking,
+  isPlain,
+  joinBooking,
+  leaveBooking,
+  previewBooking,
+  previewMove,
+  removePlayer,
+} from '@/server/lib/workflows/bookings';
+import { bookingEndpoints, type NewBooking, watchEndpoints } from '@/types/bookings';
+import { seriesEndpoints } from '@/types/bookingSeries';
+
+/** Plain bookings that arrive together share a transaction. Any other can be refused halfway, so it goes alone. */
+async function bookGroup(group: Admitted<NewBooking>[], change: ClubChange) {
+  const alone = group.find(({ input }) => !isPlain(input));
+  if (alone) return [await bookCourt(alone.change, alone.input)];
+  return bookPlainly(
+    change,
+    group.map((write) => ({ ownerId: write.change.userId, input: write.input })),
+  );
+}
 
 export function bookingRoutes(routes: Routes) {
-  routes.groupedClubWrite(bookingEndpoints.create, createBookings, needsOwnTransaction);
+  routes.groupedClubWrite(bookingEndpoints.create, bookGroup, (input) => !isPlain(input));
   routes.clubRead(bookingEndpoints.get, readBooking);
-  routes.clubWrite(bookingEndpoints.update, editSession);
-  routes.clubWrite(bookingEndpoints.cancel, cancelOneBooking);
-  routes.clubWrite(bookingEndpoints.join, joinOpenSession);
-  routes.clubWrite(bookingEndpoints.leave, leaveSession);
+  routes.clubRead(bookingEndpoints.held, listHeld);
+  routes.clubWrite(bookingEndpoints.update, changeBooking);
+  routes.clubWrite(bookingEndpoints.cancel, cancelBooking);
+  routes.clubWrite(bookingEndpoints.join, joinBooking);
+  routes.clubWrite(bookingEndpoints.leave, leaveBooking);
   routes.clubWrite(bookingEndpoints.removePlayer, removePlayer);
   routes.clubRead(bookingEndpoints.calendarFile, calendarFileOf);
   routes.clubRead(bookingEndpoints.openSessions, listOpenSessions);
+
+  routes.clubRead(seriesEndpoints.preview, previewBooking);
+  routes.clubRead(seriesEndpoints.previewMove, previewMove);
+  routes.clubRead(seriesEndpoints.get, readSeries);
+  routes.clubWrite(seriesEndpoints.stopBeingRegular, stopBeingRegular);
 
   routes.clubRead(watchEndpoints.list, listWatches);
   routes.clubWrite(watchEndpoints.add, addWatch);

@@ -1,7 +1,10 @@
 import * as z from 'zod';
 
+import { weekdaySchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
+import { problemSchema } from './errors';
 import {
+  daySchema,
   failsWith,
   idSchema,
   instantInput,
@@ -15,6 +18,10 @@ import { levelSchema, personSchema } from './people';
 
 export const PLAYERS_NEEDED = { min: 1, max: 7, usual: 3 } as const;
 export const REASON_MAX = 200;
+export const NOTE_MAX = 200;
+export const GUEST_NAME_MAX = 40;
+export const SERIES_DATES_MAX = 53;
+export const REGULARS_MAX = 20;
 
 /** From `start` up to, but not including, `end`. */
 export const timeRangeSchema = z.object({ start: instantSchema, end: instantSchema });
@@ -38,6 +45,15 @@ export const bookingSchema = reservationSchema.extend({
   playersNeeded: z.number(),
   owner: personSchema,
   players: z.array(personSchema),
+  /** Each guest takes one of the places. */
+  guestCount: z.number(),
+  /** The level that the session is meant for. It advises, and refuses nobody. */
+  level: levelSchema.nullable(),
+  note: z.string().nullable(),
+  /** Shared by the dates of a weekly series. */
+  seriesId: z.string().nullable(),
+  /** An admin made it for its owner, so it stands outside the fair-use caps. */
+  byAdmin: z.boolean(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
@@ -49,8 +65,29 @@ const bookingDetailSchema = bookingSchema.extend({
   players: z.array(sessionPlayerSchema),
   /** Why an admin cancelled it. Only its players and the admins see this. */
   cancelReason: z.string().nullable(),
+  /** The guests' names, for the same readers, until they are erased. */
+  guests: z.array(z.string()),
+  /** Places that are still free a day before the start open to the club. */
+  opensDayBefore: z.boolean(),
+  /** The caller is asked to each date of its series. */
+  isRegular: z.boolean(),
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
+
+/** A booking as the limits on its owner see it. */
+const heldBookingSchema = courtTimeSchema.extend({
+  id: z.string(),
+  courtName: z.string(),
+  byAdmin: z.boolean(),
+});
+export type HeldBooking = z.infer<typeof heldBookingSchema>;
+
+const skippedDateSchema = problemSchema.extend({ start: instantSchema });
+export type SkippedDate = z.infer<typeof skippedDateSchema>;
+
+/** The first booking that a write made or changed, and the dates of its series that the write could not have. */
+const bookingWrittenSchema = bookingSchema.extend({ skipped: z.array(skippedDateSchema).optional() });
+export type BookingWritten = z.infer<typeof bookingWrittenSchema>;
 
 /** The bookings in the way of an admin's change: how many, and the soonest of them. */
 export const bookingsHitSchema = z.object({ total: z.number(), bookings: z.array(bookingSchema) });
@@ -63,27 +100,79 @@ export const endsAfterStart = z.refine<TimeRange>(
   failsWith('end_before_start', {}, 'end'),
 );
 
-const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
-const playersNeededInput = z.int().min(PLAYERS_NEEDED.min).max(PLAYERS_NEEDED.max);
-const bookingIdInput = z.object({ bookingId: idSchema });
+export const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
+export const bookingIdInput = z.object({ bookingId: idSchema });
+const memberIdsInput = z.array(idSchema).max(REGULARS_MAX);
+
+/** Which dates of a series: this one, or this and the later ones. */
+export const scopeInput = z.enum(['one', 'later']).default('one');
+export type Scope = z.output<typeof scopeInput>;
+
+const sessionInput = z
+  .object({
+    isOpenSession: z.boolean(),
+    playersNeeded: z.int().min(PLAYERS_NEEDED.min).max(PLAYERS_NEEDED.max),
+    guests: z.array(line(1, GUEST_NAME_MAX)),
+    level: levelSchema.nullable(),
+    note: line(0, NOTE_MAX).nullable(),
+    opensDayBefore: z.boolean(),
+  })
+  .partial();
+export type SessionChanges = z.output<typeof sessionInput>;
+
+export const datesInput = courtTimeInput.extend({
+  /** The member whom an admin books for. */
+  ownerId: idSchema.optional(),
+  /** Repeats the booking each week, up to and including this day. */
+  weeklyUntil: daySchema.optional(),
+  /** The dates of the series that go on another court. */
+  otherCourts: z
+    .array(courtTimeInput.omit({ end: true }))
+    .max(SERIES_DATES_MAX)
+    .optional(),
+});
+export type DatesWanted = z.output<typeof datesInput>;
+
+const newBookingInput = datesInput
+  .extend({
+    ...sessionInput.shape,
+    /** Members to invite to each date of the series. */
+    regulars: memberIdsInput.optional(),
+    /** Members to invite to the first date. Whoever cannot be invited is left out. */
+    invite: memberIdsInput.optional(),
+    /** Adds the booking to the owner's series, in a week that has none. */
+    inSeries: z
+      .object({
+        id: idSchema,
+        week: z
+          .int()
+          .min(0)
+          .max(SERIES_DATES_MAX - 1),
+      })
+      .optional(),
+    /** The agreed match that this booking gives a court to, or one of its invitations. */
+    agreedMatchId: idSchema.optional(),
+    invitationId: idSchema.optional(),
+  })
+  .check(endsAfterStart);
+export type NewBooking = z.output<typeof newBookingInput>;
+
+/** A start without an end keeps the length. */
+export const moveInput = bookingIdInput.extend({ ...courtTimeInput.partial().shape, scope: scopeInput });
+export type Move = z.output<typeof moveInput>;
+
+const bookingChangesInput = moveInput.extend({ ...sessionInput.shape, regulars: memberIdsInput.optional() });
+export type BookingChanges = z.output<typeof bookingChangesInput>;
 
 export const bookingEndpoints = {
   create: endpoint({
     method: 'POST',
     path: '/bookings',
-    summary: 'Book a court',
+    summary: 'Book a court, once or weekly',
     access: 'member',
-    input: courtTimeInput
-      .extend({
-        isOpenSession: z.boolean().default(false),
-        playersNeeded: playersNeededInput.default(PLAYERS_NEEDED.usual),
-        /** A match invitation that this booking gives a court to. */
-        invitationId: idSchema.optional(),
-      })
-      .check(endsAfterStart),
-    reply: bookingSchema,
+    input: newBookingInput,
+    reply: bookingWrittenSchema,
     status: 201,
-    topics: ['bookings', 'invitations'],
   }),
   get: endpoint({
     method: 'GET',
@@ -92,28 +181,22 @@ export const bookingEndpoints = {
     access: 'member',
     input: bookingIdInput,
     reply: bookingDetailSchema,
-    topics: ['bookings'],
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/bookings/:bookingId',
-    summary: 'Open or close the session, or change its places, as its owner',
+    summary: 'Move or lengthen your booking, or change its places, guests, level, note or regulars',
     access: 'member',
-    input: bookingIdInput.extend({
-      isOpenSession: z.boolean().optional(),
-      playersNeeded: playersNeededInput.optional(),
-    }),
-    reply: bookingSchema,
-    topics: ['bookings'],
+    input: bookingChangesInput,
+    reply: bookingWrittenSchema,
   }),
   cancel: endpoint({
     method: 'DELETE',
     path: '/bookings/:bookingId',
     summary: 'Cancel your booking, or as an admin another member’s, with a reason',
     access: 'member',
-    input: bookingIdInput.extend({ reason: reasonInput.optional() }),
+    input: bookingIdInput.extend({ reason: reasonInput.optional(), scope: scopeInput }),
     reply: bookingSchema,
-    topics: ['bookings', 'invitations', 'audit'],
   }),
   join: endpoint({
     method: 'POST',
@@ -122,7 +205,6 @@ export const bookingEndpoints = {
     access: 'member',
     input: bookingIdInput,
     reply: bookingSchema,
-    topics: ['bookings', 'invitations'],
   }),
   leave: endpoint({
     method: 'POST',
@@ -131,7 +213,6 @@ export const bookingEndpoints = {
     access: 'member',
     input: bookingIdInput,
     reply: bookingSchema,
-    topics: ['bookings', 'invitations'],
   }),
   removePlayer: endpoint({
     method: 'DELETE',
@@ -140,7 +221,14 @@ export const bookingEndpoints = {
     access: 'member',
     input: bookingIdInput.extend({ userId: idSchema }),
     reply: bookingSchema,
-    topics: ['bookings', 'invitations'],
+  }),
+  held: endpoint({
+    method: 'GET',
+    path: '/bookings/held',
+    summary: 'Your own bookings from this week on, which the daily limit and fair use count',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(heldBookingSchema),
   }),
   calendarFile: endpoint({
     method: 'GET',
@@ -149,7 +237,6 @@ export const bookingEndpoints = {
     access: 'member',
     input: bookingIdInput,
     reply: z.object({ fileName: z.string(), content: z.string() }),
-    topics: ['bookings'],
   }),
   openSessions: endpoint({
     method: 'GET',
@@ -161,9 +248,18 @@ export const bookingEndpoints = {
       userId: idSchema.optional(),
       /** Only those that one of the caller's connections owns or has joined, and the caller is not on. */
       connections: queryFlag.default(false),
+      /** Only those that are meant for this level, or for any. */
+      level: levelSchema.optional(),
+      /** Only those on these weekdays, such as `sat,sun`. */
+      days: z
+        .string()
+        .refine(
+          (days) => days.split(',').every((day) => weekdaySchema.safeParse(day).success),
+          failsWith('bad_value'),
+        )
+        .optional(),
     }),
     reply: pageOf(bookingDetailSchema),
-    topics: ['bookings', 'connections'],
   }),
 };
 
@@ -175,7 +271,6 @@ export const watchEndpoints = {
     access: 'member',
     input: nothing,
     reply: pageOf(courtTimeSchema),
-    topics: ['bookings'],
   }),
   add: endpoint({
     method: 'PUT',
@@ -184,7 +279,6 @@ export const watchEndpoints = {
     access: 'member',
     input: courtTimeInput.check(endsAfterStart),
     reply: courtTimeSchema,
-    topics: ['bookings'],
   }),
   remove: endpoint({
     method: 'DELETE',
@@ -193,6 +287,5 @@ export const watchEndpoints = {
     access: 'member',
     input: courtTimeInput.omit({ end: true }),
     reply: nothing,
-    topics: ['bookings'],
   }),
 };

@@ -5,7 +5,7 @@ import { useAvailability } from '@/lib/hooks/useAvailability';
 import { useBookCourt } from '@/lib/hooks/useBookings';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { bookingsHeld, bookingsLeft, DAILY_LIMIT, timeProblem } from '@/lib/rules/booking';
+import { DAILY_LIMIT, timeProblem } from '@/lib/rules/booking';
 import { type BookingPurpose, grantedBy, isTaken, type Wish, wishFor } from '@/lib/rules/bookingWish';
 import { dayOf } from '@/lib/rules/clubTime';
 import { durationsThatFit } from '@/lib/rules/freeGaps';
@@ -38,7 +38,8 @@ export function useBookingDraft(first: Wish, purpose: BookingPurpose, onBooked?:
   const fits = durations.includes(minutes);
   if (fits && !hasFitted) setHasFitted(true);
 
-  const left = day ? bookingsLeft(day.bookings, userId, now) : DAILY_LIMIT;
+  const held = day?.bookings.filter((own) => own.owner.id === userId && own.start > now.toISOString()) ?? [];
+  const left = Math.max(0, DAILY_LIMIT - held.length);
   const booked = day && grantedBy(day.bookings, wish, userId);
   const announce = useEffectEvent(() => {
     if (!booked || book.isIdle) return;
@@ -69,7 +70,7 @@ export function useBookingDraft(first: Wish, purpose: BookingPurpose, onBooked?:
     durations,
     fits,
     left,
-    held: bookingsHeld(day?.bookings ?? [], userId, now).sort(byStart),
+    held: held.sort(byStart),
     booked,
     problem: obstacle() ?? refusal,
     session,

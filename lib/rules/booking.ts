@@ -1,4 +1,4 @@
-import type { Booking, TimeRange } from '@/types/bookings';
+import type { Booking, CourtTime, TimeRange } from '@/types/bookings';
 import type { Club, Role } from '@/types/clubs';
 import type { Problem } from '@/types/errors';
 
@@ -25,29 +25,32 @@ export function durationProblem(club: BookingSettings, minutes: number): Problem
   return minutes % club.slotMinutes === 0 ? null : { code: 'off_slot' };
 }
 
-/** Why the club's hours and settings do not allow a booking at that time, whatever is on the courts. */
-export function timeProblem(club: BookingSettings, range: TimeRange, now: Date): Problem | null {
-  if (hasPassed(range.start, now)) return { code: 'slot_past' };
-  const day = dayOf(range.start, club.timeZone);
-  if (day > lastBookableDay(club, now))
-    return { code: 'too_far_ahead', params: { days: club.bookAheadDays } };
-  const open = openRange(club, day);
+/** Why the club's hours, slots and lengths do not allow a booking at that time. */
+export function hoursProblem(club: BookingSettings, range: TimeRange): Problem | null {
+  const open = openRange(club, dayOf(range.start, club.timeZone));
   if (!open || range.start < open.start || range.end > open.end) return { code: 'outside_hours' };
   if (minutesOf({ start: open.start, end: range.start }) % club.slotMinutes !== 0)
     return { code: 'off_slot' };
   return durationProblem(club, minutesOf(range));
 }
 
-/** Of the bookings that touch a day, those that count towards a member's daily limit. */
-export const bookingsHeld = (bookingsOfDay: Booking[], userId: string, now: Date) =>
-  bookingsOfDay.filter(
-    ({ owner, status, start }) => owner.id === userId && status === 'confirmed' && !hasPassed(start, now),
-  );
+/** Why a start is out of reach. What an admin books for a member may lie any distance ahead. */
+export function startProblem(
+  club: BookingSettings,
+  { start, byAdmin }: { start: string; byAdmin?: boolean },
+  now: Date,
+): Problem | null {
+  if (hasPassed(start, now)) return { code: 'slot_past' };
+  return byAdmin || dayOf(start, club.timeZone) <= lastBookableDay(club, now)
+    ? null
+    : { code: 'too_far_ahead', params: { days: club.bookAheadDays } };
+}
 
-/** How many more bookings a member may make on that day. */
-export const bookingsLeft = (bookingsOfDay: Booking[], userId: string, now: Date) =>
-  Math.max(0, DAILY_LIMIT - bookingsHeld(bookingsOfDay, userId, now).length);
+/** Why the club does not allow a booking at that time, whatever is on the courts. */
+export const timeProblem = (club: BookingSettings, range: TimeRange, now: Date) =>
+  startProblem(club, range, now) ?? hoursProblem(club, range);
 
+type Actor = { userId: string; role: Role };
 type Cutoff = Pick<Club, 'cancelCutoffHours'>;
 
 /** The last instant at which an owner may cancel. */
@@ -61,7 +64,7 @@ export const isPastCutoff = (club: Cutoff, start: string, now: Date) =>
 export function cancelProblem(
   club: Cutoff,
   booking: Booking,
-  { userId, role }: { userId: string; role: Role },
+  { userId, role }: Actor,
   now: Date,
 ): Problem | null {
   const isOwner = booking.owner.id === userId;
@@ -71,4 +74,18 @@ export function cancelProblem(
   return isPastCutoff(club, booking.start, now)
     ? { code: 'past_cutoff', params: { hours: club.cancelCutoffHours } }
     : null;
+}
+
+/** A booking is its owner's to change, and one that an admin made is the admins' too. */
+export const mayChange = (booking: Booking, { userId, role }: Actor) =>
+  booking.owner.id === userId || (booking.byAdmin && role === 'admin');
+
+/** Why a booking may not go to that time. It moves until the cutoff, and can be made longer until it ends. */
+export function moveProblem(club: Cutoff, booking: Booking, to: CourtTime | null, now: Date): Problem | null {
+  if (booking.status === 'cancelled') return { code: 'booking_cancelled' };
+  if (hasPassed(booking.end, now)) return { code: 'booking_ended' };
+  const keepsItsTime = to?.courtId === booking.courtId && to.start === booking.start && to.end >= booking.end;
+  return keepsItsTime || !isPastCutoff(club, booking.start, now)
+    ? null
+    : { code: 'too_late_to_move', params: { hours: club.cancelCutoffHours } };
 }

@@ -15,9 +15,21 @@ export interface Wish {
 
 /** What a booking is made for: an agreed match that needs a court, or members to invite next. */
 export interface BookingPurpose {
-  invitationId?: string;
+  agreedMatchId?: string;
   inviteUserId?: string;
+  /** The booking that is to move there. */
+  moveId?: string;
+  invitationId?: string;
 }
+
+/** The purpose among a link's parameters. */
+export const purposeIn = ({ agreedMatchId, inviteUserId, moveId }: BookingPurpose): BookingPurpose => ({
+  agreedMatchId,
+  inviteUserId,
+  moveId,
+});
+
+export const NO_PURPOSE = purposeIn({});
 
 export const wishFor = (time: CourtTime & { courtName: string }): Wish => ({
   courtId: time.courtId,

@@ -1,9 +1,47 @@
-import type { Booking } from '@/types/bookings';
+import { type Booking, PLAYERS_NEEDED, type SessionChanges } from '@/types/bookings';
+import type { Club } from '@/types/clubs';
 import type { Problem } from '@/types/errors';
 
 import { hasPassed } from './ranges';
 
-export const placesLeft = (booking: Booking) => booking.playersNeeded - booking.players.length;
+/** What decides a booking's places. */
+export type Places = Pick<Booking, 'isOpenSession' | 'playersNeeded' | 'players' | 'guestCount'>;
+
+export const NEW_PLACES: Places = {
+  isOpenSession: false,
+  playersNeeded: PLAYERS_NEEDED.usual,
+  players: [],
+  guestCount: 0,
+};
+
+export const placesTaken = ({ players, guestCount }: Places) => players.length + guestCount;
+
+export const placesLeft = (places: Places) => places.playersNeeded - placesTaken(places);
+
+export const hasOpenPlace = (places: Places) => places.isOpenSession && placesLeft(places) > 0;
+
+/** The places after the owner's changes. A private booking grows to hold its guests. */
+export function placesAfter(before: Places, changes: SessionChanges): Places {
+  const { isOpenSession = before.isOpenSession, guests } = changes;
+  const after = { ...before, isOpenSession, guestCount: guests?.length ?? before.guestCount };
+  const grown = Math.min(PLAYERS_NEEDED.max, Math.max(before.playersNeeded, placesTaken(after)));
+  return { ...after, playersNeeded: changes.playersNeeded ?? (isOpenSession ? before.playersNeeded : grown) };
+}
+
+/** Why those changes cannot be made. Guests who are already there stay when the club lowers its limit. */
+export function placesProblem(
+  { maxGuests: max }: Pick<Club, 'maxGuests'>,
+  before: Places,
+  changes: SessionChanges,
+): Problem | null {
+  const after = placesAfter(before, changes);
+  if (after.guestCount > Math.max(max, before.guestCount))
+    return { code: 'guest_limit', params: { field: 'guests', max } };
+  if (placesLeft(after) >= 0) return null;
+  return after.playersNeeded < before.playersNeeded
+    ? { code: 'below_joined', params: { field: 'playersNeeded', count: placesTaken(after) } }
+    : { code: 'session_full' };
+}
 
 export const hasJoined = (booking: Booking, userId: string) =>
   booking.players.some(({ id }) => id === userId);

@@ -1,8 +1,14 @@
-import type { TimeRange } from '@/types/bookings';
+import type { CourtTime, TimeRange } from '@/types/bookings';
 
 export const MINUTE_MS = 60_000;
 
 export const overlaps = (one: TimeRange, other: TimeRange) => one.start < other.end && other.start < one.end;
+
+export const collides = (one: CourtTime, other: CourtTime) =>
+  one.courtId === other.courtId && overlaps(one, other);
+
+export const isSameCourtTime = (one: CourtTime, other: CourtTime) =>
+  one.courtId === other.courtId && one.start === other.start && one.end === other.end;
 
 export const minutesOf = ({ start, end }: TimeRange) => (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
 

@@ -4,6 +4,14 @@ export const bookingNotices: typeof english = {
   booking: {
     reminder: 'Recuerda: juegas en %{court}, %{when}',
     cancelled: 'Se ha cancelado la reserva de %{court}, %{when}',
+    cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',
+    cancelledBecause: '%{actor} ha cancelado la reserva de %{court}, %{when}: %{reason}',
+    moved:
+      '%{actor} ha cambiado la reserva de %{formerCourt}, %{formerWhen}: ahora es en %{court}, %{when}–%{until}',
+    made: {
+      one: '%{actor} te ha reservado %{court}, %{when}',
+      other: '%{actor} te ha reservado %{count} fechas semanales; la primera, en %{court}, %{when}',
+    },
   },
   session: {
     joined: '%{actor} se ha unido a la sesión de %{court}, %{when}',

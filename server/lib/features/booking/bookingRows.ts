@@ -4,8 +4,7 @@ import { minutesAfter } from '@/lib/rules/ranges';
 import type { Booking, BookingsHit, SessionPlayer, TimeRange } from '@/types/bookings';
 import type { Person } from '@/types/people';
 
-import type { ClubReading } from '../../platform/context';
-import type { Db } from '../../platform/database/tables';
+import type { ClubReading, MemberReading } from '../../platform/context';
 import { personIn, personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
 
@@ -17,11 +16,6 @@ const BOOKINGS_HIT_SHOWN = 50;
 export const earliestStartFor = (instant: string) => minutesAfter(instant, -LONGEST_BOOKING_MINUTES);
 
 type InClub = Pick<ClubReading, 'db' | 'club'>;
-
-export const COURT_COLUMNS = ['id', 'name', 'surface', 'active'] as const;
-
-export const courtsOf = (db: Db, clubId: string) =>
-  db.selectFrom('courts').select(COURT_COLUMNS).where('clubId', '=', clubId).orderBy('seq').execute();
 
 /** The columns that bookings and blocks share, in the contract's names. */
 const reservationsIn = ({ db, club }: InClub) =>
@@ -42,7 +36,7 @@ const reservationsIn = ({ db, club }: InClub) =>
 export const blocksIn = (reading: InClub) =>
   reservationsIn(reading)
     .select(['seriesId', sql<string>`coalesce(reason, '')`.as('reason')])
-    .where('seriesId', 'is not', null)
+    .where('kind', '=', 'block')
     .$narrowType<{ seriesId: NotNull }>();
 
 const bookingsWith = <Player extends Person>(
@@ -53,6 +47,11 @@ const bookingsWith = <Player extends Person>(
     .select([
       'isOpenSession',
       'playersNeeded',
+      'guestCount',
+      'level',
+      'note',
+      'seriesId',
+      'byAdmin',
       describe('reservations.ownerId').as('owner'),
       sql<Player[]>`(select coalesce(json_agg(${describe('joined.userId')} order by joined.seq), '[]')
         from booking_players as joined where joined.booking_id = reservations.id)`.as('players'),
@@ -66,17 +65,24 @@ const sessionPlayerOf = (userIdColumn: string) => sql<SessionPlayer>`(
   from users join memberships on memberships.user_id = users.id and memberships.club_id = reservations.club_id
   where users.id = ${sql.ref(userIdColumn)})`;
 
-export const bookingDetailsIn = (reading: ClubReading) =>
-  bookingsWith(reading, sessionPlayerOf).select('reason as cancelReason');
+export const bookingDetailsIn = (reading: MemberReading) =>
+  bookingsWith(reading, sessionPlayerOf).select([
+    'reason as cancelReason',
+    'opensDayBefore',
+    sql<string[]>`coalesce(guest_names, '{}')`.as('guests'),
+    sql<boolean>`exists (select from series_regulars
+      where series_id = reservations.series_id and user_id = ${reading.userId})`.as('isRegular'),
+  ]);
 
-export const findBooking = (reading: ClubReading, bookingId: string): Promise<Booking> =>
+export const idsOf = (bookings: Pick<Booking, 'id'>[]) => bookings.map(({ id }) => id);
+
+export const isAmong = (ids: string[]) => sql<boolean>`reservations.id = any(${ids}::uuid[])`;
+
+export const findBooking = (reading: InClub, bookingId: string): Promise<Booking> =>
   bookingsIn(reading).where('reservations.id', '=', bookingId).executeTakeFirstOrThrow(notFound);
 
 export const bookingsById = (reading: ClubReading, ids: string[]) =>
-  bookingsIn(reading)
-    .where(sql<boolean>`reservations.id = any(${ids}::uuid[])`)
-    .orderBy('startsAt')
-    .orderBy('courts.seq');
+  bookingsIn(reading).where(isAmong(ids)).orderBy('startsAt').orderBy('courts.seq');
 
 /** Condition on a booking: it stands, and overlaps the range. */
 export const confirmedDuring = ({ start, end }: TimeRange) =>

@@ -3,25 +3,39 @@ export {
   bookingsById,
   bookingsIn,
   confirmedDuring,
-  COURT_COLUMNS,
-  courtsOf,
   describeHit,
   earliestStartFor,
   findBooking,
+  idsOf,
   referencesTo,
 } from './bookingRows';
-export { cancelAsAdmin, cancelBookings, cancelOneBooking } from './cancelling';
-export { createBookings, needsOwnTransaction } from './creating';
-export { bookingJobs } from './jobs';
+export { markCancelled } from './cancelling';
+export { bookingJobs, inClubsWith } from './jobs';
+export { moveBookings, referencesToMove, wantedByMove } from './moving';
+export { bookingData } from './personalData';
+export { draftOf, isBooking, placeBookings } from './placing';
 export {
-  editSession,
-  joinOpenSession,
+  givePlaceUp,
   joinSession,
   leaveSession,
-  removePlayer,
+  requireUnstarted,
+  seatPlayers,
+  takePlayerOff,
   unseatPlayer,
 } from './players';
+export { previewDates } from './previews';
 export { publishBlocks } from './publishing';
-export { listOpenSessions, readBooking } from './reading';
-export { addWatch, listWatches, removeWatch, tellWatchersOfFreeTime } from './watches';
-export { bookingData } from './personalData';
+export { listHeld, listOpenSessions, readBooking, upcomingBookingsOf } from './reading';
+export {
+  dropRegularsOf,
+  isDueForRegulars,
+  regularsOf,
+  setRegulars,
+  stopBeingRegular,
+  takeDatesDueForRegulars,
+} from './regulars';
+export { datesInScope, endSeriesBefore, readSeries, requireEmptyWeek } from './series';
+export { saveSessions, tellConnections } from './sessions';
+export { tellWatchersOfFreeTime } from './watchers';
+export { addWatch, dropWatchesOf, listWatches, removeWatch } from './watches';
+export { cancelAsAdmin, courtsOf } from './formerExports';

@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely';
 
+import type { Level } from '@/types/people';
+
 import type { Instant } from '../../platform/database/columns';
 
 declare module '../../platform/database/tables' {
@@ -17,7 +19,17 @@ declare module '../../platform/database/tables' {
       ownerId: string | null;
       isOpenSession: Generated<boolean>;
       playersNeeded: Generated<number>;
+      guestCount: Generated<number>;
+      /** Null once they are erased. The guests keep their places. */
+      guestNames: string[] | null;
+      level: Level | null;
+      note: string | null;
+      byAdmin: Generated<boolean>;
+      opensDayBefore: Generated<boolean>;
       seriesId: string | null;
+      /** Which week of its series it was made for, from 0. A move doesn't change it. */
+      seriesWeek: number | null;
+      awaitsRegulars: Generated<boolean>;
       weeklyUntil: string | null;
       /** Why the court is blocked, or why an admin cancelled the booking; `reasonBy` wrote it. */
       reason: string | null;
@@ -31,12 +43,17 @@ declare module '../../platform/database/tables' {
       seq: Generated<number>;
       joinedAt: Instant;
     };
+    /** Players whom the owner took off, and who need an invitation to come back. */
+    bookingRemovals: { bookingId: string; userId: string };
+    seriesRegulars: { seriesId: string; userId: string };
     slotWatches: {
       clubId: string;
       courtId: string;
       userId: string;
       startsAt: Instant;
       endsAt: Instant;
+      /** The member has heard of a free place in the session there, and now waits only for the court. */
+      toldOfPlace: Generated<boolean>;
     };
   }
 }

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import { weekAround } from '@/lib/rules/bookingLimits';
+import type { Occupancy } from '@/lib/rules/wantedBookings';
+import type { CourtTime } from '@/types/bookings';
+import type { Person } from '@/types/people';
+
+import type { ClubReading } from '../../platform/context';
+import { isoText } from '../../platform/database/manyRows';
+import { personIn } from '../../platform/people';
+
+const COURT_TIME = sql`id, court_id as "courtId", ${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
+
+/** Condition on a booking: the limits can count it. Peak hours are counted by the week, played or not. */
+export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.club_id = ${club.id}
+  and status = 'confirmed' and starts_at >= ${weekAround(now, club.timeZone).start}`;
+
+/**
+ * All that the rules ask about these times and these owners, in one round trip.
+ * Under the club's lock it stays true until the commit.
+ */
+export async function occupancyOf(reading: ClubReading, times: CourtTime[], ownerIds: string[] = []) {
+  const { db, club } = reading;
+  const wanted = JSON.stringify(times.map(({ courtId, start, end }) => ({ courtId, start, end })));
+  // `offset 0` keeps each lateral query a search of its index; as a plain join it scans the table.
+  const { rows } = await sql<{ json: string }>`
+    with wanted as (
+      select * from json_to_recordset(${wanted}) as wanted ("courtId" uuid, start timestamptz, "end" timestamptz)
+    ), wanted_courts as (
+      select id, name, active, hours from courts
+      where club_id = ${club.id} and id in (select "courtId" from wanted)
+    ), taken as (
+      select booked.* from wanted, lateral (
+        select ${COURT_TIME} from reservations
+        where court_id = wanted."courtId" and status = 'confirmed'
+          and tstzrange(starts_at, ends_at) && tstzrange(wanted.start, wanted."end")
+        offset 0
+      ) as booked
+    ), held as (
+      select own.* from unnest(${[...new Set(ownerIds)]}::uuid[]) as member_id, lateral (
+        select ${COURT_TIME}, owner_id as "ownerId", by_admin as "byAdmin" from reservations
+        where owner_id = member_id and ${isHeld(reading)}
+        offset 0
+      ) as own
+    )
+    select json_build_object(
+      'courts', array(select to_json(wanted_courts) from wanted_courts),
+      'taken', array(select to_json(taken) from taken),
+      'held', array(select to_json(held) from held),
+      'owners', array(select ${personIn('users')} from users where id = any(${ownerIds}::uuid[]))
+    )::text as json`.execute(db);
+  const occupancy: Occupancy & { owners: Person[] } = JSON.parse(rows[0]?.json ?? '');
+  return occupancy;
+}
