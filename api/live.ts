@@ -1,16 +1,19 @@
 import websocket from '@fastify/websocket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import * as z from 'zod';
 
 import { readToken } from '@/server/lib/platform/access/tokens';
+import { networkOf } from '@/server/lib/platform/http/rateLimits';
 import { type Hub, sendEvent } from '@/server/lib/platform/live/hub';
 import type { Settings } from '@/server/lib/platform/services';
+import { inBatches } from '@/server/lib/platform/turns';
 import { closeCodes } from '@/types/live';
 
 const MAX_MESSAGE_BYTES = 4096;
 const SIGN_IN_WITHIN_MS = 5_000;
 const HEARTBEAT_MS = 25_000;
+const HANDSHAKES_PER_TURN = 20;
 const UNSIGNED_SOCKETS_PER_ADDRESS = 1000;
 
 const clientMessageSchema = z.object({ token: z.string(), type: z.string() }).partial();
@@ -44,8 +47,12 @@ export async function liveChannel(api: FastifyInstance, hub: Hub, settings: Sett
     return count;
   };
 
-  api.get<{ Params: { clubId: string } }>('/clubs/:clubId/live', { websocket: true }, (socket, request) => {
-    const { ip } = request;
+  // When every phone reconnects at once, other requests get a turn between the handshakes.
+  const awaitTurn = inBatches(HANDSHAKES_PER_TURN, async (requests: FastifyRequest[]) => requests);
+  const options = { websocket: true, onRequest: (request: FastifyRequest) => awaitTurn(request) } as const;
+
+  api.get<{ Params: { clubId: string } }>('/clubs/:clubId/live', options, (socket, request) => {
+    const ip = networkOf(request);
     const deadline = setTimeout(() => socket.terminate(), SIGN_IN_WITHIN_MS);
     const stopWaiting = () => {
       clearTimeout(deadline);

@@ -2,9 +2,12 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController
 
 import { mountResources } from '@/api';
 import { liveChannel } from '@/api/live';
+import { takeZoneRulesFrom } from '@/lib/rules/zoneOffsets';
 
 import { notificationsAt } from './lib/features/notifications';
 import { Callers } from './lib/platform/access/callers';
+import { installTriggers } from './lib/platform/changes/triggers';
+import { isAnswering } from './lib/platform/database/checks';
 import { replyWithError } from './lib/platform/http/errors';
 import { acceptJson } from './lib/platform/http/input';
 import { documentApi } from './lib/platform/http/openapi';
@@ -12,8 +15,10 @@ import { createRateLimits } from './lib/platform/http/rateLimits';
 import { Routes } from './lib/platform/http/routes';
 import { Hub } from './lib/platform/live/hub';
 import { hearSignals } from './lib/platform/live/signals';
-import { notFound } from './lib/platform/refusal';
+import { notFound, refusal } from './lib/platform/refusal';
 import type { Services } from './lib/platform/services';
+import { packagedRules } from './lib/platform/timeZones/zoneRules';
+import { announcements } from './lib/workflows/announcements';
 import { sweep } from './lib/workflows/sweep';
 
 declare module 'fastify' {
@@ -37,6 +42,8 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     ...options,
   });
+  takeZoneRulesFrom(packagedRules);
+  await installTriggers(services.database.db, announcements);
   const feed = await hearSignals(services.database);
   const callers = new Callers(services, feed);
 
@@ -50,7 +57,7 @@ export async function buildApp(
 
   for (const path of ['/health', '/api/health']) {
     app.get(path, async (_request, reply) => {
-      await services.database.caughtUp();
+      if (!(await isAnswering(services.database))) throw refusal('unavailable');
       return reply.header('cache-control', 'no-store').send({ status: 'ok' });
     });
   }

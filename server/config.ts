@@ -2,9 +2,8 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
+import { isLoopback } from './lib/platform/loopback';
 import { OperatorError } from './lib/platform/operatorError';
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i;
 
 const webAddress = z.url({
   protocol: /^https?$/,
@@ -76,10 +75,11 @@ const variables = z.object({
 
 export type Config = z.output<typeof variables>;
 
-export const isLoopback = (host: string) => LOOPBACK.test(host);
 export const isEncrypted = (config: Config) => Boolean(config.TLS_CERT || config.TRUST_PROXY);
-export const hasPublicAddress = ({ PUBLIC_URL }: Config) =>
-  PUBLIC_URL !== undefined && !isLoopback(new URL(PUBLIC_URL).hostname);
+
+/** Whether only this machine can reach the server: no other address, no proxy in front and no public name. */
+export const isPrivate = ({ HOST, TRUST_PROXY, PUBLIC_URL }: Config) =>
+  isLoopback(HOST) && !TRUST_PROXY && (!PUBLIC_URL || isLoopback(new URL(PUBLIC_URL).hostname));
 
 function conflictIn(config: Config): string | undefined {
   if (Boolean(config.TLS_CERT) !== Boolean(config.TLS_KEY))

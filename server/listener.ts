@@ -36,14 +36,13 @@ export async function serverOptions(config: Config): Promise<FastifyServerOption
   };
 }
 
-/** Starts listening, and returns the address to open. */
-export async function listen(app: FastifyInstance, { HOST, PORT, PUBLIC_URL }: Config): Promise<string> {
-  const address = await app.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+/** Starts listening, and returns the address. */
+export function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<string> {
+  return app.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
     if (errorCode(error) === 'EADDRINUSE')
       throw new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
     return explain(`Cannot listen on HOST ${HOST} and PORT ${PORT}`)(error);
   });
-  return PUBLIC_URL ? `${PUBLIC_URL} (listening on ${address})` : address;
 }
 
 /** Lets requests under way finish, but does not wait for good on a client that has gone quiet. */

@@ -5,6 +5,7 @@ import { idSchema } from './fields';
 
 export const IMAGE_MAX_MEGABYTES = 10;
 export const IMAGE_MAX_MEGAPIXELS = 50;
+export const PICTURES_PER_DAY = 50;
 
 /** The longest side that is stored, in pixels. A profile photo is also cropped square. */
 export const IMAGE_SIDES = { photo: 512, picture: 1280 };
@@ -13,6 +14,7 @@ export type ImageKind = keyof typeof IMAGE_SIDES;
 const storedImageSchema = z.object({ id: z.string(), url: z.string() });
 
 export const imagePath = (imageId: string) => `/api/images/${imageId}`;
+export const logoPath = (imageId: string) => `/api/logos/${imageId}`;
 
 export const imageEndpoints = {
   get: endpoint({
@@ -22,7 +24,6 @@ export const imageEndpoints = {
     access: 'user',
     input: z.object({ imageId: idSchema }),
     reply: nothing,
-    topics: [],
   }),
   setPhoto: endpoint({
     method: 'PUT',
@@ -31,7 +32,6 @@ export const imageEndpoints = {
     access: 'user',
     input: nothing,
     reply: storedImageSchema,
-    topics: ['me', 'members', 'ranking'],
   }),
   removePhoto: endpoint({
     method: 'DELETE',
@@ -40,7 +40,6 @@ export const imageEndpoints = {
     access: 'user',
     input: nothing,
     reply: nothing,
-    topics: ['me', 'members', 'ranking'],
   }),
   addPicture: endpoint({
     method: 'POST',
@@ -50,6 +49,29 @@ export const imageEndpoints = {
     input: nothing,
     reply: storedImageSchema,
     status: 201,
-    topics: [],
+  }),
+  logo: endpoint({
+    method: 'GET',
+    path: '/logos/:imageId',
+    summary: "A club's logo, as JPEG",
+    access: 'public',
+    input: z.object({ imageId: idSchema }),
+    reply: nothing,
+  }),
+  setLogo: endpoint({
+    method: 'PUT',
+    path: '/clubs/:clubId/logo',
+    summary: "Replace the club's logo. The body is the image file itself",
+    access: 'admin',
+    input: z.object({ clubId: idSchema }),
+    reply: storedImageSchema,
+  }),
+  removeLogo: endpoint({
+    method: 'DELETE',
+    path: '/clubs/:clubId/logo',
+    summary: "Remove the club's logo",
+    access: 'admin',
+    input: z.object({ clubId: idSchema }),
+    reply: nothing,
   }),
 };

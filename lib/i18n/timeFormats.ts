@@ -4,7 +4,7 @@ import { es } from 'date-fns/locale/es';
 import { it } from 'date-fns/locale/it';
 import { parseISO } from 'date-fns/parseISO';
 
-import { clockOf, dayOf as clubDayOf, daysBetween } from '@/lib/rules/clubTime';
+import { clockOf, dayOf as clubDayOf, daysBetween, isRepeatedTime } from '@/lib/rules/clubTime';
 import type { Language } from '@/types/people';
 
 import { translators } from './translator';
@@ -36,8 +36,12 @@ export function timeFormats(timeZone: string, language: Language, today: string)
     const near = NEAR_DAYS[daysBetween(today, dayOf(when))];
     return near ? t(`common.${near}`) : date(when);
   };
-  const dayTime = (instant: When) => `${day(instant)}, ${time(instant)}`;
-  const timeRange = (start: When, end: When) => `${time(start)}–${time(end).replace('00:00', '24:00')}`;
+  const isRepeated = (instant: When) => isRepeatedTime(new Date(instant), timeZone);
+  const changeNote = (...instants: When[]) =>
+    instants.some(isRepeated) ? ` (${t('grid.afterClockChange')})` : '';
+  const dayTime = (instant: When) => `${day(instant)}, ${time(instant)}${changeNote(instant)}`;
+  const endTime = (end: When) => (isRepeated(end) ? time(end) : time(end).replace('00:00', '24:00'));
+  const timeRange = (start: When, end: When) => `${time(start)}–${endTime(end)}${changeNote(start, end)}`;
 
   return {
     timeZone,
@@ -48,7 +52,7 @@ export function timeFormats(timeZone: string, language: Language, today: string)
     date,
     day,
     dayTime,
-    dateTime: (instant: When) => `${date(instant)}, ${time(instant)}`,
+    dateTime: (instant: When) => `${date(instant)}, ${time(instant)}${changeNote(instant)}`,
     span: (start: When, end: When) =>
       dayOf(start) === dayOf(new Date(end).getTime() - 1)
         ? `${day(start)}, ${timeRange(start, end)}`

@@ -1,37 +1,18 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
 import type { TimeRange } from '@/types/bookings';
 import type { Weekday } from '@/types/clubs';
 
 import { MINUTE_MS } from './ranges';
+import { offsetsOf, whenClockShows } from './zoneOffsets';
 
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const OFFSETS_KEPT = 10_000;
 const WEEKDAYS_FROM_SUNDAY = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 
 /** The minutes since midnight of an HH:mm time. */
 export const minutesIntoDay = (clock: string) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 
-// Every booking asks for the same few offsets, and each costs two Intl calls.
-const knownOffsets = new Map<string, number>();
-
-// Only the offset is taken from date-fns-tz: its wall times pass through the device's own zone,
-// and come out an hour wrong around that zone's clock changes.
-function offsetAt(time: number, timeZone: string) {
-  const key = `${timeZone} ${Math.floor(time / MINUTE_MS)}`;
-  let offset = knownOffsets.get(key);
-  if (offset === undefined) {
-    const signed = formatInTimeZone(time, timeZone, 'xxx');
-    offset = (signed.startsWith('-') ? -1 : 1) * minutesIntoDay(signed.slice(1)) * MINUTE_MS;
-    if (knownOffsets.size >= OFFSETS_KEPT) knownOffsets.clear();
-    knownOffsets.set(key, offset);
-  }
-  return offset;
-}
-
 function wallTime(instant: string | Date, timeZone: string) {
   const time = new Date(instant).getTime();
-  return new Date(time + offsetAt(time, timeZone)).toISOString();
+  return new Date(time + offsetsOf(timeZone)(time)).toISOString();
 }
 
 /** The club-local day of an instant, as YYYY-MM-DD. */
@@ -48,16 +29,16 @@ export const daysBetween = (first: string, last: string) => (Date.parse(last) - 
 
 export const weekdayOf = (day: string): Weekday => WEEKDAYS_FROM_SUNDAY[new Date(day).getUTCDay()] ?? 'sun';
 
-/**
- * When the club's clock shows `clock` (00:00 to 24:00) on a day.
- * A repeated time means its first showing; a skipped time moves on by the length of the skip.
- */
+/** When the club's clock first shows `clock` (00:00 to 24:00) on a day. */
 export function instantAt(day: string, clock: string, timeZone: string) {
   const wall = Date.parse(day) + minutesIntoDay(clock) * MINUTE_MS;
-  const offsetBefore = offsetAt(wall - DAY_MS, timeZone);
-  const offsetAfter = offsetAt(wall + DAY_MS, timeZone);
-  const offset = [offsetBefore, offsetAfter].find((guess) => offsetAt(wall - guess, timeZone) === guess);
-  return new Date(wall - (offset ?? offsetBefore)).toISOString();
+  return new Date(whenClockShows(wall, offsetsOf(timeZone))).toISOString();
+}
+
+/** Whether the clock shows this time for the second time, after it has gone back. */
+export function isRepeatedTime(instant: string | Date, timeZone: string) {
+  const [time, offsetAt] = [new Date(instant).getTime(), offsetsOf(timeZone)];
+  return whenClockShows(time + offsetAt(time), offsetAt) !== time;
 }
 
 export const dayRange = (day: string, timeZone: string): TimeRange => ({

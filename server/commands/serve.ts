@@ -2,11 +2,13 @@ import { createSecretKey } from 'node:crypto';
 
 import { buildApp } from '../app';
 import { serveAppLinks } from '../appLinks';
-import { hasPublicAddress, isEncrypted, isLoopback, type Config } from '../config';
+import { isEncrypted, isPrivate, type Config } from '../config';
 import { offerBackups } from '../lib/platform/backup/whileRunning';
+import { requireSignals } from '../lib/platform/database/checks';
 import { migrate } from '../lib/platform/database/migrate';
 import { tidyEmbedded } from '../lib/platform/database/upkeep';
-import { outboxFolder } from '../lib/platform/dataFolder/layout';
+import { watchEmbedded } from '../lib/platform/database/watchdog';
+import { emptyOldOutbox, outboxFolder } from '../lib/platform/dataFolder/layout';
 import { signingSecret } from '../lib/platform/dataFolder/secret';
 import { outboxMailer } from '../lib/platform/mail/outbox';
 import { smtpMailer } from '../lib/platform/mail/smtp';
@@ -31,8 +33,7 @@ export interface ServeOptions {
 
 function mailerFor(config: Config): Mailer | null {
   if (config.SMTP_URL && config.MAIL_FROM) return smtpMailer(config.SMTP_URL, config.MAIL_FROM);
-  const isPublic = !isLoopback(config.HOST) || (isEncrypted(config) && hasPublicAddress(config));
-  if (!isPublic) return outboxMailer(outboxFolder(config.DATA_DIR), console.log);
+  if (isPrivate(config)) return outboxMailer(outboxFolder(config.DATA_DIR), console.log);
   console.warn('Sign-in by e-mailed code is off. Set SMTP_URL and MAIL_FROM to turn it on.');
   return null;
 }
@@ -55,6 +56,11 @@ async function servicesFor(config: Config, database: Database): Promise<Services
   };
 }
 
+async function keepUp({ DATA_DIR }: Config, { database, clock }: Services, isEmbedded: boolean) {
+  await emptyOldOutbox(DATA_DIR, clock());
+  if (isEmbedded) await tidyEmbedded(database.db, DATA_DIR, clock());
+}
+
 /** Ctrl-C under npm arrives twice, from the terminal and from npm, so repeats are ignored. */
 function stopSignal(): AbortSignal {
   const controller = new AbortController();
@@ -72,7 +78,9 @@ export async function serve(
     config,
     async ({ database, claim }) => {
       if (claim) offerBackups(claim.control, database.db, config.DATA_DIR);
-      await migrate(database.db).catch(explain(`Cannot prepare ${databaseName(config)}`));
+      await requireSignals(database)
+        .then(() => migrate(database.db))
+        .catch(explain(`Cannot prepare ${databaseName(config)}`));
       const services = await servicesFor(config, database);
       await beforeListening?.(services);
       const app = await buildApp(services, options);
@@ -80,13 +88,16 @@ export async function serve(
         await addSite(app, { webRoot, encrypted: isEncrypted(config) });
         serveAppLinks(app, config);
         const signal = stopSignal();
-        console.log(
-          `Beach Volleyball Club${webRoot ? '' : ' (API only)'} is ready at ${await listen(app, config)}`,
-        );
+        const address = await listen(app, config);
+        // Mail holds links, and with PORT=0 the address is known only now.
+        if (isPrivate(config)) services.settings.publicUrl ??= address;
+        const shown = config.PUBLIC_URL ? `${config.PUBLIC_URL} (listening on ${address})` : address;
+        console.log(`Beach Volleyball Club${webRoot ? '' : ' (API only)'} is ready at ${shown}`);
         const timing = { signal, onError: (err: unknown) => app.log.error({ err }, 'timed work failed') };
         await Promise.all([
           repeat(() => app.sweep(), { ...timing, pauseMs: SWEEP_PAUSE_MS }),
-          claim && repeat(() => tidyEmbedded(database.db), { ...timing, pauseMs: UPKEEP_PAUSE_MS }),
+          repeat(() => keepUp(config, services, Boolean(claim)), { ...timing, pauseMs: UPKEEP_PAUSE_MS }),
+          claim && watchEmbedded(database.db, signal),
         ]);
       } finally {
         await drain(app);

@@ -43,6 +43,7 @@ export async function startServer(options: Record<string, any> = {}) {
   const app = await buildApp(services, { logger, forceCloseConnections: true, ...options.fastify });
   await options.prepare?.(app, services);
   const origin = await app.listen({ port: options.port ?? 0, host: '127.0.0.1' });
+  if (!(options.settings && 'publicUrl' in options.settings)) services.settings.publicUrl = origin;
 
   return {
     app,

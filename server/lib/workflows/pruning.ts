@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { deleteSparePictures } from '../features/news';
+import { deleteSparePictures } from '../features/images';
 import type { Job, Services } from '../platform/services';
 
 const REPLIES_KEPT_DAYS = 1;

@@ -5,7 +5,6 @@ import { imagePath } from '@/types/images';
 import type { Moment, SignedIn, UserChange } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
 import { reviewAccess } from '../../platform/transactions';
-import { announceProfile } from '../accounts';
 
 /** Stores what `cleanImage` made, as a user's photo or a club's picture. */
 export async function storeImage(
@@ -29,7 +28,6 @@ async function keepOnlyPhoto(change: UserChange, photoId: string | null) {
     .where('userId', '=', userId)
     .where('id', 'is distinct from', photoId)
     .execute();
-  await announceProfile(change, userId);
   reviewAccess(change, userId);
 }
 

@@ -1,2 +1,3 @@
-export { loadVisibleImage, removePhoto, replacePhoto, storeImage } from './images';
+export { addPicture, deleteSparePictures, loadLogo, removeLogo, replaceLogo } from './clubImages';
+export { loadVisibleImage, removePhoto, replacePhoto } from './images';
 export { imagesData } from './personalData';

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 
+import { removeTriggers } from '../changes/triggers';
 import { lastMigration, migrate } from '../database/migrate';
 import { LISTENER_NAME } from '../database/postgres';
+import { liftTimeLimits } from '../database/statements';
 import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { storedTables, type Batch, type Header } from './format';
@@ -32,10 +34,14 @@ async function withoutForeignKeys(db: Db, work: () => Promise<void>): Promise<vo
   `.execute(db);
   for (const { remove } of rows) await sql.raw(remove).execute(db);
   await work();
+  // A table cannot be altered while checks on its rows are still to run.
+  await sql`set constraints all immediate`.execute(db);
   for (const { add } of rows) await sql.raw(add).execute(db);
 }
 
 async function replaceRows(db: Db, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
+  await liftTimeLimits(db);
+  await removeTriggers(db);
   const tables = await storedTables(db);
   await sql`truncate ${identifiers(tables.keys())} restart identity`.execute(db);
   await withoutForeignKeys(db, async () => {

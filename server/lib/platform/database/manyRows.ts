@@ -12,6 +12,6 @@ export async function manyRows<Row>(db: Db, query: RawBuilder<unknown>): Promise
   return JSON.parse(rows[0]?.json ?? '[]');
 }
 
-/** A column's instant as `toISOString` writes it. */
-export const isoText = (column: string) =>
-  sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** A column's or an expression's instant as `toISOString` writes it. */
+export const isoText = (instant: string | RawBuilder<unknown>) =>
+  sql<string>`to_char(${typeof instant === 'string' ? sql.ref(instant) : instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

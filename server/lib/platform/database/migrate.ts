@@ -1,13 +1,23 @@
 import { Migrator, type Migration } from 'kysely';
 
 import { migrations } from '../../../migrations';
-import { OperatorError } from '../operatorError';
+import { removeTriggers } from '../changes/triggers';
+import { errorCode, OperatorError } from '../operatorError';
+import { liftTimeLimits } from './statements';
 import type { Db } from './tables';
+
+const LOCK_TIMED_OUT = '55P03';
 
 function migratorOf(db: Db): Migrator {
   const steps = Object.entries(migrations).map(([name, schema]): [string, Migration] => [
     name,
-    { up: async (transaction) => void (await schema.execute(transaction)) },
+    {
+      async up(transaction) {
+        await liftTimeLimits(transaction);
+        await removeTriggers(transaction);
+        await schema.execute(transaction);
+      },
+    },
   ]);
   return new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
 }
@@ -18,10 +28,11 @@ export async function lastMigration(db: Db): Promise<string | undefined> {
   return known.filter(({ executedAt }) => executedAt).at(-1)?.name;
 }
 
-/** Kysely's migrator holds a database lock, so servers that start together migrate once. */
+/** Kysely's migrator holds a database lock, so of servers that start together one migrates and the others wait. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {
   const migrator = migratorOf(db);
   const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  if (errorCode(error) === LOCK_TIMED_OUT) return migrate(db, upTo);
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new OperatorError(
       'The database was upgraded by a newer release. Run that release, or restore a backup.',

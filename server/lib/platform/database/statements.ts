@@ -1,10 +1,24 @@
-import type { PostgresCursor, PostgresPoolClient, PostgresQueryResult, RawBuilder } from 'kysely';
+import {
+  type PostgresCursor,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  type RawBuilder,
+  sql,
+} from 'kysely';
 import type pg from 'pg';
 
 import type { Db } from './tables';
 
 // The default page cost is a spinning disk's, and makes the planner scan whole tables for a day's rows.
 export const SESSION_SETTINGS = { timezone: 'UTC', jit: 'off', random_page_cost: '1.1' };
+
+export async function applySettings(client: pg.ClientBase, settings: Record<string, string>) {
+  await client.query('select set_config(key, value, false) from json_each_text($1)', [settings]);
+}
+
+/** For a transaction that moves the whole database, and so may wait long for a file or a lock. */
+export const liftTimeLimits = (transaction: Db) =>
+  sql`set local idle_in_transaction_session_timeout = 0; set local lock_timeout = 0`.execute(transaction);
 
 // Every connection keeps each prepared text, so their number is bounded.
 const PREPARED_MAX = 800;

@@ -8,8 +8,12 @@ import type { Db } from '../database/tables';
 import { Refusal, refusal } from '../refusal';
 import type { Services } from '../services';
 import { transactLocked, withinClub } from '../transactions';
+import { inTurns } from '../turns';
 import { roleFor } from './clubAccess';
 import { type Attempt, onceByKey, type Outcome } from './idempotency';
+
+// Writes that wait for one club's lock must not take every connection from the other clubs.
+const inClubsTurn = inTurns(4);
 
 /** A member's request to change their club. */
 export interface ClubWrite<Input> {
@@ -55,17 +59,19 @@ export function commitWrites<Input>(
   const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
   const readUnderLocks = (db: Db) => findClubAndCallers(db, clubId, sessionIds);
 
-  return transactLocked(services, locks, readUnderLocks, async (locked, { callers, ...club }) => {
-    const change = withinClub(locked, club);
-    const checked = writes.map(({ signedIn, input, attempt }) => {
-      const role = roleFor(
-        access,
-        callers.find(({ sessionId }) => sessionId === signedIn.sessionId),
-      );
-      return role instanceof Refusal ? role : { change: { ...change, ...signedIn, role }, input, attempt };
+  const commit = () =>
+    transactLocked(services, locks, readUnderLocks, async (locked, { callers, ...club }) => {
+      const change = withinClub(locked, club);
+      const checked = writes.map(({ signedIn, input, attempt }) => {
+        const role = roleFor(
+          access,
+          callers.find(({ sessionId }) => sessionId === signedIn.sessionId),
+        );
+        return role instanceof Refusal ? role : { change: { ...change, ...signedIn, role }, input, attempt };
+      });
+      const admitted = checked.flatMap((write) => (write instanceof Refusal ? [] : write));
+      const outcomes = await onceByKey(change, admitted, (fresh) => handle(fresh, change));
+      return checked.map((write) => (write instanceof Refusal ? write : outcomes.get(write)));
     });
-    const admitted = checked.flatMap((write) => (write instanceof Refusal ? [] : write));
-    const outcomes = await onceByKey(change, admitted, (fresh) => handle(fresh, change));
-    return checked.map((write) => (write instanceof Refusal ? write : outcomes.get(write)));
-  });
+  return inClubsTurn(clubId, commit);
 }

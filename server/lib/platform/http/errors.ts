@@ -31,8 +31,9 @@ const FRAMEWORK_CODES: Partial<Record<number, ErrorCode>> = {
   415: 'wrong_type',
 };
 
-// SQLSTATE classes 08, 53 and 57P are a lost, full or stopping database. node-postgres gives some no code.
-const DATABASE_AWAY_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
+// SQLSTATE classes 08, 53 and 57P are a lost, full or stopping database; 55P03 and 25P03 are its time limits.
+// node-postgres gives some no code.
+const DATABASE_AWAY_CODE = /^(08|53|57P|55P03|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
 const DATABASE_AWAY_MESSAGE = /connection terminated|not queryable|timeout exceeded when trying to connect/i;
 
 function asRefusal(error: FastifyError) {

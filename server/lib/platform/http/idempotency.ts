@@ -19,13 +19,19 @@ export interface Attempt {
 export type Outcome = string | Refusal;
 
 /** Undefined for a request that has no Idempotency-Key. */
-export function attemptOf(request: FastifyRequest, userId: string, input: unknown): Attempt | undefined {
+export function attemptOf(
+  request: FastifyRequest,
+  userId: string,
+  input: unknown,
+  file?: Uint8Array,
+): Attempt | undefined {
   const key = request.headers['idempotency-key'];
   if (typeof key !== 'string' || key === '') return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw refusal('too_long', { field: 'Idempotency-Key', max: MAX_KEY_LENGTH });
   const requestHash = createHash('sha256')
     .update(JSON.stringify([request.method, request.url, input]))
+    .update(file ?? '')
     .digest('base64url');
   return { userId, key, requestHash };
 }

@@ -1,7 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { refusal } from '../refusal';
+
+/** The caller's address. One holder of IPv6 has a whole /64 of them, which counts as one. */
+export const networkOf = (request: FastifyRequest) => normalizeIP(request.ip, 64);
 
 /** A club shares one Wi-Fi address, so the tight limits are per account and the one per address is wide. */
 export async function createRateLimits(api: FastifyInstance, factor: number) {
@@ -12,7 +15,7 @@ export async function createRateLimits(api: FastifyInstance, factor: number) {
     const count = api.createRateLimit({
       max: Math.ceil(max * factor),
       timeWindow,
-      keyGenerator: (request) => keys.get(request) ?? request.ip,
+      keyGenerator: (request) => keys.get(request) ?? networkOf(request),
     });
     return async (request: FastifyRequest, key?: string) => {
       if (key) keys.set(request, key);
@@ -26,6 +29,8 @@ export async function createRateLimits(api: FastifyInstance, factor: number) {
   return {
     perUser: limit(1200, '1 minute'),
     perAddress: limit(600, '1 minute'),
+    badTokens: limit(600, '1 minute'),
+    uploads: limit(120, '1 hour'),
     passwordTries: limit(15, '10 minutes'),
     codeMails: limit(8, '1 hour'),
   };

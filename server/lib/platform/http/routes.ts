@@ -1,20 +1,11 @@
-import type { Readable } from 'node:stream';
-
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
 import type { Club } from '@/types/clubs';
 import type { Endpoint } from '@/types/endpoint';
 
-import { chooseClub, roleFor } from './clubAccess';
-import { type Admitted, type ClubWrite, commitWrites } from './clubWrites';
-import { attemptOf, onceByKey, type Outcome } from './idempotency';
-import { gatherInput, parseInput, takingAnyBody } from './input';
-import type { RateLimits } from './rateLimits';
-import { inGroups } from './writeGroups';
 import type { Callers } from '../access/callers';
 import { findClub } from '../access/clubRows';
-import { readToken } from '../access/tokens';
 import {
   type ClubChange,
   type MemberChange,
@@ -29,6 +20,15 @@ import type { SignalFeed } from '../live/signals';
 import { Refusal, refusal } from '../refusal';
 import type { Services } from '../services';
 import { changeUser } from '../transactions';
+import { Admission } from './admission';
+import { type Admitted, type ClubWrite, commitWrites } from './clubWrites';
+import { attemptOf, onceByKey, type Outcome } from './idempotency';
+import { gatherInput, parseInput, takingAnyBody } from './input';
+import type { RateLimits } from './rateLimits';
+import { RawReply, serialise } from './replies';
+import { inGroups } from './writeGroups';
+
+export { RawReply, serialise };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -36,21 +36,8 @@ declare module 'fastify' {
   }
 }
 
-const JSON_TYPE = 'application/json; charset=utf-8';
 const REMEMBERED_CLUBS = 2000;
-
-/** A reply that is sent as it is: a file, a stream, or JSON that is already serialised. */
-export class RawReply {
-  constructor(
-    readonly body: string | Uint8Array | Readable,
-    readonly headers: Record<string, string> = { 'content-type': JSON_TYPE },
-    readonly status?: number,
-  ) {}
-}
-
-/** Passing through the schema drops every field that the contract does not name. */
-export const serialise = <Reply extends z.ZodType>({ reply }: { reply: Reply }, result: z.input<Reply>) =>
-  JSON.stringify(reply.parse(result));
+const NO_FILE = new Uint8Array();
 
 const outcomeOf = <Reply extends z.ZodType>(endpoint: { reply: Reply }, result: z.input<Reply> | Refusal) =>
   result instanceof Refusal ? result : serialise(endpoint, result);
@@ -66,6 +53,17 @@ type Handler<Context, Input extends z.ZodType, Result> = (
   request: FastifyRequest,
 ) => Promise<Result>;
 
+type WriteHandler<Context, Input extends z.ZodType, Result> = (
+  context: Context,
+  input: z.output<Input>,
+  file: Uint8Array,
+) => Promise<Result>;
+
+interface WriteOptions {
+  /** Makes the write an upload: reads its body before the transaction begins, as the handler's `file`. */
+  readFile?: (request: FastifyRequest, userId: string) => Promise<Uint8Array>;
+}
+
 type ClubEndpoint<Input extends z.ZodType, Reply extends z.ZodType> = Endpoint<
   Input,
   Reply,
@@ -75,20 +73,28 @@ type ClubEndpoint<Input extends z.ZodType, Reply extends z.ZodType> = Endpoint<
 /** Binds endpoints to handlers. Each method checks access, then input, and gives its kind of context. */
 export class Routes {
   private readonly recallClub;
+  private readonly admission;
+  private readonly bodyLimits = new Map<Endpoint, number>();
 
   constructor(
     readonly api: FastifyInstance,
     readonly services: Services,
     readonly limits: RateLimits,
     readonly feed: SignalFeed,
-    private readonly callers: Callers,
+    callers: Callers,
   ) {
     this.recallClub = clubMemory<Club | undefined>(feed, 'club', REMEMBERED_CLUBS);
+    this.admission = new Admission(services.database.db, callers, limits);
   }
 
   /** Lets an endpoint take a file or a form. Its handler reads that with `readBody`, or ignores it. */
   takeAnyBody(endpoint: Endpoint) {
     takingAnyBody.add(endpoint);
+  }
+
+  /** Raises the limit on the JSON body of an endpoint that is mounted after this. */
+  takeLargeJson(endpoint: Endpoint, bytes: number) {
+    this.bodyLimits.set(endpoint, bytes);
   }
 
   /** No sign-in and no transaction. */
@@ -108,24 +114,25 @@ export class Routes {
     handle: Handler<Moment & SignedIn, Input, z.input<Reply> | RawReply>,
   ) {
     this.mount(endpoint, async (request) => {
-      const { userId, sessionId } = await this.identify(request);
-      const input = parseInput(endpoint.input, gatherInput(request));
-      return handle({ ...this.moment(), userId, sessionId }, input, request);
+      const { signedIn, input } = await this.admission.asUser(endpoint, request);
+      return handle({ ...this.moment(), ...signedIn }, input, request);
     });
   }
 
   /** Signed in, in a transaction that holds the user's lock. */
   userWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: Endpoint<Input, Reply, 'user'>,
-    handle: Handler<UserChange, Input, z.input<Reply>>,
+    handle: WriteHandler<UserChange, Input, z.input<Reply>>,
+    { readFile }: WriteOptions = {},
   ) {
+    if (readFile) this.takeAnyBody(endpoint);
     this.mount(endpoint, async (request) => {
-      const { userId, sessionId } = await this.identify(request);
-      const input = parseInput(endpoint.input, gatherInput(request));
-      const write = { attempt: attemptOf(request, userId, input) };
-      const outcomes = await changeUser(this.services, { userId, sessionId }, (change) =>
+      const { signedIn, input } = await this.admission.asUser(endpoint, request);
+      const file = (await readFile?.(request, signedIn.userId)) ?? NO_FILE;
+      const write = { attempt: attemptOf(request, signedIn.userId, input, file) };
+      const outcomes = await changeUser(this.services, signedIn, (change) =>
         onceByKey(change, [write], (fresh) =>
-          Promise.all(fresh.map(async () => serialise(endpoint, await handle(change, input, request)))),
+          Promise.all(fresh.map(async () => serialise(endpoint, await handle(change, input, file)))),
         ),
       );
       return replyOf(outcomes.get(write));
@@ -138,7 +145,7 @@ export class Routes {
     handle: Handler<MemberReading, Input, z.input<Reply> | RawReply>,
   ) {
     this.mount(endpoint, async (request) => {
-      const { signedIn, clubId, role, input } = await this.enterClub(endpoint, request);
+      const { signedIn, clubId, role, input } = await this.admission.asMember(endpoint, request);
       const club = await this.recallClub(clubId, '', () => findClub(this.services.database.db, clubId));
       if (!club) throw refusal('not_found');
       return handle({ ...this.moment(), ...signedIn, club, role }, input, request);
@@ -151,23 +158,27 @@ export class Routes {
    */
   clubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: ClubEndpoint<Input, Reply>,
-    handle: Handler<MemberChange, Input, z.input<Reply> | Refusal>,
-    { afterCommit }: { afterCommit?: (services: Services, clubId: string) => Promise<void> } = {},
+    handle: WriteHandler<MemberChange, Input, z.input<Reply> | Refusal>,
+    {
+      readFile,
+      afterCommit,
+    }: WriteOptions & { afterCommit?: (services: Services, clubId: string) => Promise<void> } = {},
   ) {
+    if (readFile) this.takeAnyBody(endpoint);
     this.mount(endpoint, async (request) => {
-      const write = await this.clubWriteOf(endpoint, request);
+      const { clubId, signedIn, input } = await this.admission.asMember(endpoint, request);
+      const file = (await readFile?.(request, signedIn.userId)) ?? NO_FILE;
+      const write = { clubId, signedIn, input, attempt: attemptOf(request, signedIn.userId, input, file) };
       const [outcome] = await commitWrites(
         this.services,
-        { clubId: write.clubId, access: endpoint.access },
+        { clubId, access: endpoint.access },
         [write],
         (admitted) =>
           Promise.all(
-            admitted.map(async ({ change, input }) =>
-              outcomeOf(endpoint, await handle(change, input, request)),
-            ),
+            admitted.map(async ({ change }) => outcomeOf(endpoint, await handle(change, input, file))),
           ),
       );
-      await afterCommit?.(this.services, write.clubId);
+      await afterCommit?.(this.services, clubId);
       return replyOf(outcome);
     });
   }
@@ -188,10 +199,9 @@ export class Routes {
     const commitInGroup = inGroups(commit);
 
     this.mount(endpoint, async (request) => {
-      const write = await this.clubWriteOf(endpoint, request);
-      return replyOf(
-        goesAlone(write.input) ? (await commit(write.clubId, [write]))[0] : await commitInGroup(write),
-      );
+      const { clubId, signedIn, input } = await this.admission.asMember(endpoint, request);
+      const write = { clubId, signedIn, input, attempt: attemptOf(request, signedIn.userId, input) };
+      return replyOf(goesAlone(input) ? (await commit(clubId, [write]))[0] : await commitInGroup(write));
     });
   }
 
@@ -199,46 +209,15 @@ export class Routes {
     return momentOf(this.services.database.db, this.services.clock());
   }
 
-  private async identify(request: FastifyRequest) {
-    const token = /^bearer +(.+)/i.exec(request.headers.authorization ?? '')?.[1];
-    const signedIn = readToken(this.services.settings, token);
-    const caller = signedIn && (await this.callers.find(signedIn));
-    if (!caller) throw refusal('signed_out');
-    await this.limits.perUser(request, caller.userId);
-    return caller;
-  }
-
-  private async enterClub<Input extends z.ZodType>(endpoint: Endpoint<Input>, request: FastifyRequest) {
-    const caller = await this.identify(request);
-    const sent = gatherInput(request);
-    const membership = await chooseClub(
-      this.services.database.db,
-      caller,
-      sent,
-      request.headers['x-club-id'],
-    );
-    const role = roleFor(endpoint.access, membership);
-    if (role instanceof Refusal) throw role;
-    return {
-      signedIn: { userId: caller.userId, sessionId: caller.sessionId },
-      clubId: membership.clubId,
-      role,
-      input: parseInput(endpoint.input, sent),
-    };
-  }
-
-  private async clubWriteOf<Input extends z.ZodType>(endpoint: Endpoint<Input>, request: FastifyRequest) {
-    const { clubId, signedIn, input } = await this.enterClub(endpoint, request);
-    return { clubId, signedIn, input, attempt: attemptOf(request, signedIn.userId, input) };
-  }
-
   private mount(endpoint: Endpoint, answer: (request: FastifyRequest) => Promise<unknown>) {
     const handler = async (request: FastifyRequest, reply: FastifyReply) => {
       const result = await answer(request);
       const raw = result instanceof RawReply ? result : new RawReply(serialise(endpoint, result));
-      reply.status(raw.status ?? endpoint.status ?? 200).header('cache-control', 'no-store');
-      return reply.headers(raw.headers).send(raw.body);
+      return raw.sendWith(
+        reply.status(raw.status ?? endpoint.status ?? 200).header('cache-control', 'no-store'),
+      );
     };
-    this.api.route({ method: endpoint.method, url: endpoint.path, config: { endpoint }, handler });
+    const { method, path: url } = endpoint;
+    this.api.route({ method, url, config: { endpoint }, bodyLimit: this.bodyLimits.get(endpoint), handler });
   }
 }

@@ -11,6 +11,7 @@ import type { Signal, SignalFeed } from './signals';
 
 const SOCKETS_PER_USER = 20;
 const MAX_UNSENT_BYTES = 1_000_000;
+const EVERYONE = '';
 const TRY_AGAIN_LATER = 1013;
 
 interface Listener extends SignedIn {
@@ -51,6 +52,8 @@ function enrol(index: Map<string, Set<Listener>>, id: string, listener: Listener
 export class Hub {
   private readonly byClub = new Map<string, Set<Listener>>();
   private readonly byUser = new Map<string, Set<Listener>>();
+  /** When there was last something to tell, by club, by user, or to anyone. */
+  private readonly lastNews = new Map([[EVERYONE, performance.now()]]);
   // Signals are handled in order, so no event overtakes the revocation that came before it.
   private handled: Promise<unknown> = Promise.resolve();
 
@@ -64,8 +67,14 @@ export class Hub {
     const inTurn = (work: () => Promise<unknown>) => {
       this.handled = this.handled.then(work).catch((error: Error) => log.warn(error.message));
     };
-    feed.on('signal', (signal) => inTurn(() => this.handle(signal)));
+    feed.on('signal', (signal) => {
+      const subject =
+        signal.kind === 'event' ? signal.clubId : signal.kind === 'access' ? signal.userId : EVERYONE;
+      this.lastNews.set(subject, performance.now());
+      inTurn(() => this.handle(signal));
+    });
     feed.on('gap', () => {
+      this.lastNews.set(EVERYONE, performance.now());
       const everyone = [...this.byUser.values()].flatMap((listeners) => [...listeners]);
       inTurn(() => Promise.all(everyone.map((listener) => this.review(listener, { type: 'resync' }))));
     });
@@ -84,13 +93,18 @@ export class Hub {
     await this.review(listener);
   }
 
+  private quietFor({ clubId, userId }: Listener) {
+    const times = [EVERYONE, clubId, userId].map((subject) => this.lastNews.get(subject) ?? 0);
+    return Math.floor(performance.now() - Math.max(...times));
+  }
+
   private listenersOf(userId: string) {
     return [...(this.byUser.get(userId) ?? [])];
   }
 
   private async handle(signal: Signal) {
     if (signal.kind === 'access') {
-      const news: LiveEvent = { type: 'data.changed', topics: ['me'] };
+      const news: LiveEvent = { type: 'data.changed', topics: ['me'], ids: [] };
       await Promise.all(this.listenersOf(signal.userId).map((listener) => this.review(listener, news)));
     } else if (signal.kind === 'inbox') {
       const keys = signal.rows
@@ -126,6 +140,6 @@ export class Hub {
     if (news && !firstAnswer && status !== 'pending') sendEvent(socket, news);
     if (status !== 'active' && status !== 'pending') return socket.close(closeCodes.notAMember);
     listener.status = status;
-    if (firstAnswer) sendEvent(socket, { type: 'ready' });
+    if (firstAnswer) sendEvent(socket, { type: 'ready', quietMs: this.quietFor(listener) });
   }
 }
