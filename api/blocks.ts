@@ -1,11 +1,11 @@
+import { listBlocks, listBlockSeries, listClosures } from '@/server/lib/features/courts';
+import type { Routes } from '@/server/lib/platform/http/routes';
 import {
   createBlocks,
-  listBlocks,
-  listBlockSeries,
   previewBlock,
   removeBlocks,
-} from '@/server/lib/features/courts';
-import type { Routes } from '@/server/lib/platform/http/routes';
+  reopenCourts,
+} from '@/server/lib/workflows/courts/blocking';
 import { blockEndpoints } from '@/types/blocks';
 
 export function blockRoutes(routes: Routes) {
@@ -14,4 +14,6 @@ export function blockRoutes(routes: Routes) {
   routes.clubRead(blockEndpoints.list, listBlocks);
   routes.clubRead(blockEndpoints.series, listBlockSeries);
   routes.clubWrite(blockEndpoints.remove, removeBlocks);
+  routes.clubRead(blockEndpoints.closures, listClosures);
+  routes.clubWrite(blockEndpoints.reopen, reopenCourts);
 }

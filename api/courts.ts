@@ -1,18 +1,12 @@
-import {
-  addCourt,
-  availabilityOf,
-  listCourts,
-  nextFreeCourts,
-  previewDeactivation,
-  previewSettings,
-  updateCourt,
-  updateSettings,
-} from '@/server/lib/features/courts';
+import { addCourt, addCourts, listCourts } from '@/server/lib/features/courts';
+import { availabilityOf, nextFreeCourts } from '@/server/lib/features/grid';
 import { findClub } from '@/server/lib/platform/access/clubRows';
 import type { ClubReading } from '@/server/lib/platform/context';
 import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
 import { clubMemory } from '@/server/lib/platform/live/memory';
 import { notFound } from '@/server/lib/platform/refusal';
+import { previewSettings, updateSettings } from '@/server/lib/workflows/courts/clubSettings';
+import { previewCourt, updateCourt } from '@/server/lib/workflows/courts/courtChanges';
 import { type Availability, clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 
 const REMEMBERED_DAYS = 500;
@@ -38,8 +32,12 @@ export function courtRoutes(routes: Routes) {
 
   routes.clubRead(courtEndpoints.list, listCourts);
   routes.clubWrite(courtEndpoints.create, addCourt);
+  routes.clubWrite(courtEndpoints.createSeveral, async (change, { courts }) => ({
+    items: await addCourts(change, courts),
+    nextCursor: null,
+  }));
   routes.clubWrite(courtEndpoints.update, updateCourt);
-  routes.clubRead(courtEndpoints.previewDeactivation, previewDeactivation);
+  routes.clubRead(courtEndpoints.preview, previewCourt);
 
   routes.clubRead(clubSettingsEndpoints.preview, previewSettings);
   routes.clubWrite(clubSettingsEndpoints.update, updateSettings);

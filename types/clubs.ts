@@ -1,16 +1,8 @@
 import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
-import {
-  failsWith,
-  idSchema,
-  instantSchema,
-  line,
-  pageInput,
-  pageOf,
-  paragraphs,
-  searchText,
-} from './fields';
+import { failsWith, idSchema, line, pageInput, pageOf, paragraphs, searchText } from './fields';
+import { zoneOffsetsSchema } from './timeZones';
 
 export const roleSchema = z.enum(['member', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -40,23 +32,12 @@ export const openingHoursSchema = z.partialRecord(
 );
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
-/** The zone's id as the platform spells it, or null when it is no IANA zone. */
-function knownTimeZone(typed: string) {
-  if (!/^[a-z]/i.test(typed)) return null;
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
-    // Intl swaps some current ids for older aliases, so only its letter case is taken.
-    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
-  } catch {
-    return null;
-  }
-}
-
+/** Only the server knows every zone, so it refuses an unknown one. */
 const timeZoneInput = z
   .string()
   .trim()
-  .overwrite((typed) => knownTimeZone(typed.replaceAll(' ', '_')) ?? '')
-  .min(1, 'bad_time_zone');
+  .overwrite((typed) => typed.replaceAll(' ', '_'))
+  .regex(/^[a-z][\w+/-]{0,63}$/i, 'bad_time_zone');
 
 export const SLOTS_MAX = 48;
 export const FAIR_USE_MAX = { upcoming: 1000, peakPerWeek: 100, guests: 7 } as const;
@@ -93,15 +74,15 @@ export type ClubSettings = z.output<typeof clubSettingsInput>;
 
 export const clubSchema = clubSettingsInput.extend({
   id: z.string(),
+  name: z.string(),
   timeZone: z.string(),
+  zoneOffsets: zoneOffsetsSchema,
   createdBy: z.string(),
   logoUrl: z.string().nullable(),
 });
 export type Club = z.infer<typeof clubSchema>;
 
-export const clubListingSchema = clubSchema
-  .pick({ id: true, name: true, address: true, description: true, logoUrl: true, timeZone: true })
-  .extend({ createdAt: instantSchema });
+export const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
 export type ClubListing = z.infer<typeof clubListingSchema>;
 
 export const clubIdInput = z.object({ clubId: idSchema });
@@ -115,7 +96,6 @@ export const clubEndpoints = {
     access: 'user',
     input: pageInput.extend({ q: searchText.default('') }),
     reply: pageOf(clubListingSchema),
-    topics: ['club'],
   }),
   create: endpoint({
     method: 'POST',
@@ -125,7 +105,6 @@ export const clubEndpoints = {
     input: clubSettingsInput.partial().required({ name: true, timeZone: true }),
     reply: clubSchema,
     status: 201,
-    topics: ['me', 'club'],
   }),
   get: endpoint({
     method: 'GET',
@@ -134,7 +113,6 @@ export const clubEndpoints = {
     access: 'member',
     input: clubIdInput,
     reply: clubSchema,
-    topics: ['club'],
   }),
   join: endpoint({
     method: 'POST',
@@ -143,7 +121,6 @@ export const clubEndpoints = {
     access: 'user',
     input: clubIdInput.extend({ note: line(0, 200).optional(), shareEmail: z.boolean().optional() }),
     reply: membershipReplySchema,
-    topics: ['me'],
   }),
   leave: endpoint({
     method: 'POST',
@@ -152,7 +129,6 @@ export const clubEndpoints = {
     access: 'user',
     input: clubIdInput.extend({ successorId: idSchema.optional() }),
     reply: membershipReplySchema,
-    topics: ['me'],
   }),
   close: endpoint({
     method: 'DELETE',
@@ -161,6 +137,5 @@ export const clubEndpoints = {
     access: 'admin',
     input: clubIdInput,
     reply: nothing,
-    topics: ['me'],
   }),
 };

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
-import { blockSchema } from './blocks';
+import { blockSchema, cancelBookingsInput } from './blocks';
 import { bookingSchema, bookingsHitSchema, courtTimeSchema, reasonInput, timeRangeSchema } from './bookings';
 import { clubIdInput, clubSchema, clubSettingsInput, openingHoursSchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
 import { daySchema, failsWith, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
 
-const PERIODS_MAX = 12;
+export const COURTS_MAX = 100;
+export const PERIODS_MAX = 12;
 
 /** A day of any year, as MM-DD. 2000 was a leap year, so 02-29 is one. */
 const monthDayInput = z
@@ -66,10 +67,16 @@ export const courtInput = z.object({
   indoor: z.boolean().optional(),
   hours: z.array(periodSchema).max(PERIODS_MAX).nullish(),
 });
-const courtIdInput = z.object({ courtId: idSchema });
+export type CourtFields = z.output<typeof courtInput>;
+
+const courtChangesInput = z.object({
+  courtId: idSchema,
+  ...courtInput.partial().shape,
+  active: z.boolean().optional(),
+});
 
 /** The bookings that a change leaves out of place are kept, unless it says to cancel them. */
-const cancelChoice = { cancelBookings: z.boolean().default(false), reason: reasonInput.optional() };
+const cancelChoice = { cancelBookings: cancelBookingsInput, reason: reasonInput.optional() };
 
 export const courtEndpoints = {
   list: endpoint({
@@ -79,7 +86,6 @@ export const courtEndpoints = {
     access: 'member',
     input: nothing,
     reply: pageOf(courtSchema),
-    topics: ['club'],
   }),
   create: endpoint({
     method: 'POST',
@@ -89,29 +95,31 @@ export const courtEndpoints = {
     input: courtInput,
     reply: courtSchema,
     status: 201,
-    topics: ['club', 'grid', 'audit'],
+  }),
+  createSeveral: endpoint({
+    method: 'POST',
+    path: '/courts/batch',
+    summary: 'Add several courts, all or none',
+    access: 'admin',
+    input: z.object({ courts: z.array(courtInput).min(1).max(COURTS_MAX) }),
+    reply: pageOf(courtSchema),
+    status: 201,
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/courts/:courtId',
-    summary: 'Rename a court, or take it out of use and back',
+    summary: 'Change a court or its hours, or take it out of use and back',
     access: 'admin',
-    input: courtIdInput.extend({
-      ...courtInput.partial().shape,
-      active: z.boolean().optional(),
-      ...cancelChoice,
-    }),
+    input: courtChangesInput.extend(cancelChoice),
     reply: courtSchema,
-    topics: ['club', 'grid', 'bookings', 'audit'],
   }),
-  previewDeactivation: endpoint({
+  preview: endpoint({
     method: 'POST',
     path: '/courts/:courtId/preview',
-    summary: 'The bookings that are left on a court if it goes out of use',
+    summary: 'The bookings that would no longer fit a court; with no change named, if it went out of use',
     access: 'admin',
-    input: courtIdInput,
+    input: courtChangesInput,
     reply: bookingsHitSchema,
-    topics: [],
   }),
   availability: endpoint({
     method: 'GET',
@@ -120,7 +128,6 @@ export const courtEndpoints = {
     access: 'member',
     input: z.object({ date: daySchema }),
     reply: availabilitySchema,
-    topics: ['grid'],
   }),
   nextFree: endpoint({
     method: 'GET',
@@ -133,7 +140,6 @@ export const courtEndpoints = {
       limit: queryInteger(1, 50).default(10),
     }),
     reply: pageOf(freeCourtSchema),
-    topics: ['grid', 'bookings'],
   }),
 };
 
@@ -147,7 +153,6 @@ export const clubSettingsEndpoints = {
     access: 'admin',
     input: clubChangesInput,
     reply: bookingsHitSchema,
-    topics: [],
   }),
   update: endpoint({
     method: 'PATCH',
@@ -156,6 +161,5 @@ export const clubSettingsEndpoints = {
     access: 'admin',
     input: clubChangesInput.extend(cancelChoice),
     reply: clubSchema,
-    topics: ['me', 'club', 'grid', 'bookings', 'audit'],
   }),
 };

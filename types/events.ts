@@ -1,7 +1,19 @@
 import * as z from 'zod';
 
+import { cancelBookingsInput } from './blocks';
+import { COURTS_MAX } from './courts';
 import { endpoint } from './endpoint';
-import { idSchema, instantInput, instantSchema, line, pageInput, pageOf, paragraphs } from './fields';
+import {
+  daySchema,
+  idSchema,
+  instantInput,
+  instantSchema,
+  line,
+  pageInput,
+  pageOf,
+  paragraphs,
+  queryFlag,
+} from './fields';
 import { personSchema } from './people';
 import { TEAM_SIZE_MAX } from './teams';
 
@@ -29,6 +41,11 @@ export const eventFieldsInput = z.object({
   format: eventFormatSchema,
   teamSize: z.int().min(1).max(TEAM_SIZE_MAX).nullable(),
   registrationDeadline: instantInput,
+  courtIds: z
+    .array(idSchema)
+    .max(COURTS_MAX)
+    .overwrite((ids) => [...new Set(ids)])
+    .describe('The courts that are blocked for its time'),
 });
 export type EventFields = z.output<typeof eventFieldsInput>;
 
@@ -47,10 +64,17 @@ export type MyRegistration = z.infer<typeof myRegistrationSchema>;
 export const eventSummarySchema = eventFieldsInput.omit({ description: true }).extend({
   id: z.string(),
   clubId: z.string(),
+  title: z.string(),
+  place: z.string(),
+  feeNote: z.string(),
   start: instantSchema,
   end: instantSchema,
   registrationDeadline: instantSchema,
   status: eventStatusSchema,
+  courtIds: z.array(z.string()),
+  courtNames: z.array(z.string()),
+  /** Shared by the dates of a weekly event. */
+  seriesId: z.string().nullable(),
   registeredCount: z.number(),
   waitlistedCount: z.number(),
   /** The caller's entry, alone or in a team's line-up. Null once it is withdrawn. */
@@ -73,8 +97,15 @@ const eventSchema = eventSummarySchema.extend({
 });
 export type ClubEvent = z.infer<typeof eventSchema>;
 
+/** Of a weekly event: this date, or this and the later ones. */
+const eventScopeSchema = z.enum(['one', 'later']);
+export type EventScope = z.infer<typeof eventScopeSchema>;
+
 const eventIdInput = z.object({ eventId: idSchema });
-const entryInput = eventIdInput.extend({ teamId: idSchema.nullish() });
+const entryInput = eventIdInput.extend({
+  teamId: idSchema.nullish(),
+  userId: idSchema.optional().describe('For an admin: the member to put on the list, or take off it'),
+});
 const entryReply = z.object({ status: registrationStatusSchema });
 
 export const eventEndpoints = {
@@ -85,9 +116,11 @@ export const eventEndpoints = {
     access: 'member',
     input: pageInput.extend({
       when: z.enum(['upcoming', 'past']).default('upcoming'),
+      date: daySchema.optional().describe('Only those that touch this day'),
+      seriesId: idSchema.optional().describe('Only the dates of this weekly event'),
+      nextDateOnly: queryFlag.default(false).describe('Of each weekly event, only the date that comes next'),
     }),
     reply: pageOf(eventSummarySchema),
-    topics: ['events'],
   }),
   get: endpoint({
     method: 'GET',
@@ -96,28 +129,34 @@ export const eventEndpoints = {
     access: 'member',
     input: eventIdInput,
     reply: eventSchema,
-    topics: ['events'],
   }),
   create: endpoint({
     method: 'POST',
     path: '/events',
-    summary: 'Create an event. Without a deadline, registration runs until the start',
+    summary:
+      'Create an event, once or weekly; replies with the first. Without a deadline, registration runs until the start',
     access: 'admin',
     input: eventFieldsInput
       .partial()
-      .required({ type: true, title: true, start: true, end: true, capacity: true }),
+      .required({ type: true, title: true, start: true, end: true, capacity: true })
+      .extend({ weeklyUntil: daySchema.optional(), cancelBookings: cancelBookingsInput }),
     reply: eventSchema,
     status: 201,
-    topics: ['events', 'audit'],
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/events/:eventId',
     summary: 'Edit an event, close or reopen its registration, or cancel it',
     access: 'admin',
-    input: eventFieldsInput.extend({ status: eventStatusSchema }).partial().extend(eventIdInput.shape),
+    input: eventFieldsInput
+      .extend({ status: eventStatusSchema })
+      .partial()
+      .extend({
+        ...eventIdInput.shape,
+        scope: eventScopeSchema.default('one'),
+        cancelBookings: cancelBookingsInput,
+      }),
     reply: eventSchema,
-    topics: ['events', 'audit'],
   }),
   register: endpoint({
     method: 'POST',
@@ -126,7 +165,6 @@ export const eventEndpoints = {
     access: 'member',
     input: entryInput,
     reply: entryReply,
-    topics: ['events'],
   }),
   withdraw: endpoint({
     method: 'DELETE',
@@ -135,6 +173,5 @@ export const eventEndpoints = {
     access: 'member',
     input: entryInput,
     reply: entryReply,
-    topics: ['events'],
   }),
 };

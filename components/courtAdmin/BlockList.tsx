@@ -29,7 +29,7 @@ export function BlockList({ courts }: { courts: Court[] }) {
         skeleton={<Skeleton />}
         header={
           <Column>
-            {courts.length > 0 && <RainCard courtCount={courts.length} />}
+            {courts.some(({ indoor }) => !indoor) && <RainCard />}
             <SectionHead title={t('courtAdmin.blocks.upcoming')} />
           </Column>
         }

@@ -6,24 +6,24 @@ import { FactRow } from '@/components/ui/FactRow';
 import { Icon } from '@/components/ui/Icon';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { toast } from '@/components/ui/Toast';
-import { useBlockSeries, useNewBlock } from '@/lib/hooks/useBlocks';
+import { useNewBlock } from '@/lib/hooks/useBlocks';
+import { useClosure } from '@/lib/hooks/useClosure';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { translators } from '@/lib/i18n/translator';
-import { closureFromNow, runningClosure } from '@/lib/rules/blocks';
+import { closureFromNow } from '@/lib/rules/blocks';
+import { hasPassed } from '@/lib/rules/ranges';
 import { nothing } from '@/types/endpoint';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { ReopenButton } from './ReopenButton';
 
 const HOURS_OFFERED = [undefined, 1, 2];
-const RAIN_IN_ANY_LANGUAGE = Object.values(translators).map(({ t }) => t('courtAdmin.rain.reason'));
 
-/** Closes every court from now on. While they are closed, it opens them again or keeps them closed for longer. */
-export function RainCard({ courtCount }: { courtCount: number }) {
+/** Closes the outdoor courts from now on. While they are closed, it opens them again or keeps them closed for longer. */
+export function RainCard() {
   const { t } = useText();
   const { duration, span } = useClubTime();
   const club = useClub();
@@ -32,7 +32,8 @@ export function RainCard({ courtCount }: { courtCount: number }) {
   const form = useForm(nothing, {});
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
   const reason = t('courtAdmin.rain.reason');
-  const closure = runningClosure(useBlockSeries().items, { reasons: RAIN_IN_ANY_LANGUAGE, courtCount }, now);
+  const next = useClosure();
+  const closure = next && hasPassed(next.start, now) ? next : null;
 
   const choices = HOURS_OFFERED.map((value) => ({
     value,
@@ -50,7 +51,7 @@ export function RainCard({ courtCount }: { courtCount: number }) {
       {closure && (
         <>
           <FactRow icon="lock-closed-outline" tone="text" text={span(closure.start, closure.end)} />
-          <ReopenButton blockIds={closure.blockIds} />
+          <ReopenButton closureIds={closure.closureIds} />
         </>
       )}
       {chosen && (
@@ -66,7 +67,7 @@ export function RainCard({ courtCount }: { courtCount: number }) {
           <SaveFooter
             label={t(closure ? 'courtAdmin.rain.extend' : 'courtAdmin.rain.close')}
             form={form}
-            onPress={() => form.submit(() => block.start({ ...chosen.range, allCourts: true, reason }))}
+            onPress={() => form.submit(() => block.start({ ...chosen.range, weather: true, reason }))}
           />
         </>
       )}

@@ -1,15 +1,14 @@
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { toast } from '@/components/ui/Toast';
-import { useRemoveBlock } from '@/lib/hooks/useBlocks';
+import { useReopenCourts } from '@/lib/hooks/useBlocks';
 import { useText } from '@/lib/i18n';
 
-/** Ends a closure, given one block of each series that it is made of. */
-export function ReopenButton({ blockIds }: { blockIds: string[] }) {
+export function ReopenButton({ closureIds }: { closureIds: string[] }) {
   const { t } = useText();
-  const remove = useRemoveBlock();
+  const lift = useReopenCourts();
 
   async function reopen() {
-    for (const blockId of blockIds) await remove.mutateAsync({ blockId, wholeSeries: true });
+    await lift.mutateAsync({ closureIds });
     toast(t('courtAdmin.rain.reopened'));
   }
 

@@ -7,6 +7,7 @@ import { usePreviewedChange } from './usePreviewedChange';
 export const useBlockSeries = () => usePagedRead(blockEndpoints.series, {});
 export const useBlocksOfSeries = (seriesId: string) => usePagedRead(blockEndpoints.list, { seriesId });
 export const useRemoveBlock = () => useWrite(blockEndpoints.remove);
+export const useReopenCourts = () => useWrite(blockEndpoints.reopen);
 
 export function useNewBlock(onSaved: () => void) {
   const preview = useWrite(blockEndpoints.preview);

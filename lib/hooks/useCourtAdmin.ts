@@ -8,7 +8,7 @@ export const useCourtList = () => useRead(courtEndpoints.list, {});
 export const useAddCourt = () => useWrite(courtEndpoints.create);
 
 export function useCourtChange(onSaved: () => void) {
-  const preview = useWrite(courtEndpoints.previewDeactivation);
+  const preview = useWrite(courtEndpoints.preview);
   const update = useWrite(courtEndpoints.update);
   return usePreviewedChange<InputOf<typeof courtEndpoints.update>>(
     ({ courtId, active }) => (active === false ? preview.mutateAsync({ courtId }) : null),

@@ -1,6 +1,6 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import type { BlockPlan, BlockSeries } from '@/types/blocks';
+import type { BlockPlan, Closure } from '@/types/blocks';
 import type { TimeRange } from '@/types/bookings';
 import type { Problem } from '@/types/errors';
 
@@ -21,15 +21,19 @@ export function blockProblem(times: BlockTimes, timeZone: string, now: Date): Pr
   if (hasPassed(times.end, now)) return { code: 'slot_past', params: { field: 'end' } };
   const days = times.weeklyUntil ? 6 : BLOCK_DAYS_MAX;
   if (minutesOf(times) > days * 24 * 60) return { code: 'block_too_long', params: { field: 'end', days } };
+  return repeatProblem(times, timeZone, REPEAT_WEEKS_MAX);
+}
+
+export function repeatProblem(times: BlockTimes, timeZone: string, weeksMax: number): Problem | null {
   const weeks = weeksRepeated(times, timeZone);
   if (weeks < 0) return { code: 'repeat_before_start', params: { field: 'weeklyUntil' } };
-  return weeks > REPEAT_WEEKS_MAX
-    ? { code: 'repeat_too_long', params: { field: 'weeklyUntil', weeks: REPEAT_WEEKS_MAX } }
+  return weeks > weeksMax
+    ? { code: 'repeat_too_long', params: { field: 'weeklyUntil', weeks: weeksMax } }
     : null;
 }
 
-/** Each time that a block applies. A weekly one keeps its wall-clock times across a clock change. */
-export function blockRanges(times: BlockTimes, timeZone: string): TimeRange[] {
+/** Each time that a block or an event takes. A weekly one keeps its wall-clock times across a clock change. */
+export function weeklyRanges(times: BlockTimes, timeZone: string): TimeRange[] {
   const repeats = Array.from({ length: weeksRepeated(times, timeZone) }, (_, index) => ({
     start: sameTimeAfterDays(times.start, 7 * (index + 1), timeZone),
     end: sameTimeAfterDays(times.end, 7 * (index + 1), timeZone),
@@ -53,23 +57,15 @@ export function closureFromNow(club: SlotSettings, now: Date, hours?: number): T
   return { start, end: closing && closing > thisMinute ? closing : dayRange(today, club.timeZone).end };
 }
 
-/** The closure of all courts for one of `reasons` that is under way, with those that prolong it. `all` is soonest first. */
-export function runningClosure(
-  all: readonly BlockSeries[],
-  { reasons, courtCount }: { reasons: string[]; courtCount: number },
-  now: Date,
-) {
-  // A block is for one court or for all, and one for all skips a court that is blocked already.
-  const [first, ...later] = all.filter(
-    ({ reason, courtNames, weeklyUntil }) =>
-      reasons.includes(reason) && !weeklyUntil && courtNames.length >= Math.min(2, courtCount),
-  );
-  if (!first || !hasPassed(first.start, now)) return null;
-  const closure = { start: first.start, end: first.end, blockIds: [first.nextBlockId] };
-  for (const { start, end, nextBlockId } of later) {
+/** The first of the closures that has not ended, with those that prolong it. `all` is soonest first. */
+export function nextClosure(all: readonly Closure[], now: Date) {
+  const [first, ...later] = all.filter(({ end }) => !hasPassed(end, now));
+  if (!first) return null;
+  const closure = { start: first.start, end: first.end, reason: first.reason, closureIds: [first.id] };
+  for (const { id, start, end } of later) {
     if (start > closure.end) break;
     if (end > closure.end) closure.end = end;
-    closure.blockIds.push(nextBlockId);
+    closure.closureIds.push(id);
   }
   return closure;
 }

@@ -5,7 +5,7 @@ import type { Problem } from '@/types/errors';
 
 import { dayOf, instantAt, weekdayOf } from './clubTime';
 import { overlaps, uncoveredParts } from './ranges';
-import { openRange, type SlotSettings } from './slots';
+import { liesWithin, openRange, type SlotSettings } from './slots';
 
 type CourtHours = Pick<Court, 'active' | 'hours'>;
 
@@ -13,9 +13,6 @@ function periodHolds({ from, to }: Period, day: string) {
   const monthDay = day.slice(5);
   return from <= to ? from <= monthDay && monthDay <= to : from <= monthDay || monthDay <= to;
 }
-
-export const liesWithin = (range: TimeRange, open: TimeRange[]) =>
-  open.some(({ start, end }) => start <= range.start && range.end <= end);
 
 /** When a court is open on a day: inside the club's hours, and inside any of its periods if it has some. */
 export function openRangesOf(club: SlotSettings, court: CourtHours, day: string): TimeRange[] {

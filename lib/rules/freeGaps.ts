@@ -2,8 +2,8 @@ import type { CourtTime } from '@/types/bookings';
 import type { Availability, CourtOnDay, FreeCourt } from '@/types/courts';
 
 import { allowedDurations, type BookingSettings } from './booking';
-import { liesWithin } from './courtHours';
 import { byStart, hasPassed, minutesOf, overlaps } from './ranges';
+import { liesWithin } from './slots';
 
 type Day = Pick<Availability, 'date' | 'slots' | 'courts'> & { bookings: CourtTime[]; blocks: CourtTime[] };
 

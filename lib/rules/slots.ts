@@ -7,6 +7,9 @@ import { minutesAfter, minutesOf, overlaps } from './ranges';
 
 export type SlotSettings = Pick<Club, 'timeZone' | 'openingHours' | 'slotMinutes'>;
 
+export const liesWithin = (range: TimeRange, open: TimeRange[]) =>
+  open.some(({ start, end }) => start <= range.start && range.end <= end);
+
 /** From opening to closing on a day, or null when the club is closed. */
 export function openRange({ timeZone, openingHours }: SlotSettings, day: string): TimeRange | null {
   const hours = openingHours[weekdayOf(day)];
@@ -37,9 +40,15 @@ export function slotsOfDay(club: SlotSettings, day: string): Slot[] {
 }
 
 /** The rows, in step with the day's slots, that a grid needs to show bookings outside those slots. */
-export function closedSlotsUnder(bookings: TimeRange[], club: SlotSettings, day: string): Slot[] {
+export function closedSlotsUnder(
+  bookings: TimeRange[],
+  slots: Slot[],
+  club: SlotSettings,
+  day: string,
+): Slot[] {
   const { slotMinutes, timeZone } = club;
-  const slots = slotsOfDay(club, day);
+  const open = { start: slots[0]?.start ?? '', end: slots.at(-1)?.end ?? '' };
+  if (bookings.every((booking) => liesWithin(booking, [open]))) return [];
   const whole = dayRange(day, timeZone);
   const anchor = slots[0]?.start ?? whole.start;
   const rowsBefore = Math.ceil(minutesOf({ start: whole.start, end: anchor }) / slotMinutes);

@@ -34,7 +34,10 @@ test('a column fills its rows exactly and shows each booking once, whatever beca
           end = minutesAfter(start, length * 15);
           (isBlock ? blocks : bookings).push({ start, end });
         }
-        const rows = rowsOf(slotsOfDay(club, day), closedSlotsUnder(bookings, club, day));
+        const rows = rowsOf(
+          slotsOfDay(club, day),
+          closedSlotsUnder(bookings, slotsOfDay(club, day), club, day),
+        );
         const pieces = piecesOf(court, rows, bookings, blocks);
 
         let filled = 0;

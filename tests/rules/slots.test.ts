@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { blockProblem, blockRanges, closureFromNow } from '@/lib/rules/blocks';
+import { blockProblem, weeklyRanges, closureFromNow } from '@/lib/rules/blocks';
 import { timeProblem } from '@/lib/rules/booking';
 import { clockOf, dayOf, dayRange, daysTouched, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { minutesAfter, minutesOf, overlaps, uncoveredParts } from '@/lib/rules/ranges';
@@ -100,7 +100,7 @@ describe('slots', () => {
         const start = minutesAfter(dayRange(day, timeZone).start, quarters * 15);
         const kept = { start, end: minutesAfter(start, 90) };
         const slots = slotsOfDay(club, day);
-        const closed = closedSlotsUnder([kept], club, day);
+        const closed = closedSlotsUnder([kept], slotsOfDay(club, day), club, day);
         expect(uncoveredParts(kept, [...slots, ...closed])).toEqual([]);
         expect(closed.filter((row) => slots.some((slot) => overlaps(slot, row)))).toEqual([]);
       }),
@@ -137,7 +137,7 @@ describe('a weekly block', () => {
   const now = new Date('2027-03-01T00:00:00Z');
 
   it('keeps 22:00 to 24:00 across a clock change, up to and including its last day', () => {
-    expect(blockRanges({ ...times, weeklyUntil: '2027-04-03' }, 'Europe/Berlin')).toEqual([
+    expect(weeklyRanges({ ...times, weeklyUntil: '2027-04-03' }, 'Europe/Berlin')).toEqual([
       times,
       { start: '2027-03-27T21:00:00.000Z', end: '2027-03-27T23:00:00.000Z' },
       { start: '2027-04-03T20:00:00.000Z', end: '2027-04-03T22:00:00.000Z' },

@@ -5,8 +5,9 @@ export const courtErrors = {
   no_active_court: 'The club has no court in use',
   court_closed: 'That court is closed at that time',
   club_limit: 'One account can create up to %{max} clubs. Close one first',
-  already_blocked: 'Some or all of that time is already blocked',
+  no_outdoor_court: 'The club has no outdoor court in use',
+  more_bookings_hit: 'More bookings are affected than were shown. Look at the list again',
   block_too_long: 'A block can last up to %{days} days',
-  repeat_too_long: 'A block can repeat for up to %{weeks} weeks',
+  repeat_too_long: 'It can repeat for up to %{weeks} weeks',
   repeat_before_start: 'The last day cannot be before the first',
 };

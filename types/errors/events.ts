@@ -1,6 +1,8 @@
 export const eventErrors = {
   event_in_past: 'Choose a start that is still to come',
   deadline_after_start: 'Registration must close no later than the start',
+  deadline_in_past: 'Choose a closing time for registration that is still to come',
+  weekly_event_too_long: 'A weekly event can last up to %{days} days',
   capacity_below_registered: 'The capacity cannot go below the %{count} already registered',
   event_format_fixed: 'The format and team size cannot change while there are registrations',
   event_cancelled: 'This event was cancelled',

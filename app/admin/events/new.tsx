@@ -37,6 +37,7 @@ export default function NewEvent() {
         registrationDeadline: inAWeekAt('10:00'),
         capacity: 16,
         format: 'individual',
+        courtIds: [],
         teamSize: null,
       }}
     />

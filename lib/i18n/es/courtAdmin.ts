@@ -109,8 +109,9 @@ export const courtErrors: typeof englishErrors = {
   no_active_court: 'El club no tiene ninguna pista en uso',
   court_closed: 'Esa pista está cerrada a esa hora',
   club_limit: 'Una cuenta puede crear hasta %{max} clubes. Cierra uno antes',
-  already_blocked: 'Ese horario ya está cerrado, del todo o en parte',
+  no_outdoor_court: 'El club no tiene ninguna pista exterior en uso',
+  more_bookings_hit: 'Hay más reservas afectadas de las que se mostraron. Revisa la lista',
   block_too_long: 'Un cierre puede durar hasta %{days} días',
-  repeat_too_long: 'Un cierre puede repetirse hasta %{weeks} semanas',
+  repeat_too_long: 'Puede repetirse hasta %{weeks} semanas',
   repeat_before_start: 'El último día no puede ser anterior al primero',
 };

@@ -107,6 +107,8 @@ export const events: typeof english = {
 export const eventErrors: typeof englishErrors = {
   event_in_past: 'Elige un inicio que aún no haya pasado',
   deadline_after_start: 'La inscripción debe cerrar, como tarde, al empezar',
+  deadline_in_past: 'Elige un cierre de inscripción que aún no haya pasado',
+  weekly_event_too_long: 'Un evento semanal puede durar hasta %{days} días',
   capacity_below_registered: 'Las plazas no pueden ser menos que las ya ocupadas (%{count})',
   event_format_fixed: 'El formato y el tamaño del equipo no pueden cambiar si ya hay inscripciones',
   event_cancelled: 'Este evento se ha cancelado',

@@ -109,8 +109,9 @@ export const courtErrors: typeof englishErrors = {
   no_active_court: 'Il club non ha campi in uso',
   court_closed: 'Quel campo è chiuso a quell’ora',
   club_limit: 'Un account può creare fino a %{max} club. Prima chiudine uno',
-  already_blocked: 'Quell’orario è già chiuso, del tutto o in parte',
+  no_outdoor_court: 'Il club non ha campi all’aperto in uso',
+  more_bookings_hit: 'Le prenotazioni coinvolte sono più di quelle mostrate. Ricontrolla l’elenco',
   block_too_long: 'Una chiusura può durare fino a %{days} giorni',
-  repeat_too_long: 'Una chiusura può ripetersi fino a %{weeks} settimane',
+  repeat_too_long: 'Può ripetersi fino a %{weeks} settimane',
   repeat_before_start: 'L’ultimo giorno non può precedere il primo',
 };

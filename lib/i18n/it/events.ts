@@ -107,6 +107,8 @@ export const events: typeof english = {
 export const eventErrors: typeof englishErrors = {
   event_in_past: 'Scegli un inizio che non sia già passato',
   deadline_after_start: 'Le iscrizioni devono chiudere entro l’inizio',
+  deadline_in_past: 'Scegli una chiusura delle iscrizioni non ancora passata',
+  weekly_event_too_long: 'Un evento settimanale può durare fino a %{days} giorni',
   capacity_below_registered: 'I posti non possono essere meno di quelli già occupati (%{count})',
   event_format_fixed: 'Formula e giocatori per squadra non possono cambiare se ci sono già iscrizioni',
   event_cancelled: 'Questo evento è stato annullato',

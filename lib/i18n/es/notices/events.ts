@@ -8,11 +8,17 @@ export const eventNotices: typeof english = {
     promoted: 'Se ha liberado una plaza: ya estás dentro de %{event}',
     teamRegistered: 'Tu equipo %{team} se ha apuntado a %{event}',
     teamWithdrawn: 'Tu equipo %{team} se ha retirado de %{event}',
+    published: 'Novedad: %{event}, %{when}',
+    moved: '%{event} pasa del %{formerWhen} al %{when}',
+    added: '%{actor} te ha apuntado a %{event}, %{when}',
+    addedToWaitlist: '%{actor} te ha puesto en la lista de espera de %{event}, %{when}',
+    removed: '%{actor} te ha quitado de la lista de %{event}, %{when}',
+    teamWaitlisted: 'Tu equipo %{team} está en la lista de espera de %{event}',
+    formerTeamWithdrawn: 'Tu equipo se ha retirado de %{event}',
   },
-  team: {
-    invited: '%{actor} te invita al equipo %{team}',
-    joined: '%{actor} se ha unido al equipo %{team}',
-    removed: 'Ya no estás en el equipo %{team}',
-    captained: 'Ahora capitaneas el equipo %{team}',
+  courts: {
+    closed: 'Las pistas exteriores están cerradas por mal tiempo durante %{event}, %{when}',
+    reopened: 'Las pistas vuelven a estar abiertas. Puedes reservar de nuevo el %{when}',
+    reopenedForEvent: 'Las pistas vuelven a estar abiertas para %{event}, %{when}',
   },
 };

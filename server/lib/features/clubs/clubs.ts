@@ -2,10 +2,11 @@ import { foldForSearch } from '@/lib/rules/search';
 import { type Club, type clubEndpoints, type ClubSettings, weekdaySchema } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 
-import type { Moment, UserChange } from '../../platform/context';
+import type { ClubChange, Moment, UserChange } from '../../platform/context';
 import { paginate } from '../../platform/paging';
 import { nameContains } from '../../platform/people';
 import { refusal } from '../../platform/refusal';
+import { zoneColumns } from '../../platform/timeZones/zoneRules';
 import { reviewAccess } from '../../platform/transactions';
 
 const CREATED_CLUBS_MAX = 20;
@@ -51,7 +52,12 @@ export async function createClub(change: UserChange, sent: ParsedInputOf<typeof 
   checkSettings(settings);
   const club = await db
     .insertInto('clubs')
-    .values({ ...clubColumns(settings), createdBy: userId, createdAt: nowIso })
+    .values({
+      ...clubColumns(settings),
+      ...zoneColumns(settings.timeZone, change.now),
+      createdBy: userId,
+      createdAt: nowIso,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   await db
@@ -62,11 +68,21 @@ export async function createClub(change: UserChange, sent: ParsedInputOf<typeof 
   return club;
 }
 
+export async function saveSettings(change: ClubChange, changes: Partial<ClubSettings>) {
+  const { id, name, openingHours, peak } = change.club;
+  return change.db
+    .updateTable('clubs')
+    .set(clubColumns({ name, openingHours, peak, ...changes }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
 export const searchClubs = ({ db }: Moment, { q, ...page }: ParsedInputOf<typeof clubEndpoints.search>) =>
   paginate(
     db
       .selectFrom('clubs')
-      .select(['id', 'name', 'address', 'description', 'logoUrl', 'timeZone', 'createdAt'])
+      .select(['id', 'name', 'address', 'description'])
       .where(nameContains('searchName', q)),
     page,
     { by: ['searchName', 'id'], direction: 'asc' },

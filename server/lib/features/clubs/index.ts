@@ -1,1 +1,1 @@
-export { checkSettings, clubColumns, createClub, searchClubs } from './clubs';
+export { checkSettings, clubColumns, createClub, saveSettings, searchClubs } from './clubs';

@@ -1,6 +1,7 @@
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type { OpeningHours, Peak } from '@/types/clubs';
+import type { ZoneOffsets } from '@/types/timeZones';
 
 import type { Instant, Json } from '../../platform/database/columns';
 
@@ -11,6 +12,7 @@ declare module '../../platform/database/tables' {
       name: string;
       searchName: string;
       timeZone: string;
+      zoneOffsets: ColumnType<ZoneOffsets, string | undefined, string>;
       description: string;
       address: string;
       rules: string;

@@ -1,7 +1,6 @@
-export { availabilityOf, nextFreeCourts } from './availability';
-export { createBlocks, listBlocks, listBlockSeries, previewBlock, removeBlocks } from './blocks';
-export { previewSettings, updateSettings } from './clubSettings';
-export { addCourt, listCourts, previewDeactivation, updateCourt } from './courts';
+export { blocksDuring, blocksIn, listBlocks, listBlockSeries, listClosures, wantedTimes } from './blockRows';
+export { type BlockTime, courtTimesOf, liftBlock, liftBlockTimes, storeBlockTimes } from './blockTimes';
+export { addCourt, addCourts, courtsOf, findCourt, listCourts, saveCourt } from './courtRows';
 export { courtsData } from './personalData';
-export { courtsOf } from './courtRows';
+export { publishSlots } from './publishing';
 export { createSeries } from './series';

@@ -1,6 +1,6 @@
-export { comingEntries, comingEntriesOf, dropFromLineUps } from './lineUps';
-export { changeEvent, createEvent } from './organising';
-export { withdrawEntry } from './places';
-export { listEvents, readEvent, registeredEvents } from './reading';
-export { register, withdraw } from './registering';
+export { comingEntries, comingEntriesOf, dropFromLineUps, withdrawEntriesOf, withdrawTeam } from './lineUps';
+export { changeEvents, createEvents, type PlannedEvent } from './organising';
 export { eventsData } from './personalData';
+export { withdrawEntry } from './places';
+export { eventsOnCourts, listEvents, playersByEvent, readEvent, registeredEvents } from './reading';
+export { register, withdraw } from './registering';

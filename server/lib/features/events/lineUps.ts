@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
+
 import type { ClubChange, ClubReading } from '../../platform/context';
-import { announce } from '../../platform/transactions';
 import { notify } from '../notifications';
-import { withdrawEntry } from './places';
+import { teamNoticeFor, withdrawEntry } from './places';
 import { liveEntries, liveEntriesOf } from './reading';
 
 /** The club's live entries in events that are still to be played. */
@@ -15,6 +16,7 @@ export const comingEntries = (change: ClubReading) =>
       'registrations.id',
       'registrations.teamId',
       'registrations.eventId',
+      'registrations.status',
       'events.startsAt as start',
     ]);
 
@@ -53,10 +55,38 @@ export async function dropFromLineUps(change: ClubChange, teamId: string, userId
         .where('registrationId', '=', entry.id)
         .where('userId', '=', userId)
         .execute();
-      await notify(change, [substitute.userId], 'event.teamRegistered', { eventId, start, teamId });
+      await notify(change, [substitute.userId], teamNoticeFor(entry.status), { eventId, start, teamId });
     } else {
       await withdrawEntry(change, entry);
     }
   }
-  announce(change, ['events']);
+}
+
+/** Withdraws a team from the events that are still to be played. */
+export async function withdrawTeam(change: ClubChange, teamId: string, actorId?: string) {
+  for (const entry of await comingEntries(change).where('teamId', '=', teamId).execute()) {
+    await withdrawEntry(change, entry, actorId);
+  }
+}
+
+/** Withdraws what a departing member still has in coming events, once they are out of their teams. */
+export async function withdrawEntriesOf(change: ClubChange, userId: string) {
+  for (const entry of await comingEntriesOf(change, userId).execute()) await withdrawEntry(change, entry);
+}
+
+/** Leaving spares the list of an event that has begun, so one that is put back in the future catches up. */
+export async function dropFormerMembers(change: ClubChange, eventId: string) {
+  const gone = await comingEntries(change)
+    .innerJoin('registrationPlayers', 'registrationId', 'registrations.id')
+    .select('userId')
+    .where('eventId', '=', eventId)
+    .where(
+      sql<boolean>`not exists (select from memberships
+        where club_id = events.club_id and user_id = registration_players.user_id and status = 'active')`,
+    )
+    .execute();
+  for (const { teamId, userId } of gone) {
+    if (teamId) await dropFromLineUps(change, teamId, userId);
+    await withdrawEntriesOf(change, userId);
+  }
 }

@@ -1,9 +1,9 @@
 import { frozenProblem, placesLeft } from '@/lib/rules/events';
+import type { RegistrationStatus } from '@/types/events';
 import type { NotificationType } from '@/types/notifications';
 import type { References } from '@/types/references';
 
 import type { ClubChange } from '../../platform/context';
-import { announce } from '../../platform/transactions';
 import { notify } from '../notifications';
 import { findEvent } from './reading';
 
@@ -13,6 +13,9 @@ interface Entry {
   eventId: string;
   start: string;
 }
+
+export const teamNoticeFor = (status: RegistrationStatus) =>
+  status === 'waitlisted' ? 'event.teamWaitlisted' : 'event.teamRegistered';
 
 /** Tells an entry's players what happened to it. */
 export async function notifyEntry(
@@ -65,5 +68,4 @@ export async function withdrawEntry(change: ClubChange, entry: Entry, actorId?: 
     .execute();
   if (entry.teamId) await notifyEntry(change, entry, 'event.teamWithdrawn', { actorId });
   await fillPlaces(change, entry.eventId);
-  announce(change, ['events']);
 }

@@ -1,30 +1,43 @@
-import { placesLeft, registrationProblem, withdrawalProblem } from '@/lib/rules/events';
+import { endedProblem, placesLeft, registrationProblem, withdrawalProblem } from '@/lib/rules/events';
 import { teamEntryProblem, teamPlayers } from '@/lib/rules/teams';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { eventEndpoints } from '@/types/events';
+import type { NotificationType } from '@/types/notices';
 
-import { notifyEntry, withdrawEntry } from './places';
+import { notifyEntry, teamNoticeFor, withdrawEntry } from './places';
 import { findEvent, liveEntries, liveEntriesOf, promotedAt, type StoredEvent } from './reading';
 import type { MemberChange } from '../../platform/context';
-import { Refusal, refusal } from '../../platform/refusal';
-import { announce } from '../../platform/transactions';
+import { notFound, Refusal, refusal } from '../../platform/refusal';
+import { audit } from '../audit';
 import { captainedTeam } from '../teams';
 
 type EntryInput = ParsedInputOf<typeof eventEndpoints.register>;
 
-/** The entry of the named team, or else the one that the caller plays for. */
-function findEntry(change: MemberChange, { eventId, teamId }: EntryInput) {
+/** The entry of the named team, or else the one that the member plays for. */
+function findEntry(change: MemberChange, { eventId, teamId, userId = change.userId }: EntryInput) {
   const entries = liveEntries(change)
     .where('eventId', '=', eventId)
     .select(['id', 'teamId', 'eventId', 'status', promotedAt.as('promotedAt')]);
-  const mine = liveEntriesOf(change, change.userId).select('registrations.id');
+  const mine = liveEntriesOf(change, userId).select('registrations.id');
   return (teamId ? entries.where('teamId', '=', teamId) : entries.where('id', 'in', mine)).executeTakeFirst();
 }
 
-async function lineUpOf(change: MemberChange, event: StoredEvent, teamId: EntryInput['teamId']) {
+/** Whether an admin is acting for a member, which no deadline or cutoff stands in the way of. */
+function isOnBehalf({ role }: MemberChange, { userId }: EntryInput) {
+  if (userId && role !== 'admin') throw refusal('admins_only');
+  return userId !== undefined;
+}
+
+async function lineUpOf(change: MemberChange, event: StoredEvent, { teamId, userId }: EntryInput) {
   if (!teamId) {
     if (event.format === 'team') throw refusal('team_needed');
-    return [change.userId];
+    if (!userId) return [change.userId];
+    await change.db
+      .selectFrom('memberships')
+      .select('userId')
+      .where((where) => where.and({ clubId: change.club.id, userId, status: 'active' }))
+      .executeTakeFirstOrThrow(notFound);
+    return [userId];
   }
   const team = await captainedTeam(change, teamId);
   const problem = teamEntryProblem(team, change.userId, event.teamSize);
@@ -46,9 +59,10 @@ async function lineUpOf(change: MemberChange, event: StoredEvent, teamId: EntryI
 export async function register(change: MemberChange, input: EntryInput) {
   const { db, now, nowIso, userId } = change;
   const event = await findEvent(change, input.eventId);
-  const problem = registrationProblem(event, now);
+  const onBehalf = isOnBehalf(change, input);
+  const problem = onBehalf ? endedProblem(event, now) : registrationProblem(event, now);
   if (problem) throw new Refusal(problem);
-  const playerIds = await lineUpOf(change, event, input.teamId);
+  const playerIds = await lineUpOf(change, event, input);
   const existing = await findEntry(change, input);
   if (existing) return existing;
 
@@ -68,20 +82,30 @@ export async function register(change: MemberChange, input: EntryInput) {
     .insertInto('registrationPlayers')
     .values(playerIds.map((playerId) => ({ registrationId: entry.id, userId: playerId })))
     .execute();
-  if (entry.teamId)
-    await notifyEntry(change, { ...entry, start: event.start }, 'event.teamRegistered', { actorId: userId });
-  announce(change, ['events']);
+  const tell = (type: NotificationType) =>
+    notifyEntry(change, { ...entry, start: event.start }, type, { actorId: userId });
+  if (entry.teamId) await tell(teamNoticeFor(entry.status));
+  else if (onBehalf) {
+    await tell(hasPlace ? 'event.added' : 'event.addedToWaitlist');
+    await audit(change, 'event.registered', { eventId: event.id, userId: input.userId });
+  }
   return entry;
 }
 
 export async function withdraw(change: MemberChange, input: EntryInput) {
   const event = await findEvent(change, input.eventId);
+  const onBehalf = isOnBehalf(change, input);
   const entry = await findEntry(change, input);
   if (!entry) throw refusal('not_registered');
-  const problem = withdrawalProblem(change.club, event, entry, change.now);
+  const problem = onBehalf
+    ? endedProblem(event, change.now)
+    : withdrawalProblem(change.club, event, entry, change.now);
   if (problem) throw new Refusal(problem);
-  if (entry.teamId) await captainedTeam(change, entry.teamId);
+  if (entry.teamId && !onBehalf) await captainedTeam(change, entry.teamId);
 
-  await withdrawEntry(change, { ...entry, start: event.start }, change.userId);
+  const withdrawn = { ...entry, start: event.start };
+  await withdrawEntry(change, withdrawn, change.userId);
+  if (onBehalf && !entry.teamId)
+    await notifyEntry(change, withdrawn, 'event.removed', { actorId: change.userId });
   return { status: 'withdrawn' } as const;
 }

@@ -21,6 +21,8 @@ declare module '../../platform/database/tables' {
       teamSize: number | null;
       registrationDeadline: Instant;
       status: Generated<EventStatus>;
+      /** Shared by the dates of a weekly event. */
+      seriesId: string | null;
       createdAt: Instant;
     };
     /** One entry in an event: a player, or a team. */

@@ -1,7 +1,7 @@
 /** Input fields that identify a club through the row they name. */
 export const TABLES_BY_FIELD = new Map([
   ['bookingId', 'reservations'],
-  ['blockId', 'reservations'],
+  ['blockId', 'blocks'],
   ['courtId', 'courts'],
   ['matchId', 'matches'],
   ['invitationId', 'invitations'],

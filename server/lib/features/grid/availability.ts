@@ -10,28 +10,25 @@ import type { ParsedInputOf } from '@/types/endpoint';
 import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { Refusal } from '../../platform/refusal';
-import { blocksIn, bookingsIn, confirmedDuring } from '../booking';
-import { courtsOf } from './courtRows';
+import { bookingsIn, confirmedDuring } from '../booking';
+import { blocksDuring, courtsOf } from '../courts';
 
 const DAYS_SEARCHED = 14;
 
-/** One day of the grid. It is cached, so every change to it must publish `slot.changed` or announce `grid`. */
+/** One day of the grid. */
 export async function availabilityOf(db: Db, club: Club, date: string): Promise<Availability> {
   const day = dayRange(date, club.timeZone);
   const [courts, bookings, blocks] = await Promise.all([
     courtsOf(db, club.id),
     bookingsIn({ db, club }).where(confirmedDuring(day)).orderBy('startsAt').orderBy('courts.seq').execute(),
-    blocksIn({ db, club })
-      .where('endsAt', '>', day.start)
-      .where('startsAt', '<', day.end)
-      .orderBy('startsAt')
-      .execute(),
+    blocksDuring({ db, club }, day),
   ]);
+  const slots = slotsOfDay(club, date);
   return {
     date,
     timeZone: club.timeZone,
-    slots: slotsOfDay(club, date),
-    closedSlots: closedSlotsUnder(bookings, club, date),
+    slots,
+    closedSlots: closedSlotsUnder(bookings, slots, club, date),
     courts: courtsOnDay(club, courts, date).filter(
       ({ id, active }) => active || bookings.some(({ courtId }) => courtId === id),
     ),

@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+
+import type { blockEndpoints } from '@/types/blocks';
+import type { TimeRange } from '@/types/bookings';
+import type { ParsedInputOf } from '@/types/endpoint';
+import { PAGE_MAX, type PageInput } from '@/types/fields';
+
+import type { ClubReading } from '../../platform/context';
+import { paginate } from '../../platform/paging';
+
+type InClub = Pick<ClubReading, 'db' | 'club'>;
+
+/** Ranges as a table named `wanted`, in two parameters however many there are. */
+export const wantedTimes = (ranges: TimeRange[]) => sql`unnest(
+  ${ranges.map(({ start }) => start)}::text[]::timestamptz[],
+  ${ranges.map(({ end }) => end)}::text[]::timestamptz[]
+) as wanted (starts_at, ends_at)`;
+
+export const blocksIn = ({ db, club }: InClub) =>
+  db
+    .selectFrom('blocks')
+    .innerJoin('courts', 'courts.id', 'courtId')
+    .leftJoin('series', 'series.id', 'seriesId')
+    .select([
+      'blocks.id',
+      'courtId',
+      'courts.name as courtName',
+      'startsAt as start',
+      'endsAt as end',
+      sql<'confirmed'>`'confirmed'`.as('status'),
+      'version',
+      'reason',
+      'eventId',
+      sql<string>`coalesce(series_id, event_id)`.as('seriesId'),
+      sql<boolean>`series.kind is not distinct from 'weather'`.as('weather'),
+    ])
+    .where('blocks.clubId', '=', club.id);
+
+export const blocksDuring = (reading: InClub, { start, end }: TimeRange) =>
+  blocksIn(reading)
+    .where('endsAt', '>', start)
+    .where('startsAt', '<', end)
+    .orderBy('startsAt')
+    .orderBy('courts.seq')
+    .execute();
+
+export function listBlocks(
+  reading: ClubReading,
+  { seriesId, ...page }: ParsedInputOf<typeof blockEndpoints.list>,
+) {
+  const blocks = blocksIn(reading).where('endsAt', '>', reading.nowIso);
+  return paginate(
+    seriesId ? blocks.where((where) => where.or({ seriesId, eventId: seriesId })) : blocks,
+    page,
+    { by: ['blocks.startsAt', 'courts.seq', 'blocks.id'], direction: 'asc' },
+  );
+}
+
+const timesToCome = ({ db, club, nowIso }: ClubReading) =>
+  db
+    .selectFrom('blockTimes')
+    .innerJoin('series', 'series.id', 'seriesId')
+    .where('blockTimes.clubId', '=', club.id)
+    .where('endsAt', '>', nowIso);
+
+export function listBlockSeries(reading: ClubReading, page: PageInput) {
+  const series = timesToCome(reading)
+    .select([
+      'series.id',
+      'weeklyUntil',
+      sql<boolean>`series.kind = 'weather'`.as('weather'),
+      sql<string>`min(reason)`.as('reason'),
+      sql<number>`sum(cardinality(block_ids))`.as('count'),
+      sql<string>`(array_agg(block_ids[1] order by starts_at))[1]`.as('nextBlockId'),
+      sql<string>`min(starts_at)`.as('start'),
+      sql<string>`case when weekly_until is null then max(ends_at)
+        else (array_agg(ends_at order by starts_at, ends_at desc))[1] end`.as('end'),
+      sql<string[]>`array(select name from courts where id in (
+        select court_id from blocks where series_id = series.id and ends_at > ${reading.nowIso}
+      ) order by seq)`.as('courtNames'),
+    ])
+    .groupBy('series.id');
+  return paginate(reading.db.selectFrom(series.as('series')).selectAll(), page, {
+    by: ['series.start', 'series.id'],
+    direction: 'asc',
+  });
+}
+
+export const listClosures = async (reading: ClubReading) => ({
+  items: await timesToCome(reading)
+    .select(['blockTimes.id', 'startsAt as start', 'endsAt as end', 'reason'])
+    .where('series.kind', '=', 'weather')
+    .orderBy('startsAt')
+    .orderBy('blockTimes.id')
+    .limit(PAGE_MAX)
+    .execute(),
+  nextCursor: null,
+});

@@ -1,0 +1,1 @@
+export { availabilityOf, nextFreeCourts } from './availability';
