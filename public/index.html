@@ -53,6 +53,20 @@
           transform: var(--from);
         }
       }
+      .tap-shield {
+        position: fixed;
+        z-index: 10000;
+        aspect-ratio: 1;
+        translate: -50% -50%;
+        border-radius: 50%;
+        cursor: pointer;
+        -webkit-tap-highlight-color: transparent;
+        touch-action: manipulation;
+      }
+      [data-settling],
+      [data-settling] * {
+        pointer-events: none !important;
+      }
       textarea {
         field-sizing: content;
       }

@@ -12,8 +12,11 @@ import { useAccountSync } from '@/lib/hooks/useAccountSync';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 
+import { useLateAnswers } from './useLateAnswers';
+
 function SignedInWork({ token }: { token: string }) {
   useAccountSync(token);
+  useLateAnswers();
   // Alerts are asked for once there is a club to hear from, when the question makes sense.
   const hasClub = useCurrentClub(({ me, clubId }) => me !== null && clubId !== null);
   return hasClub && pushService.isAvailable ? <PhoneAlerts /> : null;

@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { TapGuard } from '@/components/ui/taps/TapGuard';
 import { ToastHost } from '@/components/ui/Toast';
 
 import { RouteGuard } from './RouteGuard';
@@ -19,10 +20,12 @@ export function RootStack() {
   if (!isReady) return null;
   return (
     <Themed>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-      />
+      <TapGuard>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+        />
+      </TapGuard>
       <ToastHost />
     </Themed>
   );

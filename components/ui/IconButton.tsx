@@ -12,11 +12,19 @@ interface Props extends Action {
   tone?: Tone;
   count?: number;
   disabled?: boolean;
+  /** Quick taps in a row are meant, as on a stepper or a pager. */
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, count, disabled }: Props) {
+export function IconButton({ icon, label, onPress, tone, count, disabled, repeats }: Props) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      repeats={repeats}
+      style={styles.button}
+    >
       <Icon name={icon} tone={tone} size={24} />
       <View style={styles.corner}>
         <CountBubble count={count} />

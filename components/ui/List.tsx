@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 
 import { Column } from './Layout';
+import { rowProps } from './rowOrder';
 import { ScrollPadding } from './scrollPadding';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -35,7 +36,11 @@ export function List<Item>(props: ListProps<Item>) {
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View {...rowProps(index)} style={styles.item}>
+          {renderItem(item, index)}
+        </View>
+      )}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={<>{footer}</>}
       ListEmptyComponent={<>{empty}</>}

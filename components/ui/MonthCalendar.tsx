@@ -83,6 +83,7 @@ export function MonthCalendar(props: Props) {
           icon="chevron-back"
           label={t('common.previousMonth')}
           disabled={min !== undefined && month <= monthOf(min)}
+          repeats
           onPress={() => turn(-1)}
         />
         <Text variant="cardTitle" accessibilityLiveRegion="polite">
@@ -92,6 +93,7 @@ export function MonthCalendar(props: Props) {
           icon="chevron-forward"
           label={t('common.nextMonth')}
           disabled={max !== undefined && month >= monthOf(max)}
+          repeats
           onPress={() => turn(1)}
         />
       </Row>

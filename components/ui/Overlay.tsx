@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '@/lib/theme';
 
+import { useTap } from './taps/useTap';
 import { ToastHost } from './Toast';
 import { TopLayer } from './TopLayer';
 
@@ -24,6 +25,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isCovered, setCovered] = useState(false);
+  const tap = useTap({ isBackdrop: true });
   const coverParent = use(CoverParent);
   useEffect(() => {
     coverParent?.(true);
@@ -34,7 +36,13 @@ export function Overlay({ label, onClose, style, children }: Props) {
   if (!useIsFocused()) return null;
   return (
     <TopLayer label={label} isNested={coverParent !== null} isCovered={isCovered} onClose={onClose}>
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <Pressable
+        {...tap.props}
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => tap.isMeant() && onClose()}
+        style={styles.scrim}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
           <CoverParent value={setCovered}>{children}</CoverParent>

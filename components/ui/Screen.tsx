@@ -9,6 +9,7 @@ import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { UnsavedGuard } from './UnsavedGuard';
+import { useBackFallback } from './useBackFallback';
 
 interface Props extends FrameProps {
   title: string;
@@ -23,6 +24,7 @@ interface Props extends FrameProps {
 
 export function Screen({ title, typedTitle, actions, backTo, unsaved, ...frame }: Props) {
   const { t } = useText();
+  useBackFallback(backTo);
   const back = backTo !== null && (
     <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useText } from '@/lib/i18n';
-import { foldForSearch } from '@/lib/rules/search';
+import { searchFor } from '@/lib/rules/search';
 
 import { EmptyState } from './EmptyState';
 import type { FieldProps } from './Field';
@@ -41,6 +41,7 @@ function OptionsSheet<Value>({
 }: Props<Value> & { onClose: () => void }) {
   const { t } = useText();
   const [search, setSearch] = useState('');
+  const isFound = searchFor(search);
   const row = (option: Option<Value>) => (
     <OptionRow
       key={String(option.value)}
@@ -57,7 +58,7 @@ function OptionsSheet<Value>({
     <Sheet visible title={label} onClose={onClose} scroll={!searchable}>
       {searchable ? (
         <List
-          items={options.filter((option) => foldForSearch(option.label).includes(foldForSearch(search)))}
+          items={options.filter((option) => isFound(option.label))}
           keyOf={(option) => String(option.value)}
           renderItem={row}
           header={<SearchField label={t('common.search')} onSearch={setSearch} autoFocus />}

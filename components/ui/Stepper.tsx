@@ -46,6 +46,7 @@ export function Stepper({
           <IconButton
             icon="remove"
             tone="accent"
+            repeats
             label={t('common.decrease', { label })}
             disabled={value <= min}
             onPress={() => onChange(Math.max(min, value - step))}
@@ -56,6 +57,7 @@ export function Stepper({
           <IconButton
             icon="add"
             tone="accent"
+            repeats
             label={t('common.increase', { label })}
             disabled={value >= max}
             onPress={() => onChange(Math.min(max, value + step))}

@@ -1,8 +1,8 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { TOUCH_TARGET, useAccent, useColors } from '@/lib/theme';
+import { space, TOUCH_TARGET, useAccent, useColors } from '@/lib/theme';
 
-import { Row } from './Layout';
+import { useTap } from './taps/useTap';
 import { Text } from './Text';
 
 interface Props {
@@ -18,13 +18,17 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
   const { accent } = useAccent();
   // The web's switch takes the colour of its "on" thumb from a prop of its own.
   const thumb = { thumbColor: colors.paper, activeThumbColor: colors.paper };
+  const tap = useTap({ meaning: label });
+  function change(next: boolean) {
+    if (tap.isMeant()) onChange(next);
+  }
   return (
-    <Row gap="md">
+    <View {...tap.props} style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
-        onPress={() => onChange(!value)}
+        onPress={() => change(!value)}
         style={styles.words}
       >
         <Text variant="strong">{label}</Text>
@@ -39,15 +43,16 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props) {
         // A phone's switch ignores aria-label.
         accessibilityLabel={label}
         value={value}
-        onValueChange={onChange}
+        onValueChange={change}
         disabled={disabled}
         trackColor={{ false: colors.inputEdge, true: accent }}
         ios_backgroundColor={colors.inputEdge}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

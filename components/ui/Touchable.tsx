@@ -7,7 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface Props extends Omit<PressableProps, 'style'> {
+import { type TapOptions, useTap } from './taps/useTap';
+
+interface Props extends Omit<PressableProps, 'style'>, Pick<TapOptions, 'repeats'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,12 +25,15 @@ function spaceBarFor({ role, disabled, onPress }: PressableProps) {
   };
 }
 
-export function Touchable({ style, ...props }: Props) {
+export function Touchable({ style, repeats, ...props }: Props) {
+  const tap = useTap({ meaning: props['aria-label'] ?? props.accessibilityLabel, repeats });
   return (
     <Pressable
       role="button"
       {...spaceBarFor(props)}
       {...props}
+      {...tap.props}
+      onPress={(event) => tap.isMeant() && props.onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -5,6 +5,7 @@ import { isFormerMember, type Language, type Person } from '@/types/people';
 
 import { en } from './en';
 import { es } from './es';
+import { isolated } from './isolated';
 import { it } from './it';
 
 type Plural = { one: string; other: string };
@@ -21,7 +22,7 @@ const i18n = new I18n();
 i18n.translations = { en, es, it };
 // One pass, so that a name which looks like a placeholder stays as it was typed.
 i18n.interpolate = (_, text, values) =>
-  text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name] ?? ''));
+  text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => isolated(String(values[name] ?? '')));
 
 function translatorFor(language: Language) {
   const t: Translate = (key, values) => i18n.t(key, { ...values, locale: language });
@@ -31,7 +32,7 @@ function translatorFor(language: Language) {
     explain: ({ code, params }: Problem) => t(`errors.${code}`, params),
     /** A person who is missing from a reply has deleted their account too. */
     nameOf: (person: Pick<Person, 'displayName'> | null | undefined) =>
-      !person || isFormerMember(person) ? t('common.formerMember') : person.displayName,
+      !person || isFormerMember(person) ? t('common.formerMember') : isolated(person.displayName),
   };
 }
 

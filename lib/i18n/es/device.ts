@@ -45,6 +45,7 @@ export const device: typeof english = {
 export const mediaErrors: typeof englishErrors = {
   server_not_set: 'Esta versión de la app no tiene una dirección de servidor segura (HTTPS)',
   not_an_image: 'Ese archivo no es una imagen que se pueda leer. Elige un JPEG, PNG o WebP',
+  picture_limit: 'Un club puede añadir %{max} imágenes al día. Vuelve a intentarlo mañana',
   image_too_large: 'La imagen es demasiado grande: el límite es de %{megabytes} MB',
   image_too_many_pixels: 'La imagen es demasiado grande: el límite es de %{megapixels} megapíxeles',
 };

@@ -45,6 +45,7 @@ export const device: typeof english = {
 export const mediaErrors: typeof englishErrors = {
   server_not_set: 'Questa versione dell’app non ha un indirizzo sicuro (HTTPS) per il server',
   not_an_image: 'Quel file non è un’immagine leggibile. Scegli un JPEG, PNG o WebP',
+  picture_limit: 'Un club può aggiungere %{max} immagini al giorno. Riprova domani',
   image_too_large: 'L’immagine è troppo grande: il limite è di %{megabytes} MB',
   image_too_many_pixels: 'L’immagine è troppo grande: il limite è di %{megapixels} megapixel',
 };
