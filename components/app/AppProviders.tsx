@@ -7,7 +7,6 @@ import { type ReactNode, useEffect } from 'react';
 import { PhoneAlerts } from '@/components/notifications/PhoneAlerts';
 import { queryClient } from '@/lib/client/queryClient';
 import { restoreSession } from '@/lib/client/session';
-import { pushService } from '@/lib/device/pushService';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
@@ -19,7 +18,7 @@ function SignedInWork({ token }: { token: string }) {
   useLateAnswers();
   // Alerts are asked for once there is a club to hear from, when the question makes sense.
   const hasClub = useCurrentClub(({ me, clubId }) => me !== null && clubId !== null);
-  return hasClub && pushService.isAvailable ? <PhoneAlerts /> : null;
+  return hasClub ? <PhoneAlerts /> : null;
 }
 
 /** Server data, the saved session and the live channel, for everything inside. */

@@ -23,11 +23,25 @@ export interface ListProps<Item> {
   empty?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  /** Called with the rows that have been in view for a moment. */
+  onSeen?: (items: Item[]) => void;
   listRef?: Ref<FlashListRef<Item>>;
 }
 
 export function List<Item>(props: ListProps<Item>) {
-  const { items, renderItem, keyOf, typeOf, header, footer, empty, onRefresh, onEndReached, listRef } = props;
+  const {
+    items,
+    renderItem,
+    keyOf,
+    typeOf,
+    header,
+    footer,
+    empty,
+    onRefresh,
+    onEndReached,
+    onSeen,
+    listRef,
+  } = props;
   const padding = use(ScrollPadding);
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -46,6 +60,10 @@ export function List<Item>(props: ListProps<Item>) {
       ListEmptyComponent={<>{empty}</>}
       drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
+      viewabilityConfig={SEEN}
+      onViewableItemsChanged={
+        onSeen && (({ viewableItems }) => onSeen(viewableItems.map(({ item }) => item)))
+      }
       refreshControl={refreshControl}
       maintainVisibleContentPosition={KEEP_AT_TOP}
       keyboardShouldPersistTaps="handled"
@@ -53,6 +71,8 @@ export function List<Item>(props: ListProps<Item>) {
     />
   );
 }
+
+const SEEN = { itemVisiblePercentThreshold: 50, minimumViewTime: 300 };
 
 // Rows that arrive above the first one should show, rather than grow the list out of sight.
 const KEEP_AT_TOP = { disabled: true };

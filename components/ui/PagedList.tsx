@@ -4,7 +4,10 @@ import { List, type ListProps } from './List';
 import { LoadFailure, QueryView, type ViewableQuery } from './QueryView';
 import { Skeleton } from './Skeleton';
 
-interface Props<Item> extends Pick<ListProps<Item>, 'renderItem' | 'keyOf' | 'typeOf' | 'header' | 'empty'> {
+interface Props<Item> extends Pick<
+  ListProps<Item>,
+  'renderItem' | 'keyOf' | 'typeOf' | 'header' | 'empty' | 'onSeen'
+> {
   query: ViewableQuery<Item[]> & { hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
   skeleton?: ReactNode;
 }

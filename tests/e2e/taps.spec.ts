@@ -19,7 +19,7 @@ test('a member’s double tap does one thing, and a live event puts nothing unde
   const page = await openApp(ana, '/sessions');
   await page.clock.install();
 
-  const join = (time) => button(page, new RegExp(`^Join: .*${time}–`));
+  const join = (time) => button(page, new RegExp(`^Join: .*${time}`));
   check(await tapTwice(join('10:00'), 300), 'Join').toHaveLength(1);
   await page.reload();
   const cancel = async () => {
@@ -43,9 +43,13 @@ test('a member’s double tap does one thing, and a live event puts nothing unde
   await expect(page.getByRole('dialog', { name: 'Court booked' })).toBeVisible();
 });
 
-test('an admin’s double tap admits nobody else and answers no question unseen', async ({ server, openApp }) => {
+test('an admin’s double tap admits nobody else and answers no question unseen', async ({
+  server,
+  openApp,
+}) => {
   const { club, admin, members, courts } = await server.foundClub(['Ana'], { courts: 1 });
-  for (const name of ['Bruno', 'Carla']) await (await server.signUp(name)).must('POST', `/clubs/${club.id}/join`);
+  for (const name of ['Bruno', 'Carla'])
+    await (await server.signUp(name)).must('POST', `/clubs/${club.id}/join`);
   const { courtId, start } = await book(members[0], on(courts[0], 20));
   const page = await openApp(admin, '/admin/members?show=requests');
   await page.clock.install();
@@ -92,10 +96,11 @@ test('Tab follows the rows of a long list after it has been scrolled', async ({ 
   const names = Array.from({ length: 40 }, (_, index) => `Player ${10 + index}`);
   const { admin } = await server.foundClub(names);
   const page = await openApp(admin, '/club?section=members');
-  await page.getByRole('button', { name: /Player 10/ }).focus();
+  const row = (name) => button(page, `${name} Beginner · 1000`);
+  await row(names[0]).focus();
   for (const name of names.slice(1)) {
-    await expect(page.getByRole('button', { name })).toBeAttached();
+    await expect(row(name)).toBeAttached();
     await page.keyboard.press('Tab');
-    await expect(page.locator(':focus')).toContainText(name);
+    await expect(row(name)).toBeFocused();
   }
 });
