@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { endpoint } from './endpoint';
-import { idSchema, instantInput, instantSchema, pageInput, pageOf, paragraphs } from './fields';
+import { idSchema, instantInput, instantSchema, pageInput, pageOf, paragraphs, queryFlag } from './fields';
+import { occasionIdsSchema, occasionInput } from './occasions';
 import { personSchema } from './people';
 
 export const matchFormatSchema = z.enum(['singles', 'doubles']);
@@ -18,7 +19,7 @@ const matchMoveSchema = z.enum(['confirm', 'dispute', 'withdraw', 'uphold', 'voi
 export type MatchMove = z.infer<typeof matchMoveSchema>;
 
 // The range of a score is a rule in lib/rules/matchResult.ts, whose refusal names the set.
-const setScoreSchema = z.object({ a: z.number(), b: z.number() });
+export const setScoreSchema = z.object({ a: z.number(), b: z.number() });
 export type SetScore = z.infer<typeof setScoreSchema>;
 
 const ratingWorkingSchema = z.object({
@@ -32,13 +33,15 @@ export type RatingWorking = z.infer<typeof ratingWorkingSchema>;
 
 const matchStepSchema = z.object({
   move: matchMoveSchema,
-  actor: personSchema.nullable().describe('Null for the confirmation after 48 h'),
+  actor: personSchema
+    .nullable()
+    .describe('Null for the confirmation after 48 h, and for a dispute that a removal raised'),
   reason: z.string().nullable().describe('Shown only to the players and to admins'),
   createdAt: instantSchema,
 });
 export type MatchStep = z.infer<typeof matchStepSchema>;
 
-const matchSchema = z.object({
+export const matchSchema = occasionIdsSchema.extend({
   id: z.string(),
   clubId: z.string(),
   format: matchFormatSchema,
@@ -50,6 +53,8 @@ const matchSchema = z.object({
   status: matchStatusSchema,
   playedAt: instantSchema,
   recordedBy: z.string(),
+  recorder: personSchema,
+  rotationId: z.string().nullable(),
   recordedAt: instantSchema,
   confirmsAt: instantSchema.describe('When a pending match confirms itself'),
   ratingDeltas: z.record(z.string(), z.number()).describe('Empty unless confirmed'),
@@ -70,30 +75,32 @@ export const matchEndpoints = {
   record: endpoint({
     method: 'POST',
     path: '/matches',
-    summary: 'Record a match that the caller played. It is pending until confirmed',
+    summary:
+      'Record a match that the caller played or, as an admin, any match. It is pending until confirmed',
     access: 'member',
-    input: z.object({
+    input: occasionInput.extend({
       format: matchFormatSchema,
       teamA: z.array(idSchema),
       teamB: z.array(idSchema),
       sets: z.array(setScoreSchema),
       playedAt: instantInput.optional(),
       allowDuplicate: z.boolean().default(false),
-      bookingId: idSchema.optional().describe("The caller's booking that this is a result of"),
-      invitationId: idSchema.optional().describe("The caller's invitation that this is a result of"),
     }),
     reply: matchSchema,
     status: 201,
-    topics: ['matches'],
   }),
   list: endpoint({
     method: 'GET',
     path: '/matches',
-    summary: "The club's matches, or one player's, newest first",
+    summary: "The club's matches, or those of a player, a booking, an agreed match or an event, newest first",
     access: 'member',
-    input: pageInput.extend({ userId: idSchema.optional(), status: matchStatusSchema.optional() }),
+    input: pageInput.extend({
+      ...occasionInput.omit({ invitationId: true }).shape,
+      userId: idSchema.optional(),
+      status: matchStatusSchema.optional(),
+      inRotation: queryFlag.optional(),
+    }),
     reply: pageOf(matchSchema),
-    topics: ['matches'],
   }),
   toConfirm: endpoint({
     method: 'GET',
@@ -102,7 +109,6 @@ export const matchEndpoints = {
     access: 'member',
     input: pageInput,
     reply: pageOf(matchSchema),
-    topics: ['matches'],
   }),
   get: endpoint({
     method: 'GET',
@@ -111,7 +117,6 @@ export const matchEndpoints = {
     access: 'member',
     input: matchIdInput,
     reply: matchSchema,
-    topics: ['matches'],
   }),
   confirm: endpoint({
     method: 'POST',
@@ -120,7 +125,6 @@ export const matchEndpoints = {
     access: 'member',
     input: moveInput,
     reply: matchSchema,
-    topics: ['matches', 'ranking', 'audit'],
   }),
   dispute: endpoint({
     method: 'POST',
@@ -129,7 +133,6 @@ export const matchEndpoints = {
     access: 'member',
     input: moveInput,
     reply: matchSchema,
-    topics: ['matches'],
   }),
   void: endpoint({
     method: 'POST',
@@ -139,7 +142,6 @@ export const matchEndpoints = {
     access: 'member',
     input: moveInput,
     reply: matchSchema,
-    topics: ['matches', 'ranking', 'audit'],
   }),
   voidPreview: endpoint({
     method: 'GET',
@@ -151,7 +153,5 @@ export const matchEndpoints = {
       laterMatches: z.number().describe('How many later matches would be rated differently'),
       players: z.array(z.object({ user: personSchema, from: z.number(), to: z.number() })),
     }),
-    // A preview costs a replay, so it is read when asked for and not after every change.
-    topics: [],
   }),
 };

@@ -51,7 +51,6 @@ export const rankingEndpoints = {
     access: 'member',
     input: nothing,
     reply: ladderSchema,
-    topics: ['ranking'],
   }),
   progress: endpoint({
     method: 'GET',
@@ -60,6 +59,5 @@ export const rankingEndpoints = {
     access: 'member',
     input: z.object({ userId: idSchema }),
     reply: progressSchema,
-    topics: ['matches'],
   }),
 };

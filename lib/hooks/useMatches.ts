@@ -1,5 +1,3 @@
-import '@/lib/client/rankingSync';
-
 import { useQuery } from '@tanstack/react-query';
 
 import type { ApiError } from '@/lib/client/ApiError';

@@ -1,4 +1,4 @@
-import type { Ladder, LadderEntry, LadderFigures, Tally } from '@/types/ranking';
+import type { Ladder, LadderEntry, Tally } from '@/types/ranking';
 import type { RankingChanged } from '@/types/rankingEvents';
 
 import { matchesStillNeeded } from './rating';
@@ -46,11 +46,3 @@ export function withChangedRows(ladder: Ladder, rows: NonNullable<RankingChanged
 
 /** The share of matches won, from 0 to 1; null with no matches. */
 export const successRate = ({ wins, losses }: Tally) => (wins + losses === 0 ? null : wins / (wins + losses));
-
-/** Whether a player's last match can have changed the rank of someone with this rating. */
-export function movesRankAt(rating: number, player: LadderFigures) {
-  const wasAbove =
-    player.rating - player.lastChange > rating && matchesStillNeeded(player.ratedMatches - 1) === 0;
-  const isAbove = player.rating > rating && matchesStillNeeded(player.ratedMatches) === 0;
-  return wasAbove !== isAbove;
-}

@@ -1,13 +1,26 @@
 import type { ErrorCode } from '@/types/errors';
-import type { MatchMove, MatchStatus } from '@/types/matches';
+import type { MatchMove, MatchStatus, Side } from '@/types/matches';
 
-import { type Lineup, sideOf } from './matchResult';
+import { type Lineup, seatsOf, sideOf, teamOf } from './matchResult';
+import { minutesAfter } from './ranges';
+import { otherSide } from './rating';
 
-export const HOURS_TO_ANSWER = 48;
+const HOURS_TO_ANSWER = 48;
+export const HOURS_OF_WARNING = 12;
 
-interface OpenMatch extends Lineup {
-  status: MatchStatus;
+/** How many results that one member recorded may be pending or disputed: in all, and with any one other player. */
+export const MAX_UNANSWERED = 500;
+export const MAX_UNANSWERED_PER_PLAYER = 100;
+
+export const confirmsAtOf = (recordedAt: string) => minutesAfter(recordedAt, HOURS_TO_ANSWER * 60);
+
+interface RecordedMatch extends Lineup {
   recordedBy: string;
+  winner: Side;
+}
+
+interface OpenMatch extends RecordedMatch {
+  status: MatchStatus;
 }
 
 export interface MatchActor {
@@ -16,14 +29,19 @@ export interface MatchActor {
   adminIds: readonly string[];
 }
 
-function isOpponent(match: OpenMatch, userId: string) {
-  const side = sideOf(match, userId);
-  return side !== null && side !== sideOf(match, match.recordedBy);
-}
+/** The recorder's opponents or, when the recorder did not play, the losers. */
+export const whoConfirms = (match: RecordedMatch) =>
+  teamOf(match, otherSide(sideOf(match, match.recordedBy) ?? match.winner));
 
-/** The admins who may rule on a match: those who did not play in it, or all when every one did. */
-export function refereesOf(match: Lineup, adminIds: readonly string[]) {
-  const uninvolved = adminIds.filter((id) => sideOf(match, id) === null);
+export const whoMayDispute = (match: RecordedMatch) =>
+  sideOf(match, match.recordedBy) ? whoConfirms(match) : seatsOf(match);
+
+export const isInvolved = (match: RecordedMatch, userId: string) =>
+  match.recordedBy === userId || sideOf(match, userId) !== null;
+
+/** The admins who may rule on a match: those who neither played nor recorded it, or all when there is none. */
+export function refereesOf(match: RecordedMatch, adminIds: readonly string[]) {
+  const uninvolved = adminIds.filter((id) => !isInvolved(match, id));
   return uninvolved.length > 0 ? uninvolved : adminIds;
 }
 
@@ -31,7 +49,8 @@ export function refereesOf(match: Lineup, adminIds: readonly string[]) {
 export function movesFor(match: OpenMatch, { userId, adminIds }: MatchActor): MatchMove[] {
   if (match.status === 'pending') {
     if (match.recordedBy === userId) return ['withdraw'];
-    return isOpponent(match, userId) ? ['confirm', 'dispute'] : [];
+    if (whoConfirms(match).includes(userId)) return ['confirm', 'dispute'];
+    return whoMayDispute(match).includes(userId) ? ['dispute'] : [];
   }
   if (match.status === 'void' || !refereesOf(match, adminIds).includes(userId)) return [];
   return match.status === 'disputed' ? ['uphold', 'void'] : ['void'];
@@ -49,15 +68,16 @@ export type MatchRequest = (typeof REQUEST_OF)[MatchMove];
 
 /** An opponent who confirms after their partner, or after the 48 h, has what they asked for. */
 export const isRepeatedConfirmation = (request: MatchRequest, match: OpenMatch, userId: string) =>
-  request === 'confirm' && match.status === 'confirmed' && isOpponent(match, userId);
+  request === 'confirm' && match.status === 'confirmed' && whoConfirms(match).includes(userId);
 
 /** Why a request that stands for none of the actor's moves is refused. */
 export function whyRefused(request: MatchRequest, match: OpenMatch, actor: MatchActor): ErrorCode {
   const isAdmin = actor.adminIds.includes(actor.userId);
-  if (!isAdmin && sideOf(match, actor.userId) === null) return 'forbidden';
+  if (!isAdmin && !isInvolved(match, actor.userId)) return 'forbidden';
   switch (match.status) {
     case 'pending':
-      return request === 'void' ? 'recorder_only' : 'opponent_only';
+      if (request === 'void') return 'recorder_only';
+      return sideOf(match, match.recordedBy) ? 'opponent_only' : 'losers_only';
     case 'disputed':
       return isAdmin && request !== 'dispute' ? 'own_match_ruling' : 'match_under_dispute';
     case 'confirmed':

@@ -26,14 +26,13 @@ export function sideOf({ teamA, teamB }: Lineup, userId: string): Side | null {
   return teamB.includes(userId) ? 'B' : null;
 }
 
-const teamOf = (lineup: Lineup, side: Side) => (side === 'A' ? lineup.teamA : lineup.teamB);
+export const teamOf = (lineup: Lineup, side: Side) => (side === 'A' ? lineup.teamA : lineup.teamB);
 
 /** What the club knows of a player; undefined for a stranger. */
 export type MemberLookup = (userId: string) => { name: string; active: boolean } | undefined;
 
 export function lineupProblem(
   lineup: Lineup & { format: MatchFormat },
-  recorderId: string,
   lookUp: MemberLookup,
 ): Problem | null {
   const seated = new Set<string>();
@@ -50,7 +49,7 @@ export function lineupProblem(
       seated.add(userId);
     }
   }
-  return seated.has(recorderId) ? null : { code: 'recorder_not_playing' };
+  return null;
 }
 
 const isScore = (points: number) => Number.isInteger(points) && points >= 0 && points <= MAX_POINTS;
@@ -69,6 +68,8 @@ export const setsWon = (sets: readonly SetScore[]): Record<Side, number> => ({
 /** The sets with one side's own points as `a`. */
 export const setsSeenFrom = (side: Side, sets: readonly SetScore[]) =>
   sets.map(({ a, b }) => (side === 'A' ? { a, b } : { a: b, b: a }));
+
+export const scoreText = (sets: readonly SetScore[]) => sets.map(({ a, b }) => `${a}–${b}`).join(', ');
 
 export function scoreProblem(sets: readonly SetScore[]): Problem | null {
   if (sets.length < 1 || sets.length > MAX_SETS) {
@@ -96,12 +97,15 @@ export function isUsualSet({ a, b }: SetScore) {
 export const playedAtProblem = (playedAt: string | undefined, now: Date): Problem | null =>
   playedAt && !hasPassed(playedAt, now) ? { code: 'played_in_future', params: { field: 'playedAt' } } : null;
 
-interface Result extends Lineup {
+export const isSameScore = (one?: readonly SetScore[] | null, other?: readonly SetScore[] | null) =>
+  Boolean(one && other && scoreText(one) === scoreText(other));
+
+export interface Result extends Lineup {
   sets: readonly SetScore[];
 }
 
 const fingerprint = ({ teamA, teamB, sets }: Result) =>
-  JSON.stringify([[...teamA].sort(), [...teamB].sort(), sets.map(({ a, b }) => [a, b])]);
+  JSON.stringify([[...teamA].sort(), [...teamB].sort(), scoreText(sets)]);
 
 const mirrored = ({ teamA, teamB, sets }: Result): Result => ({
   teamA: teamB,

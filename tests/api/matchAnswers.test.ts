@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { ladderRows, playMatch, ratingsOf, recordMatch } from '../support/matches';
+import { ladderRows, playMatch, ratingsOf, recordMatch, resultOf } from '../support/matches';
 import { startServer } from '../support/server';
 import { serverForFile } from '../support/suite';
 
@@ -84,7 +84,7 @@ describe('48 hours', () => {
     await restarted.close();
     expect(await storedStatus(match)).toBe('confirmed');
     expect(await ratingsOf(members)).toEqual([1020, 980]);
-    expect(await typesIn(members[1])).toEqual(['match.confirmed', 'match.toConfirm']);
+    expect(await typesIn(members[1])).toEqual(['match.confirmed', 'match.reminder', 'match.toConfirm']);
   });
 
   test('before any sweep, a late dispute is refused and every read shows the match as confirmed', async () => {
@@ -190,4 +190,60 @@ describe('a player who goes', () => {
     expect(await ratingsOf(members)).toEqual([1020, undefined]);
     expect((await ana.send('GET', `/ranking/${bo.id}`)).status).toBe(404);
   });
+});
+
+test('a result that an admin entered is confirmed by a loser, and disputed by any player', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di']);
+  const [ana, bo, cy] = members;
+  const first = await admin.must('POST', '/matches', resultOf(members, '21-15'));
+  expect(first).toMatchObject({ recorder: { id: admin.id }, moves: ['withdraw'] });
+  expect([await typesIn(ana), await typesIn(cy)]).toEqual([['match.recorded'], ['match.toConfirm']]);
+  expect((await admin.must('GET', '/audit')).items[0].action).toBe('match.entered');
+  expect((await ask(ana, 'confirm', first)).code).toBe('losers_only');
+  expect((await ask(cy, 'confirm', first)).body.status).toBe('confirmed');
+
+  const second = await admin.must('POST', '/matches', resultOf(members, '21-16'));
+  expect((await ask(ana, 'dispute', second)).body.status).toBe('disputed');
+  await admin.must('PATCH', `/members/${bo.id}`, { role: 'admin' });
+  expect((await ask(admin, 'confirm', second)).body.status).toBe('confirmed');
+});
+
+test('12 hours before it confirms itself, a result reminds those who can still answer, once', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di']);
+  const match = await recordMatch(members);
+  await playMatch(members, '21-1');
+  const reminded = () =>
+    Promise.all(
+      members.map(async (member) => (await member.inbox()).filter(({ type }) => type === 'match.reminder')),
+    );
+
+  server.clock.advance({ hours: 36, ms: -1 });
+  await server.sweep();
+  expect(await reminded()).toEqual([[], [], [], []]);
+  server.clock.advance({ ms: 1 });
+  await server.sweep();
+  await server.sweep();
+  const row = { params: { matchId: match.id }, readAt: null };
+  expect(await reminded()).toMatchObject([[], [], [row], [row]]);
+
+  await ask(members[2], 'confirm', match);
+  expect((await reminded())[3][0].readAt).not.toBeNull();
+});
+
+test('a removal sends the admins the results that the member recorded, or was the last who could dispute', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di']);
+  const [ana, bo, cy, di] = members;
+  const matches = [
+    await recordMatch([ana, bo]),
+    await recordMatch([bo, ana]),
+    await recordMatch([bo, cy, ana, di]),
+    await recordMatch([bo, ana, cy, di]),
+  ];
+  await admin.must('PATCH', `/members/${ana.id}`, { status: 'left' });
+  expect([await typesIn(admin), (await typesIn(bo))[0]]).toEqual([['match.toRule'], 'match.referred']);
+
+  server.clock.advance({ hours: 48 });
+  const after = await Promise.all(matches.map(({ id }) => admin.must('GET', `/matches/${id}`)));
+  expect(after.map(({ status }) => status)).toEqual(['disputed', 'disputed', 'confirmed', 'confirmed']);
+  expect(after[0]).toMatchObject({ moves: ['uphold', 'void'], steps: [{ move: 'dispute', actor: null }] });
 });

@@ -78,18 +78,18 @@ describe('an invalid match is refused by name, and nothing is saved', () => {
     expectRefusal(resultOf([ana, bo], '21-15', { playedAt: '2027-03-01T07:00:01Z' }), 'in the future'));
 });
 
-test('the same result within two hours is a possible duplicate, also mirrored', async () => {
+test('the same result within twelve hours is a possible duplicate, also mirrored', async () => {
   const { members } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di']);
   const [ana, bo, cy, di] = members;
   const first = await recordMatch(members, '21-15 21-18');
   const mirrored = resultOf([di, cy, bo, ana], '15-21 18-21');
 
-  server.clock.advance({ hours: 2 });
+  server.clock.advance({ hours: 12 });
   const { body } = await di.send('POST', '/matches', mirrored);
   expect(body.error).toMatchObject({ code: 'possible_duplicate', params: { matchId: first.id } });
   const another = await di.must('POST', '/matches', { ...mirrored, allowDuplicate: true });
 
-  // A void match, and one more than two hours away, are no duplicates.
+  // A void match, and one more than twelve hours away, are no duplicates.
   await di.must('POST', `/matches/${another.id}/void`);
   server.clock.advance({ ms: 1 });
   expect((await di.send('POST', '/matches', mirrored)).status).toBe(201);
@@ -146,4 +146,33 @@ test("a player's history is paged by time of play, and stays inside the club", a
   ]) {
     expect((await outsider.send(method, path)).status).toBe(404);
   }
+});
+
+test('a result of the same booking is a possible duplicate whenever it is dated, and the partner is told', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di'], { courts: 1 });
+  const [ana, bo, cy, di] = members;
+  const slot = { courtId: courts[0].id, start: '2027-03-01T09:00:00Z', end: '2027-03-01T10:00:00Z' };
+  const { id: bookingId } = await ana.must('POST', '/bookings', { ...slot, isOpenSession: true });
+  await bo.must('POST', `/bookings/${bookingId}/join`);
+  server.clock.advance({ days: 3 });
+  const first = await recordMatch(members, '21-15', { bookingId, playedAt: slot.start });
+
+  expect((await bo.inbox())[0]).toMatchObject({ type: 'match.recorded', params: { matchId: first.id } });
+  const again = await bo.send('POST', '/matches', resultOf([bo, ana, cy, di], '21-15', { bookingId }));
+  expect(again.code).toBe('possible_duplicate');
+});
+
+test('a member can have 100 unanswered results with one other player', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo', 'Cy']);
+  const [ana, bo, cy] = members;
+  const matches = await Promise.all(Array.from({ length: 100 }, () => recordMatch([ana, bo])));
+  const recordWith = (other) => ana.send('POST', '/matches', resultOf([ana, other], '21-9'));
+  expect((await recordWith(bo)).body.error).toMatchObject({
+    code: 'unanswered_player_limit',
+    params: { max: 100 },
+  });
+  expect((await recordWith(cy)).status).toBe(201);
+
+  await bo.must('POST', `/matches/${matches[0].id}/confirm`);
+  expect((await recordWith(bo)).status).toBe(201);
 });

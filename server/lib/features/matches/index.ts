@@ -1,6 +1,12 @@
+export { confirmOverdue, confirmWaiting } from './confirming';
 export { matchJobs } from './jobs';
-export { getMatch, listMatches, listMatchesToConfirm } from './matchRows';
-export { answerMatch } from './moves';
-export { settledReads } from './overdue';
-export { recordMatch } from './recording';
+export { getMatch, listMatches, listMatchesToConfirm, playedIn, waitsFor } from './matchRows';
+export { answerMatch, withdrawForCorrection } from './moves';
+export { findOccasion, ownOccasion } from './occasions';
 export { matchesData } from './personalData';
+export { ratingChangesIn } from './ratingChanges';
+export { recordMatch } from './recording';
+export { referResultsOf } from './referring';
+export { closeResultQuestion } from './resultQuestions';
+export { lookUpMembers, saveMatch } from './saving';
+export { settledReads } from './settledReads';

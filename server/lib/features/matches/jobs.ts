@@ -1,17 +1,30 @@
+import { momentOf } from '../../platform/context';
 import type { Job, Services } from '../../platform/services';
 import { changeClub } from '../../platform/transactions';
 import { finishReplay } from '../ranking';
-import { confirmOverdue } from './overdue';
+import { confirmOverdue } from './confirming';
+import { needsReminder, remindOfResults } from './reminders';
+import { askForResults, bookingsWithoutResult } from './resultQuestions';
 
-async function confirmOverdueMatches(services: Services) {
+async function settlePendingMatches(services: Services) {
+  const nowIso = services.clock().toISOString();
   const clubs = await services.database.db
     .selectFrom('matches')
     .select('clubId')
     .distinct()
     .where('status', '=', 'pending')
-    .where('confirmsAt', '<=', services.clock().toISOString())
+    .where((match) => match.or([match('confirmsAt', '<=', nowIso), needsReminder(nowIso)]))
     .execute();
-  for (const { clubId } of clubs) await changeClub(services, clubId, confirmOverdue);
+  for (const { clubId } of clubs) {
+    await changeClub(services, clubId, confirmOverdue);
+    await changeClub(services, clubId, remindOfResults);
+  }
+}
+
+async function askForMissingResults(services: Services) {
+  const moment = momentOf(services.database.db, services.clock());
+  const clubs = await bookingsWithoutResult(moment).select('clubId').distinct().execute();
+  for (const { clubId } of clubs) await changeClub(services, clubId, askForResults);
 }
 
 /** A server may have stopped in the middle of one. */
@@ -20,4 +33,4 @@ async function finishReplays(services: Services) {
   for (const { clubId } of clubs) await finishReplay(services, clubId);
 }
 
-export const matchJobs: Job[] = [finishReplays, confirmOverdueMatches];
+export const matchJobs: Job[] = [finishReplays, settlePendingMatches, askForMissingResults];

@@ -1,11 +1,12 @@
-import { sql } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 
-import { type MatchActor, movesFor } from '@/lib/rules/matchMoves';
-import { lineupOf, sideOf } from '@/lib/rules/matchResult';
+import { isInvolved, type MatchActor, movesFor } from '@/lib/rules/matchMoves';
+import { type Lineup, lineupOf } from '@/lib/rules/matchResult';
 import { type RatedPlayer, rateMatch } from '@/lib/rules/rating';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { Page, PageInput } from '@/types/fields';
 import type { Match, matchEndpoints, MatchStep, RatingWorking } from '@/types/matches';
+import type { OccasionIds } from '@/types/occasions';
 import type { Person } from '@/types/people';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
@@ -16,6 +17,42 @@ import { notFound } from '../../platform/refusal';
 /** The user ids of a row of `matches`, by seat. */
 export const playerIdsOfMatch = sql<string[]>`(
   select array_agg(user_id order by seat) from match_players where match_id = matches.id)`;
+
+export const withLineups = <Row extends { playerIds: string[] }>(rows: readonly Row[]) =>
+  rows.map((row) => ({ ...row, ...lineupOf(row.playerIds) }));
+
+const sideInMatch = (userId: unknown) =>
+  sql`(select side from match_players as seated where seated.match_id = matches.id and seated.user_id = ${userId})`;
+
+/** Condition on a row of `matches`: `whoConfirms`, for a member's list. */
+export const waitsFor = (userId: unknown) =>
+  sql<boolean>`(matches.status = 'pending'
+    and ${sideInMatch(userId)} <> coalesce(${sideInMatch(sql.ref('matches.recordedBy'))}, matches.winner))`;
+
+/** Condition on a row of `table`: it was played in the occasion with these ids. */
+export const playedIn = (table: 'matches' | 'rotations', ids: Partial<OccasionIds>) =>
+  sql<boolean>`(${sql.ref(`${table}.bookingId`)} = ${ids.bookingId}
+    or ${sql.ref(`${table}.agreedMatchId`)} = ${ids.agreedMatchId}
+    or ${sql.ref(`${table}.eventId`)} = ${ids.eventId})`;
+
+/** The club's pending matches, in the order in which they would confirm themselves. */
+export const pendingMatches = ({ db, club }: ClubReading) =>
+  db
+    .selectFrom('matches')
+    .select([
+      'id as matchId',
+      'winner',
+      'recordedBy',
+      'confirmsAt',
+      'rotationId',
+      playerIdsOfMatch.as('playerIds'),
+    ])
+    .where('clubId', '=', club.id)
+    .where('status', '=', 'pending')
+    .orderBy('confirmsAt')
+    .orderBy('seq');
+
+export type PendingMatch = InferResult<ReturnType<typeof pendingMatches>>[number] & Lineup;
 
 const seatsOfMatch = sql<(RatedPlayer & { person: Person })[]>`(
   select json_agg(json_build_object(
@@ -39,14 +76,15 @@ const selectMatches = ({ db, club }: ClubReading) =>
     .selectFrom('matches')
     .selectAll('matches')
     .select([seatsOfMatch.as('seats'), appliedToMatch.as('applied'), stepsOfMatch.as('steps')])
+    .select(personOf('matches.recordedBy').as('recorder'))
     .where('matches.clubId', '=', club.id);
 
-type MatchRow = Awaited<ReturnType<ReturnType<typeof selectMatches>['executeTakeFirstOrThrow']>>;
+type MatchRow = InferResult<ReturnType<typeof selectMatches>>[number];
 
 function present({ seats, applied, steps, ...row }: MatchRow, viewer: MatchActor): Match {
   const match = { ...row, ...lineupOf(seats.map((seat) => seat.userId)) };
   const isUndecided = match.status === 'pending' || match.status === 'disputed';
-  const seesReasons = sideOf(match, viewer.userId) !== null || viewer.adminIds.includes(viewer.userId);
+  const seesReasons = isInvolved(match, viewer.userId) || viewer.adminIds.includes(viewer.userId);
   return {
     ...match,
     players: seats.map((seat) => seat.person),
@@ -93,10 +131,14 @@ const PLAYERS_NEWEST_FIRST: Order = { by: ['own.playedAt', 'own.matchSeq'], dire
 
 export async function listMatches(
   reading: MemberReading,
-  { userId, status, ...page }: ParsedInputOf<typeof matchEndpoints.list>,
+  { userId, status, inRotation, cursor, limit, ...occasion }: ParsedInputOf<typeof matchEndpoints.list>,
 ) {
-  const all = selectMatches(reading);
-  const matches = status ? all.where('matches.status', '=', status) : all;
+  const page = { cursor, limit };
+  let matches = selectMatches(reading);
+  if (status) matches = matches.where('matches.status', '=', status);
+  if (inRotation !== undefined)
+    matches = matches.where('matches.rotationId', inRotation ? 'is not' : 'is', null);
+  if (Object.keys(occasion).length > 0) matches = matches.where(playedIn('matches', occasion));
   if (!userId) return presentPage(reading, await paginate(matches, page, NEWEST_FIRST));
   const played = matches
     .innerJoin('matchPlayers as own', 'own.matchId', 'matches.id')
@@ -106,10 +148,6 @@ export async function listMatches(
 }
 
 export async function listMatchesToConfirm(reading: MemberReading, page: PageInput) {
-  const sideOfPlayer = (userId: unknown) =>
-    sql`(select side from match_players where match_id = matches.id and user_id = ${userId})`;
-  const waiting = selectMatches(reading)
-    .where('matches.status', '=', 'pending')
-    .where(sideOfPlayer(reading.userId), '<>', sideOfPlayer(sql.ref('matches.recordedBy')));
+  const waiting = selectMatches(reading).where(waitsFor(reading.userId));
   return presentPage(reading, await paginate(waiting, page, NEWEST_FIRST));
 }

@@ -18,8 +18,14 @@ declare module '../../platform/database/tables' {
       recordedBy: string;
       recordedAt: Instant;
       confirmsAt: Instant;
-      /** The booking and the invitation that the result was filled in from, if any. */
+      /** Its players have been warned that it is about to confirm itself. */
+      reminded: Generated<boolean>;
+      /** What it was played in, if anything. */
       bookingId: string | null;
+      agreedMatchId: string | null;
+      eventId: string | null;
+      rotationId: string | null;
+      /** What a result from before agreed matches was filled in from. */
       invitationId: string | null;
     };
     /** Seats count from 1, side A first. The last three columns repeat the match's, to index a player's history. */
@@ -32,7 +38,9 @@ declare module '../../platform/database/tables' {
       playedAt: Instant;
       matchSeq: number;
     };
-    /** What happened to a match after its recording. The 48 h confirmation has no actor. */
+    /** The bookings whose players have been asked for a result. */
+    resultQuestions: { bookingId: string; askedAt: Instant };
+    /** What happened to a match after its recording. The 48 h confirmation and a referral to the admins have no actor. */
     matchSteps: {
       matchId: string;
       seq: Generated<number>;

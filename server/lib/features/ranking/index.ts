@@ -1,4 +1,5 @@
 export { readLadder } from './ladder';
-export { addToLedger } from './ledger';
+export { addToLedger, ratingStatesOf } from './ledger';
 export { readProgress } from './progress';
 export { finishReplay, isReplaying, previewVoid, removeFromLedger } from './voiding';
+export { setStartingRating } from './startingRating';

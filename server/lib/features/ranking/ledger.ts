@@ -49,12 +49,14 @@ export async function addToLedger(change: ClubChange, matches: readonly Confirma
   );
   const userIds = [...lastRatedAt.keys()];
   const table = new RatingTable(await ratingStatesOf(change, userIds));
-  await change.db
-    .insertInto('matchRatings')
-    .values(
-      matches.map((match) => ({ ...match, clubId: change.club.id, ...ledgerColumns(table.apply(match)) })),
-    )
-    .execute();
+  const entries = matches.map((match, order) => ({ ...match, order, ...ledgerColumns(table.apply(match)) }));
+  await sql`
+    insert into match_ratings (club_id, match_id, applied_at, player_ids, winner, expected_a, ratings_before, k_factors, changes)
+    select ${change.club.id}, "matchId", "appliedAt", "playerIds", winner, "expectedA", "ratingsBefore", "kFactors", changes
+    from json_to_recordset(${JSON.stringify(entries)}) as entry (
+      "order" int, "matchId" uuid, "appliedAt" timestamptz, "playerIds" uuid[], winner text,
+      "expectedA" float8, "ratingsBefore" int[], "kFactors" int[], changes int[])
+    order by "order"`.execute(change.db);
   await saveFigures(
     change,
     userIds.map((userId) => ({ ...table.of(userId), lastRatedAt: lastRatedAt.get(userId) })),

@@ -8,7 +8,7 @@ import type { ClubChange, ClubReading } from '../../platform/context';
 import { manyRows } from '../../platform/database/manyRows';
 import type { Db } from '../../platform/database/tables';
 import type { Services } from '../../platform/services';
-import { announce, changeClub } from '../../platform/transactions';
+import { changeClub } from '../../platform/transactions';
 
 /** How many matches one transaction rates again. The embedded database serves nobody else meanwhile. */
 export const MATCHES_PER_STEP = 1000;
@@ -103,7 +103,6 @@ async function resume(change: ClubChange) {
   const stored = await storedReplayOf(change.db, change.club.id).selectAll().executeTakeFirst();
   if (!stored) return false;
   const isDone = await takeStep(change, { replay: JSON.parse(stored.state), afterSeq: stored.afterSeq });
-  if (isDone) announce(change, ['matches']);
   return !isDone;
 }
 
@@ -117,8 +116,7 @@ export async function removeFromLedger(change: ClubChange, matchId: string) {
   const progress = await startWithout(change, matchId);
   if (!progress) throw new Error(`Confirmed match ${matchId} is not in the ledger`);
   await change.db.deleteFrom('matchRatings').where('matchId', '=', matchId).execute();
-  // Reads learn from this that they must wait.
-  if (!(await takeStep(change, progress))) announce(change, ['matches']);
+  await takeStep(change, progress);
 }
 
 export const isReplaying = async (db: Db, clubId: string) =>
