@@ -2,7 +2,6 @@ import { datesOf, seriesProblem } from '@/lib/rules/bookingSeries';
 import { NEW_PLACES, placesProblem } from '@/lib/rules/openSessions';
 import type { BookingWritten, DatesWanted, NewBooking } from '@/types/bookings';
 
-import { giveCourtToMatch, inviteRegulars } from './invitations';
 import { askDueRegulars, chooseRegulars } from './regulars';
 import { audit } from '../../features/audit';
 import {
@@ -16,6 +15,7 @@ import {
 } from '../../features/booking';
 import { countSends } from '../../features/connections';
 import { createSeries } from '../../features/courts';
+import { giveCourtToMatch, inviteRegulars } from '../../features/invitations';
 import { findMembership } from '../../features/members';
 import { notify } from '../../features/notifications';
 import type { ClubChange, MemberChange, MemberReading } from '../../platform/context';

@@ -9,7 +9,6 @@ import type {
   SkippedDate,
 } from '@/types/bookings';
 
-import { followLineUp, followMovedBookings } from './invitations';
 import { askDueRegulars, chooseRegulars } from './regulars';
 import { audit } from '../../features/audit';
 import {
@@ -24,6 +23,7 @@ import {
   tellWatchersOfFreeTime,
   wantedByMove,
 } from '../../features/booking';
+import { followLineUp, followMovedBookings } from '../../features/invitations';
 import type { MemberChange, MemberReading } from '../../platform/context';
 import { Refusal, refusal } from '../../platform/refusal';
 

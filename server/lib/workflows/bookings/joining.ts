@@ -1,6 +1,5 @@
 import { hasJoined } from '@/lib/rules/openSessions';
 
-import { followLineUp } from './invitations';
 import {
   findBooking,
   joinSession,
@@ -9,6 +8,7 @@ import {
   takePlayerOff,
   upcomingBookingsOf,
 } from '../../features/booking';
+import { followLineUp } from '../../features/invitations';
 import type { MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
 

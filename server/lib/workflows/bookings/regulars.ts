@@ -1,6 +1,5 @@
 import type { Booking } from '@/types/bookings';
 
-import { inviteRegulars } from './invitations';
 import {
   idsOf,
   inClubsWith,
@@ -10,6 +9,7 @@ import {
   takeDatesDueForRegulars,
 } from '../../features/booking';
 import { requireInvitable } from '../../features/connections';
+import { inviteRegulars } from '../../features/invitations';
 import type { ClubChange, MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
 import type { Job } from '../../platform/services';

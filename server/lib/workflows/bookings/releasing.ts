@@ -1,5 +1,4 @@
 import { cancelBookings } from './cancelling';
-import { followLineUp } from './invitations';
 import {
   dropRegularsOf,
   dropWatchesOf,
@@ -8,6 +7,7 @@ import {
   tellWatchersOfFreeTime,
   upcomingBookingsOf,
 } from '../../features/booking';
+import { followLineUp } from '../../features/invitations';
 import type { ClubChange } from '../../platform/context';
 
 /** Cancels a departing member's future bookings despite the cutoff, and frees the places that they took. */
