@@ -13,7 +13,7 @@ export interface ReadRule {
   ignores?: (Topic | 'clock')[];
 }
 
-const PLANS: Topic[] = ['bookings', 'invitations', 'events', 'teams', 'matches', 'rotations'];
+const PLANS: Topic[] = ['bookings', 'invitations', 'agreedMatches', 'events', 'teams', 'matches', 'rotations'];
 const NO_RATINGS: ReadRule['ignores'] = ['ratings'];
 /** The grid and the ladder are on many phones at once, and name many members. */
 const WIDELY_SHOWN: ReadRule['ignores'] = ['ratings', 'bookings', 'clock'];
@@ -23,9 +23,11 @@ export const readTable: Record<string, ReadRule> = {
   '/me': { any: ['me'], ignores: NO_RATINGS },
   '/me/departure': { any: ['me', 'members', 'connections', 'news'], own: PLANS },
   '/me/export': {},
-  '/me/reminders': { any: ['me'], own: ['bookings', 'invitations', 'events'], ignores: NO_RATINGS },
+  '/me/reminders': { any: ['me'], own: PLANS, ignores: NO_RATINGS },
   '/me/writes/:key': {},
   '/operator': {},
+  '/time-zones': {},
+  '/logos/:imageId': {},
   '/images/:imageId': {},
   '/notifications': { any: ['notifications'], ignores: NO_RATINGS },
   '/notifications/unread': { any: ['notifications'], ignores: NO_RATINGS },
@@ -38,11 +40,14 @@ export const readTable: Record<string, ReadRule> = {
   '/audit': { any: ['audit'], ignores: NO_RATINGS },
 
   '/courts': { ignores: NO_RATINGS },
-  '/courts/availability': { any: ['grid'], ignores: [...WIDELY_SHOWN, 'members'] },
-  '/courts/next-free': { any: ['grid', 'bookings'] },
-  '/blocks': { any: ['grid'] },
-  '/blocks/series': { any: ['grid'] },
-  '/bookings/:bookingId': { any: ['connections'], own: ['invitations'] },
+  '/courts/availability': { any: ['grid'], ignores: [...WIDELY_SHOWN, 'members', 'blocks', 'events'] },
+  '/courts/next-free': { any: ['grid', 'blocks', 'bookings'] },
+  '/closures': { any: ['blocks'] },
+'/blocks': { any: ['blocks'] },
+  '/blocks/series': { any: ['blocks'] },
+  '/bookings/:bookingId': { any: ['connections'], own: ['invitations', 'agreedMatches'] },
+'/bookings/held': { own: ['bookings'], ignores: NO_RATINGS },
+'/bookings/:bookingId/series': { any: ['bookings', 'blocks'] },
   '/bookings/:bookingId/calendar': {},
   '/open-sessions': { any: ['bookings', 'connections'] },
   '/watches': { any: ['watches'], ignores: NO_RATINGS },
@@ -65,6 +70,8 @@ export const readTable: Record<string, ReadRule> = {
   '/reports': { any: ['reports', 'members'] },
   '/invitations': { any: ['invitations', 'connections'], own: ['bookings', 'matches'], ignores: NO_RATINGS },
   '/invitations/:invitationId': { any: ['invitations', 'connections'], own: ['bookings', 'matches'] },
+  '/agreed-matches': { own: PLANS, ignores: NO_RATINGS },
+  '/agreed-matches/:agreedMatchId': { any: ['invitations', 'connections'], own: ['matches'] },
   '/invite-links': { any: ['inviteLinks', 'members'] },
   '/join/:token': { any: ['inviteLinks'] },
 

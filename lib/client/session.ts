@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { tokenStorage } from '@/lib/device/tokenStorage';
+import { learnOffsets } from '@/lib/rules/zoneOffsets';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 import { accountEndpoints, type Me, type SignIn } from '@/types/account';
@@ -34,6 +35,7 @@ export function settleCurrentClub(wantedClubId = useCurrentClub.getState().clubI
   if (membership?.status === 'active') {
     const settings = queryClient.getQueryData(clubOptions(membership.clubId).queryKey);
     if (!settings) return;
+    learnOffsets(settings);
     club = { ...settings, role: membership.role };
   }
   const current = useCurrentClub.getState();

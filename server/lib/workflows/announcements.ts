@@ -27,6 +27,9 @@ const partOf = (table: string, column: string, topics: Announcement['topics']): 
 
 const onBooking = (id: string) => `select owner_id from reservations where id = ${id}
   union all select user_id from booking_players where booking_id = ${id}`;
+const aroundGame = (agreedMatchId: string, bookingId: string) => `${onBooking(bookingId)}
+  union all select user_id from agreed_match_players where agreed_match_id = ${agreedMatchId}
+  union all select to_id from invitations where agreed_match_id = ${agreedMatchId} or booking_id = ${bookingId}`;
 const inMatch = (id: string) => `select user_id from match_players where match_id = ${id}`;
 const inTeam = (id: string) => `select user_id from team_members where team_id = ${id}`;
 
@@ -56,6 +59,9 @@ export const announcements = {
   auditEntries: [{ topics: ['audit'], concerns: ADMINS, isPrivate: true }],
 
   courts: [{ topics: ['club', 'grid'] }],
+  series: [{ topics: ['bookings'], on: ['update'] }],
+  seriesRegulars: [{ ...partOf('series', 'series_id', ['bookings']), concerns: 'select it.user_id' }],
+  blockTimes: [{ topics: ['blocks'], id: 'coalesce(it.event_id, it.id)' }],
   // A new row travels whole in `slot.changed`.
   reservations: [{ topics: ['bookings'], concerns: onBooking('it.id'), on: ['update', 'delete'] }],
   bookingPlayers: [
@@ -64,6 +70,7 @@ export const announcements = {
       concerns: `select it.user_id union all ${onBooking('it.booking_id')}`,
     },
   ],
+  bookingRemovals: [partOf('reservations', 'booking_id', ['bookings'])],
   slotWatches: [toUser(['watches'])],
 
   matches: [{ topics: ['matches'], concerns: inMatch('it.id'), on: ['update', 'delete'] }],
@@ -83,11 +90,21 @@ export const announcements = {
   invitations: [
     {
       topics: ['invitations'],
-      concerns: `${PAIR} union all ${onBooking('it.booking_id')}
-        union all select to_id from invitations where from_id = it.from_id and starts_at = it.starts_at`,
+      concerns: `${PAIR} union all ${aroundGame('it.agreed_match_id', 'it.booking_id')}`,
       isPrivate: true,
     },
+    // Anyone with the link can open an agreed match.
+    { topics: ['agreedMatches'], id: 'it.agreed_match_id', where: 'it.agreed_match_id is not null' },
   ],
+  agreedMatches: [{ topics: ['agreedMatches'], concerns: aroundGame('it.id', 'it.booking_id') }],
+  agreedMatchPlayers: [
+    {
+      topics: ['agreedMatches'],
+      id: 'it.agreed_match_id',
+      concerns: `select it.user_id union all ${aroundGame('it.agreed_match_id', NONE)}`,
+    },
+  ],
+  offeredTimes: [{ topics: ['agreedMatches'], id: 'it.agreed_match_id', concerns: aroundGame('it.agreed_match_id', NONE) }],
   inviteLinks: [
     { topics: ['inviteLinks'], concerns: `select it.created_by union all ${ADMINS}`, isPrivate: true },
   ],
