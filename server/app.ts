@@ -19,6 +19,7 @@ import { notFound, refusal } from './lib/platform/refusal';
 import type { Services } from './lib/platform/services';
 import { packagedRules } from './lib/platform/timeZones/zoneRules';
 import { announcements } from './lib/workflows/announcements';
+import { adoptZoneRules } from './lib/workflows/clubClock';
 import { sweep } from './lib/workflows/sweep';
 
 declare module 'fastify' {
@@ -44,6 +45,8 @@ export async function buildApp(
   });
   takeZoneRulesFrom(packagedRules);
   await installTriggers(services.database.db, announcements);
+  for (const clubId of await adoptZoneRules(services))
+    app.log.warn({ clubId }, 'New time zone rules would make plans overlap, so they keep their instants.');
   const feed = await hearSignals(services.database);
   const callers = new Callers(services, feed);
 

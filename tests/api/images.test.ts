@@ -109,3 +109,49 @@ test("only admins add a club's picture, which keeps its shape and reaches only t
   });
   expect((await fetchImage((await server.foundClub()).admin, url)).status).toBe(404);
 });
+
+test('an upload that is repeated under its key is stored once', async () => {
+  const { admin } = await server.foundClub();
+  for (const [method, path] of [
+    ['PUT', '/me/photo'],
+    ['POST', '/images'],
+  ]) {
+    const headers = { 'content-type': 'image/jpeg', 'idempotency-key': path };
+    const bytes = await plain();
+    const [first, repeat] = await Promise.all([1, 2].map(() => admin.must(method, path, bytes, headers)));
+    expect(repeat).toEqual(first);
+    const other = await canvas(64, 64, 'blue').jpeg().toBuffer();
+    expect((await admin.send(method, path, other, headers)).code).toBe('key_reused');
+  }
+});
+
+test('an admin may add 50 pictures a day, in all their clubs together', async () => {
+  const { club, admin } = await server.foundClub();
+  const other = await admin.must('POST', '/clubs', { name: 'Second club', timeZone: 'UTC' });
+  const bytes = await plain();
+  const add = ({ id }) =>
+    admin.send('POST', '/images', bytes, { 'content-type': 'image/jpeg', 'x-club-id': id });
+  for (let count = 0; count < 50; count++) expect((await add(club)).status).toBe(201);
+
+  expect((await add(other)).body.error).toMatchObject({ code: 'picture_limit', params: { max: 50 } });
+  server.clock.advance({ days: 1 });
+  expect((await add(other)).status).toBe(201);
+});
+
+test("a club's logo is for anyone, outlasts the sweep, and goes when it is replaced or removed", async () => {
+  const { club, admin } = await server.foundClub();
+  const path = `/clubs/${club.id}/logo`;
+  const setLogo = async () => admin.must('PUT', path, await plain(), { 'content-type': 'image/jpeg' });
+  const [first, second] = [await setLogo(), await setLogo()];
+  const picture = (await upload(admin, await plain(), '/images')).body;
+  const statusOf = async (url: string) => (await fetchImage(server.nobody, url)).status;
+  expect(await statusOf(`/api/logos/${picture.id}`)).toBe(404);
+  server.clock.advance({ days: 3 });
+  await server.sweep();
+
+  expect((await admin.must('GET', `/clubs/${club.id}`)).logoUrl).toBe(second.url);
+  expect([await statusOf(first.url), await statusOf(second.url)]).toEqual([404, 200]);
+  await admin.must('DELETE', path);
+  expect((await admin.must('GET', `/clubs/${club.id}`)).logoUrl).toBeNull();
+  expect(await statusOf(second.url)).toBe(404);
+});

@@ -6,11 +6,13 @@ import { notificationJobs } from '../features/delivery';
 import { invitationJobs } from '../features/invitations';
 import { matchJobs } from '../features/matches';
 import { rosterJobs } from '../features/roster';
+import { rotationJobs } from '../features/rotations';
 import type { Job, Services } from '../platform/services';
 
 // Notifications come last, so that what the others wrote is pushed in the same sweep.
 const jobs: Job[] = [
   ...matchJobs,
+  ...rotationJobs,
   ...bookingJobs,
   ...invitationJobs,
   ...rosterJobs,

@@ -4,7 +4,7 @@ import type { SignedIn } from '../context';
 import type { Settings } from '../services';
 
 /** A token only names a session row. The row decides whether it has expired or been revoked. */
-export const issueToken = ({ signingKey }: Settings, { userId, sessionId }: SignedIn) =>
+export const issueToken = ({ signingKey }: Pick<Settings, 'signingKey'>, { userId, sessionId }: SignedIn) =>
   jwt.sign({}, signingKey, { subject: userId, jwtid: sessionId, noTimestamp: true });
 
 export function readToken({ signingKey }: Settings, token = ''): SignedIn | null {

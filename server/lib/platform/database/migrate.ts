@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { Migrator, type Migration, sql } from 'kysely';
 
 import { migrations } from '../../../migrations';
 import { removeTriggers } from '../changes/triggers';
@@ -31,7 +31,7 @@ export async function lastMigration(db: Db): Promise<string | undefined> {
 /** Kysely's migrator holds a database lock, so of servers that start together one migrates and the others wait. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {
   const migrator = migratorOf(db);
-  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
+  const { error, results } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (errorCode(error) === LOCK_TIMED_OUT) return migrate(db, upTo);
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new OperatorError(
@@ -39,4 +39,6 @@ export async function migrate(db: Db, upTo?: string): Promise<void> {
     );
   }
   if (error) throw error;
+  // The planner knows nothing yet of the rows that a migration has moved.
+  if (results?.length) await sql`analyze`.execute(db);
 }

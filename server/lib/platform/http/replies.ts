@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
@@ -6,6 +6,8 @@ import type { FastifyReply } from 'fastify';
 import type * as z from 'zod';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+const TEXT_TYPE = /^(text\/|application\/json)/;
+const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 /** Anything shorter fits one packet as it is. */
 const COMPRESS_FROM = 1400;
 
@@ -24,10 +26,15 @@ export class RawReply {
 
   async sendWith(reply: FastifyReply) {
     const { body, headers } = this;
-    if (typeof body !== 'string' || body.length < COMPRESS_FROM) return reply.headers(headers).send(body);
+    if (
+      body instanceof Readable ||
+      body.length < COMPRESS_FROM ||
+      !TEXT_TYPE.test(headers['content-type'] ?? '')
+    )
+      return reply.headers(headers).send(body);
     reply.header('vary', 'accept-encoding').headers(headers);
-    if (!/\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(String(reply.request.headers['accept-encoding'])))
-      return reply.send((this.plain ??= Buffer.from(body)));
+    if (!TAKES_GZIP.test(String(reply.request.headers['accept-encoding'])))
+      return reply.send(typeof body === 'string' ? (this.plain ??= Buffer.from(body)) : body);
     const compressed = await (this.compressed ??= compress(body, { level: 3 }));
     return reply.header('content-encoding', 'gzip').send(compressed);
   }

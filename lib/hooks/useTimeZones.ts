@@ -1,0 +1,6 @@
+import { timeZoneEndpoints } from '@/types/timeZones';
+
+import { useRead } from './useEndpoint';
+
+export const useTimeZoneSearch = (q: string) =>
+  useRead(timeZoneEndpoints.search, { q }, { keepPrevious: true });
