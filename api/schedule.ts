@@ -1,7 +1,8 @@
-import { readSchedule } from '@/server/lib/features/schedule';
+import { listUsualPeople, readSchedule } from '@/server/lib/features/schedule';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { scheduleEndpoints } from '@/types/schedule';
 
 export function scheduleRoutes(routes: Routes) {
   routes.clubRead(scheduleEndpoints.list, readSchedule);
+  routes.clubRead(scheduleEndpoints.usualPeople, listUsualPeople);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { bookingSchema, timeRangeSchema } from './bookings';
-import { endpoint } from './endpoint';
+import { endpoint, nothing } from './endpoint';
 import { eventSummarySchema } from './events';
 import { daySchema, pageInput, pageOf, queryFlag } from './fields';
 import { personSchema } from './people';
@@ -39,5 +39,13 @@ export const scheduleEndpoints = {
       bookingsOnly: queryFlag.default(false),
     }),
     reply: pageOf(scheduleEntrySchema),
+  }),
+  usualPeople: endpoint({
+    method: 'GET',
+    path: '/usual-people',
+    summary: 'Groups to invite at once: your teams, then those you lately shared a booking with',
+    access: 'member',
+    input: nothing,
+    reply: pageOf(z.object({ teamName: z.string().nullable(), people: z.array(personSchema) })),
   }),
 };

@@ -35,7 +35,13 @@ export function ConnectionButtons({ person, status }: Props) {
     compact: true,
     disabled,
     loading: end.isPending,
-    onPress: () => quickAction(end.mutateAsync({ userId: person.id })),
+    onPress: () =>
+      quickAction(end.mutateAsync({ userId: person.id }), () =>
+        toast(
+          t(status === 'sent' ? 'social.connections.withdrawn' : 'social.connections.declined', named),
+          'muted',
+        ),
+      ),
   };
 
   if (status === 'received') {
@@ -57,6 +63,7 @@ export function ConnectionButtons({ person, status }: Props) {
   }
   return status === 'sent' ? (
     <Button
+      key="withdraw"
       {...ending}
       variant="outline"
       label={t('social.connections.withdraw')}
@@ -64,6 +71,7 @@ export function ConnectionButtons({ person, status }: Props) {
     />
   ) : (
     <Button
+      key="connect"
       {...asking}
       variant="partner"
       icon="person-add"

@@ -1,15 +1,15 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { openMember } from '@/components/people/openMember';
 import { Avatar } from '@/components/ui/Avatar';
-import { cardSurface } from '@/components/ui/Card';
 import { SectionHead } from '@/components/ui/SectionHead';
+import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSuggestions } from '@/lib/hooks/useConnections';
 import { prefetchMemberProfile } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
-import { space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 import type { Suggestion } from '@/types/connections';
 
 import { ConnectionButtons } from './ConnectionButtons';
@@ -17,6 +17,7 @@ import { ConnectionButtons } from './ConnectionButtons';
 /** A strip of members worth connecting with. It shows nothing while there are none. */
 export function SuggestedMembers() {
   const { t } = useText();
+  const styles = useStyles();
   const suggestions = useSuggestions().data?.items ?? [];
   if (suggestions.length === 0) return null;
   return (
@@ -38,6 +39,7 @@ export function SuggestedMembers() {
 
 function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
   const { t, nameOf } = useText();
+  const styles = useStyles();
   return (
     <View style={styles.card}>
       <Touchable
@@ -61,9 +63,9 @@ function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: { gap: space.sm },
-  card: { ...cardSurface, width: 156, padding: space.md, gap: space.sm },
+  card: { ...cardSurface(colors), width: 156, padding: space.md, gap: space.sm },
   name: { alignSelf: 'stretch' },
   member: { flexGrow: 1, alignItems: 'center', gap: 2 },
-});
+}));

@@ -1,84 +1,57 @@
-import { router } from 'expo-router';
-
-import { shareAddress } from '@/components/inviteLinks/shareAddress';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { FactRow } from '@/components/ui/FactRow';
-import { Row } from '@/components/ui/Layout';
-import { PersonRow } from '@/components/ui/PersonRow';
-import { useClubTime } from '@/lib/hooks/useClubTime';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useAgreedMatch, useAgreedMatches } from '@/lib/hooks/useAgreedMatches';
 import { useInvitations } from '@/lib/hooks/useInvitations';
-import { webAddressOf } from '@/lib/hooks/useInviteLinks';
-import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { byOccasion, mayInviteTo } from '@/lib/rules/invitations';
-import { lineUpProblem } from '@/lib/rules/openSessions';
+import { byOccasion, MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
+import { everyoneOn, lineUpProblem, placesLeft } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
+import { PAGE_MAX } from '@/types/fields';
 
-import { AnswerButtons } from './AnswerButtons';
-import { InviteeRow } from './InviteeRow';
+import { AskedCard } from './AskedCard';
+import { FillPlaces } from './FillPlaces';
+import { openAgreedMatch } from './openGame';
+import { ReceivedCard } from './ReceivedCard';
 
-/** For an upcoming booking: the member's own invitation to it, whom they invited, and ways to invite more. */
+/** For an upcoming booking: the member's own invitation to it, who else was asked, and ways to fill it. */
 export function BookingInvitations({ booking }: { booking: Booking }) {
+  return lineUpProblem(booking, useNow()) ? null : <ComingInvitations booking={booking} />;
+}
+
+function ComingInvitations({ booking }: { booking: Booking }) {
   const { t } = useText();
-  const { dateTime } = useClubTime();
   const myId = useMe().user.id;
-  const club = useClub();
-  const online = useOnline();
-  const isUpcoming = lineUpProblem(booking, useNow()) === null;
-  const { items } = useInvitations({ bookingId: booking.id, limit: 200 }, isUpcoming);
-  if (!isUpcoming) return null;
+  const own = byOccasion(useInvitations({ bookingId: booking.id, limit: PAGE_MAX }).items)[0];
+  const playedIn = useAgreedMatches().items.find(({ bookingId }) => bookingId === booking.id);
+  const match = useAgreedMatch(playedIn?.id ?? own?.lead.agreedMatchId ?? undefined).data;
+  const invitations = match?.invitations ?? own?.invitations ?? [];
 
-  const received = items.find(({ to, status }) => to.id === myId && status === 'pending');
-  const sent = byOccasion(items.filter(({ from }) => from.id === myId)).flatMap((game) => game.invitations);
-  const kind = booking.isOpenSession ? 'session' : 'match';
-  const canInvite = mayInviteTo(booking, myId, kind);
-
-  const share = () =>
-    shareAddress(
-      webAddressOf(`/booking/${booking.id}?clubId=${club.id}`),
-      t('social.invitations.shareSessionText', { when: dateTime(booking.start) }),
-    );
+  const isPlayer = everyoneOn(booking).includes(myId);
+  const isSession = booking.isOpenSession || own || booking.playersNeeded > MATCH_PLACES.doubles;
+  const kind = isSession ? 'session' : 'match';
+  const invite = match ? { agreedMatchId: match.id } : { kind, bookingId: booking.id };
+  const mayInvite = match ? isPlayer : mayInviteTo(booking, myId, kind);
+  const free = match?.placesLeft ?? placesLeft(booking);
 
   return (
     <>
-      {received && (
-        <Card highlight="partner" actions={<AnswerButtons invitation={received} />}>
-          <PersonRow plain person={received.from} detail={t('social.invitations.from')} />
-          {received.note !== '' && <FactRow icon="chatbubble-outline" text={received.note} />}
-        </Card>
+      <ReceivedCard invitations={invitations} />
+      <AskedCard invitations={invitations.filter(({ to }) => to.id !== myId)} isPlayer={isPlayer} />
+      {(isPlayer || booking.isOpenSession) && (
+        <FillPlaces
+          game={{ format: match?.format, times: [], booking, placesLeft: free }}
+          path={`/booking/${booking.id}`}
+          invite={mayInvite ? invite : undefined}
+        />
       )}
-      {sent.length > 0 && (
-        <Card title={t('social.invitations.invited')}>
-          {sent.map((invitation) => (
-            <InviteeRow key={invitation.id} invitation={invitation} />
-          ))}
-        </Card>
-      )}
-      {(canInvite || booking.isOpenSession) && (
-        <Row equal>
-          {canInvite && (
-            <Button
-              compact
-              variant="partner"
-              icon="person-add"
-              label={t('social.invitations.invitePlayers')}
-              disabled={!online}
-              onPress={() => router.push({ pathname: '/invite', params: { kind, bookingId: booking.id } })}
-            />
-          )}
-          {booking.isOpenSession && (
-            <Button
-              compact
-              variant="outline"
-              icon="share-outline"
-              label={t('social.invitations.shareSession')}
-              onPress={share}
-            />
-          )}
-        </Row>
+      {match && (
+        <MenuRow
+          icon="flash-outline"
+          label={t(`social.invitations.occasion.${match.format}`)}
+          detail={t('social.match.ofBooking')}
+          onPress={() => openAgreedMatch(match.id)}
+        />
       )}
     </>
   );

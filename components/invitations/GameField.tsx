@@ -1,22 +1,18 @@
-import { DayField } from '@/components/ui/DayField';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { TimeField } from '@/components/ui/TimeField';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { clockOf, dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { placesLeft } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
 import type { Problem } from '@/types/errors';
 
-import { FreeCourtsHint } from './FreeCourtsHint';
+import { ProposedTimes } from './ProposedTimes';
 
 export interface Game {
   bookingId?: string;
-  proposedAt?: string;
+  proposedTimes?: string[];
 }
 
 interface Props {
@@ -28,23 +24,22 @@ interface Props {
   problem?: Problem;
 }
 
-/** One of the member's bookings, or a day and a time with no court yet. */
+/** One of the member's bookings, or times with no court yet. */
 export function GameField({
   bookings,
-  value: { bookingId, proposedAt },
+  value: { bookingId, proposedTimes },
   onChange,
   firstProposal,
   problem,
 }: Props) {
   const { t } = useText();
-  const { span, today } = useClubTime();
-  const { timeZone, bookAheadDays } = useClub();
-  const propose = (day: string, time: string) => onChange({ proposedAt: instantAt(day, time, timeZone) });
+  const { span } = useClubTime();
 
   function describe(booking: Booking) {
     const count = placesLeft(booking);
     const places = count > 0 ? t('social.invite.placesLeft', { count }) : t('errors.session_full');
-    const where = booking.isOpenSession ? `${booking.courtName} · ${places}` : booking.courtName;
+    const where =
+      booking.isOpenSession || count <= 0 ? `${booking.courtName} · ${places}` : booking.courtName;
     return `${span(booking.start, booking.end)}\n${where}`;
   }
 
@@ -66,29 +61,13 @@ export function GameField({
           <OptionRow
             label={t('social.invite.proposeTime')}
             leading={<Icon name="time-outline" tone="muted" />}
-            chosen={proposedAt !== undefined}
-            onPress={() => onChange({ proposedAt: proposedAt ?? firstProposal })}
+            chosen={proposedTimes !== undefined}
+            onPress={() => onChange({ proposedTimes: proposedTimes ?? [firstProposal] })}
           />
         )}
       </Column>
-      {proposedAt && (
-        <>
-          <Row equal>
-            <DayField
-              label={t('social.invite.day')}
-              value={dayOf(proposedAt, timeZone)}
-              min={today}
-              max={shiftDay(today, bookAheadDays)}
-              onChange={(day) => propose(day, clockOf(proposedAt, timeZone))}
-            />
-            <TimeField
-              label={t('social.invite.time')}
-              value={clockOf(proposedAt, timeZone)}
-              onChange={(time) => propose(dayOf(proposedAt, timeZone), time)}
-            />
-          </Row>
-          <FreeCourtsHint proposedAt={proposedAt} onPick={(start) => onChange({ proposedAt: start })} />
-        </>
+      {proposedTimes && (
+        <ProposedTimes value={proposedTimes} onChange={(starts) => onChange({ proposedTimes: starts })} />
       )}
     </Field>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { leaveSaved, openTab } from '@/components/ui/navigation';
+import { Notice } from '@/components/ui/Notice';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
@@ -15,14 +16,16 @@ import { useSendInvitations, useTakenIds } from '@/lib/hooks/useInvitations';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { instantAt, shiftDay } from '@/lib/rules/clubTime';
-import { MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
+import { isStanding, MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
 import { placesLeft } from '@/lib/rules/openSessions';
+import type { AgreedMatch } from '@/types/agreedMatches';
 import type { Booking } from '@/types/bookings';
 import { type Invitation, invitationEndpoints, NOTE_MAX } from '@/types/invitations';
 import { type MatchFormat, matchFormatSchema } from '@/types/matches';
 
 import { type Game, GameField } from './GameField';
 import { InviteesField } from './InviteesField';
+import { screenOfGame } from './openGame';
 
 const KINDS = ['match', 'session'] as const;
 const USUAL_TIME = '18:00';
@@ -31,19 +34,22 @@ interface Props {
   kind: Invitation['kind'];
   userIds: string[];
   bookingId?: string;
-  /** A match without a court that more members are invited to. */
-  proposedAt?: string;
+  /** A match that more members are invited to, whose time and format are settled. */
+  match?: AgreedMatch;
   format?: MatchFormat;
   /** The member's bookings, owned and joined, that have not started. */
   bookings: Booking[];
 }
 
-export function InviteForm({ bookings, ...start }: Props) {
+type Values = Game &
+  Pick<Props, 'kind' | 'userIds'> & { agreedMatchId?: string; format: MatchFormat; note: string };
+
+export function InviteForm({ bookings, match, ...start }: Props) {
   const { t } = useText();
   const { today, timeZone } = useClubTime();
   const myId = useMe().user.id;
   const send = useSendInvitations();
-  const firstProposal = start.proposedAt ?? instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
+  const firstProposal = instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
 
   const choicesFor = (kind: Invitation['kind']) =>
     bookings.filter(
@@ -55,28 +61,33 @@ export function InviteForm({ bookings, ...start }: Props) {
   function firstGame(kind: Invitation['kind']): Game {
     const choices = choicesFor(kind);
     const asked = choices.find(({ id }) => id === start.bookingId);
-    if (kind === 'match' && !asked) return { proposedAt: firstProposal };
+    if (kind === 'match' && !asked) return { proposedTimes: [firstProposal] };
     return { bookingId: (asked ?? choices.find((booking) => placesLeft(booking) > 0) ?? choices[0])?.id };
   }
 
-  const initial: Game & Pick<Props, 'kind' | 'userIds'> & { format: MatchFormat; note: string } = {
+  // A booking that was made a moment ago may not be in the list yet.
+  const openingGame = start.bookingId ? { bookingId: start.bookingId } : firstGame(start.kind);
+  const initial: Values = {
     kind: start.kind,
     userIds: start.userIds,
     format: start.format ?? 'doubles',
     note: '',
-    // A booking that was made a moment ago may not be in the list yet.
-    ...(start.bookingId ? { bookingId: start.bookingId } : firstGame(start.kind)),
+    ...(match ? { agreedMatchId: match.id, format: match.format } : openingGame),
   };
   const form = useForm(invitationEndpoints.sendSeveral.input, initial);
-  const { kind, userIds, format, bookingId, proposedAt } = form.values;
+  const { kind, userIds, format, bookingId, proposedTimes } = form.values;
   const choices = choicesFor(kind);
   const booking = choices.find(({ id }) => id === bookingId);
-  const takenIds = useTakenIds(booking, proposedAt);
+  const takenIds = useTakenIds(booking, proposedTimes);
+  const inMatch = match
+    ? [...match.players, ...match.invitations.filter(isStanding).map(({ to }) => to)]
+    : [];
+  const isFull = (match?.placesLeft ?? (booking && placesLeft(booking))) === 0;
   const needsSession = kind === 'session' && choices.length === 0;
 
   function setGame(game: Game) {
     form.set('bookingId', game.bookingId);
-    form.set('proposedAt', game.proposedAt);
+    form.set('proposedTimes', game.proposedTimes);
   }
 
   // The grid hands these members back with the new booking, so the form first checks that there are some.
@@ -90,14 +101,8 @@ export function InviteForm({ bookings, ...start }: Props) {
       const { items } = await send.mutateAsync(input);
       haptics.success();
       toast(t('social.invite.sent', { count: items.length }));
-      leaveSaved(() =>
-        start.bookingId && router.canGoBack() && start.userIds.length === 0
-          ? router.back()
-          : router.dismissTo({
-              pathname: '/invitations',
-              params: { box: 'sent', invitationId: items[0]?.id },
-            }),
-      );
+      const cameFromGame = (match ?? start.bookingId) && start.userIds.length === 0 && router.canGoBack();
+      leaveSaved(() => (cameFromGame || !items[0] ? router.back() : router.replace(screenOfGame(items[0]))));
     });
 
   return (
@@ -115,16 +120,19 @@ export function InviteForm({ bookings, ...start }: Props) {
         )
       }
     >
-      <Segments
-        label={t('social.invite.kind')}
-        value={kind}
-        options={KINDS.map((value) => ({ value, label: t(`social.invite.${value}`) }))}
-        onChange={(next) => {
-          form.set('kind', next);
-          setGame(firstGame(next));
-        }}
-      />
-      <InviteesField {...form.field('userIds')} takenIds={takenIds} />
+      {!match && (
+        <Segments
+          label={t('social.invite.kind')}
+          value={kind}
+          options={KINDS.map((value) => ({ value, label: t(`social.invite.${value}`) }))}
+          onChange={(next) => {
+            form.set('kind', next);
+            setGame(firstGame(next));
+          }}
+        />
+      )}
+      {isFull && <Notice icon="people" message={t('social.invite.fullHint')} />}
+      <InviteesField {...form.field('userIds')} takenIds={[...takenIds, ...inMatch.map(({ id }) => id)]} />
       {needsSession ? (
         <EmptyState
           icon="calendar-outline"
@@ -134,7 +142,7 @@ export function InviteForm({ bookings, ...start }: Props) {
         />
       ) : (
         <>
-          {kind === 'match' && (
+          {kind === 'match' && !match && (
             <ChipGroup
               {...form.field('format')}
               label={t('social.invite.format')}
@@ -149,13 +157,15 @@ export function InviteForm({ bookings, ...start }: Props) {
               }
             />
           )}
-          <GameField
-            bookings={choices}
-            value={{ bookingId, proposedAt }}
-            onChange={setGame}
-            firstProposal={kind === 'match' ? firstProposal : undefined}
-            problem={form.problems.proposedAt ?? form.problems.bookingId}
-          />
+          {!match && (
+            <GameField
+              bookings={choices}
+              value={{ bookingId, proposedTimes }}
+              onChange={setGame}
+              firstProposal={kind === 'match' ? firstProposal : undefined}
+              problem={form.problems.proposedTimes ?? form.problems.bookingId}
+            />
+          )}
           <TextField
             {...form.field('note')}
             label={t('social.invite.note')}

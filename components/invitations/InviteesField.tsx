@@ -12,6 +12,8 @@ import type { Problem } from '@/types/errors';
 import { INVITEES_MAX } from '@/types/invitations';
 import type { Person } from '@/types/people';
 
+import { UsualPeople } from './UsualPeople';
+
 const FACES_SHOWN = 8;
 
 interface Props {
@@ -48,6 +50,7 @@ export function InviteesField({ value, onChange, problem, takenIds }: Props) {
           onRemove={() => onChange(value.filter((id) => id !== userId))}
         />
       ))}
+      {room > 0 && <UsualPeople excludeIds={excludeIds} onPick={(people) => add(people.slice(0, room))} />}
       {room > 0 && familiar.length > 0 && (
         <PersonStrip
           people={familiar}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
 
-import { openMember } from '@/components/people/openMember';
+import { Faces } from '@/components/people/Faces';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -9,80 +9,73 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
+import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { lacksPlayers, MATCH_PLACES, nextStep, type Occasion, statusAt } from '@/lib/rules/invitations';
+import { type Occasion, statusAt } from '@/lib/rules/invitations';
+import { hasPassed } from '@/lib/rules/ranges';
 
 import { AnswerButtons } from './AnswerButtons';
-import { CallOffDialog } from './CallOffDialog';
 import { InvitationBadge } from './InvitationBadge';
-import { InviteeRow } from './InviteeRow';
-import { InviteMoreButton } from './InviteMoreButton';
-import { NextStepButton } from './NextStepButton';
+import { screenOfGame } from './openGame';
 
-/** A game that the member was invited to, or invited others to, with whatever comes next. */
+/** A game that the member was invited to, or invited others to. It opens the game's own screen. */
 export function OccasionCard({ occasion: { lead, invitations } }: { occasion: Occasion }) {
   const { t, nameOf } = useText();
   const { span, dayTime } = useClubTime();
   const now = useNow();
-  const isMine = useMe().user.id === lead.from.id;
-  const [callingOff, setCallingOff] = useState(false);
-  const status = statusAt(lead, now);
-  const step = isMine && status === 'pending' && lead.bookingId ? 'seeBooking' : nextStep(lead, now);
-  const needsPlayers = isMine && lacksPlayers(lead, now);
-  const needsAnswer = !isMine && status === 'pending';
+  const online = useOnline();
+  const myId = useMe().user.id;
+  const { agreedMatchId, start, end, courtName, players, offeredTimes } = lead;
+  const isMine = lead.from.id === myId;
+  const needsAnswer = !isMine && statusAt(lead, now) === 'pending';
+  const isAgreed = lead.status === 'accepted' && players.some(({ id }) => id === myId);
+  const hasBegun = hasPassed(start, now);
+  const unanswered = isMine ? invitations.filter((one) => statusAt(one, now) === 'pending') : [];
 
-  const actions = needsAnswer ? (
-    <AnswerButtons invitation={lead} />
-  ) : (
-    (step || needsPlayers) && (
-      <Row equal>
-        {needsPlayers && <InviteMoreButton invitation={lead} />}
-        {!isMine && step === 'bookCourt' && (
-          <Button
-            compact
-            variant="outline"
-            label={t('social.invitations.callOff')}
-            onPress={() => setCallingOff(true)}
-          />
-        )}
-        {step && <NextStepButton invitation={lead} step={step} />}
-      </Row>
-    )
+  const recording = isAgreed && hasBegun && !lead.matchId && agreedMatchId && (
+    <Button
+      compact
+      icon="create"
+      label={t('social.invitations.recordResult')}
+      disabled={!online}
+      onPress={() => router.push({ pathname: '/match/new', params: { agreedMatchId } })}
+    />
   );
 
   return (
     <Card
       title={t(`social.invitations.occasion.${lead.format ?? 'session'}`)}
       highlight={needsAnswer ? 'partner' : undefined}
-      trailing={!isMine && !needsAnswer && <InvitationBadge status={status} />}
-      actions={actions}
+      onPress={() => router.push(screenOfGame(lead))}
+      actions={needsAnswer ? <AnswerButtons invitation={lead} /> : recording}
     >
-      {!isMine && (
-        <PersonRow
-          plain
-          person={lead.from}
-          detail={t('social.invitations.from')}
-          onPress={() => openMember(lead.from.id)}
-        />
+      {needsAnswer && <PersonRow plain person={lead.from} detail={t('social.invitations.from')} />}
+      {offeredTimes.length === 0 ? (
+        <>
+          <FactRow icon="time-outline" text={end ? span(start, end) : dayTime(start)} />
+          <FactRow
+            icon="location-outline"
+            tone={isAgreed && !courtName && !hasBegun ? 'accent' : undefined}
+            text={courtName ?? t('social.invitations.noCourt')}
+          />
+        </>
+      ) : (
+        !needsAnswer && (
+          <FactRow icon="time-outline" text={offeredTimes.map((time) => dayTime(time.start)).join(' / ')} />
+        )
       )}
-      <FactRow icon="time-outline" text={lead.end ? span(lead.start, lead.end) : dayTime(lead.start)} />
-      <FactRow icon="location-outline" text={lead.courtName ?? t('social.invitations.noCourt')} />
-      {!isMine && lead.players.length > 1 && (
-        <FactRow icon="people-outline" text={lead.players.map(nameOf).join(', ')} />
-      )}
-      {needsPlayers && lead.format && (
+      {needsAnswer && lead.note !== '' && <FactRow icon="chatbubble-outline" text={lead.note} />}
+      {players.length > (needsAnswer ? 1 : 0) && <Faces people={players} />}
+      {unanswered.length > 0 && (
         <FactRow
-          icon="people-outline"
-          text={t('social.invitations.playersIn', {
-            count: lead.players.length,
-            total: MATCH_PLACES[lead.format] + 1,
-          })}
+          icon="hourglass-outline"
+          text={t('social.invitations.asked', { names: unanswered.map(({ to }) => nameOf(to)).join(', ') })}
         />
       )}
-      {lead.note !== '' && <FactRow icon="chatbubble-outline" text={lead.note} />}
-      {isMine && invitations.map((invitation) => <InviteeRow key={invitation.id} invitation={invitation} />)}
-      {callingOff && (
-        <CallOffDialog invitationId={lead.id} other={lead.from} onClose={() => setCallingOff(false)} />
+      {!needsAnswer && !isAgreed && unanswered.length === 0 && (
+        <Row>
+          <InvitationBadge invitation={lead} />
+        </Row>
       )}
     </Card>
   );

@@ -5,17 +5,24 @@ import { MemberRow } from '@/components/people/MemberRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useConnections } from '@/lib/hooks/useConnections';
 import { useInvitations } from '@/lib/hooks/useInvitations';
+import { useNextGame } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { byOccasion } from '@/lib/rules/invitations';
+import { byOccasion, type Occasion } from '@/lib/rules/invitations';
 
 import { OccasionCard } from './OccasionCard';
 
 const SHOWN = 3;
 
-/** Invitations that need an answer, a court or a result, and requests to connect. Nothing when none do. */
+/** Invitations that need an answer, a court or a result, and requests to connect. The next game has its own card. */
 export function PendingAnswers() {
   const { t } = useText();
-  const occasions = byOccasion(useInvitations({ view: 'waiting' }).items).slice(0, SHOWN);
+  const next = useNextGame().data?.next;
+  const nextUpId = next?.kind === 'invitation' ? next.agreedMatchId : undefined;
+  const needsAnswer = ({ lead }: Occasion) => Number(lead.status === 'pending');
+  const occasions = byOccasion(useInvitations({ view: 'waiting' }).items)
+    .filter(({ key }) => key !== nextUpId)
+    .sort((one, other) => needsAnswer(other) - needsAnswer(one))
+    .slice(0, SHOWN);
   const requests = useConnections('received').items.slice(0, SHOWN);
   const seeAll = t('common.seeAll');
 

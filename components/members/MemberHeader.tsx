@@ -14,7 +14,7 @@ export function MemberHeader({ member }: { member: MemberProfile }) {
   return (
     <Column gap="sm" style={styles.header}>
       <Avatar person={member.user} size={96} />
-      <Text variant="title" center role="heading" style={styles.name}>
+      <Text variant="title" typed center role="heading" style={styles.name}>
         {nameOf(member.user)}
       </Text>
       <Row wrap style={styles.badges}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { SharedGames } from '@/components/safety/SharedGames';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -40,10 +41,12 @@ function MenuSheet({ member, onClose }: { member: MemberProfile; onClose: () => 
     onClose: () => setAsking(undefined),
   });
 
-  function reported() {
-    onClose();
-    toast(t('social.safety.reported'));
-  }
+  const done = (said: Parameters<typeof t>[0]) => ({
+    onSuccess: () => {
+      onClose();
+      toast(t(said, named));
+    },
+  });
 
   return (
     <Sheet visible title={named.name} onClose={onClose}>
@@ -76,22 +79,24 @@ function MenuSheet({ member, onClose }: { member: MemberProfile; onClose: () => 
         title={t('social.connections.removeTitle', named)}
         message={t('social.connections.removeMessage')}
         confirmLabel={t('common.remove')}
-        onConfirm={() => writes.remove.mutate({ userId }, { onSuccess: onClose })}
+        onConfirm={() => writes.remove.mutate({ userId }, done('social.connections.removed'))}
       />
       <ConfirmDialog
         {...dialog('block')}
         title={t('social.safety.blockTitle', named)}
         message={t('social.safety.blockMessage')}
         confirmLabel={t('social.safety.block')}
-        onConfirm={() => writes.block.mutate({ userId }, { onSuccess: onClose })}
-      />
+        onConfirm={() => writes.block.mutate({ userId }, done('social.safety.blocked'))}
+      >
+        <SharedGames other={member.user} />
+      </ConfirmDialog>
       <ConfirmDialog
         {...dialog('report')}
         reason="required"
         title={t('social.safety.reportTitle', named)}
         message={t('social.safety.reportMessage')}
         confirmLabel={t('social.safety.sendReport')}
-        onConfirm={(reason) => writes.report.mutate({ userId, reason }, { onSuccess: reported })}
+        onConfirm={(reason) => writes.report.mutate({ userId, reason }, done('social.safety.reported'))}
       >
         {member.role === 'admin' && <Notice message={t('social.safety.reportOnlyAdmin')} />}
       </ConfirmDialog>

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useScheduleBetween } from '@/lib/hooks/useSchedule';
+import { useSchedule, useScheduleBetween } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 import { shiftDay } from '@/lib/rules/clubTime';
 import { daysOfEntry } from '@/lib/rules/schedule';
@@ -21,7 +21,9 @@ export function ScheduleCalendar() {
   const [date, setDate] = useState(time.today);
   const firstDay = `${date.slice(0, 7)}-01`;
   const query = useScheduleBetween(firstDay, shiftDay(firstDay, 30));
-  const entries = query.data?.items ?? [];
+  // What is still to come is always kept on the phone, so it shows without a signal.
+  const upcoming = useSchedule('upcoming').items;
+  const entries = query.data?.items ?? upcoming;
   const daysOf = (entry: ScheduleEntry) => daysOfEntry(entry, time.timeZone);
   const bookCourt = {
     label: t('schedule.bookCourt'),

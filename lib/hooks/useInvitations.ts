@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { problemOf } from '@/lib/client/ApiError';
 import { dayOf } from '@/lib/rules/clubTime';
 import { clashWith, isStanding } from '@/lib/rules/invitations';
 import { everyoneOn, lineUpProblem } from '@/lib/rules/openSessions';
@@ -26,11 +27,11 @@ export function useClash(invitation: Invitation) {
   return clashWith(invitation, usePagedRead(scheduleEndpoints.list, { from: day, to: day }).items);
 }
 
-/** Who already plays in a booking or a proposed match, or has been asked by the member. */
-export function useTakenIds(booking: Booking | undefined, proposedAt: string | undefined) {
+/** Who already plays in the game that the member is inviting to, or has been asked by them. */
+export function useTakenIds(booking: Booking | undefined, proposedTimes: string[] = []) {
   const sent = useInvitations({ box: 'sent', view: 'current', limit: PAGE_MAX }).items.filter(isStanding);
-  const asked = sent.filter(({ bookingId, start }) =>
-    bookingId ? bookingId === booking?.id : start === proposedAt,
+  const asked = sent.filter(({ bookingId, start, offeredTimes }) =>
+    booking ? bookingId === booking.id : offeredTimes.length === 0 && start === String(proposedTimes),
   );
   return [...(booking ? everyoneOn(booking) : []), ...asked.map(({ to }) => to.id)];
 }
@@ -52,6 +53,18 @@ export function useBookingsToInviteTo(wantedId?: string) {
 }
 
 export const useSendInvitations = () => useWrite(invitationEndpoints.sendSeveral);
-export const useAcceptInvitation = () => useWrite(invitationEndpoints.accept);
 export const useDeclineInvitation = () => useWrite(invitationEndpoints.decline);
 export const useWithdrawInvitation = () => useWrite(invitationEndpoints.withdraw);
+export const useNudge = () => useWrite(invitationEndpoints.nudge);
+
+/** A game that is full refuses the answer, but keeps the member on standby, which is an outcome to them. */
+export function useAcceptInvitation() {
+  const { mutateAsync, isPending } = useWrite(invitationEndpoints.accept);
+  const answer = (input: InputOf<typeof invitationEndpoints.accept>) =>
+    mutateAsync(input).catch((error: unknown) => {
+      const placeInLine = problemOf(error).params?.standby;
+      if (typeof placeInLine !== 'number') throw error;
+      return { placeInLine };
+    });
+  return { answer, isPending };
+}

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
 import { hasPassed } from '@/lib/rules/ranges';
 import { PAGE_MAX } from '@/types/fields';
@@ -33,9 +31,15 @@ export function useNextBooking() {
   });
   const bookings = data?.items.flatMap((entry) => (entry.kind === 'booking' ? [entry.booking] : []));
   const next = bookings?.find(({ end }) => !hasPassed(end, now));
-  const hasOneEnded = next !== bookings?.[0];
-  useEffect(() => {
-    if (hasOneEnded) void refetch();
-  }, [hasOneEnded, refetch]);
   return { data: data && { next }, error, refetch };
 }
+
+/** The next booking or agreed match. The one after takes over when it ends, also offline. */
+export function useNextGame() {
+  const now = useNow();
+  const { data, error, refetch } = useSchedule('upcoming');
+  const next = data?.find(({ kind, end }) => kind !== 'registration' && !hasPassed(end, now));
+  return { data: data && { next }, error, refetch };
+}
+
+export const useUsualPeople = () => useRead(scheduleEndpoints.usualPeople, {});

@@ -1,3 +1,4 @@
+import type { AgreedMatch } from '@/types/agreedMatches';
 import type { Booking } from '@/types/bookings';
 import type { Invitation } from '@/types/invitations';
 import type { MatchFormat } from '@/types/matches';
@@ -13,11 +14,13 @@ export const MATCH_PLACES: Record<MatchFormat, number> = { singles: 1, doubles: 
 /** How long a free place is offered to one member on standby before the next is told too. */
 export const OFFER_MINUTES = 30;
 
-/** A match's format limits its places, unless its booking is open to the club and so has places for anyone. */
+/** A match's format limits its places, unless its booking's owner opened it to the club or made more room. */
 export function freePlaces(game: { booking: Booking | null; format: MatchFormat | null; players: Person[] }) {
   const { booking, format, players } = game;
-  const inFormat = format && !booking?.isOpenSession ? MATCH_PLACES[format] + 1 - players.length : Infinity;
-  return Math.max(0, Math.min(inFormat, booking ? placesLeft(booking) : Infinity));
+  const inFormat = format ? MATCH_PLACES[format] + 1 - players.length : Infinity;
+  if (!booking) return Math.max(0, inFormat);
+  const isWidened = booking.isOpenSession || booking.playersNeeded > MATCH_PLACES.doubles;
+  return Math.max(0, Math.min(placesLeft(booking), isWidened ? Infinity : inFormat - booking.guestCount));
 }
 
 /** How long a match without a court is taken to last. */
@@ -31,19 +34,36 @@ export const mayInviteTo = (booking: Booking, userId: string, kind: Invitation['
 export const statusAt = ({ status, start }: Pick<Invitation, 'status' | 'start'>, now: Date) =>
   status === 'pending' && hasPassed(start, now) ? 'expired' : status;
 
-export type NextStep = 'bookCourt' | 'seeBooking' | 'recordResult' | 'seeResult';
+/** The offered times that an invitee said yes to. */
+export const tickedTimes = ({ offeredTimes }: Invitation) =>
+  offeredTimes.filter(({ suits }) => suits).map(({ start }) => start);
 
-/** What the players of an accepted invitation can do next. */
-export function nextStep(invitation: Invitation, now: Date): NextStep | null {
-  if (invitation.status !== 'accepted') return null;
-  if (invitation.matchId) return 'seeResult';
-  if (hasPassed(invitation.start, now)) return 'recordResult';
-  return invitation.bookingId ? 'seeBooking' : 'bookCourt';
+/** An invitation's status, with the pending ones told apart. */
+export function answerOf(invitation: Invitation, now: Date) {
+  const status = statusAt(invitation, now);
+  if (status !== 'pending') return status;
+  if (invitation.standby !== null) return 'standby';
+  if (tickedTimes(invitation).length > 0) return 'ticked';
+  return invitation.nudged ? 'nudged' : status;
 }
 
-/** Whether a match without a court is still on, and has room for its inviter to ask someone else. */
-export const lacksPlayers = ({ bookingId, full, status, start }: Invitation, now: Date) =>
-  bookingId === null && !full && status !== 'withdrawn' && !hasPassed(start, now);
+const ORDER_OF_ANSWERS = ['standby', 'ticked', 'pending', 'nudged', 'declined'];
+
+/** The invitations of those who are not in a game but may yet be, or said that they can't. Standby is in its order. */
+export function notPlaying(invitations: Invitation[], now: Date) {
+  const rankOf = (invitation: Invitation) => ORDER_OF_ANSWERS.indexOf(answerOf(invitation, now));
+  return invitations
+    .filter((one) => rankOf(one) >= 0 && !one.players.some(({ id }) => id === one.to.id))
+    .sort((one, other) => rankOf(one) - rankOf(other) || (one.standby ?? 0) - (other.standby ?? 0));
+}
+
+/** A match's time, or the times that it has on offer. */
+export const timesOf = ({ start, offeredTimes }: Pick<AgreedMatch, 'start' | 'offeredTimes'>) =>
+  offeredTimes.length > 0 ? offeredTimes : [start];
+
+/** Whether a match is still to be played, with this member in it. */
+export const isComingFor = ({ calledOff, start, players }: AgreedMatch, userId: string, now: Date) =>
+  !calledOff && !hasPassed(start, now) && players.some(({ id }) => id === userId);
 
 const playingTime = ({ start, end }: { start: string; end: string | null }) => ({
   start,
@@ -74,7 +94,7 @@ export function nearestStarts(starts: string[], wanted: string) {
 export const isStanding = ({ status }: Pick<Invitation, 'status'>) =>
   status === 'pending' || status === 'accepted';
 
-/** One member's invitations to one game. `lead` stands for them all, and is the one that got furthest. */
+/** The invitations to one game. `lead` stands for them all, and is the one that got furthest. */
 export interface Occasion {
   key: string;
   lead: Invitation;
@@ -85,7 +105,7 @@ export interface Occasion {
 export function byOccasion(invitations: Invitation[]): Occasion[] {
   const games = new Map<string, Map<string, Invitation>>();
   for (const invitation of invitations) {
-    const key = [invitation.from.id, invitation.format, invitation.bookingId ?? invitation.start].join();
+    const key = invitation.agreedMatchId ?? invitation.bookingId ?? invitation.id;
     const invitees = games.get(key) ?? new Map<string, Invitation>();
     const earlier = invitees.get(invitation.to.id);
     if (!earlier || earlier.createdAt <= invitation.createdAt) invitees.set(invitation.to.id, invitation);

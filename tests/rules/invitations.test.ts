@@ -23,7 +23,7 @@ test('grouping shows each invitee of a game once, with their newest invitation',
         id: index,
         from: { id: 'me' },
         to: { id: invitee },
-        bookingId: null,
+        agreedMatchId: at(hour),
         start: at(hour),
         createdAt: at(index),
       }));

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useMemberProfile } from '@/lib/hooks/useDirectory';
-import { refreshTopics } from '@/lib/hooks/useEndpoint';
+import { refreshEverything } from '@/lib/hooks/useEndpoint';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
@@ -26,7 +26,7 @@ export default function MemberScreen() {
       title={t('social.profile.title')}
       backTo="/club"
       actions={isOther && !isGone && profile.data && <MemberMenu member={profile.data} />}
-      onRefresh={() => refreshTopics(['members', 'ranking', 'matches', 'bookings'])}
+      onRefresh={refreshEverything}
     >
       {isGone ? (
         <EmptyState

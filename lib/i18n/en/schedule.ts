@@ -14,5 +14,5 @@ export const schedule = {
   bookCourt: 'Book a court',
   singles: 'Singles match',
   doubles: 'Doubles match',
-  noCourt: 'No court yet',
+  nextUp: 'Next up',
 };

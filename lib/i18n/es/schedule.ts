@@ -16,5 +16,5 @@ export const schedule: typeof english = {
   bookCourt: 'Reservar pista',
   singles: 'Partido individual',
   doubles: 'Partido de dobles',
-  noCourt: 'Aún sin pista',
+  nextUp: 'Lo próximo',
 };

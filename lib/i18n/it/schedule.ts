@@ -16,5 +16,5 @@ export const schedule: typeof english = {
   bookCourt: 'Prenota un campo',
   singles: 'Partita di singolo',
   doubles: 'Partita di doppio',
-  noCourt: 'Ancora senza campo',
+  nextUp: 'In arrivo',
 };

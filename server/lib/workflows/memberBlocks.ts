@@ -1,5 +1,6 @@
 import type { PageInput } from '@/types/fields';
 
+import { dropFromOwnBookings } from './bookings';
 import { cutTie, requireOtherMember } from '../features/connections';
 import { keepApart } from '../features/invitations';
 import { BY_NAME } from '../features/members';
@@ -31,6 +32,7 @@ export async function blockMember(change: MemberChange, { userId: otherId }: Tar
     .execute();
   await cutTie(change, otherId);
   await keepApart(change, otherId);
+  await dropFromOwnBookings(change, otherId);
   await withdrawTeamInvitesBetween(change, userId, otherId);
   return {};
 }

@@ -1,7 +1,7 @@
 import { teamPlayers } from '@/lib/rules/teams';
 import type { Team } from '@/types/teams';
 
-import { comingEntries, dropFromLineUps, withdrawEntry } from '../features/events';
+import { dropFromLineUps, withdrawTeam } from '../features/events';
 import { notify } from '../features/notifications';
 import { captainedTeam, deleteTeam, dropFromTeam, findTeam, successorIn, teamsOf } from '../features/teams';
 import type { ClubChange, MemberChange } from '../platform/context';
@@ -9,9 +9,7 @@ import { notFound } from '../platform/refusal';
 
 /** Its entries in past events stay, under their players' names. */
 async function endTeam(change: ClubChange, team: Team, actorId: string) {
-  for (const entry of await comingEntries(change).where('teamId', '=', team.id).execute()) {
-    await withdrawEntry(change, entry, actorId);
-  }
+  await withdrawTeam(change, team.id, actorId);
   await deleteTeam(change, team.id);
 }
 

@@ -20,7 +20,7 @@ export const socialNotices: typeof english = {
     timeFixed: 'El partido al que te invitaron se jugará el %{when}',
     placeFree: 'Hay una plaza libre para ti el %{when}',
     timeMissed: 'El partido se ha fijado para el %{when} y se jugará sin ti',
-    standby: '%{actor} está en reserva para el %{when}',
+    standby: '%{actor} queda de suplente para el %{when}',
     ticked: '%{actor} ha marcado las horas que le vienen bien',
     courtBooked: '%{actor} ha reservado pista para vuestro partido del %{when}',
   },

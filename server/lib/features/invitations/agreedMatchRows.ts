@@ -93,25 +93,3 @@ export async function readAgreedMatch(
     invitations: invitations.filter(({ to }) => wasAsked && !blocked.includes(to.id)),
   };
 }
-
-/** The match that a result belongs to, by whichever id the recorder gave. Null unless they play in it. */
-export async function agreedMatchOfResult(
-  { db, userId }: MemberReading,
-  {
-    agreedMatchId,
-    invitationId,
-    bookingId,
-  }: { agreedMatchId?: string; invitationId?: string; bookingId?: string },
-) {
-  if (!agreedMatchId && !invitationId && !bookingId) return null;
-  const match = await db
-    .selectFrom('agreedMatches')
-    .select('id')
-    .where(
-      sql<boolean>`(id = ${agreedMatchId ?? null} or booking_id = ${bookingId ?? null}
-        or id = (select agreed_match_id from invitations where id = ${invitationId ?? null}))`,
-    )
-    .where('id', 'in', matchesOf(userId))
-    .executeTakeFirst();
-  return match?.id ?? null;
-}

@@ -13,9 +13,9 @@ import { addPlayers, dropPlayer, settleGame } from './lineUp';
 import { putOnStandby } from './standby';
 import { closeQuestions, endInvitations, hasIdOf, IS_PENDING, tellInvitees } from './status';
 import { tickTimes } from './times';
-import { joinSession } from './untilBookingMoves';
 import type { MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
+import { joinSession } from '../booking';
 import { notify } from '../notifications';
 
 type Target = { invitationId: string };

@@ -9,9 +9,9 @@ import { findInvitation } from './invitationRows';
 import { settleGame } from './lineUp';
 import { endInvitations, IS_PENDING, pendingTo, tellInvitees } from './status';
 import { fixTime, setStart } from './times';
-import { seatPlayers } from './untilBookingMoves';
 import type { ClubChange, ClubReading, MemberChange } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
+import { seatPlayers } from '../booking';
 import { notify, notifyEach } from '../notifications';
 import { blockedIds } from '../relations';
 
@@ -132,8 +132,3 @@ export async function giveOwnBooking(
   if (own.agreedMatchId && own.agreedMatchId !== agreedMatchId) throw refusal('booking_has_match');
   await giveCourtToMatch(change, { agreedMatchId }, own.booking);
 }
-
-export const settleInvitation = (change: ClubChange, bookingId: string, ..._: string[]) =>
-  followLineUp(change, bookingId);
-export const attachInvitation = async (change: MemberChange, invitationId: string, booking: Booking) =>
-  everyoneOn(await giveCourtToMatch(change, { invitationId }, booking));

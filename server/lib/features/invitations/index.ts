@@ -1,13 +1,6 @@
-export {
-  agreedMatchOfResult,
-  listAgreedMatches,
-  matchesWithoutCourt,
-  readAgreedMatch,
-} from './agreedMatchRows';
+export { listAgreedMatches, matchesWithoutCourt, readAgreedMatch } from './agreedMatchRows';
 export { acceptInvitation, declineInvitation, withdrawInvitation } from './answering';
 export {
-  attachInvitation,
-  settleInvitation,
   followLineUp,
   followMovedBookings,
   giveCourtToMatch,

@@ -21,8 +21,8 @@ const PLACE_IN_LINE = sql<number | null>`case when standby_seq is not null then 
 
 const RESULT_ID = sql<string | null>`(
   select id from matches
-  where (invitation_id in (select id from invitations as sibling where sibling.agreed_match_id = invitations.agreed_match_id) or booking_id = invitations.booking_id) and status <> 'void'
-  order by seq + 0 desc limit 1)`;
+  where (agreed_match_id = invitations.agreed_match_id or booking_id = invitations.booking_id) and status <> 'void'
+  order by seq desc limit 1)`;
 
 const invitationsIn = (reading: ClubReading) =>
   reading.db

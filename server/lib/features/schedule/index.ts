@@ -1,1 +1,2 @@
 export { readSchedule } from './schedule';
+export { listUsualPeople } from './usualPeople';

@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { useUsualPeople } from '@/lib/hooks/useSchedule';
+import { useText } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import type { Person } from '@/types/people';
+
+interface Props {
+  excludeIds: string[];
+  onPick: (people: Person[]) => void;
+}
+
+/** The member's teams and the groups that they lately played with, each added with one tap. */
+export function UsualPeople({ excludeIds, onPick }: Props) {
+  const { t, nameOf } = useText();
+  const groups = (useUsualPeople().data?.items ?? []).flatMap(({ teamName, people }) => {
+    const missing = people.filter(({ id }) => !excludeIds.includes(id));
+    return missing.length > 0 ? { teamName, missing, label: teamName ?? people.map(nameOf).join(', ') } : [];
+  });
+  if (groups.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
+      {groups.map(({ teamName, missing, label }) => (
+        <Chip
+          key={label + missing.map(({ id }) => id)}
+          typed
+          icon={teamName ? 'shirt-outline' : 'refresh'}
+          label={label}
+          accessibilityLabel={t('social.invite.addInvitee', { name: label })}
+          onPress={() => onPick(missing)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { gap: space.sm } });

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { BookingCard } from '@/components/booking/BookingCard';
+import { Column } from '@/components/ui/Layout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { useGridPrefetch } from '@/lib/hooks/useAvailability';
+import { useNextGame } from '@/lib/hooks/useSchedule';
+import { useText } from '@/lib/i18n';
+
+import { AgreedMatchCard } from './AgreedMatchCard';
+
+/** The member's next booking or agreed match, and with whom. */
+export function NextUp() {
+  const { t } = useText();
+  const query = useNextGame();
+  useGridPrefetch(query.data !== undefined);
+  return (
+    <Column gap="sm">
+      <SectionHead
+        title={t('schedule.nextUp')}
+        action={{ label: t('schedule.title'), onPress: () => router.push('/schedule') }}
+      />
+      <QueryView query={query}>
+        {({ next }) => {
+          if (next?.kind === 'invitation') return <AgreedMatchCard entry={next} highlight="accent" />;
+          if (next?.kind === 'booking') return <BookingCard booking={next.booking} highlight="accent" />;
+          return (
+            <MenuRow
+              icon="add-circle"
+              label={t('schedule.bookCourt')}
+              detail={t('schedule.noBooking')}
+              onPress={() => router.navigate('/courts')}
+            />
+          );
+        }}
+      </QueryView>
+    </Column>
+  );
+}
