@@ -1,13 +1,16 @@
 import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
-import { idSchema, instantSchema, line, pageInput, pageOf, paragraphs } from './fields';
+import { idSchema, instantSchema, line, pageInput, pageOf, paragraphs, queryFlag } from './fields';
 import { personSchema } from './people';
+
+export const PINNED_DAYS = 3;
 
 export const newsFieldsInput = z.object({
   title: line(1, 100),
   body: paragraphs(1),
   imageId: idSchema.nullish().describe('An uploaded picture; null removes the picture'),
+  urgent: z.boolean().optional().describe(`Pins it on Home for ${PINNED_DAYS} days, and mails whom no push reaches`),
 });
 
 export type NewsFields = z.output<typeof newsFieldsInput>;
@@ -21,6 +24,8 @@ const newsSchema = z.object({
   imageUrl: z.string().nullable(),
   author: personSchema,
   publishedAt: instantSchema,
+  urgent: z.boolean().describe('Whether it is pinned on Home now'),
+  expiresAt: instantSchema.nullable().describe('When its pin comes off'),
 });
 export type NewsPost = z.infer<typeof newsSchema>;
 
@@ -32,9 +37,8 @@ export const newsEndpoints = {
     path: '/news',
     summary: "The club's news, newest first",
     access: 'member',
-    input: pageInput,
+    input: pageInput.extend({ pinned: queryFlag.optional().describe('Only what is pinned on Home now') }),
     reply: pageOf(newsSchema),
-    topics: ['news'],
   }),
   get: endpoint({
     method: 'GET',
@@ -43,7 +47,6 @@ export const newsEndpoints = {
     access: 'member',
     input: newsIdInput,
     reply: newsSchema,
-    topics: ['news'],
   }),
   post: endpoint({
     method: 'POST',
@@ -53,7 +56,6 @@ export const newsEndpoints = {
     input: newsFieldsInput,
     reply: newsSchema,
     status: 201,
-    topics: ['news', 'audit'],
   }),
   edit: endpoint({
     method: 'PATCH',
@@ -62,7 +64,6 @@ export const newsEndpoints = {
     access: 'admin',
     input: newsFieldsInput.partial().extend(newsIdInput.shape),
     reply: newsSchema,
-    topics: ['news', 'audit'],
   }),
   remove: endpoint({
     method: 'DELETE',
@@ -71,6 +72,5 @@ export const newsEndpoints = {
     access: 'admin',
     input: newsIdInput,
     reply: nothing,
-    topics: ['news', 'audit'],
   }),
 };

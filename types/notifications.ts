@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
-import { idSchema, instantSchema, PAGE_MAX, pageInput, pageOf } from './fields';
+import { idSchema, instantSchema, PAGE_MAX, pageInput, pageOf, queryFlag } from './fields';
 import { type NotificationType, notificationTypes } from './notices';
 import { namesSchema, referencesSchema } from './references';
 
@@ -11,6 +11,7 @@ export const notificationPrefsSchema = z.object({
   events: z.boolean(),
   club: z.boolean(),
   social: z.boolean(),
+  email: z.boolean().describe('Whether urgent notices that nothing else delivered are mailed'),
 });
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 
@@ -24,6 +25,7 @@ export const notificationSchema = z.object({
   params: referencesSchema,
   names: namesSchema,
   readAt: instantSchema.nullable(),
+  awaitsAnswer: z.boolean(),
   createdAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
@@ -34,9 +36,10 @@ export const notificationEndpoints = {
     path: '/notifications',
     summary: 'The inbox, newest first',
     access: 'user',
-    input: pageInput,
+    input: pageInput.extend({
+      awaitingAnswer: queryFlag.optional().describe('Only the questions that are still open'),
+    }),
     reply: pageOf(notificationSchema),
-    topics: ['notifications'],
   }),
   unread: endpoint({
     method: 'GET',
@@ -45,7 +48,6 @@ export const notificationEndpoints = {
     access: 'user',
     input: nothing,
     reply: z.object({ count: z.number() }),
-    topics: ['notifications'],
   }),
   markRead: endpoint({
     method: 'POST',
@@ -54,6 +56,5 @@ export const notificationEndpoints = {
     access: 'user',
     input: z.object({ ids: z.array(idSchema).min(1).max(PAGE_MAX).optional() }),
     reply: nothing,
-    topics: ['notifications'],
   }),
 };

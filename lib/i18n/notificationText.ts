@@ -1,4 +1,5 @@
 import { setsSeenFrom } from '@/lib/rules/matchResult';
+import { screenOf } from '@/lib/rules/notices';
 import type { AlertData } from '@/types/devices';
 import { noticeKinds } from '@/types/notices';
 import type { Notification } from '@/types/notifications';
@@ -65,10 +66,9 @@ export function notificationText({ type, params, names, timeZone }: Worded, lang
   return more ? t('notifications.andMore', { notice, more }) : notice;
 }
 
-/** A notification as the phone shows it outside the app, whether pushed, scheduled or heard live. */
+/** A notification as it is shown outside the app, whether pushed, mailed, scheduled or heard live. */
 export function alertOf(notification: Worded & { id?: string; clubId: string }, language: Language) {
-  const { id, clubId, type, names, params } = notification;
-  const { count: _count, more: _more, urgent: _urgent, ...references } = params;
-  const data: AlertData = { ...references, ...(id && { id }), clubId, type };
+  const { id, clubId, type, names, params, timeZone } = notification;
+  const data: AlertData = { ...(id && { id }), clubId, screen: screenOf(type, params, timeZone) };
   return { title: names.club, message: notificationText(notification, language), data };
 }

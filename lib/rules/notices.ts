@@ -1,3 +1,4 @@
+import type { AlertData } from '@/types/devices';
 import { noticeKinds, type NotificationType } from '@/types/notices';
 import type { References } from '@/types/references';
 
@@ -34,3 +35,7 @@ export function screenOf(type: NotificationType, about: References, timeZone: st
   if (subject) return subject[1] + about[subject[0]];
   return about.actorId ? `/member/${about.actorId}` : '/inbox';
 }
+
+/** The link in an alert or a mail. It marks the notice as read, and opens its screen in its own club. */
+export const linkTo = ({ screen, clubId, id }: AlertData) =>
+  `/open?to=${encodeURIComponent(screen).replaceAll('%2F', '/')}&club=${clubId}${id ? `&notice=${id}` : ''}`;

@@ -44,6 +44,94 @@ export const notifications = {
       hint: 'Connections, invitations and teams',
     },
   },
+  "needsAnswer": "Needs your answer",
+  "earlier": "Everything else",
+  "groups": {
+    "bookings": "Booking",
+    "matches": "Result",
+    "events": "Event",
+    "club": "Club",
+    "social": "Members",
+    "invitations": "Invitation"
+  },
+  "offer": {
+    "turnOn": "Turn on alerts",
+    "turnedOn": "Alerts are on",
+    "failed": "This browser could not be set up for alerts. Try again later",
+    "notNow": "Not now",
+    "booking": "Get a reminder, and hear at once if this booking is cancelled.",
+    "invitation": "Hear at once when they answer, even with the app closed.",
+    "unreached": "With the app closed, you would miss an invitation or a cancelled booking.",
+    "setUp": "Set up",
+    "showHow": "Show me how",
+    "blocked": "Notifications are blocked for this site, so reminders and invitations only reach your inbox. You can allow them in the browser’s site settings."
+  },
+  "homeScreen": {
+    "title": "Alerts on an iPhone",
+    "intro": "An iPhone or iPad shows alerts only from an app on its Home Screen.",
+    "share": "Tap Share in the browser’s menu",
+    "add": "Choose “Add to Home Screen”",
+    "open": "Open the new icon, sign in, and turn on alerts"
+  },
+  "reach": {
+    "title": "With the app closed",
+    "topics": "What you are told",
+    "on": "Alerts reach this device",
+    "off": "Alerts are off on this device",
+    "failing": "The last alert did not reach this device",
+    "remindersOnly": "This phone shows reminders. Other alerts come while the app is open",
+    "unsupported": "This browser cannot show alerts",
+    "others": {
+      "one": "Alerts reach 1 other device of yours",
+      "other": "Alerts reach %{count} other devices of yours"
+    },
+    "email": "E-mail",
+    "emailHint": "Urgent things that no alert brought you go to %{email}",
+    "unproven": "Confirm your address to get urgent things by e-mail",
+    "prove": "Confirm my address",
+    "noMail": "This server sends no e-mail",
+    "test": "Send me a test",
+    "testSent": "A test is on its way"
+  },
+  "clubReach": {
+    "title": "Who hears of urgent news",
+    "push": "By alert",
+    "mail": "By e-mail",
+    "unreached": "Only in the app",
+    "hint": "Members turn on alerts, or confirm their address, in Settings.",
+    "noMail": "This server sends no e-mail. Whoever runs it can set that up."
+  },
+  "mail": {
+    "open": "Open",
+    "why": "You get this because something urgent at %{club} was still unread in the app.",
+    "stop": "Stop these e-mails",
+    "offerTitle": "Stop these e-mails?",
+    "offerMessage": "Invitations and cancellations will still be in the app, and sign-in codes will still be sent.",
+    "doneTitle": "These e-mails are off",
+    "doneMessage": "You can turn them on again in the app, under Settings, Notifications."
+  },
+  "calendar": {
+    "title": "Calendar",
+    "name": "Beach volleyball",
+    "noCourt": "Match, no court yet",
+    "intro": "See your bookings, matches and events in your own calendar. It can take a day to show a change, so it is no alert.",
+    "start": "Get my calendar link",
+    "private": "Anyone with this link can see when you play.",
+    "subscribe": "Subscribe",
+    "copy": "Copy link",
+    "copied": "Link copied",
+    "replace": "New link",
+    "replaceTitle": "Make a new link?",
+    "end": "End link",
+    "endTitle": "End this link?",
+    "endMessage": "Calendars that use the present link will stop getting your plans.",
+    "add": "Add to calendar",
+    "cannotOpen": "The calendar could not be opened"
+  },
+  "urgentNews": {
+    "label": "Urgent",
+    "hint": "Pinned on Home for %{days} days, and mailed to members whom no alert reaches"
+  },
   types: {
     ...bookingNotices,
     ...clubNotices,

@@ -27,18 +27,33 @@ export interface Mailer {
   forget(address: string): Promise<void>;
 }
 
-export interface Push {
+/** What became of a push or a mail. A `cause` names no person, address or token, so it can be logged. */
+export type Receipt =
+  | { status: 'taken' }
+  /** The device or address no longer exists. */
+  | { status: 'gone' }
+  | { status: 'later'; cause: string; afterSeconds?: number }
+  /** Trying again would not help. */
+  | { status: 'refused'; cause: string };
+
+export interface PhonePush {
   id: string;
   token: string;
   platform: 'ios' | 'android';
+  /** The token is from Apple's sandbox, as a development build's is. */
+  sandbox: boolean;
   title: string;
   message: string;
   data: Record<string, string>;
+  /** A second push with the same tag replaces the first. */
+  tag: string;
+  unread: number;
+  expiresAt: string;
 }
 
 export interface PushSender {
-  /** Resolves to the ids of the pushes whose token is no longer valid. */
-  send(pushes: Push[]): Promise<string[]>;
+  /** Resolves to a receipt for each push, by its id. */
+  send(pushes: PhonePush[]): Promise<Map<string, Receipt>>;
 }
 
 export interface Settings {
@@ -46,6 +61,8 @@ export interface Settings {
   rateLimitFactor: number;
   publicUrl?: string;
   operatorContact?: string;
+  /** Private addresses that browser pushes may go to. */
+  webPushAllow?: string[];
 }
 
 /** Everything that the app needs from outside. */

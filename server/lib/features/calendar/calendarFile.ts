@@ -1,25 +1,14 @@
-import { createEvent } from 'ics';
-
+import { calendarTitle } from '@/lib/rules/calendar';
 import { dayOf } from '@/lib/rules/clubTime';
 
 import type { ClubReading } from '../../platform/context';
 import { findBooking } from '../booking';
+import { icalendarOf } from './icalendar';
 
 export async function calendarFileOf(reading: ClubReading, { bookingId }: { bookingId: string }) {
-  const { club } = reading;
-  const booking = await findBooking(reading, bookingId);
-  const { error, value } = createEvent({
-    productId: 'beach-volleyball-club',
-    // With these two, importing the file again updates the entry.
-    uid: booking.id,
-    sequence: booking.version,
-    status: booking.status === 'confirmed' ? 'CONFIRMED' : 'CANCELLED',
-    start: Date.parse(booking.start),
-    end: Date.parse(booking.end),
-    title: `${booking.courtName} · ${club.name}`,
-    // The library escapes line feeds, but not a lone carriage return.
-    location: club.address.replace(/\r\n?/g, '\n'),
-  });
-  if (!value) throw error;
-  return { fileName: `beach-volleyball-${dayOf(booking.start, club.timeZone)}.ics`, content: value };
+  const { club, now } = reading;
+  const { id, version, start, end, courtName, status } = await findBooking(reading, bookingId);
+  const title = calendarTitle(courtName, club.name);
+  const entry = { id, version, start, end, title, place: club.address, isCancelled: status !== 'confirmed' };
+  return { fileName: `beach-volleyball-${dayOf(start, club.timeZone)}.ics`, content: icalendarOf([entry], now) };
 }

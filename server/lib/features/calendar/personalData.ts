@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
+
 import { personalData } from '../../platform/personalData';
 
 export const calendarData = personalData({
-  sections: () => ({}),
-  fates: {},
+  // Its address is a secret, and an export gets passed around.
+  sections: (me) => ({ calendarFeeds: sql`select created_at from calendar_feeds where user_id = ${me}` }),
+  fates: { 'calendarFeeds.userId': { fate: 'erase', export: 'calendarFeeds' } },
 });

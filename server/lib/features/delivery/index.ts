@@ -1,4 +1,8 @@
-export { registerDevice } from './devices';
+export { type Courier, startCourier } from './courier';
+export { registerDevice, unregisterDevice } from './devices';
 export { notificationJobs } from './jobs';
-export { listComingReminders } from './reminders';
 export { deliveryData } from './personalData';
+export { pushKeysOf } from './pushKeys';
+export { reachOfClub, reachOfMember, sendTest } from './reach';
+export { listComingReminders } from './reminders';
+export { unsubscribe, unsubscribeOffer } from './unsubscribing';

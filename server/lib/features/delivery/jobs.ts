@@ -1,5 +1,5 @@
-import { deliverPushes } from './delivery';
-import { sendReminders } from './reminders';
 import type { Job } from '../../platform/services';
+import { closePastQuestions } from '../notifications';
+import { sendReminders } from './reminders';
 
-export const notificationJobs: Job[] = [sendReminders, deliverPushes];
+export const notificationJobs: Job[] = [sendReminders, closePastQuestions];

@@ -16,7 +16,6 @@ const NOTICE = sql`make_interval(mins => ${sql.lit(NOTICE_MINUTES)})`;
 /** iOS keeps 64 scheduled notifications for an app. */
 const SCHEDULED_ON_A_PHONE = 60;
 const PHONE_HORIZON_MINUTES = 60 * 24 * 60;
-const RECORD_KEPT_MINUTES = 30 * 24 * 60;
 
 /**
  * Everyone's unsent reminders of what starts in (after, until]. Whoever took their place with less than
@@ -41,7 +40,8 @@ const unsentReminders = (after: string, until: string) => sql`(
   ) as place
   where starts_at > ${after} and starts_at <= ${until} and since <= starts_at - ${NOTICE}
     and not exists (
-      select from sent_reminders as sent where (sent.user_id, sent.subject_id) = (place.user_id, place.subject_id)))`;
+      select from sent_reminders as sent
+      where (sent.user_id, sent.subject_id, sent.starts_at) = (place.user_id, place.subject_id, place.starts_at)))`;
 
 const dueReminders = (nowIso: string) => unsentReminders(nowIso, minutesAfter(nowIso, NOTICE_MINUTES));
 
@@ -73,11 +73,7 @@ export async function sendReminders(services: Services) {
     clubId: string;
   }>`select distinct club_id from ${dueReminders(nowIso)} as due`.execute(db);
   for (const { clubId } of rows) await changeClub(services, clubId, remindClub);
-  // Kept well past the start, so that an event which is postponed does not remind twice.
-  await db
-    .deleteFrom('sentReminders')
-    .where('startsAt', '<', minutesAfter(nowIso, -RECORD_KEPT_MINUTES))
-    .execute();
+  await db.deleteFrom('sentReminders').where('startsAt', '<', nowIso).execute();
 }
 
 /** The reminders that `sendReminders` will write for this user, if nothing changes. */

@@ -1,24 +1,26 @@
+import { sql } from 'kysely';
+
+import { minutesAfter } from '@/lib/rules/ranges';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { PageInput } from '@/types/fields';
-import type { newsEndpoints, NewsFields } from '@/types/news';
+import { type newsEndpoints, type NewsFields, PINNED_DAYS } from '@/types/news';
 
 import type { ClubChange, ClubReading, MemberChange } from '../../platform/context';
 import { paginate } from '../../platform/paging';
 import { imageUrlOf, personOf } from '../../platform/people';
 import { notFound, refusal } from '../../platform/refusal';
-import { announce } from '../../platform/transactions';
-import { audit } from '../audit';
-import { notify } from '../notifications';
+import { audit, auditEdit } from '../audit';
+import { dropNewsNotices, notify } from '../notifications';
 
-const postsOfClub = ({ db, club }: ClubReading) =>
+const postsOfClub = ({ db, club, nowIso }: ClubReading) =>
   db
     .selectFrom('news')
-    .select(['id', 'title', 'body', 'imageId', 'publishedAt'])
+    .select(['id', 'title', 'body', 'imageId', 'publishedAt', 'pinnedUntil as expiresAt'])
+    .select(sql<boolean>`coalesce(pinned_until > ${nowIso}, false)`.as('urgent'))
     .select([imageUrlOf('news.imageId').as('imageUrl'), personOf('news.authorId').as('author')])
     .where('clubId', '=', club.id);
 
-export const listNews = (reading: ClubReading, page: PageInput) =>
-  paginate(postsOfClub(reading), page, { by: ['news.seq'], direction: 'desc' });
+export const listNews = (reading: ClubReading, { pinned, ...page }: ParsedInputOf<typeof newsEndpoints.list>) =>
+  paginate(postsOfClub(reading).$if(pinned === true, (posts) => posts.where('pinnedUntil', '>', reading.nowIso)), page, { by: ['news.seq'], direction: 'desc' });
 
 export const readNews = (reading: ClubReading, { newsId }: { newsId: string }) =>
   postsOfClub(reading).where('id', '=', newsId).executeTakeFirstOrThrow(notFound);
@@ -36,34 +38,50 @@ const requireSparePicture = ({ db, club }: ClubChange, imageId: string) =>
 
 async function deletePictures({ db }: ClubChange, posts: { imageId: string | null }[]) {
   const imageIds = posts.flatMap(({ imageId }) => imageId ?? []);
-  if (imageIds.length > 0) await db.deleteFrom('images').where('id', 'in', imageIds).execute();
+  if (imageIds.length > 0) await db.deleteFrom('images').where(sql<boolean>`id = any(${imageIds}::uuid[])`).execute();
 }
 
-export async function postNews(change: MemberChange, fields: NewsFields) {
+const pinEnd = ({ nowIso }: ClubChange) => minutesAfter(nowIso, PINNED_DAYS * 24 * 60);
+
+/** The end of the pin is the notice's `end`, so no mail about it goes after that. */
+const tellMembers = (change: MemberChange, newsId: string, pinnedUntil: string | null) =>
+  notify(change, 'everyone', 'news.published', {
+    newsId,
+    actorId: change.userId,
+    ...(pinnedUntil && { urgent: true, end: pinnedUntil }),
+  });
+
+export async function postNews(change: MemberChange, { urgent, ...fields }: NewsFields) {
   const { db, club, userId, nowIso } = change;
   if (fields.imageId) await requireSparePicture(change, fields.imageId);
+  const pinnedUntil = urgent ? pinEnd(change) : null;
   const { id: newsId } = await db
     .insertInto('news')
-    .values({ ...fields, clubId: club.id, authorId: userId, publishedAt: nowIso })
+    .values({ ...fields, clubId: club.id, authorId: userId, publishedAt: nowIso, pinnedUntil })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await notify(change, 'everyone', 'news.published', { newsId, actorId: userId });
+  await tellMembers(change, newsId, pinnedUntil);
   await audit(change, 'news.posted', { newsId });
-  announce(change, ['news']);
   return readNews(change, { newsId });
 }
 
 export async function editNews(change: MemberChange, input: ParsedInputOf<typeof newsEndpoints.edit>) {
   const before = await readNews(change, input);
-  const { newsId, title = before.title, body = before.body, imageId = before.imageId } = input;
+  const { newsId, title = before.title, body = before.body, imageId = before.imageId, urgent = before.urgent } = input;
   if (imageId !== before.imageId) {
     if (imageId) await requireSparePicture(change, imageId);
     await deletePictures(change, [before]);
   }
-  await change.db.updateTable('news').set({ title, body, imageId }).where('id', '=', newsId).execute();
-  await audit(change, 'news.changed', { newsId });
-  announce(change, ['news']);
-  return readNews(change, input);
+  const isNewlyUrgent = urgent && !before.urgent;
+  const pinnedUntil = isNewlyUrgent ? pinEnd(change) : urgent ? before.expiresAt : null;
+  await change.db.updateTable('news').set({ title, body, imageId, pinnedUntil }).where('id', '=', newsId).execute();
+  if (isNewlyUrgent) {
+    await dropNewsNotices(change, [newsId]);
+    await tellMembers(change, newsId, pinnedUntil);
+  }
+  const after = await readNews(change, input);
+  await auditEdit(change, 'news.changed', { newsId }, { ...before, headline: before.title, title: null }, { ...after, headline: title, title: null });
+  return after;
 }
 
 async function deletePosts(change: ClubChange, column: 'id' | 'authorId', value: string) {
@@ -71,10 +89,10 @@ async function deletePosts(change: ClubChange, column: 'id' | 'authorId', value:
     .deleteFrom('news')
     .where('clubId', '=', change.club.id)
     .where(column, '=', value)
-    .returning('imageId')
+    .returning(['id', 'imageId'])
     .execute();
   await deletePictures(change, deleted);
-  announce(change, ['news']);
+  await dropNewsNotices(change, deleted.map(({ id }) => id));
 }
 
 export async function deleteNews(change: MemberChange, { newsId }: { newsId: string }) {

@@ -13,6 +13,7 @@ declare module '../../platform/database/tables' {
       body: string;
       imageId: string | null;
       publishedAt: Instant;
+      pinnedUntil: Instant | null;
     };
   }
 }

@@ -4,6 +4,7 @@ import { noticeKinds, type NotificationType, notificationTypes } from '@/types/n
 import type { References } from '@/types/references';
 
 import type { ClubChange } from '../../platform/context';
+import type { Services } from '../../platform/services';
 
 /**
  * Closes the questions of these kinds that name one of `subjects`, for everyone who was asked or only for `userIds`.
@@ -26,6 +27,13 @@ export async function markAnswered(
     )
     .$if(userIds !== undefined, (asked) => asked.where(sql<boolean>`user_id = any(${userIds}::uuid[])`))
     .execute();
+}
+
+/** Takes the buttons off the questions whose subject is past. Nobody answered them, so they stay unread. */
+export async function closePastQuestions({ database: { db }, clock }: Services) {
+  await sql`update notifications set awaits_answer = false where (id, user_id) in (
+    select id, user_id from notifications where awaits_answer and past_at <= ${clock().toISOString()}
+    for update skip locked)`.execute(db);
 }
 
 /** A result runs its course when its recorder leaves, so that question stays. */
@@ -54,5 +62,15 @@ export async function dropAdminNotices({ db, club }: ClubChange, userId: string)
     .where('userId', '=', userId)
     .where('clubId', '=', club.id)
     .where(sql<boolean>`type = any(${FOR_ADMINS})`)
+    .execute();
+}
+
+/** Removes the rows that announce these posts. Going by the club's members lets the search use an index. */
+export async function dropNewsNotices({ db, club }: ClubChange, newsIds: string[]) {
+  if (newsIds.length === 0) return;
+  await db
+    .deleteFrom('notifications')
+    .where('userId', 'in', db.selectFrom('memberships').select('userId').where('clubId', '=', club.id))
+    .where(sql<boolean>`type = 'news.published' and params ->> 'newsId' = any(${newsIds})`)
     .execute();
 }

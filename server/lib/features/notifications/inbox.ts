@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import type { PageInput } from '@/types/fields';
+import type { ParsedInputOf } from '@/types/endpoint';
+import type { notificationEndpoints } from '@/types/notifications';
 
 import type { Moment, SignedIn } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
@@ -12,7 +13,7 @@ const selectNotifications = (db: Db) =>
   db
     .selectFrom('notifications')
     .innerJoin('clubs', 'clubs.id', 'notifications.clubId')
-    .select(['notifications.id', 'userId', 'clubId', 'timeZone', 'type', 'params', 'readAt'])
+    .select(['notifications.id', 'userId', 'clubId', 'timeZone', 'type', 'params', 'readAt', 'awaitsAnswer'])
     .select(['notifications.createdAt', namesOf('notifications').as('names')]);
 
 export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[]) {
@@ -24,11 +25,14 @@ export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[
     .execute();
 }
 
-export const listInbox = ({ db, userId }: Moment & SignedIn, page: PageInput) =>
-  paginate(selectNotifications(db).where('userId', '=', userId), page, {
-    by: ['notifications.createdAt', 'seq'],
-    direction: 'desc',
-  });
+export const listInbox = ({ db, userId }: Moment & SignedIn, { awaitingAnswer, ...page }: ParsedInputOf<typeof notificationEndpoints.list>) =>
+  paginate(
+    selectNotifications(db)
+      .where('userId', '=', userId)
+      .$if(awaitingAnswer === true, (all) => all.where(sql<boolean>`awaits_answer`)),
+    page,
+    { by: ['notifications.createdAt', 'seq'], direction: 'desc' },
+  );
 
 export const countUnread = ({ db, userId }: Moment & SignedIn) =>
   db

@@ -67,7 +67,8 @@ async function writeInbox(
   const { db, club, nowIso } = change;
   const { toggle, asks = false, reachesOutsiders = false } = noticeKinds[type];
   const rows = notices.map((notice) => ({ ...notice, urgent: isUrgent(type, notice.references) }));
-  await sql`insert into notifications (id, user_id, club_id, type, params, urgent, awaits_answer, past_at, created_at)
+  await sql`with written as (
+    insert into notifications (id, user_id, club_id, type, params, urgent, awaits_answer, past_at, created_at)
     select notice.id, user_id, ${club.id}, ${type}, notice.references, urgent, ${asks}, notice."pastAt", ${nowIso}
     from json_to_recordset(${JSON.stringify(rows)})
       as notice (id uuid, "userId" uuid, "references" jsonb, urgent boolean, "pastAt" timestamptz),
@@ -79,7 +80,9 @@ async function writeInbox(
         and ${toggle ?? ''} <> all(muted_notifications)
       offset 0
     ) as recipients
-    ${foldIntoRow}`.execute(db);
+    ${foldIntoRow}
+    returning id)
+    insert into unsent_notices select distinct id from written on conflict do nothing`.execute(db);
   // PostgreSQL delivers a transaction's equal signals once, so a row that several notices share is announced once.
   for (const id of new Set(notices.map((notice) => notice.id)))
     change.signal({ kind: 'inbox', rows: [{ id }] });

@@ -21,5 +21,7 @@ declare module '../../platform/database/tables' {
       readAt: Instant | null;
       createdAt: Instant;
     };
+    /** Notices that have not been handed to the channels yet. */
+    unsentNotices: { notificationId: string };
   }
 }

@@ -1,8 +1,11 @@
 import { type Generated, sql } from 'kysely';
 
+import type { Moment } from '../context';
 import type { Instant, Json } from '../database/columns';
 import type { Db } from '../database/tables';
-import type { Mail } from '../services';
+import { secondsAfter, settleRows } from '../dueRows';
+import type { Mail, Mailer } from '../services';
+import { MAIL_CLAIM_SECONDS, MAILS_PER_BATCH, sendInTurn } from './sending';
 
 declare module '../database/tables' {
   interface Tables {
@@ -47,4 +50,31 @@ export async function withdrawMails(db: Db, which: { address: string } | { subje
         : sql<boolean>`subject_id = any(${which.subjectIds}::uuid[])`,
     )
     .execute();
+}
+
+/** Claims the next queued mails, and gives the work of sending them. A server that dies leaves them to fall due again. */
+export async function claimQueuedMails(moment: () => Moment, mailer: Mailer) {
+  const { db, now, nowIso } = moment();
+  const due = db
+    .selectFrom('queuedMails')
+    .select('id')
+    .where('dueAt', '<=', nowIso)
+    .orderBy('dueAt')
+    .limit(MAILS_PER_BATCH)
+    .forUpdate()
+    .skipLocked();
+  const claimed = await db
+    .updateTable('queuedMails')
+    .set({ dueAt: secondsAfter(now, MAIL_CLAIM_SECONDS), attempts: sql`attempts + 1` })
+    .where(sql<boolean>`id = any(array${due})`)
+    .returning(['id', 'address', 'mail', 'expiresAt'])
+    .execute();
+  if (claimed.length === 0) return null;
+  return async () => {
+    const current = claimed.filter(({ expiresAt }) => expiresAt > nowIso);
+    const mails = current.map(({ id, address, mail }) => ({ ids: [id], mail: { ...mail, to: address } }));
+    const receipts = await sendInTurn(mailer, mails);
+    await settleRows(moment(), 'queuedMails', claimed.map(({ id }) => id), receipts);
+    return receipts;
+  };
 }

@@ -1,0 +1,52 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { translators } from '@/lib/i18n/translator';
+import type { Language } from '@/types/people';
+
+import { BUTTON_STYLE, escapeHtml, htmlPage } from '../../platform/mail/html';
+import { notFound } from '../../platform/refusal';
+import type { Services, Settings } from '../../platform/services';
+import { transact } from '../../platform/transactions';
+
+const ID_LENGTH = 36;
+const SIGNATURE_LENGTH = 22;
+
+/** The member's id with a signature, so nothing is stored and a link in an old mail still works. */
+const tokenOf = ({ signingKey }: Settings, userId: string) =>
+  userId + createHmac('sha256', signingKey).update(`unsubscribe ${userId}`).digest('base64url').slice(0, SIGNATURE_LENGTH);
+
+export const unsubscribePathOf = (settings: Settings, userId: string) => `/api/unsubscribe/${tokenOf(settings, userId)}`;
+
+function readerOf({ settings, database }: Services, token: string) {
+  const userId = token.slice(0, ID_LENGTH);
+  const [given, expected] = [Buffer.from(token), Buffer.from(tokenOf(settings, userId))];
+  if (given.length !== expected.length || !timingSafeEqual(given, expected)) throw notFound();
+  return database.db.selectFrom('users').select(['id', 'language']).where('id', '=', userId).executeTakeFirstOrThrow(notFound);
+}
+
+function page(language: Language, step: 'offer' | 'done') {
+  const { t } = translators[language];
+  const title = t(`notifications.mail.${step}Title`);
+  const button = `<form method="post"><button style="${BUTTON_STYLE}">${escapeHtml(t('notifications.mail.stop'))}</button></form>`;
+  const words = `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(t(`notifications.mail.${step}Message`))}</p>`;
+  return htmlPage(language, title, step === 'offer' ? words + button : words);
+}
+
+/** Scanners follow every link in a mail, so this page only offers. */
+export const unsubscribeOffer = async (services: Services, token: string) =>
+  page((await readerOf(services, token)).language, 'offer');
+
+export async function unsubscribe(services: Services, token: string) {
+  const { id, language } = await readerOf(services, token);
+  await transact(services, { userIds: [id] }, ({ db }) =>
+    db
+      .updateTable('users')
+      .set({ mutedNotifications: sql`array_append(array_remove(muted_notifications, 'email'), 'email')` })
+      .where('id', '=', id)
+      .where('deletionRequestedAt', 'is', null)
+      .execute(),
+  );
+  return page(language, 'done');
+}
