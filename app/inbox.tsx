@@ -4,16 +4,22 @@ import { IconButton } from '@/components/ui/IconButton';
 import { openTab } from '@/components/ui/navigation';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHead } from '@/components/ui/SectionHead';
 import { toastProblem } from '@/components/ui/Toast';
-import { useInbox, useMarkAllRead, useReadOnClose, useUnreadCount } from '@/lib/hooks/useInbox';
+import { useInbox, useMarkAllRead, useReadWhenSeen, useUnreadCount } from '@/lib/hooks/useInbox';
 import { useText } from '@/lib/i18n';
 
 export default function InboxScreen() {
   const { t } = useText();
-  const inbox = useInbox();
+  const { questions, others, ...inbox } = useInbox();
   const unreadCount = useUnreadCount();
-  const noteSeen = useReadOnClose();
+  const { newIds, noteSeen } = useReadWhenSeen();
   const markAllRead = useMarkAllRead();
+  // A string is a section's title.
+  const lines =
+    questions.length === 0
+      ? others
+      : [t('notifications.needsAnswer'), ...questions, ...(others.length > 0 ? [t('notifications.earlier')] : []), ...others];
 
   return (
     <Screen
@@ -29,9 +35,17 @@ export default function InboxScreen() {
       }
     >
       <PagedList
-        query={inbox}
-        keyOf={({ id }) => id}
-        renderItem={(notification) => <InboxRow notification={notification} onUnreadShown={noteSeen} />}
+        query={{ ...inbox, data: inbox.data && lines }}
+        keyOf={(line) => (typeof line === 'string' ? line : line.id)}
+        typeOf={(line) => typeof line}
+        renderItem={(line) =>
+          typeof line === 'string' ? (
+            <SectionHead title={line} />
+          ) : (
+            <InboxRow notification={line} isNew={line.readAt === null || newIds.has(line.id)} />
+          )
+        }
+        onSeen={(seen) => noteSeen(seen.filter((line) => typeof line !== 'string'))}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -1,13 +1,35 @@
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
 
-import { onSignOut } from './personal';
+import type { AlertPermission } from '@/lib/device/pushTypes';
 
-interface PushStatus {
-  permission: 'unknown' | 'granted' | 'denied';
+import { onSignOut, personalStorage } from './personal';
+
+/** The places where the app offers to turn alerts on. */
+export type Offer = 'home' | 'moment';
+
+interface Saved {
+  /** The server's pushes reach this device, so it need not alert by itself. */
+  isPushed: boolean;
+  /** The last notice that was heard live came with no push, whatever the server believes. */
+  missedPush: boolean;
+  declinedOffers: Offer[];
 }
 
-const initial: PushStatus = { permission: 'unknown' };
+interface PushStatus extends Saved {
+  permission: AlertPermission | 'unknown';
+}
 
-export const usePushStatus = create<PushStatus>(() => initial);
+const initial: PushStatus = { permission: 'unknown', isPushed: false, missedPush: false, declinedOffers: [] };
+
+export const usePushStatus = create<PushStatus>()(
+  persist(() => initial, {
+    ...personalStorage<Saved>('alerts'),
+    partialize: ({ isPushed, missedPush, declinedOffers }) => ({ isPushed, missedPush, declinedOffers }),
+  }),
+);
+
+export const declineOffer = (offer: Offer) =>
+  usePushStatus.setState(({ declinedOffers }) => ({ declinedOffers: [...declinedOffers, offer] }));
 
 onSignOut(() => usePushStatus.setState(initial));

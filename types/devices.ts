@@ -32,14 +32,11 @@ const reminderSchema = notificationSchema
   .extend({ dueAt: instantSchema });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-/** What an alert carries so that a tap can open its subject. It may come from a link, so it stays inside the app. */
+/** What an alert carries so that a tap can open its subject. */
 export const alertDataSchema = z.object({
-  id: z.guid().optional(),
-  clubId: z.guid(),
-  screen: z
-    .string()
-    .regex(/^\/(?![/\\])\S*$/)
-    .catch('/inbox'),
+  id: z.string().optional(),
+  clubId: z.string(),
+  screen: z.string().default('/inbox'),
 });
 export type AlertData = z.infer<typeof alertDataSchema>;
 
@@ -52,6 +49,12 @@ export interface BrowserAlert {
   tag: string;
   lang: string;
   unread: number;
+}
+
+/** What the service worker tells an open page: an alert has arrived, or was tapped. */
+export interface WorkerMessage {
+  url: string;
+  isOpened: boolean;
 }
 
 const reachSchema = z.object({

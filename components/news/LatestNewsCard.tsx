@@ -17,15 +17,17 @@ export function LatestNewsCard() {
     <>
       <SectionHead title={t('club.news.latest')} action={{ label: t('common.seeAll'), onPress: openFeed }} />
       <QueryView query={feed}>
-        {([latest]) =>
-          latest ? (
+        {(posts) => {
+          // What is urgent already stands at the top of Home.
+          const latest = posts.find(({ urgent }) => !urgent) ?? posts[0];
+          return latest ? (
             <NewsCard post={latest} />
           ) : (
             <Card>
               <FactRow icon="newspaper-outline" text={t('club.news.emptyTitle')} />
             </Card>
-          )
-        }
+          );
+        }}
       </QueryView>
     </>
   );

@@ -2,17 +2,19 @@ import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ClubImageField } from '@/components/photos/ClubImageField';
+import { Clashes } from '@/components/ui/Clashes';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { useForm } from '@/lib/hooks/useForm';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { useEditForm } from '@/lib/hooks/useEditForm';
 import { useText } from '@/lib/i18n';
-import { type NewsFields, newsFieldsInput, type NewsPost } from '@/types/news';
+import { type NewsFields, newsFieldsInput, type NewsPost, PINNED_DAYS } from '@/types/news';
 
 interface Props {
   /** The post to edit; none for a new one. */
   post?: NewsPost;
-  onSave: (fields: NewsFields) => Promise<unknown>;
+  onSave: (changes: Partial<NewsFields>, whole: NewsFields) => Promise<unknown>;
   children?: ReactNode;
 }
 
@@ -20,11 +22,18 @@ export function NewsForm({ post, onSave, children }: Props) {
   const { t } = useText();
   // A post saved while its picture is on the way would go without it.
   const isUploading = useIsMutating() > 0;
-  const form = useForm(newsFieldsInput, {
+  const form = useEditForm(newsFieldsInput, {
     title: post?.title ?? '',
     body: post?.body ?? '',
     imageId: post?.imageId ?? null,
+    urgent: post?.urgent ?? false,
   });
+  const labels = {
+    title: t('club.news.title'),
+    body: t('club.news.body'),
+    imageId: t('club.news.picture'),
+    urgent: t('notifications.urgentNews.label'),
+  };
   const footer = (
     <SaveFooter
       label={t(post ? 'common.save' : 'club.news.publish')}
@@ -40,9 +49,11 @@ export function NewsForm({ post, onSave, children }: Props) {
       unsaved={form.isDirty}
       footer={footer}
     >
-      <TextField label={t('club.news.title')} {...form.field('title')} />
-      <TextField label={t('club.news.body')} multiline {...form.field('body')} />
-      <ClubImageField label={t('club.news.picture')} {...form.field('imageId')} />
+      <TextField label={labels.title} {...form.field('title')} />
+      <TextField label={labels.body} multiline {...form.field('body')} />
+      <ToggleRow label={labels.urgent} hint={t('notifications.urgentNews.hint', { days: PINNED_DAYS })} {...form.field('urgent')} />
+      <ClubImageField label={labels.imageId} {...form.field('imageId')} />
+      <Clashes form={form} labels={labels} worded={{ imageId: '' }} />
       {children}
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
-import { colors, radius } from '@/lib/theme';
+import { radius, themedStyles } from '@/lib/theme';
 import type { NewsPost } from '@/types/news';
 
 const TEASER_RATIO = 2;
@@ -13,6 +13,7 @@ const TEASER_LINES = 3;
 
 /** A post, whole or as a teaser with a cropped picture and its first lines. */
 export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }) {
+  const styles = useStyles();
   const { t, nameOf } = useText();
   const { day } = useClubTime();
   const [aspectRatio, setAspectRatio] = useState(TEASER_RATIO);
@@ -27,7 +28,8 @@ export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }
   return (
     <>
       {teaser && picture}
-      <Text variant={teaser ? 'heading' : 'title'}>{post.title}</Text>
+      {post.urgent && <Badge tone="danger" icon="alert-circle" label={t('notifications.urgentNews.label')} />}
+      <Text variant={teaser ? 'heading' : 'title'} typed>{post.title}</Text>
       <Text variant="caption" tone="muted">
         {`${day(post.publishedAt)} · ${nameOf(post.author)}`}
       </Text>
@@ -44,6 +46,6 @@ export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   picture: { width: '100%', borderRadius: radius.row, backgroundColor: colors.raised },
-});
+}));

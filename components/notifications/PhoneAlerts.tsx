@@ -1,8 +1,8 @@
-import { usePhoneAlerts } from '@/lib/hooks/usePhoneAlerts';
+import { useAlerts } from '@/lib/hooks/useAlerts';
 
 import { openAlert } from './openNotification';
 
 export function PhoneAlerts() {
-  usePhoneAlerts(openAlert);
+  useAlerts(openAlert);
   return null;
 }

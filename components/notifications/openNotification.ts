@@ -1,69 +1,52 @@
 import { createURL, openURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 
-import { hasUnsavedForm, openTab } from '@/components/ui/navigation';
+import { hasUnsavedForm, isAppPath, openTab } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { problemOf } from '@/lib/client/ApiError';
+import { pushService } from '@/lib/device/pushService';
 import { markRead } from '@/lib/hooks/useInbox';
 import { switchClub } from '@/lib/hooks/useMe';
 import { currentText } from '@/lib/i18n';
-import { clockOf, dayOf } from '@/lib/rules/clubTime';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import type { AlertData } from '@/types/devices';
-import type { NotificationType } from '@/types/notifications';
 
-type Path = Extract<Href, string>;
+const TAB_PATH = /^\/(courts|ranking|events|club|profile)?(\?|$)/;
+/** Screens that belong to no club, such as those that someone who was removed is sent to. */
+const CLUBLESS_PATH = /^\/(clubs|inbox|settings)\b/;
 
-/** Types whose screen is not the one of the booking, match, event, team or post that they name. */
-const FIXED_SCREENS: Partial<Record<NotificationType, Path>> = {
-  'membership.requested': '/admin/members?show=requests',
-  'membership.approved': '/',
-  'membership.promoted': '/admin',
-  'member.reported': '/admin/reports',
-  'team.invited': '/invitations',
-  'team.removed': '/teams',
-};
-
-function screenOf(about: AlertData, timeZone: string): Path {
-  const fixed = FIXED_SCREENS[about.type];
-  if (fixed) return fixed;
-  if (about.type.startsWith('connection.')) return `/member/${about.actorId}`;
-  if (about.type === 'slot.freed' && about.start) {
-    return `/courts?date=${dayOf(about.start, timeZone)}&time=${clockOf(about.start, timeZone)}`;
+/** Makes the notice's club the current one, or says why not. */
+async function enterClub(clubId: string) {
+  const { t } = currentText();
+  try {
+    await switchClub(clubId);
+  } catch (error) {
+    toastProblem(problemOf(error));
+    return false;
   }
-  if (about.invitationId && about.type !== 'invitation.courtBooked') {
-    return `/invitations?invitationId=${about.invitationId}`;
-  }
-  if (about.bookingId) return `/booking/${about.bookingId}`;
-  if (about.matchId) return `/match/${about.matchId}`;
-  if (about.eventId) return `/event/${about.eventId}`;
-  if (about.teamId) return `/team/${about.teamId}`;
-  if (about.newsId) return `/news/${about.newsId}`;
-  return '/inbox';
+  const isIn = useCurrentClub.getState().club?.id === clubId;
+  if (!isIn) toast(t('notifications.leftClub'), 'danger');
+  return isIn;
 }
 
-const TAB_PATH = /^\/(courts\?.*)?$/;
-
-/** Opens a notification's subject in its own club. */
-async function openSubject(about: AlertData, open: (path: Path) => unknown) {
-  const { t } = currentText();
+/** Opens a notice's screen in its own club, and tells whether it did. */
+export async function openSubject({ id, clubId, screen }: AlertData, open: (path: Href & string) => unknown) {
+  const path = isAppPath(screen) ? screen : '/inbox';
+  const needsClub = !CLUBLESS_PATH.test(path);
   // A change of club starts every open screen afresh.
-  if (about.clubId !== useCurrentClub.getState().clubId && hasUnsavedForm())
-    return toast(t('notifications.finishFormFirst'), 'accent');
-  if (about.id) markRead([about.id]);
-  try {
-    await switchClub(about.clubId);
-  } catch (error) {
-    return toastProblem(problemOf(error));
+  if (needsClub && clubId !== useCurrentClub.getState().clubId && hasUnsavedForm()) {
+    toast(currentText().t('notifications.finishFormFirst'), 'accent');
+    return false;
   }
-  const { club } = useCurrentClub.getState();
-  if (club?.id !== about.clubId) return toast(t('notifications.leftClub'), 'danger');
-  const path = screenOf(about, club.timeZone);
+  if (id) markRead([id]);
+  if (needsClub && !(await enterClub(clubId))) return false;
   // A change of club or role redraws the navigator, which has to happen before it is used.
   setTimeout(() => (TAB_PATH.test(path) && router.canDismiss() ? openTab(path) : open(path)));
+  return true;
 }
 
 export const openInboxRow = (about: AlertData) => openSubject(about, router.navigate);
 
-/** An alert that was tapped outside the app comes in as a deep link. */
-export const openAlert = (about: AlertData) => openSubject(about, (path) => openURL(createURL(path)));
+/** On a phone the tap may have started the app, so it comes in as a deep link, which waits for the navigator. */
+export const openAlert = (about: AlertData) =>
+  openSubject(about, pushService.isBrowser ? router.navigate : (path) => openURL(createURL(path)));

@@ -1,11 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import * as z from 'zod';
 
-import { alertDataSchema, devicePlatformSchema } from '@/types/devices';
+import { ALERT_CHANNEL as channelId, alertDataSchema, devicePlatformSchema } from '@/types/devices';
 
 import type { Alert, PushService } from './pushTypes';
-
-const channelId = 'default';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -16,7 +14,10 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const contentOf = ({ title, message, data }: Alert) => ({ title, body: message, data });
+const permissionOf = ({ granted }: { granted: boolean }) => (granted ? 'granted' : 'denied');
+
+// iOS plays no sound for a notification that names none.
+const contentOf = ({ title, message, data }: Alert) => ({ title, body: message, data, sound: true });
 
 // A gateway's data arrives in the raw payload of each platform, and the app's own in the content.
 const pushedSchema = z.union([
@@ -48,6 +49,7 @@ function schedule(alerts: Parameters<PushService['schedule']>[0]) {
 
 export const pushService: PushService = {
   isAvailable: true,
+  isBrowser: false,
 
   async requestPermission(channelName) {
     // Android 13 shows no prompt until the app has a channel. iOS ignores this.
@@ -55,14 +57,14 @@ export const pushService: PushService = {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   register: () =>
     Notifications.getDevicePushTokenAsync().then(
-      ({ type, data }) => ({ token: String(data), platform: devicePlatformSchema.parse(type) }),
+      ({ type, data }) => ({ token: String(data), platform: devicePlatformSchema.parse(type), sandbox: __DEV__ }),
       () => null,
     ),
 
@@ -83,12 +85,16 @@ export const pushService: PushService = {
   },
 
   async show(alert) {
-    await Notifications.scheduleNotificationAsync({ content: contentOf(alert), trigger: { channelId } });
+    // A push has the same identifier, so one that comes late replaces this.
+    const identifier = alert.data.id;
+    await Notifications.scheduleNotificationAsync({ identifier, content: contentOf(alert), trigger: { channelId } });
   },
 
   schedule,
 
+  showUnread: Notifications.setBadgeCountAsync,
+
   async clear() {
-    await Promise.all([schedule([]), Notifications.dismissAllNotificationsAsync()]);
+    await Promise.all([schedule([]), Notifications.dismissAllNotificationsAsync(), pushService.showUnread(0)]);
   },
 };

@@ -1,4 +1,4 @@
-import type { AlertData, DevicePlatform } from '@/types/devices';
+import type { AlertData, Device } from '@/types/devices';
 
 export interface Alert {
   title: string;
@@ -12,20 +12,26 @@ export interface ReceivedAlert {
   isOpened: boolean;
 }
 
-/** The phone's notifications, with no push vendor behind them. */
+/** The last three are a browser's. An iPhone's offers alerts only to an app on the Home Screen. */
+export type AlertPermission = 'granted' | 'denied' | 'undecided' | 'needsHomeScreen' | 'unsupported';
+
+/** The notifications of a phone or a browser, with no push vendor behind them. */
 export interface PushService {
-  /** False in a browser, where the inbox does the whole job. */
   isAvailable: boolean;
+  /** A browser must be asked inside a tap, and shows only what the server pushes. */
+  isBrowser: boolean;
+  permission(): Promise<AlertPermission>;
   /** Asks, if the system still lets the app ask. `channelName` labels the alerts in Android's settings. */
-  requestPermission(channelName: string): Promise<boolean>;
-  hasPermission(): Promise<boolean>;
-  /** The device's own token for a gateway; null when it has none, as on Android without Firebase files. */
-  register(): Promise<{ token: string; platform: DevicePlatform } | null>;
+  requestPermission(channelName: string): Promise<AlertPermission>;
+  /** What the server needs to push here; null when there is none, as on Android without Firebase files. */
+  register(serverKey: () => Promise<string>): Promise<Device | null>;
   /** Returns how to stop. */
   onReceive(handler: (alert: ReceivedAlert) => void): () => void;
   show(alert: Alert): Promise<void>;
   /** Replaces everything that is scheduled. These alerts fire even with the app closed. */
   schedule(alerts: (Alert & { at: Date })[]): Promise<void>;
-  /** Removes what is scheduled and what is showing. */
+  /** Puts the number on the app's icon, where the system can. */
+  showUnread(count: number): Promise<unknown>;
+  /** Removes what is scheduled and what is showing, and ends a browser's subscription. */
   clear(): Promise<void>;
 }

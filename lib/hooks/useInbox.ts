@@ -1,13 +1,23 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { write } from '@/lib/client/write';
-import { useSession } from '@/store/useSession';
 import { PAGE_MAX } from '@/types/fields';
-import { notificationEndpoints } from '@/types/notifications';
+import { type Notification, notificationEndpoints } from '@/types/notifications';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 
-export const useInbox = () => usePagedRead(notificationEndpoints.list, {});
+/** The inbox with its open questions first, however old they are. */
+export function useInbox() {
+  const all = usePagedRead(notificationEndpoints.list, {});
+  const questions = usePagedRead(notificationEndpoints.list, { awaitingAnswer: true, limit: PAGE_MAX }).items;
+  // The two lists arrive apart. Where both have a row, the whole one decides, so it is never shown twice or not at all.
+  const older = questions.filter(({ id }) => !all.items.some((row) => row.id === id));
+  return {
+    ...all,
+    questions: [...all.items.filter(({ awaitsAnswer }) => awaitsAnswer), ...(all.hasMore ? older : [])],
+    others: all.items.filter(({ awaitsAnswer }) => !awaitsAnswer),
+  };
+}
 
 export const useUnreadCount = () => useRead(notificationEndpoints.unread, {}).data?.count ?? 0;
 
@@ -18,14 +28,17 @@ export function markRead(ids: string[]) {
   write(notificationEndpoints.markRead, { ids }).catch(() => {});
 }
 
-/** Returns a function that notes a row as seen. Seen rows stand out until the screen closes, and are then read. */
-export function useReadOnClose() {
-  const [seen] = useState(() => new Set<string>());
-  useEffect(
-    () => () => {
-      if (seen.size > 0 && useSession.getState().token) markRead([...seen].slice(0, PAGE_MAX));
-    },
-    [seen],
-  );
-  return useCallback((notificationId: string) => void seen.add(notificationId), [seen]);
+/**
+ * Marks rows as read once they have been on screen. Gives the function that hears of them, and the ids of those
+ * that were new, which stand out for as long as the inbox is open.
+ */
+export function useReadWhenSeen() {
+  const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
+  function noteSeen(rows: Notification[]) {
+    const ids = rows.filter(({ id, readAt }) => readAt === null && !newIds.has(id)).map(({ id }) => id);
+    if (ids.length === 0) return;
+    setNewIds((known) => new Set([...known, ...ids]));
+    markRead(ids);
+  }
+  return { newIds, noteSeen };
 }

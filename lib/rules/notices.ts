@@ -1,4 +1,4 @@
-import type { AlertData } from '@/types/devices';
+import { type AlertData, alertDataSchema } from '@/types/devices';
 import { noticeKinds, type NotificationType } from '@/types/notices';
 import type { References } from '@/types/references';
 
@@ -39,3 +39,7 @@ export function screenOf(type: NotificationType, about: References, timeZone: st
 /** The link in an alert or a mail. It marks the notice as read, and opens its screen in its own club. */
 export const linkTo = ({ screen, clubId, id }: AlertData) =>
   `/open?to=${encodeURIComponent(screen).replaceAll('%2F', '/')}&club=${clubId}${id ? `&notice=${id}` : ''}`;
+
+/** Reads the parameters of such a link back. */
+export const alertInLink = ({ to, club, notice }: Record<string, unknown>) =>
+  alertDataSchema.safeParse({ screen: to, clubId: club, id: notice }).data;

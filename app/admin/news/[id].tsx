@@ -16,8 +16,8 @@ export default function EditNews() {
   const query = useNewsPost(id);
   const edit = useEditNews();
 
-  async function save(fields: NewsFields) {
-    await edit.mutateAsync({ newsId: id, ...fields });
+  async function save(changes: Partial<NewsFields>) {
+    await edit.mutateAsync({ newsId: id, ...changes });
     toast(t('common.saved'));
     leaveSaved(() => goBack('/admin/news'));
   }

@@ -15,5 +15,5 @@ export default function PostNews() {
     leaveSaved(() => goBack('/admin/news'));
   }
 
-  return <NewsForm onSave={save} />;
+  return <NewsForm onSave={(_changes, whole) => save(whole)} />;
 }

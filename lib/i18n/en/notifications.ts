@@ -62,12 +62,9 @@ export const notifications = {
     "booking": "Get a reminder, and hear at once if this booking is cancelled.",
     "invitation": "Hear at once when they answer, even with the app closed.",
     "unreached": "With the app closed, you would miss an invitation or a cancelled booking.",
-    "setUp": "Set up",
-    "showHow": "Show me how",
     "blocked": "Notifications are blocked for this site, so reminders and invitations only reach your inbox. You can allow them in the browser’s site settings."
   },
   "homeScreen": {
-    "title": "Alerts on an iPhone",
     "intro": "An iPhone or iPad shows alerts only from an app on its Home Screen.",
     "share": "Tap Share in the browser’s menu",
     "add": "Choose “Add to Home Screen”",

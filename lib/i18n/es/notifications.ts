@@ -65,12 +65,9 @@ export const notifications: typeof english = {
     "booking": "Recibe un recordatorio y entérate al momento si se cancela esta reserva.",
     "invitation": "Entérate al momento cuando respondan, aunque tengas la app cerrada.",
     "unreached": "Con la app cerrada, te perderías una invitación o una reserva cancelada.",
-    "setUp": "Configurar",
-    "showHow": "Ver cómo",
     "blocked": "Las notificaciones están bloqueadas para este sitio, así que los recordatorios y las invitaciones solo llegan a tu bandeja. Puedes permitirlas en los ajustes del sitio del navegador."
   },
   "homeScreen": {
-    "title": "Avisos en un iPhone",
     "intro": "Un iPhone o iPad solo muestra avisos de una app que esté en su pantalla de inicio.",
     "share": "Toca Compartir en el menú del navegador",
     "add": "Elige «Añadir a pantalla de inicio»",

@@ -65,12 +65,9 @@ export const notifications: typeof english = {
     "booking": "Ricevi un promemoria e scopri subito se questa prenotazione viene annullata.",
     "invitation": "Scopri subito quando rispondono, anche con l’app chiusa.",
     "unreached": "Con l’app chiusa, ti perderesti un invito o una prenotazione annullata.",
-    "setUp": "Imposta",
-    "showHow": "Mostrami come",
     "blocked": "Le notifiche sono bloccate per questo sito, quindi promemoria e inviti arrivano solo in app. Puoi consentirle nelle impostazioni del sito del browser."
   },
   "homeScreen": {
-    "title": "Avvisi su iPhone",
     "intro": "iPhone e iPad mostrano gli avvisi solo di un’app che sta sulla schermata Home.",
     "share": "Tocca Condividi nel menu del browser",
     "add": "Scegli «Aggiungi alla schermata Home»",

@@ -15,10 +15,14 @@ export const localPush = {
   reset: () => void Object.assign(localPush, { isPermitted: true, shown: [], scheduled: [] }),
 };
 
+const permission = async () => (localPush.isPermitted ? 'granted' : 'denied');
+
 export const pushService: PushService = {
   isAvailable: true,
-  requestPermission: async () => localPush.isPermitted,
-  hasPermission: async () => localPush.isPermitted,
+  isBrowser: false,
+  requestPermission: permission,
+  permission,
+  showUnread: async () => {},
   register: async () => ({ token: LOCAL_TOKEN, platform: Platform.OS as 'ios' | 'android' }),
   onReceive(handler) {
     handlers.add(handler);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { minutesAfter } from '@/lib/rules/ranges';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { type newsEndpoints, type NewsFields, PINNED_DAYS } from '@/types/news';
+import { type newsEndpoints, type NewsFields, type NewsPost, PINNED_DAYS } from '@/types/news';
 
 import type { ClubChange, ClubReading, MemberChange } from '../../platform/context';
 import { paginate } from '../../platform/paging';
@@ -65,6 +65,8 @@ export async function postNews(change: MemberChange, { urgent, ...fields }: News
   return readNews(change, { newsId });
 }
 
+const auditedPartOf = ({ title, body, imageId, urgent }: NewsPost) => ({ headline: title, body, imageId, urgent });
+
 export async function editNews(change: MemberChange, input: ParsedInputOf<typeof newsEndpoints.edit>) {
   const before = await readNews(change, input);
   const { newsId, title = before.title, body = before.body, imageId = before.imageId, urgent = before.urgent } = input;
@@ -80,7 +82,7 @@ export async function editNews(change: MemberChange, input: ParsedInputOf<typeof
     await tellMembers(change, newsId, pinnedUntil);
   }
   const after = await readNews(change, input);
-  await auditEdit(change, 'news.changed', { newsId }, { ...before, headline: before.title, title: null }, { ...after, headline: title, title: null });
+  await auditEdit(change, 'news.changed', { newsId }, auditedPartOf(before), auditedPartOf(after));
   return after;
 }
 

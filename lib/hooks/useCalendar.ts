@@ -1,0 +1,21 @@
+import { call } from '@/lib/client/call';
+import { addToCalendar } from '@/lib/device/calendar';
+import { calendarTitle } from '@/lib/rules/calendar';
+import { type Booking, bookingEndpoints } from '@/types/bookings';
+import { calendarEndpoints } from '@/types/calendar';
+import type { Club } from '@/types/clubs';
+
+import { useRead, useWrite } from './useEndpoint';
+
+export const useCalendarFeed = () => useRead(calendarEndpoints.mine, {});
+export const useStartFeed = () => useWrite(calendarEndpoints.start);
+export const useEndFeed = () => useWrite(calendarEndpoints.end);
+
+export const addBookingToCalendar = ({ id, courtName, start, end }: Booking, club: Club) =>
+  addToCalendar({
+    title: calendarTitle(courtName, club.name),
+    place: club.address,
+    start,
+    end,
+    asFile: () => call(bookingEndpoints.calendarFile, { bookingId: id }),
+  });
