@@ -6,7 +6,8 @@ import { calendarEndpoints } from '@/types/calendar';
 import { addressOf } from '@/types/endpoint';
 
 export function calendarRoutes(routes: Routes) {
-  const originOf = ({ protocol, host }: FastifyRequest) => routes.services.settings.publicUrl ?? `${protocol}://${host}`;
+  const originOf = ({ protocol, host }: FastifyRequest) =>
+    routes.services.settings.publicUrl ?? `${protocol}://${host}`;
   const feedUrl = (request: FastifyRequest, token: string) =>
     `${originOf(request)}/api${addressOf(calendarEndpoints.feed, { token }).url}`;
 

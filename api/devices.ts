@@ -25,7 +25,11 @@ export function deviceRoutes(routes: Routes) {
   routes.clubRead(deviceEndpoints.clubReach, (reading) => reachOfClub(reading, services));
   routes.clubWrite(deviceEndpoints.test, sendTest);
 
-  routes.anyone(deviceEndpoints.unsubscribePage, async (_, { token }) => asPage(await unsubscribeOffer(services, token)));
+  routes.anyone(deviceEndpoints.unsubscribePage, async (_, { token }) =>
+    asPage(await unsubscribeOffer(services, token)),
+  );
   routes.takeAnyBody(deviceEndpoints.unsubscribe);
-  routes.anyone(deviceEndpoints.unsubscribe, async (_, { token }) => asPage(await unsubscribe(services, token)));
+  routes.anyone(deviceEndpoints.unsubscribe, async (_, { token }) =>
+    asPage(await unsubscribe(services, token)),
+  );
 }

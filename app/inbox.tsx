@@ -19,7 +19,12 @@ export default function InboxScreen() {
   const lines =
     questions.length === 0
       ? others
-      : [t('notifications.needsAnswer'), ...questions, ...(others.length > 0 ? [t('notifications.earlier')] : []), ...others];
+      : [
+          t('notifications.needsAnswer'),
+          ...questions,
+          ...(others.length > 0 ? [t('notifications.earlier')] : []),
+          ...others,
+        ];
 
   return (
     <Screen

@@ -10,7 +10,10 @@ export const newsFieldsInput = z.object({
   title: line(1, 100),
   body: paragraphs(1),
   imageId: idSchema.nullish().describe('An uploaded picture; null removes the picture'),
-  urgent: z.boolean().optional().describe(`Pins it on Home for ${PINNED_DAYS} days, and mails whom no push reaches`),
+  urgent: z
+    .boolean()
+    .optional()
+    .describe(`Pins it on Home for ${PINNED_DAYS} days, and mails whom no push reaches`),
 });
 
 export type NewsFields = z.output<typeof newsFieldsInput>;

@@ -18,7 +18,11 @@ export function ClubReach() {
             <Row equal>
               <Tile value={push} label={t('notifications.clubReach.push')} />
               <Tile value={mail} label={t('notifications.clubReach.mail')} />
-              <Tile value={unreached} label={t('notifications.clubReach.unreached')} tone={unreached > 0 ? 'accent' : undefined} />
+              <Tile
+                value={unreached}
+                label={t('notifications.clubReach.unreached')}
+                tone={unreached > 0 ? 'accent' : undefined}
+              />
             </Row>
             {unreached > 0 && (
               <Text variant="caption" tone="muted">

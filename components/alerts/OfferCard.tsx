@@ -11,7 +11,15 @@ import { space, themedStyles } from '@/lib/theme';
 import { declineOffer, type Offer } from '@/store/usePushStatus';
 
 /** A reason to be reachable, with the ways to it as children. Once put away, it stays away on this device. */
-export function OfferCard({ offer, reason, children }: { offer: Offer; reason: string; children: ReactNode }) {
+export function OfferCard({
+  offer,
+  reason,
+  children,
+}: {
+  offer: Offer;
+  reason: string;
+  children: ReactNode;
+}) {
   const { t } = useText();
   const styles = useStyles();
   return (
@@ -24,7 +32,12 @@ export function OfferCard({ offer, reason, children }: { offer: Offer; reason: s
           </Text>
         </Fill>
         <View style={styles.corner}>
-          <IconButton icon="close" tone="muted" label={t('notifications.offer.notNow')} onPress={() => declineOffer(offer)} />
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('notifications.offer.notNow')}
+            onPress={() => declineOffer(offer)}
+          />
         </View>
       </Row>
       {children}

@@ -6,6 +6,11 @@ import { useText } from '@/lib/i18n';
 export function ProveAddressButton() {
   const { t } = useText();
   return (
-    <Button compact variant="outline" label={t('notifications.reach.prove')} onPress={() => router.push('/settings/email')} />
+    <Button
+      compact
+      variant="outline"
+      label={t('notifications.reach.prove')}
+      onPress={() => router.push('/settings/email')}
+    />
   );
 }

@@ -22,7 +22,8 @@ export function ReachCard() {
   if (permission === 'denied') {
     return <PushBanner onDismiss={() => declineOffer('home')} />;
   }
-  const isReached = reach.devices.some(({ isFailing }) => !isFailing) || reach.mail === 'on' || reach.mail === 'off';
+  const isReached =
+    reach.devices.some(({ isFailing }) => !isFailing) || reach.mail === 'on' || reach.mail === 'off';
   if (isReached || !(canTurnOn || canProve)) return null;
   return (
     <OfferCard offer="home" reason={t('notifications.offer.unreached')}>

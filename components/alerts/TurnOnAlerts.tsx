@@ -15,7 +15,14 @@ function HomeScreenSteps() {
   const { t } = useText();
   const [isShown, setIsShown] = useState(false);
   if (!isShown) {
-    return <Button compact variant="outline" label={t('notifications.offer.turnOn')} onPress={() => setIsShown(true)} />;
+    return (
+      <Button
+        compact
+        variant="outline"
+        label={t('notifications.offer.turnOn')}
+        onPress={() => setIsShown(true)}
+      />
+    );
   }
   return (
     <>

@@ -17,9 +17,18 @@ export function AddToCalendarButton({ booking, ...look }: Props) {
   const adding = useMutation({
     mutationFn: () => addBookingToCalendar(booking, club),
     onError: (error: Error) =>
-      error instanceof ApiError ? toastProblem(error.problem) : toast(t('notifications.calendar.cannotOpen'), 'danger'),
+      error instanceof ApiError
+        ? toastProblem(error.problem)
+        : toast(t('notifications.calendar.cannotOpen'), 'danger'),
   });
   return (
-    <Button variant="outline" icon="calendar-outline" {...look} label={t('notifications.calendar.add')} loading={adding.isPending} onPress={() => adding.mutate()} />
+    <Button
+      variant="outline"
+      icon="calendar-outline"
+      {...look}
+      label={t('notifications.calendar.add')}
+      loading={adding.isPending}
+      onPress={() => adding.mutate()}
+    />
   );
 }

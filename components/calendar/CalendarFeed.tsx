@@ -19,9 +19,15 @@ function FeedLink({ url }: { url: string }) {
   const end = useEndFeed();
   // Android has no program for webcal addresses unless the member installed one.
   const subscribe = () =>
-    openURL(url.replace(/^https?/, 'webcal')).catch(() => toast(t('notifications.calendar.cannotOpen'), 'danger'));
+    openURL(url.replace(/^https?/, 'webcal')).catch(() =>
+      toast(t('notifications.calendar.cannotOpen'), 'danger'),
+    );
   const copy = () => copyText(url).then((isCopied) => isCopied && toast(t('notifications.calendar.copied')));
-  const question = { compact: true, variant: 'plain', message: t('notifications.calendar.endMessage') } as const;
+  const question = {
+    compact: true,
+    variant: 'plain',
+    message: t('notifications.calendar.endMessage'),
+  } as const;
   return (
     <>
       <Text variant="caption" tone="muted" selectable>
@@ -33,8 +39,18 @@ function FeedLink({ url }: { url: string }) {
       </Row>
       <FactRow icon="lock-closed-outline" text={t('notifications.calendar.private')} />
       <Row equal>
-        <ConfirmButton {...question} label={t('notifications.calendar.replace')} title={t('notifications.calendar.replaceTitle')} onConfirm={() => replace.mutateAsync({})} />
-        <ConfirmButton {...question} label={t('notifications.calendar.end')} title={t('notifications.calendar.endTitle')} onConfirm={() => end.mutateAsync({})} />
+        <ConfirmButton
+          {...question}
+          label={t('notifications.calendar.replace')}
+          title={t('notifications.calendar.replaceTitle')}
+          onConfirm={() => replace.mutateAsync({})}
+        />
+        <ConfirmButton
+          {...question}
+          label={t('notifications.calendar.end')}
+          title={t('notifications.calendar.endTitle')}
+          onConfirm={() => end.mutateAsync({})}
+        />
       </Row>
     </>
   );

@@ -51,7 +51,11 @@ export function NewsForm({ post, onSave, children }: Props) {
     >
       <TextField label={labels.title} {...form.field('title')} />
       <TextField label={labels.body} multiline {...form.field('body')} />
-      <ToggleRow label={labels.urgent} hint={t('notifications.urgentNews.hint', { days: PINNED_DAYS })} {...form.field('urgent')} />
+      <ToggleRow
+        label={labels.urgent}
+        hint={t('notifications.urgentNews.hint', { days: PINNED_DAYS })}
+        {...form.field('urgent')}
+      />
       <ClubImageField label={labels.imageId} {...form.field('imageId')} />
       <Clashes form={form} labels={labels} worded={{ imageId: '' }} />
       {children}

@@ -29,7 +29,9 @@ export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }
     <>
       {teaser && picture}
       {post.urgent && <Badge tone="danger" icon="alert-circle" label={t('notifications.urgentNews.label')} />}
-      <Text variant={teaser ? 'heading' : 'title'} typed>{post.title}</Text>
+      <Text variant={teaser ? 'heading' : 'title'} typed>
+        {post.title}
+      </Text>
       <Text variant="caption" tone="muted">
         {`${day(post.publishedAt)} · ${nameOf(post.author)}`}
       </Text>

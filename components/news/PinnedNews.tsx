@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +9,6 @@ import { useTinted } from '@/components/ui/useTinted';
 import { usePinnedNews } from '@/lib/hooks/useNews';
 import { useText } from '@/lib/i18n';
 import { radius, space } from '@/lib/theme';
-import { StyleSheet } from 'react-native';
 
 /** The news that an admin marked as urgent, for the top of Home. */
 export function PinnedNews() {

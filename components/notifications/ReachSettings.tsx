@@ -19,7 +19,8 @@ function ThisDevice({ device }: { device?: Reach['devices'][number] }) {
   const { t } = useText();
   const { permission, missedPush } = usePushStatus();
   if (permission === 'denied') return <PushBanner />;
-  if (permission === 'unsupported') return <FactRow icon="notifications-off-outline" text={t('notifications.reach.unsupported')} />;
+  if (permission === 'unsupported')
+    return <FactRow icon="notifications-off-outline" text={t('notifications.reach.unsupported')} />;
   if (permission === 'granted' && device) {
     return device.isFailing || missedPush ? (
       <FactRow icon="alert-circle" tone="danger" text={t('notifications.reach.failing')} />
@@ -27,7 +28,8 @@ function ThisDevice({ device }: { device?: Reach['devices'][number] }) {
       <FactRow icon="checkmark-circle" tone="success" text={t('notifications.reach.on')} />
     );
   }
-  if (permission === 'granted' && !pushService.isBrowser) return <FactRow icon="alarm-outline" text={t('notifications.reach.remindersOnly')} />;
+  if (permission === 'granted' && !pushService.isBrowser)
+    return <FactRow icon="alarm-outline" text={t('notifications.reach.remindersOnly')} />;
   return (
     <>
       <FactRow icon="notifications-off-outline" text={t('notifications.reach.off')} />
@@ -62,9 +64,22 @@ function TestButton() {
   const { t } = useText();
   const test = useSendTest();
   const send = () =>
-    test.mutate({}, { onSuccess: () => toast(t('notifications.reach.testSent')), onError: ({ problem }) => toastProblem(problem) });
+    test.mutate(
+      {},
+      {
+        onSuccess: () => toast(t('notifications.reach.testSent')),
+        onError: ({ problem }) => toastProblem(problem),
+      },
+    );
   return (
-    <Button variant="outline" icon="paper-plane-outline" label={t('notifications.reach.test')} loading={test.isPending} disabled={!useOnline()} onPress={send} />
+    <Button
+      variant="outline"
+      icon="paper-plane-outline"
+      label={t('notifications.reach.test')}
+      loading={test.isPending}
+      disabled={!useOnline()}
+      onPress={send}
+    />
   );
 }
 
@@ -78,7 +93,9 @@ export function ReachSettings({ reach: { devices, mail } }: { reach: Reach }) {
     <>
       <Card>
         <ThisDevice device={devices.find(({ isThisOne }) => isThisOne)} />
-        {others > 0 && <FactRow icon="phone-portrait-outline" text={t('notifications.reach.others', { count: others })} />}
+        {others > 0 && (
+          <FactRow icon="phone-portrait-outline" text={t('notifications.reach.others', { count: others })} />
+        )}
       </Card>
       <Card>
         <ByMail mail={mail} />

@@ -7,5 +7,10 @@ import type { CalendarEntry } from './calendarTypes';
 /** Opens the phone's own form for a new entry, filled in. */
 export async function addToCalendar({ title, place, start, end }: CalendarEntry) {
   if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) await requestCalendarPermissionsAsync();
-  await createEventInCalendarAsync({ title, location: place, startDate: new Date(start), endDate: new Date(end) });
+  await createEventInCalendarAsync({
+    title,
+    location: place,
+    startDate: new Date(start),
+    endDate: new Date(end),
+  });
 }

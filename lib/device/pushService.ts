@@ -64,7 +64,11 @@ export const pushService: PushService = {
 
   register: () =>
     Notifications.getDevicePushTokenAsync().then(
-      ({ type, data }) => ({ token: String(data), platform: devicePlatformSchema.parse(type), sandbox: __DEV__ }),
+      ({ type, data }) => ({
+        token: String(data),
+        platform: devicePlatformSchema.parse(type),
+        sandbox: __DEV__,
+      }),
       () => null,
     ),
 
@@ -87,7 +91,11 @@ export const pushService: PushService = {
   async show(alert) {
     // A push has the same identifier, so one that comes late replaces this.
     const identifier = alert.data.id;
-    await Notifications.scheduleNotificationAsync({ identifier, content: contentOf(alert), trigger: { channelId } });
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: contentOf(alert),
+      trigger: { channelId },
+    });
   },
 
   schedule,
@@ -95,6 +103,10 @@ export const pushService: PushService = {
   showUnread: Notifications.setBadgeCountAsync,
 
   async clear() {
-    await Promise.all([schedule([]), Notifications.dismissAllNotificationsAsync(), pushService.showUnread(0)]);
+    await Promise.all([
+      schedule([]),
+      Notifications.dismissAllNotificationsAsync(),
+      pushService.showUnread(0),
+    ]);
   },
 };

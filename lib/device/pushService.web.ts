@@ -33,7 +33,8 @@ async function subscribe(serverKey: string) {
   if (!worker) return null;
   const existing = await worker.pushManager.getSubscription();
   // A server that started afresh has another key, and cannot use the old subscription.
-  if (existing && base64url(existing.options.applicationServerKey) !== serverKey) await existing.unsubscribe();
+  if (existing && base64url(existing.options.applicationServerKey) !== serverKey)
+    await existing.unsubscribe();
   return worker.pushManager.subscribe({ userVisibleOnly: true, applicationServerKey: serverKey });
 }
 
@@ -52,7 +53,10 @@ export const pushService: PushService = {
     // Some browsers allow notifications but have no push service, or cannot reach theirs.
     const subscription = await subscribe(await serverKey()).catch(() => null);
     if (!subscription) return null;
-    const keys = { p256dh: base64url(subscription.getKey('p256dh')), auth: base64url(subscription.getKey('auth')) };
+    const keys = {
+      p256dh: base64url(subscription.getKey('p256dh')),
+      auth: base64url(subscription.getKey('auth')),
+    };
     return { platform: 'web', token: subscription.endpoint, keys };
   },
 

@@ -19,7 +19,10 @@ precacheAndRoute(self.__WB_MANIFEST, { directoryIndex: '', cleanURLs: false });
 const freshPage = new NetworkOnly({
   networkTimeoutSeconds: PAGE_WAIT_SECONDS,
   plugins: [
-    { fetchDidSucceed: async ({ response }) => (response.status < 500 ? response : Promise.reject(new Error(response.statusText))) },
+    {
+      fetchDidSucceed: async ({ response }) =>
+        response.status < 500 ? response : Promise.reject(new Error(response.statusText)),
+    },
     new PrecacheFallbackPlugin({ fallbackURL: '/index.html' }),
   ],
 });

@@ -47,90 +47,92 @@ export const notifications: typeof english = {
       hint: 'Contatti, inviti e squadre',
     },
   },
-  "needsAnswer": "In attesa di risposta",
-  "earlier": "Tutto il resto",
-  "groups": {
-    "bookings": "Prenotazione",
-    "matches": "Risultato",
-    "events": "Evento",
-    "club": "Club",
-    "social": "Membri",
-    "invitations": "Invito"
+  needsAnswer: 'In attesa di risposta',
+  earlier: 'Tutto il resto',
+  groups: {
+    bookings: 'Prenotazione',
+    matches: 'Risultato',
+    events: 'Evento',
+    club: 'Club',
+    social: 'Membri',
+    invitations: 'Invito',
   },
-  "offer": {
-    "turnOn": "Attiva gli avvisi",
-    "turnedOn": "Avvisi attivati",
-    "failed": "Non è stato possibile attivare gli avvisi in questo browser. Riprova più tardi",
-    "notNow": "Non ora",
-    "booking": "Ricevi un promemoria e scopri subito se questa prenotazione viene annullata.",
-    "invitation": "Scopri subito quando rispondono, anche con l’app chiusa.",
-    "unreached": "Con l’app chiusa, ti perderesti un invito o una prenotazione annullata.",
-    "blocked": "Le notifiche sono bloccate per questo sito, quindi promemoria e inviti arrivano solo in app. Puoi consentirle nelle impostazioni del sito del browser."
+  offer: {
+    turnOn: 'Attiva gli avvisi',
+    turnedOn: 'Avvisi attivati',
+    failed: 'Non è stato possibile attivare gli avvisi in questo browser. Riprova più tardi',
+    notNow: 'Non ora',
+    booking: 'Ricevi un promemoria e scopri subito se questa prenotazione viene annullata.',
+    invitation: 'Scopri subito quando rispondono, anche con l’app chiusa.',
+    unreached: 'Con l’app chiusa, ti perderesti un invito o una prenotazione annullata.',
+    blocked:
+      'Le notifiche sono bloccate per questo sito, quindi promemoria e inviti arrivano solo in app. Puoi consentirle nelle impostazioni del sito del browser.',
   },
-  "homeScreen": {
-    "intro": "iPhone e iPad mostrano gli avvisi solo di un’app che sta sulla schermata Home.",
-    "share": "Tocca Condividi nel menu del browser",
-    "add": "Scegli «Aggiungi alla schermata Home»",
-    "open": "Apri la nuova icona, accedi e attiva gli avvisi"
+  homeScreen: {
+    intro: 'iPhone e iPad mostrano gli avvisi solo di un’app che sta sulla schermata Home.',
+    share: 'Tocca Condividi nel menu del browser',
+    add: 'Scegli «Aggiungi alla schermata Home»',
+    open: 'Apri la nuova icona, accedi e attiva gli avvisi',
   },
-  "reach": {
-    "title": "Con l’app chiusa",
-    "topics": "Di cosa ti avvisiamo",
-    "on": "Gli avvisi arrivano su questo dispositivo",
-    "off": "Gli avvisi sono disattivati su questo dispositivo",
-    "failing": "L’ultimo avviso non è arrivato su questo dispositivo",
-    "remindersOnly": "Questo telefono mostra i promemoria. Gli altri avvisi arrivano con l’app aperta",
-    "unsupported": "Questo browser non può mostrare avvisi",
-    "others": {
-      "one": "Gli avvisi arrivano su un altro tuo dispositivo",
-      "other": "Gli avvisi arrivano su altri %{count} tuoi dispositivi"
+  reach: {
+    title: 'Con l’app chiusa',
+    topics: 'Di cosa ti avvisiamo',
+    on: 'Gli avvisi arrivano su questo dispositivo',
+    off: 'Gli avvisi sono disattivati su questo dispositivo',
+    failing: 'L’ultimo avviso non è arrivato su questo dispositivo',
+    remindersOnly: 'Questo telefono mostra i promemoria. Gli altri avvisi arrivano con l’app aperta',
+    unsupported: 'Questo browser non può mostrare avvisi',
+    others: {
+      one: 'Gli avvisi arrivano su un altro tuo dispositivo',
+      other: 'Gli avvisi arrivano su altri %{count} tuoi dispositivi',
     },
-    "email": "E-mail",
-    "emailHint": "Le cose urgenti che non ti arrivano come avviso vanno a %{email}",
-    "unproven": "Conferma il tuo indirizzo per ricevere le cose urgenti via e-mail",
-    "prove": "Conferma il mio indirizzo",
-    "noMail": "Questo server non invia e-mail",
-    "test": "Inviami una prova",
-    "testSent": "La prova è in arrivo"
+    email: 'E-mail',
+    emailHint: 'Le cose urgenti che non ti arrivano come avviso vanno a %{email}',
+    unproven: 'Conferma il tuo indirizzo per ricevere le cose urgenti via e-mail',
+    prove: 'Conferma il mio indirizzo',
+    noMail: 'Questo server non invia e-mail',
+    test: 'Inviami una prova',
+    testSent: 'La prova è in arrivo',
   },
-  "clubReach": {
-    "title": "Chi riceve le notizie urgenti",
-    "push": "Con avviso",
-    "mail": "Via e-mail",
-    "unreached": "Solo in app",
-    "hint": "I membri attivano gli avvisi o confermano l’indirizzo nelle Impostazioni.",
-    "noMail": "Questo server non invia e-mail. Chi lo gestisce può configurarlo."
+  clubReach: {
+    title: 'Chi riceve le notizie urgenti',
+    push: 'Con avviso',
+    mail: 'Via e-mail',
+    unreached: 'Solo in app',
+    hint: 'I membri attivano gli avvisi o confermano l’indirizzo nelle Impostazioni.',
+    noMail: 'Questo server non invia e-mail. Chi lo gestisce può configurarlo.',
   },
-  "mail": {
-    "open": "Apri",
-    "why": "Ricevi questa e-mail perché nell’app c’era qualcosa di urgente di %{club} ancora da leggere.",
-    "stop": "Interrompi queste e-mail",
-    "offerTitle": "Interrompere queste e-mail?",
-    "offerMessage": "Inviti e annullamenti resteranno nell’app, e i codici di accesso verranno ancora inviati.",
-    "doneTitle": "Queste e-mail sono disattivate",
-    "doneMessage": "Puoi riattivarle nell’app, in Impostazioni, Notifiche."
+  mail: {
+    open: 'Apri',
+    why: 'Ricevi questa e-mail perché nell’app c’era qualcosa di urgente di %{club} ancora da leggere.',
+    stop: 'Interrompi queste e-mail',
+    offerTitle: 'Interrompere queste e-mail?',
+    offerMessage: 'Inviti e annullamenti resteranno nell’app, e i codici di accesso verranno ancora inviati.',
+    doneTitle: 'Queste e-mail sono disattivate',
+    doneMessage: 'Puoi riattivarle nell’app, in Impostazioni, Notifiche.',
   },
-  "calendar": {
-    "title": "Calendario",
-    "name": "Beach volley",
-    "noCourt": "Partita, ancora senza campo",
-    "intro": "Vedi prenotazioni, partite ed eventi nel tuo calendario. Una modifica può comparire dopo un giorno, quindi non vale come avviso.",
-    "start": "Crea il link del calendario",
-    "private": "Chi ha questo link può vedere quando giochi.",
-    "subscribe": "Iscriviti",
-    "copy": "Copia link",
-    "copied": "Link copiato",
-    "replace": "Nuovo link",
-    "replaceTitle": "Creare un nuovo link?",
-    "end": "Elimina link",
-    "endTitle": "Eliminare questo link?",
-    "endMessage": "I calendari che usano il link attuale non riceveranno più i tuoi impegni.",
-    "add": "Aggiungi al calendario",
-    "cannotOpen": "Impossibile aprire il calendario"
+  calendar: {
+    title: 'Calendario',
+    name: 'Beach volley',
+    noCourt: 'Partita, ancora senza campo',
+    intro:
+      'Vedi prenotazioni, partite ed eventi nel tuo calendario. Una modifica può comparire dopo un giorno, quindi non vale come avviso.',
+    start: 'Crea il link del calendario',
+    private: 'Chi ha questo link può vedere quando giochi.',
+    subscribe: 'Iscriviti',
+    copy: 'Copia link',
+    copied: 'Link copiato',
+    replace: 'Nuovo link',
+    replaceTitle: 'Creare un nuovo link?',
+    end: 'Elimina link',
+    endTitle: 'Eliminare questo link?',
+    endMessage: 'I calendari che usano il link attuale non riceveranno più i tuoi impegni.',
+    add: 'Aggiungi al calendario',
+    cannotOpen: 'Impossibile aprire il calendario',
   },
-  "urgentNews": {
-    "label": "Urgente",
-    "hint": "Resta in evidenza nella Home per %{days} giorni e va via e-mail a chi non riceve l’avviso"
+  urgentNews: {
+    label: 'Urgente',
+    hint: 'Resta in evidenza nella Home per %{days} giorni e va via e-mail a chi non riceve l’avviso',
   },
   types: {
     ...bookingNotices,
@@ -149,6 +151,6 @@ export const notifications: typeof english = {
 };
 
 export const deliveryErrors: typeof englishErrors = {
- bad_push_address: 'Un browser si può raggiungere solo a un indirizzo HTTPS',
- too_many_tests: 'Puoi inviarti %{max} prove all’ora',
+  bad_push_address: 'Un browser si può raggiungere solo a un indirizzo HTTPS',
+  too_many_tests: 'Puoi inviarti %{max} prove all’ora',
 };

@@ -9,14 +9,20 @@ const LONGEST_RETRY_SECONDS = 300;
 /** The tables of things to send. Each has `id`, `attempts`, `due_at` and `expires_at`. */
 type Queue = 'deliveries' | 'queuedMails';
 
-export const secondsAfter = (now: Date, seconds: number) => new Date(now.getTime() + seconds * 1000).toISOString();
+export const secondsAfter = (now: Date, seconds: number) =>
+  new Date(now.getTime() + seconds * 1000).toISOString();
 
 /** Rows that another change holds are being erased, so passing over them loses nothing and can never deadlock. */
 const unheld = (table: Queue, ids: string[]) =>
   sql`(select id from ${sql.table(table)} where id = any(${ids}::uuid[]) for update skip locked)`;
 
 /** Removes claimed rows, except those whose receipt asks for another try, which fall due again after a growing pause. */
-export async function settleRows({ db, now }: Moment, table: Queue, claimedIds: string[], receipts: Map<string, Receipt>) {
+export async function settleRows(
+  { db, now }: Moment,
+  table: Queue,
+  claimedIds: string[],
+  receipts: Map<string, Receipt>,
+) {
   const retries = [...receipts].flatMap(([id, receipt]) =>
     receipt.status === 'later' ? { id, seconds: receipt.afterSeconds ?? 0 } : [],
   );

@@ -10,5 +10,8 @@ export async function calendarFileOf(reading: ClubReading, { bookingId }: { book
   const { id, version, start, end, courtName, status } = await findBooking(reading, bookingId);
   const title = calendarTitle(courtName, club.name);
   const entry = { id, version, start, end, title, place: club.address, isCancelled: status !== 'confirmed' };
-  return { fileName: `beach-volleyball-${dayOf(start, club.timeZone)}.ics`, content: icalendarOf([entry], now) };
+  return {
+    fileName: `beach-volleyball-${dayOf(start, club.timeZone)}.ics`,
+    content: icalendarOf([entry], now),
+  };
 }

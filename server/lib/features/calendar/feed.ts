@@ -7,14 +7,18 @@ import { calendarTitle } from '@/lib/rules/calendar';
 import { linkTo } from '@/lib/rules/notices';
 import { minutesAfter } from '@/lib/rules/ranges';
 
+import { icalendarOf } from './icalendar';
 import type { Moment, SignedIn, UserChange } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
-import { icalendarOf } from './icalendar';
 
 const PAST_DAYS = 30;
 
 export async function feedTokenOf({ db, userId }: Moment & SignedIn) {
-  const feed = await db.selectFrom('calendarFeeds').select('token').where('userId', '=', userId).executeTakeFirst();
+  const feed = await db
+    .selectFrom('calendarFeeds')
+    .select('token')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   return feed?.token;
 }
 

@@ -1,19 +1,22 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { type Channel, claimDeliveries, loadDeliveries, settleDeliveries, spreadNotices } from './deliveries';
+import { mailChannel } from './mailChannel';
+import { browserChannel, gatewayChannel } from './pushChannels';
 import { momentOf } from '../../platform/context';
 import { type Lane, Lanes } from '../../platform/lanes';
 import type { SignalFeed } from '../../platform/live/signals';
 import { claimQueuedMails } from '../../platform/mail/queue';
 import type { Receipt, Services } from '../../platform/services';
-import { type Channel, claimDeliveries, loadDeliveries, settleDeliveries, spreadNotices } from './deliveries';
-import { mailChannel } from './mailChannel';
-import { browserChannel, gatewayChannel } from './pushChannels';
 
 /** One line for each cause, however many failed for it. */
 function logFailures(log: FastifyBaseLogger, channel: string, receipts: Map<string, Receipt>) {
   const causes = [...receipts.values()].flatMap((receipt) => ('cause' in receipt ? receipt.cause : []));
   for (const cause of new Set(causes)) {
-    log.error({ channel, count: causes.filter((other) => other === cause).length }, `Not delivered: ${cause}`);
+    log.error(
+      { channel, count: causes.filter((other) => other === cause).length },
+      `Not delivered: ${cause}`,
+    );
   }
 }
 
@@ -21,7 +24,12 @@ function logFailures(log: FastifyBaseLogger, channel: string, receipts: Map<stri
  * Takes notices to members whose app is closed. It starts at each commit that wrote one, and at each `wake`,
  * which finds what has fallen due since. `origin` is the server's own address, for links.
  */
-export function startCourier(services: Services, feed: SignalFeed, log: FastifyBaseLogger, origin: () => string) {
+export function startCourier(
+  services: Services,
+  feed: SignalFeed,
+  log: FastifyBaseLogger,
+  origin: () => string,
+) {
   const { database, clock, mailer, pushSender } = services;
   const moment = () => momentOf(database.db, clock());
   const lanes = new Lanes((error) => log.error({ job: 'delivery' }, error.stack));
@@ -64,7 +72,8 @@ export function startCourier(services: Services, feed: SignalFeed, log: FastifyB
   feed.on('signal', ({ kind }) => kind === 'inbox' && lanes.wake(newNotices));
 
   return {
-    wake: () => [newNotices, queuedMail, ...channels.map(({ lane }) => lane)].forEach((lane) => lanes.wake(lane)),
+    wake: () =>
+      [newNotices, queuedMail, ...channels.map(({ lane }) => lane)].forEach((lane) => lanes.wake(lane)),
     idle: () => lanes.idle(),
     stop: () => lanes.stop(),
   };

@@ -62,7 +62,10 @@ export async function spreadNotices({ db, nowIso }: Moment, { pushSender, mailer
 }
 
 /** Claims a channel's next deliveries. Urgent ones pass a club's news, and a member's stay together. */
-export async function claimDeliveries({ db, now, nowIso }: Moment, { name, batchSize, claimSeconds }: Channel) {
+export async function claimDeliveries(
+  { db, now, nowIso }: Moment,
+  { name, batchSize, claimSeconds }: Channel,
+) {
   const { rows } = await sql<{ id: string }>`
     update deliveries set due_at = ${secondsAfter(now, claimSeconds)}, attempts = attempts + 1
     where id = any(array(
@@ -77,14 +80,23 @@ export const loadDeliveries = ({ db, nowIso }: Moment, ids: string[]) =>
   db
     .selectFrom('deliveries')
     .innerJoin('notifications', (join) =>
-      join.onRef('notifications.id', '=', 'notificationId').onRef('notifications.userId', '=', 'deliveries.userId'),
+      join
+        .onRef('notifications.id', '=', 'notificationId')
+        .onRef('notifications.userId', '=', 'deliveries.userId'),
     )
     .innerJoin('clubs', 'clubs.id', 'notifications.clubId')
     .innerJoin('users', 'users.id', 'deliveries.userId')
     .leftJoin('devices', 'devices.id', 'deviceId')
     .leftJoin('sessions', 'sessions.id', 'devices.sessionId')
     .select(['deliveries.id', 'deliveries.userId', 'notificationId', 'deviceId', 'deliveries.urgent'])
-    .select(['notifications.clubId', 'timeZone', 'type', 'params', 'pastAt', namesOf('notifications').as('names')])
+    .select([
+      'notifications.clubId',
+      'timeZone',
+      'type',
+      'params',
+      'pastAt',
+      namesOf('notifications').as('names'),
+    ])
     .select(['users.language', 'users.email', 'devices.token', 'platform', 'keys', 'sandbox'])
     .select(
       sql<number>`(select count(*) from notifications as inbox where inbox.user_id = users.id and read_at is null)`.as(
@@ -122,7 +134,12 @@ async function notePushes({ db, nowIso }: Moment, deliveries: Delivery[], receip
       where channel = 'mail' and status = 'taken' for update of deliveries skip locked)`.execute(db);
 }
 
-export async function settleDeliveries(moment: Moment, claimedIds: string[], sent: Delivery[], receipts: Map<string, Receipt>) {
+export async function settleDeliveries(
+  moment: Moment,
+  claimedIds: string[],
+  sent: Delivery[],
+  receipts: Map<string, Receipt>,
+) {
   await notePushes(moment, sent, receipts);
   await settleRows(moment, 'deliveries', claimedIds, receipts);
 }

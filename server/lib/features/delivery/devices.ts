@@ -49,7 +49,8 @@ export async function registerDevice(change: UserChange, device: Device, service
     .onConflict((conflict) => conflict.column('token').doUpdateSet(fields))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const hasGateway = isBrowser || (services.pushSender !== null && (await isGatewayWorking(change, id, platform)));
+  const hasGateway =
+    isBrowser || (services.pushSender !== null && (await isGatewayWorking(change, id, platform)));
   return { endpointId: id, hasGateway };
 }
 

@@ -1,11 +1,11 @@
 import { translators } from '@/lib/i18n/translator';
 
-import { composeLetter } from '../../platform/mail/letter';
-import { MAIL_CLAIM_SECONDS, MAILS_PER_BATCH, sendInTurn } from '../../platform/mail/sending';
-import type { Mail, Mailer, Settings } from '../../platform/services';
 import { alertFor } from './alerts';
 import type { Channel, Delivery } from './deliveries';
 import { unsubscribePathOf } from './unsubscribing';
+import { composeLetter } from '../../platform/mail/letter';
+import { MAIL_CLAIM_SECONDS, MAILS_PER_BATCH, sendInTurn } from '../../platform/mail/sending';
+import type { Mail, Mailer, Settings } from '../../platform/services';
 
 const SUBJECT_MAX = 120;
 
@@ -23,7 +23,10 @@ function mailOf(first: Delivery, all: Delivery[], settings: Settings, origin: st
     subject: all.length > 1 ? t('notifications.andMore', { notice, more: all.length - 1 }) : notice,
     passages: all.map((delivery) => {
       const { title, message, url } = alertFor(delivery, origin);
-      return { text: hasSeveralClubs ? `${title}: ${message}` : message, link: { label: t('notifications.mail.open'), url } };
+      return {
+        text: hasSeveralClubs ? `${title}: ${message}` : message,
+        link: { label: t('notifications.mail.open'), url },
+      };
     }),
     footer: {
       text: t('notifications.mail.why', { club: lead.title }),

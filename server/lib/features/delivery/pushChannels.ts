@@ -2,20 +2,26 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { BrowserAlert } from '@/types/devices';
 
+import { alertFor } from './alerts';
+import type { Channel, Delivery } from './deliveries';
+import { pushKeysOf } from './pushKeys';
 import { secondsAfter } from '../../platform/dueRows';
 import { browserPushSender } from '../../platform/push/browser';
 import { PUSHES_PER_REQUEST } from '../../platform/push/gateway';
 import type { PhonePush, PushSender, Receipt, Services, Settings } from '../../platform/services';
-import { alertFor } from './alerts';
-import type { Channel, Delivery } from './deliveries';
-import { pushKeysOf } from './pushKeys';
 
 const PACE = { batchSize: PUSHES_PER_REQUEST, claimSeconds: 20, patienceMs: 500 };
 const LONGEST_KEPT_SECONDS = 2 * 86_400;
 
 /** How long a push service keeps a push for a device that is switched off. */
 const keepSecondsOf = ({ pastAt }: Delivery, now: Date) =>
-  Math.max(1, Math.min(LONGEST_KEPT_SECONDS, pastAt ? Math.floor((Date.parse(pastAt) - now.getTime()) / 1000) : Infinity));
+  Math.max(
+    1,
+    Math.min(
+      LONGEST_KEPT_SECONDS,
+      pastAt ? Math.floor((Date.parse(pastAt) - now.getTime()) / 1000) : Infinity,
+    ),
+  );
 
 /** Apple refuses a subject on localhost, and browsers allow a push there only while someone tries the server out. */
 const subjectOf = ({ publicUrl }: Settings) =>
@@ -28,15 +34,31 @@ export function browserChannel({ database, settings, clock }: Services, origin: 
     name: 'browser',
     async send(deliveries) {
       const allowed = settings.webPushAllow ?? [];
-      sendPush ??= browserPushSender({ ...(await pushKeysOf(database.db)), subject: subjectOf(settings), allowed });
+      sendPush ??= browserPushSender({
+        ...(await pushKeysOf(database.db)),
+        subject: subjectOf(settings),
+        allowed,
+      });
       const receipts: Promise<[string, Receipt]>[] = [];
       for (const delivery of deliveries) {
         const { id, token, keys, notificationId, language, unread, urgent } = delivery;
         if (!token || !keys) continue;
         const { title, message, url } = alertFor(delivery, origin());
-        const alert: BrowserAlert = { title, body: message, url, tag: notificationId, lang: language, unread };
+        const alert: BrowserAlert = {
+          title,
+          body: message,
+          url,
+          tag: notificationId,
+          lang: language,
+          unread,
+        };
         const push = { endpoint: token, keys, payload: JSON.stringify(alert), isUrgent: urgent };
-        receipts.push(sendPush({ ...push, keepSeconds: keepSecondsOf(delivery, clock()) }).then((receipt) => [id, receipt]));
+        receipts.push(
+          sendPush({ ...push, keepSeconds: keepSecondsOf(delivery, clock()) }).then((receipt) => [
+            id,
+            receipt,
+          ]),
+        );
         // Each push is encrypted on this thread, so requests get their turn in between.
         await nextTurn();
       }

@@ -49,7 +49,9 @@ export async function reachOfClub(reading: ClubReading, services: Services) {
     .select([
       sql<number>`count(*)`.as('members'),
       sql<number>`count(*) filter (where users.id in ${pushed})`.as('push'),
-      sql<number>`count(*) filter (where ${canMail} and ${IS_MAILABLE} and users.id not in ${pushed})`.as('mail'),
+      sql<number>`count(*) filter (where ${canMail} and ${IS_MAILABLE} and users.id not in ${pushed})`.as(
+        'mail',
+      ),
     ])
     .where('clubId', '=', reading.club.id)
     .where('status', '=', 'active')

@@ -15,15 +15,24 @@ const SIGNATURE_LENGTH = 22;
 
 /** The member's id with a signature, so nothing is stored and a link in an old mail still works. */
 const tokenOf = ({ signingKey }: Settings, userId: string) =>
-  userId + createHmac('sha256', signingKey).update(`unsubscribe ${userId}`).digest('base64url').slice(0, SIGNATURE_LENGTH);
+  userId +
+  createHmac('sha256', signingKey)
+    .update(`unsubscribe ${userId}`)
+    .digest('base64url')
+    .slice(0, SIGNATURE_LENGTH);
 
-export const unsubscribePathOf = (settings: Settings, userId: string) => `/api/unsubscribe/${tokenOf(settings, userId)}`;
+export const unsubscribePathOf = (settings: Settings, userId: string) =>
+  `/api/unsubscribe/${tokenOf(settings, userId)}`;
 
 function readerOf({ settings, database }: Services, token: string) {
   const userId = token.slice(0, ID_LENGTH);
   const [given, expected] = [Buffer.from(token), Buffer.from(tokenOf(settings, userId))];
   if (given.length !== expected.length || !timingSafeEqual(given, expected)) throw notFound();
-  return database.db.selectFrom('users').select(['id', 'language']).where('id', '=', userId).executeTakeFirstOrThrow(notFound);
+  return database.db
+    .selectFrom('users')
+    .select(['id', 'language'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(notFound);
 }
 
 function page(language: Language, step: 'offer' | 'done') {

@@ -19,8 +19,15 @@ const postsOfClub = ({ db, club, nowIso }: ClubReading) =>
     .select([imageUrlOf('news.imageId').as('imageUrl'), personOf('news.authorId').as('author')])
     .where('clubId', '=', club.id);
 
-export const listNews = (reading: ClubReading, { pinned, ...page }: ParsedInputOf<typeof newsEndpoints.list>) =>
-  paginate(postsOfClub(reading).$if(pinned === true, (posts) => posts.where('pinnedUntil', '>', reading.nowIso)), page, { by: ['news.seq'], direction: 'desc' });
+export const listNews = (
+  reading: ClubReading,
+  { pinned, ...page }: ParsedInputOf<typeof newsEndpoints.list>,
+) =>
+  paginate(
+    postsOfClub(reading).$if(pinned === true, (posts) => posts.where('pinnedUntil', '>', reading.nowIso)),
+    page,
+    { by: ['news.seq'], direction: 'desc' },
+  );
 
 export const readNews = (reading: ClubReading, { newsId }: { newsId: string }) =>
   postsOfClub(reading).where('id', '=', newsId).executeTakeFirstOrThrow(notFound);
@@ -38,7 +45,11 @@ const requireSparePicture = ({ db, club }: ClubChange, imageId: string) =>
 
 async function deletePictures({ db }: ClubChange, posts: { imageId: string | null }[]) {
   const imageIds = posts.flatMap(({ imageId }) => imageId ?? []);
-  if (imageIds.length > 0) await db.deleteFrom('images').where(sql<boolean>`id = any(${imageIds}::uuid[])`).execute();
+  if (imageIds.length > 0)
+    await db
+      .deleteFrom('images')
+      .where(sql<boolean>`id = any(${imageIds}::uuid[])`)
+      .execute();
 }
 
 const pinEnd = ({ nowIso }: ClubChange) => minutesAfter(nowIso, PINNED_DAYS * 24 * 60);
@@ -65,18 +76,33 @@ export async function postNews(change: MemberChange, { urgent, ...fields }: News
   return readNews(change, { newsId });
 }
 
-const auditedPartOf = ({ title, body, imageId, urgent }: NewsPost) => ({ headline: title, body, imageId, urgent });
+const auditedPartOf = ({ title, body, imageId, urgent }: NewsPost) => ({
+  headline: title,
+  body,
+  imageId,
+  urgent,
+});
 
 export async function editNews(change: MemberChange, input: ParsedInputOf<typeof newsEndpoints.edit>) {
   const before = await readNews(change, input);
-  const { newsId, title = before.title, body = before.body, imageId = before.imageId, urgent = before.urgent } = input;
+  const {
+    newsId,
+    title = before.title,
+    body = before.body,
+    imageId = before.imageId,
+    urgent = before.urgent,
+  } = input;
   if (imageId !== before.imageId) {
     if (imageId) await requireSparePicture(change, imageId);
     await deletePictures(change, [before]);
   }
   const isNewlyUrgent = urgent && !before.urgent;
   const pinnedUntil = isNewlyUrgent ? pinEnd(change) : urgent ? before.expiresAt : null;
-  await change.db.updateTable('news').set({ title, body, imageId, pinnedUntil }).where('id', '=', newsId).execute();
+  await change.db
+    .updateTable('news')
+    .set({ title, body, imageId, pinnedUntil })
+    .where('id', '=', newsId)
+    .execute();
   if (isNewlyUrgent) {
     await dropNewsNotices(change, [newsId]);
     await tellMembers(change, newsId, pinnedUntil);
@@ -94,7 +120,10 @@ async function deletePosts(change: ClubChange, column: 'id' | 'authorId', value:
     .returning(['id', 'imageId'])
     .execute();
   await deletePictures(change, deleted);
-  await dropNewsNotices(change, deleted.map(({ id }) => id));
+  await dropNewsNotices(
+    change,
+    deleted.map(({ id }) => id),
+  );
 }
 
 export async function deleteNews(change: MemberChange, { newsId }: { newsId: string }) {

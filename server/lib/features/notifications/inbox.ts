@@ -25,7 +25,10 @@ export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[
     .execute();
 }
 
-export const listInbox = ({ db, userId }: Moment & SignedIn, { awaitingAnswer, ...page }: ParsedInputOf<typeof notificationEndpoints.list>) =>
+export const listInbox = (
+  { db, userId }: Moment & SignedIn,
+  { awaitingAnswer, ...page }: ParsedInputOf<typeof notificationEndpoints.list>,
+) =>
   paginate(
     selectNotifications(db)
       .where('userId', '=', userId)

@@ -1,4 +1,10 @@
-export { closePastQuestions, dropAdminNotices, dropNewsNotices, dropNoticesOf, markAnswered } from './answers';
+export {
+  closePastQuestions,
+  dropAdminNotices,
+  dropNewsNotices,
+  dropNoticesOf,
+  markAnswered,
+} from './answers';
 export { countUnread, listInbox, markRead, notificationsAt } from './inbox';
 export { type InboxKey, notify, notifyEach } from './notify';
 export { notificationsData } from './personalData';

@@ -74,7 +74,12 @@ export async function claimQueuedMails(moment: () => Moment, mailer: Mailer) {
     const current = claimed.filter(({ expiresAt }) => expiresAt > nowIso);
     const mails = current.map(({ id, address, mail }) => ({ ids: [id], mail: { ...mail, to: address } }));
     const receipts = await sendInTurn(mailer, mails);
-    await settleRows(moment(), 'queuedMails', claimed.map(({ id }) => id), receipts);
+    await settleRows(
+      moment(),
+      'queuedMails',
+      claimed.map(({ id }) => id),
+      receipts,
+    );
     return receipts;
   };
 }

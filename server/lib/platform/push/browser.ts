@@ -37,7 +37,10 @@ interface Sender {
 export function isPushAddress(endpoint: string, allowed: string[] = []) {
   const url = URL.parse(endpoint);
   if (!url || url.username || url.password) return false;
-  return url.protocol === 'https:' || (url.protocol === 'http:' && allowed.includes(url.hostname.replace(/[[\]]/g, '')));
+  return (
+    url.protocol === 'https:' ||
+    (url.protocol === 'http:' && allowed.includes(url.hostname.replace(/[[\]]/g, '')))
+  );
 }
 
 function receiptOf({ statusCode: status = 0, headers }: http.IncomingMessage, host: string): Receipt {
@@ -56,14 +59,18 @@ export function browserPushSender({ publicKey, privateKey, subject, allowed }: S
   const signatures = new LRUCache<string, string>({
     max: 100,
     ttl: SIGNATURE_KEPT_MS,
-    memoMethod: (origin) => getVapidHeaders(origin, subject, publicKey, privateKey, 'aes128gcm').Authorization,
+    memoMethod: (origin) =>
+      getVapidHeaders(origin, subject, publicKey, privateKey, 'aes128gcm').Authorization,
   });
 
   function post(url: URL, { endpoint, keys, payload, keepSeconds, isUrgent }: BrowserPush) {
     const { client, agent } = url.protocol === 'https:' ? secure : plain;
     return new Promise<http.IncomingMessage>((resolve, reject) => {
       const urgency = isUrgent ? 'high' : 'normal';
-      const { headers, body } = generateRequestDetails({ endpoint, keys }, payload, { TTL: keepSeconds, urgency });
+      const { headers, body } = generateRequestDetails({ endpoint, keys }, payload, {
+        TTL: keepSeconds,
+        urgency,
+      });
       const request = {
         method: 'POST',
         headers: { ...headers, Authorization: signatures.memo(url.origin) },
@@ -78,7 +85,8 @@ export function browserPushSender({ publicKey, privateKey, subject, allowed }: S
   }
 
   return async (push: BrowserPush): Promise<Receipt> => {
-    if (!isPushAddress(push.endpoint, allowed)) return { status: 'refused', cause: 'The endpoint is not HTTPS' };
+    if (!isPushAddress(push.endpoint, allowed))
+      return { status: 'refused', cause: 'The endpoint is not HTTPS' };
     const url = new URL(push.endpoint);
     return post(url, push).then(
       (response) => receiptOf(response, url.host),

@@ -9,7 +9,8 @@ export const PUSHES_PER_REQUEST = 100;
 const TIMEOUT_MS = 8000;
 
 /** How Apple and Google say that a token will never work again. */
-const DEAD_TOKEN = /Unregistered|ExpiredToken|Not.?Registered|InvalidRegistration|not a valid FCM|entity was not found/i;
+const DEAD_TOKEN =
+  /Unregistered|ExpiredToken|Not.?Registered|InvalidRegistration|not a valid FCM|entity was not found/i;
 /** Apple says the same of a good token that was sent to the wrong one of its two environments. */
 const BAD_TOKEN = 'BadDeviceToken';
 
@@ -60,7 +61,8 @@ export function pushGateway(gatewayUrl: string, appId: string): PushSender {
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     }).catch((error: Error) => error);
-    if (response instanceof Error) return () => `The push gateway cannot be reached: ${response.cause ?? response}`;
+    if (response instanceof Error)
+      return () => `The push gateway cannot be reached: ${response.cause ?? response}`;
     if (!response.ok) return () => `The push gateway answered ${response.status}`;
     // It has taken the pushes, so a reply that cannot be read must not cause them to be sent again.
     const { counts, logs } = replySchema.safeParse(await response.json().catch(() => null)).data ?? {};
@@ -72,8 +74,12 @@ export function pushGateway(gatewayUrl: string, appId: string): PushSender {
   async function sendToPlatform(pushes: PhonePush[]) {
     const errorOf = await post(pushes);
     const isMisdirected = (push: PhonePush) => errorOf(push) === BAD_TOKEN;
-    const secondErrorOf = await post(pushes.filter(isMisdirected).map((push) => ({ ...push, sandbox: !push.sandbox })));
-    return pushes.map((push) => [push.id, receiptOf((isMisdirected(push) ? secondErrorOf : errorOf)(push))] as const);
+    const secondErrorOf = await post(
+      pushes.filter(isMisdirected).map((push) => ({ ...push, sandbox: !push.sandbox })),
+    );
+    return pushes.map(
+      (push) => [push.id, receiptOf((isMisdirected(push) ? secondErrorOf : errorOf)(push))] as const,
+    );
   }
 
   return {
