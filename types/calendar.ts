@@ -2,6 +2,8 @@ import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
 
+const feedUrl = z.string().describe('Only a path, on a server that has not been told its public address');
+
 export const calendarEndpoints = {
   mine: endpoint({
     method: 'GET',
@@ -9,7 +11,7 @@ export const calendarEndpoints = {
     summary: 'The address of your calendar feed, if you have one',
     access: 'user',
     input: nothing,
-    reply: z.object({ url: z.string().nullable() }),
+    reply: z.object({ url: feedUrl.nullable() }),
   }),
   start: endpoint({
     method: 'POST',
@@ -17,7 +19,7 @@ export const calendarEndpoints = {
     summary: 'Make a private calendar feed of your plans, which ends the last one',
     access: 'user',
     input: nothing,
-    reply: z.object({ url: z.string() }),
+    reply: z.object({ url: feedUrl }),
   }),
   end: endpoint({
     method: 'DELETE',

@@ -11,14 +11,6 @@ import { type Translator, translators } from './translator';
 
 type Worded = Pick<Notification, 'type' | 'params' | 'names' | 'timeZone'>;
 
-/** A cancellation says who cancelled and why, as far as that is known. A deleted team has no name left to give. */
-function wordingOf(type: Worded['type'], { actor, reason, team }: Worded['names']) {
-  if (type === 'team.removed' && !team) return 'notifications.teamDeleted';
-  if (type === 'event.teamWithdrawn' && !team) return 'notifications.deletedTeamWithdrawn';
-  if (type !== 'booking.cancelled' || !actor) return `notifications.types.${type}` as const;
-  return reason ? 'notifications.cancelledBecause' : 'notifications.cancelledBy';
-}
-
 /** The players and the score as the reader saw them, with their own side first. */
 function matchWords(match: NonNullable<Names['match']>, { t, nameOf }: Translator) {
   const [ours, theirs] = match.mySide === 'B' ? [match.teamB, match.teamA] : [match.teamA, match.teamB];
@@ -42,8 +34,8 @@ export function notificationText({ type, params, names, timeZone }: Worded, lang
   const isSameDay = (one: string, other: string) => formatsAt(one).dayOf(one) === formatsAt(one).dayOf(other);
   const deleted = t('notifications.deleted');
 
-  const chosen = noticeKinds[type].wording?.(params, names);
-  const notice = t(chosen ? `notifications.types.${chosen}` : wordingOf(type, names), {
+  const wording = noticeKinds[type].wording?.(params, names) ?? type;
+  const notice = t(`notifications.types.${wording}`, {
     reason: names.reason,
     actor: nameOf(names.actor),
     user: nameOf(names.user),

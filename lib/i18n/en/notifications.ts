@@ -142,8 +142,4 @@ export const notifications = {
   },
   andMore: '%{notice} (and %{more} more)',
   versus: '%{one} vs %{other}',
-  teamDeleted: 'Your team with %{actor} was deleted',
-  deletedTeamWithdrawn: 'Your team was withdrawn from %{event}',
-  cancelledBy: 'The booking on %{court}, %{when}, was cancelled by %{actor}',
-  cancelledBecause: 'The booking on %{court}, %{when}, was cancelled by %{actor}: %{reason}',
 };

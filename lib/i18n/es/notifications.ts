@@ -145,10 +145,6 @@ export const notifications: typeof english = {
   },
   andMore: '%{notice} (y %{more} más)',
   versus: '%{one} contra %{other}',
-  teamDeleted: 'Tu equipo con %{actor} se ha eliminado',
-  deletedTeamWithdrawn: 'Tu equipo se ha retirado de %{event}',
-  cancelledBy: '%{actor} ha cancelado la reserva de %{court}, %{when}',
-  cancelledBecause: '%{actor} ha cancelado la reserva de %{court}, %{when}: %{reason}',
 };
 
 export const deliveryErrors: typeof englishErrors = {

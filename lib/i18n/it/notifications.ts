@@ -144,10 +144,6 @@ export const notifications: typeof english = {
   },
   andMore: '%{notice} (e ancora %{more})',
   versus: '%{one} contro %{other}',
-  teamDeleted: 'La tua squadra con %{actor} è stata eliminata',
-  deletedTeamWithdrawn: 'La tua squadra è stata ritirata da %{event}',
-  cancelledBy: '%{actor} ha annullato la prenotazione di %{court}, %{when}',
-  cancelledBecause: '%{actor} ha annullato la prenotazione di %{court}, %{when}: %{reason}',
 };
 
 export const deliveryErrors: typeof englishErrors = {

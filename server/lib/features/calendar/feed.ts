@@ -7,6 +7,7 @@ import { calendarTitle } from '@/lib/rules/calendar';
 import { linkTo } from '@/lib/rules/notices';
 import { minutesAfter } from '@/lib/rules/ranges';
 
+import { matchesWithoutCourt } from '../invitations';
 import { icalendarOf } from './icalendar';
 import type { Moment, SignedIn, UserChange } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
@@ -69,6 +70,8 @@ async function plansOf({ db, nowIso }: Moment, userId: string) {
       join registrations on registrations.id = registration_id and registrations.status = 'registered'
       join events on events.id = event_id and events.status <> 'cancelled'
       where user_id = ${userId}
+      union all
+      select id, '/agreed-match/', 0, null, '', starts_at, null, club_id from ${matchesWithoutCourt(userId)} as agreed
     ) as plan
     join clubs on clubs.id = plan.club_id
     join memberships on memberships.club_id = clubs.id and user_id = ${userId} and status = 'active'
@@ -78,7 +81,7 @@ async function plansOf({ db, nowIso }: Moment, userId: string) {
 }
 
 /** A cancelled plan is simply gone from the feed, which is how calendars drop it. */
-export async function readFeed(moment: Moment, token: string, origin: string) {
+export async function readFeed(moment: Moment, token: string, publicUrl?: string) {
   const { id: userId, language } = await moment.db
     .selectFrom('calendarFeeds')
     .innerJoin('users', 'users.id', 'userId')
@@ -89,7 +92,7 @@ export async function readFeed(moment: Moment, token: string, origin: string) {
   const entries = (await plansOf(moment, userId)).map((plan) => ({
     ...plan,
     title: calendarTitle(plan.name ?? t('notifications.calendar.noCourt'), plan.clubName),
-    url: origin + linkTo({ screen: plan.screen, clubId: plan.clubId }),
+    url: publicUrl && publicUrl + linkTo({ screen: plan.screen, clubId: plan.clubId }),
   }));
   return icalendarOf(entries, moment.now, t('notifications.calendar.name'));
 }

@@ -22,13 +22,12 @@ function logFailures(log: FastifyBaseLogger, channel: string, receipts: Map<stri
 
 /**
  * Takes notices to members whose app is closed. It starts at each commit that wrote one, and at each `wake`,
- * which finds what has fallen due since. `origin` is the server's own address, for links.
+ * which finds what has fallen due since.
  */
 export function startCourier(
   services: Services,
   feed: SignalFeed,
-  log: FastifyBaseLogger,
-  origin: () => string,
+  log: FastifyBaseLogger
 ) {
   const { database, clock, mailer, pushSender } = services;
   const moment = () => momentOf(database.db, clock());
@@ -49,9 +48,9 @@ export function startCourier(
   });
 
   const channels = [
-    browserChannel(services, origin),
+    browserChannel(services),
     ...(pushSender ? [gatewayChannel(pushSender, clock)] : []),
-    ...(mailer ? [mailChannel(mailer, services.settings, origin)] : []),
+    ...(mailer ? [mailChannel(mailer, services.settings)] : []),
   ].map((channel) => ({ name: channel.name, lane: laneOf(channel) }));
 
   const newNotices: Lane = {

@@ -5,7 +5,7 @@ import type { Tables } from '../../platform/database/tables';
 import { secondsAfter, settleRows } from '../../platform/dueRows';
 import type { Receipt, Services } from '../../platform/services';
 import { namesOf } from '../references';
-import { IS_MAILABLE } from './reach';
+import { canMail, IS_MAILABLE } from './reach';
 
 type ChannelName = Tables['deliveries']['channel'];
 
@@ -29,7 +29,7 @@ const MAIL_TRIED_FOR = sql`interval '2 days'`;
  * Gives each new notice a delivery for every device of its reader, and an urgent one another for mail.
  * It is one statement, so with any number of servers that happens once. Gives the channels that got work.
  */
-export async function spreadNotices({ db, nowIso }: Moment, { pushSender, mailer }: Services) {
+export async function spreadNotices({ db, nowIso }: Moment, services: Services) {
   const { rows } = await sql<{ channel: ChannelName }>`
     with taken as (
       delete from unsent_notices
@@ -44,7 +44,7 @@ export async function spreadNotices({ db, nowIso }: Moment, { pushSender, mailer
         least(past_at, notices.created_at + ${PUSH_TRIED_FOR}) as expires_at
       from notices
       join sessions on sessions.user_id = notices.user_id and sessions.expires_at > ${nowIso}
-      join devices on session_id = sessions.id and (platform = 'web' or ${pushSender !== null})),
+      join devices on session_id = sessions.id and (platform = 'web' or ${services.pushSender !== null})),
     mails as (
       select 'mail', notices.id, user_id, null::uuid, urgent,
         -- Someone who asked for a test is waiting for it.
@@ -52,7 +52,7 @@ export async function spreadNotices({ db, nowIso }: Moment, { pushSender, mailer
           else notices.created_at + ${MAIL_AFTER} end,
         least(past_at, notices.created_at + ${MAIL_TRIED_FOR})
       from notices join users on users.id = user_id
-      where urgent and ${mailer !== null} and ${IS_MAILABLE}),
+      where urgent and ${canMail(services)} and ${IS_MAILABLE}),
     spread as (
       insert into deliveries (channel, notification_id, user_id, device_id, urgent, due_at, expires_at)
       select * from pushes union all select * from mails

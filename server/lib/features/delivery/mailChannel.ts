@@ -10,7 +10,8 @@ import type { Mail, Mailer, Settings } from '../../platform/services';
 const SUBJECT_MAX = 120;
 
 /** One mail with all of a member's notices, oldest first. */
-function mailOf(first: Delivery, all: Delivery[], settings: Settings, origin: string): Mail {
+function mailOf(first: Delivery, all: Delivery[], settings: Settings): Mail {
+  const { publicUrl: origin = '' } = settings;
   const { language, userId, email } = first;
   const { t } = translators[language];
   const lead = alertFor(first);
@@ -36,7 +37,7 @@ function mailOf(first: Delivery, all: Delivery[], settings: Settings, origin: st
   return { ...letter, to: email ?? '', unsubscribeUrl };
 }
 
-export const mailChannel = (mailer: Mailer, settings: Settings, origin: () => string): Channel => ({
+export const mailChannel = (mailer: Mailer, settings: Settings): Channel => ({
   name: 'mail',
   batchSize: MAILS_PER_BATCH,
   claimSeconds: MAIL_CLAIM_SECONDS,
@@ -46,7 +47,7 @@ export const mailChannel = (mailer: Mailer, settings: Settings, origin: () => st
       deliveries.flatMap((delivery) => {
         const theirs = deliveries.filter(({ userId }) => userId === delivery.userId);
         if (theirs[0] !== delivery) return [];
-        return { ids: theirs.map(({ id }) => id), mail: mailOf(delivery, theirs, settings, origin()) };
+        return { ids: theirs.map(({ id }) => id), mail: mailOf(delivery, theirs, settings) };
       }),
     ),
 });

@@ -27,7 +27,7 @@ const keepSecondsOf = ({ pastAt }: Delivery, now: Date) =>
 const subjectOf = ({ publicUrl }: Settings) =>
   publicUrl?.startsWith('https:') ? publicUrl : 'mailto:operator@example.org';
 
-export function browserChannel({ database, settings, clock }: Services, origin: () => string): Channel {
+export function browserChannel({ database, settings, clock }: Services): Channel {
   let sendPush: ReturnType<typeof browserPushSender> | undefined;
   return {
     ...PACE,
@@ -43,7 +43,7 @@ export function browserChannel({ database, settings, clock }: Services, origin: 
       for (const delivery of deliveries) {
         const { id, token, keys, notificationId, language, unread, urgent } = delivery;
         if (!token || !keys) continue;
-        const { title, message, url } = alertFor(delivery, origin());
+        const { title, message, url } = alertFor(delivery, settings.publicUrl);
         const alert: BrowserAlert = {
           title,
           body: message,

@@ -10,6 +10,9 @@ import { notify } from '../notifications';
 
 const TESTS_AN_HOUR = 10;
 
+/** A notice's mail is of no use without its links, so it takes the server's public address too. */
+export const canMail = ({ mailer, settings }: Services) => mailer !== null && settings.publicUrl !== undefined;
+
 /** Of a row of `users`. */
 export const IS_MAILABLE = sql<boolean>`(users.email_proven_at is not null and 'email' <> all(users.muted_notifications))`;
 
@@ -35,13 +38,12 @@ export async function reachOfMember(reader: Moment & SignedIn, services: Service
     .select(['emailProvenAt', IS_MAILABLE.as('isMailable')])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  if (!services.mailer) return { devices, mail: 'unavailable' };
+  if (!canMail(services)) return { devices, mail: 'unavailable' };
   if (!emailProvenAt) return { devices, mail: 'unproven' };
   return { devices, mail: isMailable ? 'on' : 'off' };
 }
 
 export async function reachOfClub(reading: ClubReading, services: Services) {
-  const canMail = services.mailer !== null;
   const pushed = pushedDevices(reading, services).select('userId').where('pushFailed', '=', false);
   const { members, push, mail } = await reading.db
     .selectFrom('memberships')
@@ -49,14 +51,14 @@ export async function reachOfClub(reading: ClubReading, services: Services) {
     .select([
       sql<number>`count(*)`.as('members'),
       sql<number>`count(*) filter (where users.id in ${pushed})`.as('push'),
-      sql<number>`count(*) filter (where ${canMail} and ${IS_MAILABLE} and users.id not in ${pushed})`.as(
+      sql<number>`count(*) filter (where ${canMail(services)} and ${IS_MAILABLE} and users.id not in ${pushed})`.as(
         'mail',
       ),
     ])
     .where('clubId', '=', reading.club.id)
     .where('status', '=', 'active')
     .executeTakeFirstOrThrow();
-  return { push, mail, unreached: members - push - mail, canMail };
+  return { push, mail, unreached: members - push - mail, canMail: canMail(services) };
 }
 
 export async function sendTest(change: MemberChange) {

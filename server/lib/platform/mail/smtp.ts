@@ -1,12 +1,16 @@
 import { createTransport } from 'nodemailer';
 import * as z from 'zod';
 
+import { isLoopback } from '../loopback';
 import type { Mailer } from '../services';
 import { MailFailure } from './failure';
 import { messageOf } from './message';
 
 /** Short enough for the member to hear that mail is down before the app gives up on the request. */
 const TIMEOUT_MS = 5000;
+
+/** With one of these in its query, the URL decides. nodemailer verifies a certificate unless it says otherwise too. */
+const TLS_CHOICES = ['requireTLS', 'ignoreTLS', 'opportunisticTLS'];
 
 const smtpErrorSchema = z.object({
   message: z.string(),
@@ -23,8 +27,11 @@ function failureOf(error: unknown) {
 }
 
 export function smtpMailer(url: string, from: string): Mailer & { verify(): Promise<unknown> } {
+  const { hostname, searchParams } = new URL(url);
+  const isTlsChosenByUrl = TLS_CHOICES.some((choice) => searchParams.has(choice));
   const transport = createTransport({
     url,
+    ...(!isLoopback(hostname) && !isTlsChosenByUrl && { requireTLS: true }),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
