@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { copyText } from '@/lib/device/clipboard';
-import { useCalendarFeed, useEndFeed, useStartFeed } from '@/lib/hooks/useCalendar';
+import { fullFeedUrl, useCalendarFeed, useEndFeed, useStartFeed } from '@/lib/hooks/useCalendar';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 
@@ -82,7 +82,7 @@ export function CalendarFeed() {
           <Text variant="small" tone="secondary">
             {t('notifications.calendar.intro')}
           </Text>
-          {url ? <FeedLink url={url} /> : <StartButton />}
+          {url ? <FeedLink url={fullFeedUrl(url)} /> : <StartButton />}
         </Card>
       )}
     </QueryView>

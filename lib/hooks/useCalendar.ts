@@ -1,4 +1,5 @@
 import { call } from '@/lib/client/call';
+import { serverOrigin } from '@/lib/client/serverOrigin';
 import { addToCalendar } from '@/lib/device/calendar';
 import { calendarTitle } from '@/lib/rules/calendar';
 import { type Booking, bookingEndpoints } from '@/types/bookings';
@@ -8,6 +9,8 @@ import type { Club } from '@/types/clubs';
 import { useRead, useWrite } from './useEndpoint';
 
 export const useCalendarFeed = () => useRead(calendarEndpoints.mine, {});
+/** A server that does not know its public address gives only a path. */
+export const fullFeedUrl = (url: string) => (url.startsWith('/') ? serverOrigin() + url : url);
 export const useStartFeed = () => useWrite(calendarEndpoints.start);
 export const useEndFeed = () => useWrite(calendarEndpoints.end);
 
