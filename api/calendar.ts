@@ -5,7 +5,8 @@ import { addressOf } from '@/types/endpoint';
 
 export function calendarRoutes(routes: Routes) {
   const { settings } = routes.services;
-  const feedUrl = (token: string) => `${settings.publicUrl ?? ''}/api${addressOf(calendarEndpoints.feed, { token }).url}`;
+  const feedUrl = (token: string) =>
+    `${settings.publicUrl ?? ''}/api${addressOf(calendarEndpoints.feed, { token }).url}`;
 
   routes.user(calendarEndpoints.mine, async (reader) => {
     const token = await feedTokenOf(reader);

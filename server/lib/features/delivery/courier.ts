@@ -24,11 +24,7 @@ function logFailures(log: FastifyBaseLogger, channel: string, receipts: Map<stri
  * Takes notices to members whose app is closed. It starts at each commit that wrote one, and at each `wake`,
  * which finds what has fallen due since.
  */
-export function startCourier(
-  services: Services,
-  feed: SignalFeed,
-  log: FastifyBaseLogger
-) {
+export function startCourier(services: Services, feed: SignalFeed, log: FastifyBaseLogger) {
   const { database, clock, mailer, pushSender } = services;
   const moment = () => momentOf(database.db, clock());
   const lanes = new Lanes((error) => log.error({ job: 'delivery' }, error.stack));

@@ -11,7 +11,8 @@ import { notify } from '../notifications';
 const TESTS_AN_HOUR = 10;
 
 /** A notice's mail is of no use without its links, so it takes the server's public address too. */
-export const canMail = ({ mailer, settings }: Services) => mailer !== null && settings.publicUrl !== undefined;
+export const canMail = ({ mailer, settings }: Services) =>
+  mailer !== null && settings.publicUrl !== undefined;
 
 /** Of a row of `users`. */
 export const IS_MAILABLE = sql<boolean>`(users.email_proven_at is not null and 'email' <> all(users.muted_notifications))`;
