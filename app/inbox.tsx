@@ -13,7 +13,7 @@ export default function InboxScreen() {
   const { t } = useText();
   const { questions, others, ...inbox } = useInbox();
   const unreadCount = useUnreadCount();
-  const { newIds } = useReadWhenSeen();
+  const { newIds, noteSeen } = useReadWhenSeen();
   const markAllRead = useMarkAllRead();
   // A string is a section's title.
   const lines =
@@ -50,6 +50,7 @@ export default function InboxScreen() {
             <InboxRow notification={line} isNew={line.readAt === null || newIds.has(line.id)} />
           )
         }
+        onSeen={(seen) => noteSeen(seen.filter((line) => typeof line !== 'string'))}
         empty={
           <EmptyState
             icon="notifications-outline"

@@ -45,7 +45,7 @@ export const namesSchema = z.object({
   team: z.string().nullable(),
   news: z.string().nullable(),
   formerCourt: z.string().nullable(),
-  /** Why an admin cancelled the booking, in the notification that says so, or why the courts are blocked. */
+  /** Why an admin cancelled the booking, in the notification that says so. */
   reason: z.string().nullable(),
   match: z
     .object({

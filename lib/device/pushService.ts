@@ -48,7 +48,6 @@ function schedule(alerts: Parameters<PushService['schedule']>[0]) {
 }
 
 export const pushService: PushService = {
-  isAvailable: true,
   isBrowser: false,
 
   async requestPermission(channelName) {

@@ -39,7 +39,6 @@ async function subscribe(serverKey: string) {
 }
 
 export const pushService: PushService = {
-  isAvailable: true,
   isBrowser: true,
 
   permission: async () => permission(),

@@ -17,7 +17,6 @@ export type AlertPermission = 'granted' | 'denied' | 'undecided' | 'needsHomeScr
 
 /** The notifications of a phone or a browser, with no push vendor behind them. */
 export interface PushService {
-  isAvailable: boolean;
   /** A browser must be asked inside a tap, and shows only what the server pushes. */
   isBrowser: boolean;
   permission(): Promise<AlertPermission>;

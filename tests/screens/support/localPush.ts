@@ -18,7 +18,6 @@ export const localPush = {
 const permission = async () => (localPush.isPermitted ? 'granted' : 'denied');
 
 export const pushService: PushService = {
-  isAvailable: true,
   isBrowser: false,
   requestPermission: permission,
   permission,

@@ -21,9 +21,7 @@ export function namesOf(table: 'notifications' | 'auditEntries') {
   const isNotice = table === 'notifications';
   // Only those who were on the booking when it was cancelled may know why.
   const reason = isNotice
-    ? sql`coalesce(
-        (select reason from reservations where id = ${id('bookingId')} and notifications.type = 'booking.cancelled'),
-        (select reason from reservations where id = ${id('blockId')}))`
+    ? sql`(select reason from reservations where id = ${id('bookingId')} and notifications.type = 'booking.cancelled')`
     : sql`null::text`;
   return sql<Names>`json_build_object(
     'actor', ${personOf(id('actorId'))},
