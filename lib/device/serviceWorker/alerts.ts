@@ -1,6 +1,8 @@
 import type { BrowserAlert, WorkerMessage } from '@/types/devices';
 
-declare const self: ServiceWorkerGlobalScope;
+import type { OpenPage, WorkerScope } from './scope';
+
+declare const self: WorkerScope;
 
 const PAGE_ANSWER_MS = 1500;
 
@@ -15,7 +17,7 @@ export async function showAlert({ title, body, url, tag, lang, unread }: Browser
 }
 
 /** Whether the page took the tap on. One that is signed out does not answer. */
-function handOver(page: WindowClient, url: string) {
+function handOver(page: OpenPage, url: string) {
   const { port1, port2 } = new MessageChannel();
   const message: WorkerMessage = { url, isOpened: true };
   page.postMessage(message, [port2]);

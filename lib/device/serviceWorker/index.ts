@@ -1,12 +1,12 @@
-/// <reference lib="webworker" />
 import { clientsClaim } from 'workbox-core';
 import { PrecacheFallbackPlugin, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
 
 import { openAlert, showAlert } from './alerts';
+import type { WorkerScope } from './scope';
 
-declare const self: ServiceWorkerGlobalScope;
+declare const self: WorkerScope;
 
 const PAGE_WAIT_SECONDS = 4;
 /** Where the worker of release 0.1.0 kept its files. */
@@ -31,5 +31,5 @@ registerRoute(new NavigationRoute(freshPage, { denylist: [/^\/(api|health|\.well
 clientsClaim();
 self.addEventListener('install', () => void self.skipWaiting());
 self.addEventListener('activate', (event) => event.waitUntil(caches.delete(FORMER_CACHE)));
-self.addEventListener('push', (event) => event.waitUntil(showAlert(event.data?.json())));
+self.addEventListener('push', (event) => event.waitUntil(showAlert(event.data.json())));
 self.addEventListener('notificationclick', (event) => event.waitUntil(openAlert(event.notification)));

@@ -25,6 +25,17 @@ export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[
     .execute();
 }
 
+/** The rows of one notice, for those of its readers who are listening. */
+export async function notificationsFor(db: Db, id: string, isListening: (userId: string) => boolean) {
+  const readers = await db.selectFrom('notifications').select('userId').where('id', '=', id).execute();
+  const userIds = readers.map(({ userId }) => userId).filter(isListening);
+  if (userIds.length === 0) return [];
+  return selectNotifications(db)
+    .where('notifications.id', '=', id)
+    .where(sql<boolean>`user_id = any(${userIds}::uuid[])`)
+    .execute();
+}
+
 export const listInbox = (
   { db, userId }: Moment & SignedIn,
   { awaitingAnswer, ...page }: ParsedInputOf<typeof notificationEndpoints.list>,
