@@ -108,7 +108,7 @@ const memberIdsInput = z.array(idSchema).max(REGULARS_MAX);
 export const scopeInput = z.enum(['one', 'later']).default('one');
 export type Scope = z.output<typeof scopeInput>;
 
-const sessionInput = z
+export const sessionInput = z
   .object({
     isOpenSession: z.boolean(),
     playersNeeded: z.int().min(PLAYERS_NEEDED.min).max(PLAYERS_NEEDED.max),

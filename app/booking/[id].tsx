@@ -2,11 +2,12 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 
 import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
+import { useLinkedClub } from '@/components/booking/useLinkedClub';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useBooking, useLinkedClub } from '@/lib/hooks/useBookings';
+import { useBooking } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
@@ -26,7 +27,12 @@ export default function BookingScreen() {
       title={t(booking?.isOpenSession ? 'booking.book.openSession' : 'booking.detail.title')}
       backTo="/courts"
       onRefresh={query.refetch}
-      footer={booking && step && step !== 'cancel' && <BookingStepButton booking={booking} step={step} />}
+      footer={
+        booking &&
+        step &&
+        step !== 'cancel' &&
+        step !== 'record' && <BookingStepButton booking={booking} step={step} />
+      }
     >
       {isOutsider && !booking ? (
         <EmptyState

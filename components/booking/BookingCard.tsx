@@ -22,24 +22,33 @@ interface Props {
   /** More facts, under the players. */
   children?: ReactNode;
   actions?: ReactNode;
+  /** In place of opening the booking. */
+  onPress?: () => void;
 }
 
-export function BookingCard({ booking, highlight, children, actions }: Props) {
+export function BookingCard({ booking, highlight, children, actions, onPress }: Props) {
   const { t, nameOf } = useText();
   const { span } = useClubTime();
   const myId = useMe().user.id;
   const people = [booking.owner, ...booking.players];
+  const names = people.map((person) => (person.id === myId ? t('common.you') : nameOf(person)));
+  if (booking.guestCount > 0) names.push(t('booking.guests.count', { count: booking.guestCount }));
   return (
     <Card
       title={span(booking.start, booking.end)}
       highlight={highlight}
       cancelled={booking.status === 'cancelled'}
-      onPress={() => router.push(`/booking/${booking.id}`)}
+      onPress={onPress ?? (() => router.push(`/booking/${booking.id}`))}
       actions={actions}
     >
       <Row spread>
         <View style={styles.court}>
-          <FactRow icon="location-outline" text={booking.courtName} />
+          <FactRow
+            icon="location-outline"
+            text={
+              booking.seriesId ? `${booking.courtName} · ${t('booking.series.weekly')}` : booking.courtName
+            }
+          />
         </View>
         <BookingBadge booking={booking} />
       </Row>
@@ -52,7 +61,7 @@ export function BookingCard({ booking, highlight, children, actions }: Props) {
         </Row>
         <Fill>
           <Text variant="small" tone="secondary" numberOfLines={2}>
-            {people.map((person) => (person.id === myId ? t('common.you') : nameOf(person))).join(', ')}
+            {names.join(', ')}
           </Text>
         </Fill>
       </Row>

@@ -15,10 +15,21 @@ export function BookingFacts({ booking }: { booking: Booking }) {
   const { duration } = useClubTime();
   const asOwner = { userId: useMe().user.id, role: 'member' } as const;
   const mayCancel = cancelProblem(useClub(), booking, asOwner, useNow()) === null;
+  const kind = [
+    duration(minutesOf(booking)),
+    booking.isOpenSession && t('booking.book.openSession'),
+    booking.seriesId && t('booking.series.weekly'),
+  ];
   return (
     <Column gap="sm">
-      <FactRow icon="hourglass-outline" text={duration(minutesOf(booking))} />
-      {booking.isOpenSession && <FactRow icon="people-outline" text={t('booking.book.openSession')} />}
+      <FactRow icon="hourglass-outline" text={kind.filter(Boolean).join(' · ')} />
+      {booking.level && (
+        <FactRow
+          icon="stats-chart-outline"
+          text={t('booking.session.forLevel', { level: t(`common.levels.${booking.level}`) })}
+        />
+      )}
+      {booking.note ? <FactRow icon="chatbubble-outline" tone="text" text={booking.note} /> : null}
       {mayCancel && <CancelDeadline start={booking.start} />}
     </Column>
   );

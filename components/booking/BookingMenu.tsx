@@ -1,43 +1,54 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { quickAction } from '@/components/ui/quickAction';
+import { toast } from '@/components/ui/Toast';
 import { addToCalendar } from '@/lib/hooks/useBookings';
-import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useMe } from '@/lib/hooks/useMe';
+import { useStopBeingRegular } from '@/lib/hooks/useBookingSeries';
+import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { nextWeeklyStart, wishFor } from '@/lib/rules/bookingWish';
-import { lineUpProblem } from '@/lib/rules/openSessions';
-import type { Booking } from '@/types/bookings';
+import { mayChange } from '@/lib/rules/booking';
+import { everyoneOn, lineUpProblem } from '@/lib/rules/openSessions';
+import type { BookingDetail } from '@/types/bookings';
 
-import { BookSheet } from './BookSheet';
 import { EditSessionSheet } from './EditSessionSheet';
+import { SameAgainRow } from './SameAgainRow';
 
-/** What else a booking's own players can do with it. */
-export function BookingMenu({ booking }: { booking: Booking }) {
+/** What else the member can do with a booking. */
+export function BookingMenu({ booking }: { booking: BookingDetail }) {
   const { t } = useText();
-  const time = useClubTime();
-  const now = useNow();
   const online = useOnline();
-  const isOwner = booking.owner.id === useMe().user.id;
-  const [sheet, setSheet] = useState<'edit' | 'repeat' | null>(null);
-  const close = () => setSheet(null);
-  const isUpcoming = lineUpProblem(booking, now) === null;
-  const start = nextWeeklyStart(booking.start, now, time.timeZone);
+  const userId = useMe().user.id;
+  const { role } = useClub();
+  const stopBeingRegular = useStopBeingRegular();
+  const [isEditing, setEditing] = useState(false);
+  const isUpcoming = lineUpProblem(booking, useNow()) === null;
+  const isOnIt = everyoneOn(booking).includes(userId);
+  const isInCharge = mayChange(booking, { userId, role });
+  const runsSeries = isInCharge && booking.seriesId !== null;
 
   return (
     <Column gap="sm">
-      {isOwner && isUpcoming && (
+      {isInCharge && isUpcoming && (
         <MenuRow
           icon="people-outline"
           label={t(booking.isOpenSession ? 'booking.session.edit' : 'booking.session.open')}
-          onPress={() => setSheet('edit')}
+          onPress={() => setEditing(true)}
         />
       )}
-      {isUpcoming && (
+      {runsSeries && (
+        <MenuRow
+          icon="repeat"
+          label={t('booking.series.title')}
+          detail={t('booking.series.rowHint')}
+          onPress={() => router.navigate(`/booking/series/${booking.id}`)}
+        />
+      )}
+      {isOnIt && isUpcoming && (
         <MenuRow
           icon="calendar-outline"
           label={t('booking.detail.addToCalendar')}
@@ -45,14 +56,20 @@ export function BookingMenu({ booking }: { booking: Booking }) {
           onPress={() => quickAction(addToCalendar(booking.id))}
         />
       )}
-      <MenuRow
-        icon="repeat"
-        label={t('booking.detail.nextWeek')}
-        detail={time.dateTime(start)}
-        onPress={() => setSheet('repeat')}
-      />
-      {sheet === 'edit' && <EditSessionSheet booking={booking} onClose={close} />}
-      {sheet === 'repeat' && <BookSheet wish={{ ...wishFor(booking), start }} onClose={close} />}
+      {isOnIt && !booking.seriesId && <SameAgainRow booking={booking} />}
+      {booking.isRegular && (
+        <MenuRow
+          icon="notifications-off-outline"
+          label={t('booking.series.stopAsking')}
+          disabled={!online}
+          onPress={() =>
+            quickAction(stopBeingRegular.mutateAsync({ bookingId: booking.id }), () =>
+              toast(t('booking.series.stoppedAsking')),
+            )
+          }
+        />
+      )}
+      {isEditing && <EditSessionSheet booking={booking} onClose={() => setEditing(false)} />}
     </Column>
   );
 }

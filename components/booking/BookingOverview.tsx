@@ -4,8 +4,9 @@ import { Notice } from '@/components/ui/Notice';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { cancelProblem } from '@/lib/rules/booking';
-import { everyoneOn, joinProblem, lineUpProblem } from '@/lib/rules/openSessions';
+import { cancelProblem, mayChange } from '@/lib/rules/booking';
+import { joinProblem, lineUpProblem } from '@/lib/rules/openSessions';
+import { hasPassed } from '@/lib/rules/ranges';
 import type { BookingDetail } from '@/types/bookings';
 
 import { BookingBadge } from './BookingBadge';
@@ -14,36 +15,50 @@ import { BookingMenu } from './BookingMenu';
 import { CancelButton } from './CancelButton';
 import { CourtTimeHead } from './CourtTimeHead';
 import { LineUp } from './LineUp';
+import { MoveButtons } from './MoveButtons';
+import { OtherTimes } from './OtherTimes';
+import { PlaySection } from './PlaySection';
 
 export function BookingOverview({ booking }: { booking: BookingDetail }) {
   const { t, explain } = useText();
   const club = useClub();
   const userId = useMe().user.id;
   const now = useNow();
+  const actor = { userId, role: club.role };
   const isOwner = booking.owner.id === userId;
-  const cancelRefusal = cancelProblem(club, booking, { userId, role: club.role }, now);
+  const isCancelled = booking.status === 'cancelled';
+  const isOver = hasPassed(booking.end, now);
   const joinRefusal = joinProblem(booking, userId, now);
+  const offersCancel = isOwner ? !lineUpProblem(booking, now) : !cancelProblem(club, booking, actor, now);
 
   return (
     <>
-      <Card cancelled={booking.status === 'cancelled'}>
+      <Card
+        cancelled={isCancelled}
+        actions={mayChange(booking, actor) && !isCancelled && !isOver && <MoveButtons booking={booking} />}
+      >
         <BookingBadge booking={booking} />
         <CourtTimeHead {...booking} />
         <BookingFacts booking={booking} />
       </Card>
       {booking.cancelReason ? (
-        <Notice
-          tone="muted"
-          message={t('booking.detail.cancelledBecause', { reason: booking.cancelReason })}
-        />
+        <>
+          <Notice
+            tone="muted"
+            message={t('booking.detail.cancelledBecause', { reason: booking.cancelReason })}
+          />
+          {isOwner && !isOver && <OtherTimes booking={booking} />}
+        </>
       ) : null}
       {joinRefusal?.code === 'session_full' && (
         <Notice tone="partner" icon="people" message={explain(joinRefusal)} />
       )}
+      {isOver && <PlaySection bookingId={booking.id} />}
       <LineUp booking={booking} />
       <BookingInvitations booking={booking} />
-      {everyoneOn(booking).includes(userId) && <BookingMenu booking={booking} />}
-      {(isOwner ? !lineUpProblem(booking, now) : !cancelRefusal) && <CancelButton booking={booking} />}
+      {!isOver && <PlaySection bookingId={booking.id} />}
+      <BookingMenu booking={booking} />
+      {offersCancel && <CancelButton booking={booking} />}
     </>
   );
 }

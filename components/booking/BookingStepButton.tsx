@@ -24,6 +24,6 @@ export function BookingStepButton({ booking, step, compact }: Props) {
     case 'watch':
       return <WatchButton time={booking} />;
     case 'record':
-      return <RecordResultButton bookingId={booking.id} compact={compact} />;
+      return <RecordResultButton bookingId={booking.id} />;
   }
 }

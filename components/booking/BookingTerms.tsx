@@ -1,49 +1,48 @@
+import { FactRow } from '@/components/ui/FactRow';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { DAILY_LIMIT, isPastCutoff } from '@/lib/rules/booking';
-import { type BookingPurpose, clashOf } from '@/lib/rules/bookingWish';
-import type { CourtTime } from '@/types/bookings';
-import type { ScheduleEntry } from '@/types/schedule';
+import { isPastCutoff } from '@/lib/rules/booking';
 
 import { CancelDeadline } from './CancelDeadline';
+import { useClash } from './useClash';
+import type { TimeChoice } from './useTimeChoice';
 
-interface Props {
-  wanted: CourtTime;
-  purpose: BookingPurpose;
-  isLastOfDay: boolean;
-}
+const ICONS = {
+  daily_limit: 'today-outline',
+  upcoming_limit: 'calendar-outline',
+  peak_limit: 'flame-outline',
+} as const;
 
-/** What a member should know before booking: a clash with their own play, the daily limit and the cutoff. */
-export function BookingTerms({ wanted, purpose, isLastOfDay }: Props) {
+/** What a member should know before taking a time: a clash with their own play, their limits and the cutoff. */
+export function BookingTerms({ choice, aboutId }: { choice: TimeChoice; aboutId?: string }) {
   const { t } = useText();
-  const time = useClubTime();
   const club = useClub();
-  const now = useNow();
-  const clash = clashOf(useWeekSchedule(time.dayOf(wanted.start)), wanted, purpose);
-
-  function nameOf(entry: ScheduleEntry) {
-    if (entry.kind === 'booking') return entry.booking.courtName;
-    return entry.kind === 'registration' ? entry.event.title : t(`schedule.${entry.format}`);
-  }
+  const { start } = choice.time;
+  const isLate = isPastCutoff(club, start, useNow());
+  const clash = useClash(choice.time, aboutId);
+  // The daily limit is every club's, so it is worth a line only once it is near.
+  const standings = choice.allowances.filter(({ code, used }) => code !== 'daily_limit' || used.length > 0);
 
   return (
     <>
-      {clash && (
-        <Notice
-          icon="warning"
-          message={t('booking.book.clash', { what: nameOf(clash), time: time.time(clash.start) })}
-        />
-      )}
-      {isLastOfDay && <Notice tone="muted" message={t('booking.book.lastOfDay', { max: DAILY_LIMIT })} />}
-      {isPastCutoff(club, wanted.start, now) ? (
+      {clash && <Notice icon="warning" message={clash} />}
+      {isLate && (
         <Notice icon="warning" message={t('booking.book.cannotCancel', { hours: club.cancelCutoffHours })} />
-      ) : (
-        <CancelDeadline start={wanted.start} />
       )}
+      <Column gap="sm">
+        {standings.map(({ code, used, max }) => (
+          <FactRow
+            key={code}
+            icon={ICONS[code]}
+            tone={used.length + 1 === max ? 'accent' : undefined}
+            text={t(`booking.limits.standing.${code}`, { number: used.length + 1, max })}
+          />
+        ))}
+        {!isLate && <CancelDeadline start={start} />}
+      </Column>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useOpenSessions } from '@/lib/hooks/useOpenSessions';
+import { useOpenSessions } from '@/lib/hooks/useBookings';
 import { useText } from '@/lib/i18n';
 
 import { SessionsSection } from './SessionsSection';

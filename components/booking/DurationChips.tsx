@@ -12,13 +12,5 @@ export function DurationChips({ durations, value, onChange }: Props) {
   const { t } = useText();
   const { duration } = useClubTime();
   const options = durations.map((minutes) => ({ value: minutes, label: duration(minutes) }));
-  return (
-    <ChipGroup
-      scroll
-      label={t('booking.book.duration')}
-      options={options}
-      value={value}
-      onChange={onChange}
-    />
-  );
+  return <ChipGroup label={t('booking.book.duration')} options={options} value={value} onChange={onChange} />;
 }

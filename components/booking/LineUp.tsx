@@ -1,79 +1,93 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openMember } from '@/components/people/openMember';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
+import { Avatar } from '@/components/ui/Avatar';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { PersonRow } from '@/components/ui/PersonRow';
+import { Column } from '@/components/ui/Layout';
 import { quickAction } from '@/components/ui/quickAction';
-import { Text } from '@/components/ui/Text';
+import { SectionHead } from '@/components/ui/SectionHead';
 import { useRemovePlayer } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { lineUpProblem, placesLeft } from '@/lib/rules/openSessions';
-import { colors, radius } from '@/lib/theme';
+import { everyoneOn, lineUpProblem, placesLeft } from '@/lib/rules/openSessions';
+import { edge, radius, themedStyles, useAccent } from '@/lib/theme';
 import type { BookingDetail, SessionPlayer } from '@/types/bookings';
 import { isFormerMember } from '@/types/people';
 
+import { Ring, Seat } from './Seat';
+
+/** Everyone on a booking and its free places, drawn as a court from above. */
 export function LineUp({ booking }: { booking: BookingDetail }) {
+  const styles = useStyles();
+  const { accentText } = useAccent();
   const { t, nameOf } = useText();
   const online = useOnline();
+  const userId = useMe().user.id;
   const remove = useRemovePlayer();
   const [leaving, setLeaving] = useState<SessionPlayer | null>(null);
   const canChange = lineUpProblem(booking, useNow()) === null;
-  const isOwner = booking.owner.id === useMe().user.id;
-  const freePlaces = canChange && booking.isOpenSession ? placesLeft(booking) : 0;
+  const canRemove = canChange && booking.owner.id === userId;
+  const showsFreePlaces = canChange && (booking.isOpenSession || everyoneOn(booking).includes(userId));
+  const lines = { borderColor: edge(accentText) };
 
-  const profileOf = (player: SessionPlayer) =>
-    !isFormerMember(player) && {
-      detail: `${t(`common.levels.${player.level}`)} · ${player.rating}`,
+  const seatOf = (player: SessionPlayer, role?: string) => ({
+    face: <Avatar person={player} size={48} />,
+    name: nameOf(player),
+    ...(!isFormerMember(player) && {
+      detail: `${role ?? t(`common.levels.${player.level}`)} · ${player.rating}`,
       onPress: () => openMember(player.id),
-    };
+    }),
+  });
 
-  function confirmRemoval({ id: userId }: SessionPlayer) {
+  function confirmRemoval(player: SessionPlayer) {
     setLeaving(null);
-    quickAction(remove.mutateAsync({ bookingId: booking.id, userId }));
+    quickAction(remove.mutateAsync({ bookingId: booking.id, userId: player.id }));
   }
 
   return (
-    <Card title={t('booking.session.players')}>
-      <PersonRow
-        plain
-        person={booking.owner}
-        {...profileOf(booking.owner)}
-        trailing={<Badge label={t('booking.session.host')} />}
-      />
-      {booking.players.map((player) => (
-        <PersonRow
-          key={player.id}
-          plain
-          person={player}
-          {...profileOf(player)}
-          trailing={
-            isOwner &&
-            canChange && (
-              <IconButton
-                icon="person-remove-outline"
-                tone="muted"
-                label={t('booking.session.removeNamed', { name: nameOf(player) })}
-                disabled={!online}
-                onPress={() => setLeaving(player)}
-              />
-            )
-          }
-        />
-      ))}
-      {Array.from({ length: freePlaces }, (_, index) => (
-        <Row key={index} gap="md" style={styles.place}>
-          <View style={styles.ring} />
-          <Text tone="muted">{t('booking.session.freePlace')}</Text>
-        </Row>
-      ))}
+    <Column gap="sm">
+      <SectionHead title={t('booking.session.players')} />
+      <View style={[styles.court, lines]}>
+        <View style={[styles.net, lines]} />
+        <Seat {...seatOf(booking.owner, t('booking.session.host'))} />
+        {booking.players.map((player) => (
+          <Seat
+            key={player.id}
+            {...seatOf(player)}
+            corner={
+              canRemove && (
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('booking.session.removeNamed', { name: nameOf(player) })}
+                  disabled={!online}
+                  onPress={() => setLeaving(player)}
+                />
+              )
+            }
+          />
+        ))}
+        {Array.from({ length: booking.guestCount }, (_, index) => (
+          <Seat
+            key={index}
+            face={<Ring icon="person" />}
+            name={booking.guests[index] ?? t('booking.guests.guest')}
+            detail={booking.guests[index] && t('booking.guests.guest')}
+          />
+        ))}
+        {Array.from({ length: showsFreePlaces ? placesLeft(booking) : 0 }, (_, index) => (
+          <Seat
+            key={index}
+            isFree
+            face={<Ring dashed icon="person-outline" />}
+            name={t('booking.session.freePlace')}
+          />
+        ))}
+      </View>
       {leaving && (
         <ConfirmDialog
           visible
@@ -85,18 +99,17 @@ export function LineUp({ booking }: { booking: BookingDetail }) {
           onClose={() => setLeaving(null)}
         />
       )}
-    </Card>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  place: { minHeight: 40 },
-  ring: {
-    width: 32,
-    height: 32,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.inputEdge,
+const useStyles = themedStyles((colors) => ({
+  court: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
   },
-});
+  net: { position: 'absolute', top: 0, bottom: 0, left: '50%', marginLeft: -1, borderLeftWidth: 2 },
+}));

@@ -1,4 +1,4 @@
-import { useOpenSessions } from '@/lib/hooks/useOpenSessions';
+import { useOpenSessions } from '@/lib/hooks/useBookings';
 import { useText } from '@/lib/i18n';
 
 import { SessionsSection } from './SessionsSection';

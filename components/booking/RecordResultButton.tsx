@@ -1,16 +1,20 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
+import { useMatchList } from '@/lib/hooks/useMatches';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 
-export function RecordResultButton({ bookingId, compact }: { bookingId: string; compact?: boolean }) {
+/** For a finished booking in a list. It goes once the booking has a result. */
+export function RecordResultButton({ bookingId }: { bookingId: string }) {
   const { t } = useText();
   const online = useOnline();
+  const results = useMatchList({ bookingId, limit: 5 }).data;
+  if (!results || results.some(({ status }) => status !== 'void')) return null;
   return (
     <Button
-      variant={compact ? 'outline' : 'accent'}
-      compact={compact}
+      variant="outline"
+      compact
       icon="create-outline"
       label={t('booking.detail.recordResult')}
       disabled={!online}

@@ -15,14 +15,18 @@ export function SessionCard({ session }: { session: BookingDetail }) {
   const canJoin = bookingStep(session, useMe().user.id, useNow()) === 'join';
   const people = [session.owner, ...session.players];
   const levels = levelSchema.options.filter((level) => people.some((person) => person.level === level));
+  const levelNames = (session.level ? [session.level] : levels)
+    .map((level) => t(`common.levels.${level}`))
+    .join(', ');
   const ratings = people.map(({ rating }) => rating);
   const ratingRange = [...new Set([Math.min(...ratings), Math.max(...ratings)])].join('–');
   return (
     <BookingCard booking={session} actions={canJoin && <JoinButton booking={session} inList />}>
       <FactRow
         icon="stats-chart-outline"
-        text={`${levels.map((level) => t(`common.levels.${level}`)).join(', ')} · ${ratingRange}`}
+        text={`${session.level ? t('booking.session.forLevel', { level: levelNames }) : levelNames} · ${ratingRange}`}
       />
+      {session.note ? <FactRow icon="chatbubble-outline" text={session.note} numberOfLines={2} /> : null}
     </BookingCard>
   );
 }

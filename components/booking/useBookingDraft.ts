@@ -1,83 +1,137 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { haptics } from '@/lib/device/haptics';
-import { useAvailability } from '@/lib/hooks/useAvailability';
 import { useBookCourt } from '@/lib/hooks/useBookings';
-import { useClub, useMe } from '@/lib/hooks/useMe';
-import { useNow } from '@/lib/hooks/useNow';
-import { DAILY_LIMIT, timeProblem } from '@/lib/rules/booking';
-import { type BookingPurpose, grantedBy, isTaken, type Wish, wishFor } from '@/lib/rules/bookingWish';
-import { dayOf } from '@/lib/rules/clubTime';
-import { durationsThatFit } from '@/lib/rules/freeGaps';
-import { byStart, minutesAfter, minutesOf } from '@/lib/rules/ranges';
+import { useSeriesPreview } from '@/lib/hooks/useBookingSeries';
+import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useForm } from '@/lib/hooks/useForm';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/i18n';
+import type { BookingPurpose, Wish } from '@/lib/rules/bookingWish';
+import { isSameCourtTime } from '@/lib/rules/ranges';
 import { useLastLength } from '@/store/useLastLength';
-import { type Booking, PLAYERS_NEEDED } from '@/types/bookings';
-import type { FreeCourt } from '@/types/courts';
-import type { Problem } from '@/types/errors';
+import {
+  type Booking,
+  type BookingWritten,
+  type CourtTime,
+  type NewBooking,
+  PLAYERS_NEEDED,
+  sessionInput,
+} from '@/types/bookings';
+import { isFormerMember, type Person } from '@/types/people';
 
-import type { SessionChoice } from './SessionFields';
+import type { SessionValues } from './SessionFields';
+import { useTellIfClosed } from './useTellIfClosed';
+import { useTimeChoice } from './useTimeChoice';
 
-/** A booking in the making, checked against the live grid for as long as it is open. */
-export function useBookingDraft(first: Wish, purpose: BookingPurpose, onBooked?: (booking: Booking) => void) {
-  const club = useClub();
-  const userId = useMe().user.id;
-  const now = useNow();
+/** What a booking starts out with, when it repeats an earlier one or fills a week of a series. */
+export interface BookingPreset {
+  session?: Partial<SessionValues>;
+  invite?: Person[];
+  inSeries?: NewBooking['inSeries'];
+  owner?: Person;
+}
+
+/** An earlier booking's session, with everyone else who was on it to be asked. */
+export const presetFrom = (
+  { isOpenSession, playersNeeded, level, note, owner, players }: Booking,
+  userId: string,
+) => ({
+  session: { isOpenSession, playersNeeded, level, note: (owner.id === userId && note) || '' },
+  invite: [owner, ...players].filter((person) => person.id !== userId && !isFormerMember(person)),
+});
+
+/** What a booking may have besides its time and its session. */
+interface Extras {
+  owner: Person;
+  weeklyUntil?: string;
+  otherCourts: NonNullable<NewBooking['otherCourts']>;
+  regulars: Person[];
+  invite: Person[];
+  agreedMatchId?: string;
+}
+
+const idsOf = (people: Person[]) => people.map(({ id }) => id);
+
+/** A booking in the making. */
+export function useBookingDraft(wish: Wish, purpose: BookingPurpose, preset: BookingPreset = {}) {
+  const { t } = useText();
+  const { span } = useClubTime();
+  const me = useMe().user;
   const book = useBookCourt();
-  const [wish, setWish] = useState(first);
-  const [session, setSession] = useState<SessionChoice>({
+  const tellIfClosed = useTellIfClosed();
+  const blankSession: SessionValues = {
     isOpenSession: Boolean(purpose.inviteUserId),
     playersNeeded: PLAYERS_NEEDED.usual,
+    guests: [],
+    level: null,
+    note: '',
+    opensDayBefore: false,
+  };
+  const form = useForm(sessionInput, { ...blankSession, ...preset.session });
+  const [extras, setExtras] = useState<Extras>({
+    owner: preset.owner ?? me,
+    otherCourts: [],
+    regulars: [],
+    invite: preset.invite ?? [],
+    agreedMatchId: purpose.agreedMatchId,
   });
-  const [hasFitted, setHasFitted] = useState(false);
+  const [tried, setTried] = useState<CourtTime>();
 
-  const query = useAvailability(dayOf(wish.start, club.timeZone));
-  const day = query.data;
-  const { courtId, start, minutes = club.minSlots * club.slotMinutes } = wish;
-  const wanted = { courtId, start, end: minutesAfter(start, minutes) };
-  const durations = day ? durationsThatFit(club, day, courtId, start, now) : [];
-  const fits = durations.includes(minutes);
-  if (fits && !hasFitted) setHasFitted(true);
+  const { owner, weeklyUntil, otherCourts } = extras;
+  const isOwn = owner.id === me.id;
+  const usualMinutes = useLastLength(({ minutes }) => minutes);
+  const choice = useTimeChoice(wish, { ownerId: owner.id, byAdmin: () => !isOwn, usualMinutes });
+  const { courtId, courtName, start, end } = choice.time;
+  const dates = {
+    courtId,
+    start,
+    end,
+    ownerId: isOwn ? undefined : owner.id,
+    ...(weeklyUntil && { weeklyUntil, otherCourts }),
+  };
+  const preview = useSeriesPreview(dates);
+  const freeDates = preview.data?.items.filter(({ problem }) => !problem).length ?? 0;
 
-  const held = day?.bookings.filter((own) => own.owner.id === userId && own.start > now.toISOString()) ?? [];
-  const left = Math.max(0, DAILY_LIMIT - held.length);
-  const booked = day && grantedBy(day.bookings, wish, userId);
-  const announce = useEffectEvent(() => {
-    if (!booked || book.isIdle) return;
-    haptics.success();
-    useLastLength.setState({ minutes: minutesOf(booked) });
-    onBooked?.(booked);
-  });
-  useEffect(() => announce(), [booked?.id]);
-
-  function obstacle(): Problem | null {
-    if (left === 0) return { code: 'daily_limit', params: { max: DAILY_LIMIT } };
-    if (day && hasFitted && isTaken(day, wanted)) return { code: 'slot_taken' };
-    return timeProblem(club, wanted, now);
+  function save(onBooked: (booking: BookingWritten) => void) {
+    setTried(choice.time);
+    return form.submit(async (session) => {
+      const request = book.mutateAsync({
+        ...dates,
+        ...session,
+        ...(weeklyUntil
+          ? { regulars: idsOf(extras.regulars) }
+          : { opensDayBefore: preset.session?.opensDayBefore }),
+        ...(isOwn && { invite: idsOf(extras.invite), agreedMatchId: extras.agreedMatchId }),
+        inSeries: preset.inSeries,
+      });
+      const booking = await tellIfClosed(
+        request,
+        t('booking.book.bookedAt', { court: courtName, when: span(start, end) }),
+      );
+      haptics.success();
+      useLastLength.setState({ minutes: choice.minutes });
+      onBooked(booking);
+    });
   }
 
-  // The server names the member's own booking when that is what stands in the way.
-  const refusal = book.error?.problem.params?.ownBookingId ? null : book.error?.problem;
-
-  function change(next: Wish) {
-    book.reset();
-    setWish(next);
-  }
-
+  const isRefusalCurrent = tried !== undefined && isSameCourtTime(tried, choice.time) && !choice.problem;
   return {
-    query,
-    wanted: { ...wanted, courtName: wish.courtName },
-    minutes,
-    durations,
-    fits,
-    left,
-    held: held.sort(byStart),
-    booked,
-    problem: obstacle() ?? refusal,
-    session,
-    setSession,
-    setMinutes: (length: number) => change({ ...wish, minutes: length }),
-    moveTo: (free: FreeCourt) => change(wishFor(free)),
-    isSaving: book.isPending,
-    save: () => book.mutate({ ...wanted, ...session, invitationId: purpose.invitationId }),
+    choice,
+    form,
+    extras,
+    setExtras: (changes: Partial<Extras>) => setExtras((current) => ({ ...current, ...changes })),
+    isOwn,
+    preview,
+    freeDates,
+    isPossible: weeklyUntil ? freeDates > 0 : choice.day !== undefined && !choice.problem,
+    /** The server's answer, unless the sheet already says the same or the member has moved on. */
+    refusal: weeklyUntil || isRefusalCurrent ? form.problem : undefined,
+    hasTypedText:
+      !form.isSubmitting &&
+      (form.values.note !== (preset.session?.note ?? '') || form.values.guests.length > 0),
+    save,
   };
 }
+
+export type BookingDraft = ReturnType<typeof useBookingDraft>;

@@ -1,51 +1,47 @@
-import { useEffect } from 'react';
 import type * as z from 'zod';
 
 import { call } from '@/lib/client/call';
 import { shareFile } from '@/lib/device/sharing';
+import { minutesOf } from '@/lib/rules/ranges';
 import { type Booking, bookingEndpoints } from '@/types/bookings';
-import type { Endpoint } from '@/types/endpoint';
-import type { ErrorCode } from '@/types/errors';
+import { courtEndpoints } from '@/types/courts';
+import type { Endpoint, InputOf } from '@/types/endpoint';
 
 import { showInGrid } from './useAvailability';
-import { prefetch, refreshRead, refreshTopics, useRead, useWrite } from './useEndpoint';
-import { onLiveEvent } from './useLiveEvent';
-import { switchClub, useClub, useMe } from './useMe';
+import { prefetch, usePagedRead, useRead, useWrite } from './useEndpoint';
+import { useClub } from './useMe';
 
-onLiveEvent('slot.changed', ({ booking }) => {
-  if (booking) void refreshRead(bookingEndpoints.get, { bookingId: booking.id });
-});
-
-/** These refusals mean that the grid on screen has missed a change. */
-const GRID_OUTDATED: ErrorCode[] = ['slot_taken', 'session_full', 'daily_limit', 'booking_cancelled'];
-
-function useBookingWrite<Input extends z.ZodType>(endpoint: Endpoint<Input, z.ZodType<Booking>>) {
+function useBookingWrite<Input extends z.ZodType, Reply extends Booking>(
+  endpoint: Endpoint<Input, z.ZodType<Reply>>,
+) {
   const { timeZone } = useClub();
-  return useWrite(endpoint, {
-    onSuccess: (booking) => showInGrid(booking, timeZone),
-    onError: ({ problem }) => GRID_OUTDATED.includes(problem.code) && refreshTopics(['grid']),
-  });
+  return useWrite(endpoint, { onSuccess: (booking) => showInGrid(booking, timeZone) });
 }
 
-/** A shared link names the booking's club. A member of several moves to it, so that times and live events are its own. */
-export function useLinkedClub(linkedClubId: string | undefined) {
-  const isMember = useMe().memberships.some(
-    ({ clubId, status }) => clubId === linkedClubId && status === 'active',
-  );
-  useEffect(() => {
-    // Without a connection the current club stays, and the read shows that failure.
-    if (linkedClubId && isMember) switchClub(linkedClubId).catch(() => {});
-  }, [linkedClubId, isMember]);
-  return { isOutsider: linkedClubId !== undefined && !isMember };
-}
-
-export const useBooking = (bookingId: string) => useRead(bookingEndpoints.get, { bookingId });
+export const useBooking = (bookingId: string | undefined) =>
+  useRead(bookingEndpoints.get, { bookingId: bookingId ?? '' }, { enabled: bookingId !== undefined });
 
 export const prefetchBooking = (bookingId: string) => prefetch(bookingEndpoints.get, { bookingId });
 
+/** The member's bookings that fair use counts. A club without caps needs none, since the grid shows each day's. */
+export function useHeldBookings() {
+  const { maxUpcomingBookings, peak } = useClub();
+  const enabled = maxUpcomingBookings !== null || peak !== null;
+  return useRead(bookingEndpoints.held, {}, { enabled }).data?.items ?? [];
+}
+
+/** The soonest free times of a booking's length, from its start on. */
+export const useFreeTimesLike = (booking: Booking, limit: number) =>
+  useRead(courtEndpoints.nextFree, { minutes: minutesOf(booking), from: booking.start, limit }).data?.items ??
+  [];
+
+/** Upcoming open sessions with a free place: all, one member's, or those of the member's connections. */
+export const useOpenSessions = (filter: InputOf<typeof bookingEndpoints.openSessions>) =>
+  usePagedRead(bookingEndpoints.openSessions, filter);
+
 export const useBookCourt = () => useBookingWrite(bookingEndpoints.create);
 export const useCancelBooking = () => useBookingWrite(bookingEndpoints.cancel);
-export const useEditSession = () => useBookingWrite(bookingEndpoints.update);
+export const useChangeBooking = () => useBookingWrite(bookingEndpoints.update);
 export const useJoinSession = () => useBookingWrite(bookingEndpoints.join);
 export const useLeaveSession = () => useBookingWrite(bookingEndpoints.leave);
 export const useRemovePlayer = () => useBookingWrite(bookingEndpoints.removePlayer);

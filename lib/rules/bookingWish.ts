@@ -1,5 +1,4 @@
-import type { Booking, CourtTime } from '@/types/bookings';
-import type { Availability } from '@/types/courts';
+import type { CourtTime, TimeRange } from '@/types/bookings';
 import type { ScheduleEntry } from '@/types/schedule';
 
 import { dayOf, daysBetween, sameTimeAfterDays } from './clubTime';
@@ -42,20 +41,11 @@ export const wishFor = (time: CourtTime & { courtName: string }): Wish => ({
 export const proposedLength = (durations: number[], lastMinutes: number) =>
   durations.findLast((minutes) => minutes <= lastMinutes) ?? durations[0];
 
-/** The member's own booking that grants a wish. It shows that a write went through, whatever became of its reply. */
-export const grantedBy = (bookings: Booking[], wish: Wish, userId: string) =>
-  bookings.find(
-    ({ courtId, start, owner }) => courtId === wish.courtId && start === wish.start && owner.id === userId,
-  );
-
-export const isTaken = ({ bookings, blocks }: Availability, time: CourtTime) =>
-  [...bookings, ...blocks].some((taken) => taken.courtId === time.courtId && overlaps(taken, time));
-
-/** The first entry of a schedule that falls in a time, other than the match that the time is for. */
-export const clashOf = (schedule: ScheduleEntry[], time: CourtTime, { invitationId }: BookingPurpose) =>
-  schedule.find(
-    (entry) => entry.id !== invitationId && (overlaps(entry, time) || entry.start === time.start),
-  );
+/** The first entry of a schedule that falls in a time, other than the booking or match that the time is for. */
+export const clashOf = (schedule: ScheduleEntry[], time: TimeRange, aboutId?: string) =>
+  schedule
+    .filter((entry) => (entry.kind === 'invitation' ? entry.agreedMatchId : entry.id) !== aboutId)
+    .find((entry) => overlaps(entry, time) || entry.start === time.start);
 
 /** The same weekday and wall-clock time a week on, or for an older booking, the first such time still to come. */
 export function nextWeeklyStart(start: string, now: Date, timeZone: string) {

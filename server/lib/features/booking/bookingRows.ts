@@ -1,7 +1,7 @@
-import { type NotNull, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { minutesAfter } from '@/lib/rules/ranges';
-import type { Booking, BookingsHit, SessionPlayer, TimeRange } from '@/types/bookings';
+import type { Booking, SessionPlayer, TimeRange } from '@/types/bookings';
 import type { Person } from '@/types/people';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
@@ -10,15 +10,16 @@ import { notFound } from '../../platform/refusal';
 
 /** The table's own limit, which gives a search by start time its lower bound. */
 const LONGEST_BOOKING_MINUTES = 26 * 60;
-const BOOKINGS_HIT_SHOWN = 50;
 
 /** No booking that is still running at `instant` started before this. */
 export const earliestStartFor = (instant: string) => minutesAfter(instant, -LONGEST_BOOKING_MINUTES);
 
 type InClub = Pick<ClubReading, 'db' | 'club'>;
 
-/** The columns that bookings and blocks share, in the contract's names. */
-const reservationsIn = ({ db, club }: InClub) =>
+const bookingsWith = <Player extends Person>(
+  { db, club }: InClub,
+  describe: (userIdColumn: string) => RawBuilder<Player>,
+) =>
   db
     .selectFrom('reservations')
     .innerJoin('courts', 'courts.id', 'reservations.courtId')
@@ -30,21 +31,6 @@ const reservationsIn = ({ db, club }: InClub) =>
       'endsAt as end',
       'status',
       'version',
-    ])
-    .where('reservations.clubId', '=', club.id);
-
-export const blocksIn = (reading: InClub) =>
-  reservationsIn(reading)
-    .select(['seriesId', sql<string>`coalesce(reason, '')`.as('reason')])
-    .where('kind', '=', 'block')
-    .$narrowType<{ seriesId: NotNull }>();
-
-const bookingsWith = <Player extends Person>(
-  reading: InClub,
-  describe: (userIdColumn: string) => RawBuilder<Player>,
-) =>
-  reservationsIn(reading)
-    .select([
       'isOpenSession',
       'playersNeeded',
       'guestCount',
@@ -56,7 +42,7 @@ const bookingsWith = <Player extends Person>(
       sql<Player[]>`(select coalesce(json_agg(${describe('joined.userId')} order by joined.seq), '[]')
         from booking_players as joined where joined.booking_id = reservations.id)`.as('players'),
     ])
-    .where('kind', '=', 'booking');
+    .where('reservations.clubId', '=', club.id);
 
 export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
 
@@ -88,12 +74,6 @@ export const bookingsById = (reading: ClubReading, ids: string[]) =>
 export const confirmedDuring = ({ start, end }: TimeRange) =>
   sql<boolean>`status = 'confirmed' and starts_at > ${earliestStartFor(start)} and starts_at < ${end}
     and ends_at > ${start}`;
-
-/** `ids` come soonest first. */
-export const describeHit = async (reading: ClubReading, ids: string[]): Promise<BookingsHit> => ({
-  total: ids.length,
-  bookings: await bookingsById(reading, ids.slice(0, BOOKINGS_HIT_SHOWN)).execute(),
-});
 
 /** What a notification says about a booking. */
 export const referencesTo = ({ id, courtId, start }: Booking, actorId?: string) => ({

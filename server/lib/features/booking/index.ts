@@ -1,9 +1,7 @@
 export {
-  blocksIn,
   bookingsById,
   bookingsIn,
   confirmedDuring,
-  describeHit,
   earliestStartFor,
   findBooking,
   idsOf,
@@ -24,7 +22,6 @@ export {
   unseatPlayer,
 } from './players';
 export { previewDates } from './previews';
-export { publishBlocks } from './publishing';
 export { listHeld, listOpenSessions, readBooking, upcomingBookingsOf } from './reading';
 export {
   dropRegularsOf,
@@ -38,4 +35,3 @@ export { datesInScope, endSeriesBefore, readSeries, requireEmptyWeek } from './s
 export { saveSessions, tellConnections } from './sessions';
 export { tellWatchersOfFreeTime } from './watchers';
 export { addWatch, dropWatchesOf, listWatches, removeWatch } from './watches';
-export { cancelAsAdmin, courtsOf } from './formerExports';

@@ -9,7 +9,7 @@ import type { ClubReading } from '../../platform/context';
 import { isoText } from '../../platform/database/manyRows';
 import { personIn } from '../../platform/people';
 
-const COURT_TIME = sql`id, court_id as "courtId", ${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
+const TIME = sql`${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
 
 /** Condition on a booking: the limits can count it. Peak hours are counted by the week, played or not. */
 export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.club_id = ${club.id}
@@ -31,14 +31,18 @@ export async function occupancyOf(reading: ClubReading, times: CourtTime[], owne
       where club_id = ${club.id} and id in (select "courtId" from wanted)
     ), taken as (
       select booked.* from wanted, lateral (
-        select ${COURT_TIME} from reservations
+        select id, court_id as "courtId", ${TIME} from reservations
         where court_id = wanted."courtId" and status = 'confirmed'
           and tstzrange(starts_at, ends_at) && tstzrange(wanted.start, wanted."end")
         offset 0
       ) as booked
+      union all
+      select id, wanted."courtId", ${TIME} from wanted
+      join block_times on starts_at < wanted."end" and ends_at > wanted.start and wanted."courtId" = any(court_ids)
+      where club_id = ${club.id} and ends_at > (select min(start) from wanted)
     ), held as (
       select own.* from unnest(${[...new Set(ownerIds)]}::uuid[]) as member_id, lateral (
-        select ${COURT_TIME}, owner_id as "ownerId", by_admin as "byAdmin" from reservations
+        select id, court_id as "courtId", ${TIME}, owner_id as "ownerId", by_admin as "byAdmin" from reservations
         where owner_id = member_id and ${isHeld(reading)}
         offset 0
       ) as own

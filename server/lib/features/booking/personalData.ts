@@ -7,7 +7,7 @@ export const bookingData = personalData({
     bookings: sql`select r.id, r.club_id, name as court, starts_at, ends_at, status, is_open_session, level, note,
       guest_names as guests, series_id, by_admin, reason, created_at
     from reservations r join courts on courts.id = court_id where owner_id = ${me} order by starts_at`,
-    reasonsGiven: sql`select club_id, kind, starts_at, reason from reservations where reason_by = ${me}`,
+    reasonsGiven: sql`select club_id, starts_at, reason from reservations where reason_by = ${me}`,
     joinedSessions: sql`select booking_id, club_id, starts_at, ends_at, joined_at
     from booking_players join reservations on id = booking_id where user_id = ${me} order by starts_at`,
     takenOffSessions: sql`select booking_id, club_id, starts_at

@@ -65,11 +65,11 @@ async function insertBookings({ db, club, nowIso }: ClubChange, drafts: Draft[])
   await sql`
     insert into reservations (
       id, court_id, owner_id, starts_at, ends_at, by_admin, is_open_session, players_needed, guest_count,
-      guest_names, level, note, opens_day_before, series_id, series_week, awaits_regulars, club_id, kind, created_at
+      guest_names, level, note, opens_day_before, series_id, series_week, awaits_regulars, club_id, created_at
     )
     select id, "courtId", "ownerId", start, "end", "byAdmin", "isOpenSession", "playersNeeded", "guestCount",
       nullif(guests, '{}'), level, nullif(note, ''), coalesce("opensDayBefore", false), "seriesId", "seriesWeek",
-      "seriesId" is not null, ${club.id}, 'booking', ${nowIso}
+      "seriesId" is not null, ${club.id}, ${nowIso}
     from json_to_recordset(${JSON.stringify(rows)}) as draft (
       id uuid, "courtId" uuid, "ownerId" uuid, start timestamptz, "end" timestamptz, "byAdmin" boolean,
       "isOpenSession" boolean, "playersNeeded" int, "guestCount" int, guests text[], level text, note text,

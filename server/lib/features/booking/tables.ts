@@ -6,12 +6,12 @@ import type { Instant } from '../../platform/database/columns';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    /** A booking has an owner. A block has a series, shared by the blocks that were made in one step. */
+    /** The bookings. */
     reservations: {
       id: Generated<string>;
       clubId: string;
       courtId: string;
-      kind: 'booking' | 'block';
+      kind: Generated<'booking'>;
       status: Generated<'confirmed' | 'cancelled'>;
       startsAt: Instant;
       endsAt: Instant;
@@ -30,8 +30,7 @@ declare module '../../platform/database/tables' {
       /** Which week of its series it was made for, from 0. A move doesn't change it. */
       seriesWeek: number | null;
       awaitsRegulars: Generated<boolean>;
-      weeklyUntil: string | null;
-      /** Why the court is blocked, or why an admin cancelled the booking; `reasonBy` wrote it. */
+      /** Why an admin cancelled it; `reasonBy` wrote it. */
       reason: string | null;
       reasonBy: string | null;
       createdAt: Instant;

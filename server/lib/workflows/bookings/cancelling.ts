@@ -20,8 +20,6 @@ import { Refusal, refusal } from '../../platform/refusal';
 interface Cancellation {
   actorId?: string;
   reason?: string;
-  /** The caller tells the players, in words of its own. */
-  silent?: boolean;
 }
 
 /**
@@ -35,7 +33,7 @@ export async function cancelBookings(change: ClubChange, ids: string[], how: Can
     recipients: everyoneOn(booking),
     references: referencesTo(booking, how.actorId),
   }));
-  if (!how.silent) await notifyEach(change, 'booking.cancelled', notices);
+  await notifyEach(change, 'booking.cancelled', notices);
   await withdrawInvitationsFor(change, ids);
   return bookings;
 }

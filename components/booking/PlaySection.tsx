@@ -1,0 +1,1 @@
+export const PlaySection = (_: { bookingId: string }) => null;
