@@ -1,3 +1,4 @@
+import { AlertsOffer } from '@/components/alerts/AlertsOffer';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
@@ -57,6 +58,7 @@ export function BookedSheet({ booked, onLeave, onClose }: { booked: BookingWritt
           onPress={() => onLeave(`/booking/${id}`)}
         />
       </Row>
+      <AlertsOffer after="booking" />
     </Sheet>
   );
 }

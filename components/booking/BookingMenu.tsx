@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { AddToCalendarButton } from '@/components/calendar/AddToCalendarButton';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
-import { addToCalendar } from '@/lib/hooks/useBookings';
 import { useStopBeingRegular } from '@/lib/hooks/useBookingSeries';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
@@ -48,14 +48,6 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
           onPress={() => router.navigate(`/booking/series/${booking.id}`)}
         />
       )}
-      {isOnIt && isUpcoming && (
-        <MenuRow
-          icon="calendar-outline"
-          label={t('booking.detail.addToCalendar')}
-          disabled={!online}
-          onPress={() => quickAction(addToCalendar(booking.id))}
-        />
-      )}
       {isOnIt && !booking.seriesId && <SameAgainRow booking={booking} />}
       {booking.isRegular && (
         <MenuRow
@@ -69,6 +61,7 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
           }
         />
       )}
+      {isOnIt && isUpcoming && <AddToCalendarButton booking={booking} />}
       {isEditing && <EditSessionSheet booking={booking} onClose={() => setEditing(false)} />}
     </Column>
   );

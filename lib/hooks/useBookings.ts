@@ -1,7 +1,5 @@
 import type * as z from 'zod';
 
-import { call } from '@/lib/client/call';
-import { shareFile } from '@/lib/device/sharing';
 import { minutesOf } from '@/lib/rules/ranges';
 import { type Booking, bookingEndpoints } from '@/types/bookings';
 import { courtEndpoints } from '@/types/courts';
@@ -46,7 +44,5 @@ export const useJoinSession = () => useBookingWrite(bookingEndpoints.join);
 export const useLeaveSession = () => useBookingWrite(bookingEndpoints.leave);
 export const useRemovePlayer = () => useBookingWrite(bookingEndpoints.removePlayer);
 
-export async function addToCalendar(bookingId: string) {
-  const { fileName, content } = await call(bookingEndpoints.calendarFile, { bookingId });
-  await shareFile({ name: fileName, mimeType: 'text/calendar', text: content });
-}
+export const useEditSession = useChangeBooking;
+export { useLinkedClub } from '@/components/booking/useLinkedClub';

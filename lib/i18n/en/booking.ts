@@ -70,7 +70,6 @@ export const booking = {
     finished: 'Finished',
     playing: 'Playing now',
     recordResult: 'Record result',
-    addToCalendar: 'Add to calendar',
     otherClub: 'This booking is in another club',
     otherClubMessage: 'Only its members can see it. Ask the sender for an invite link, or look for the club.',
     findClub: 'Find a club',

@@ -74,7 +74,6 @@ export const booking: typeof english = {
     finished: 'Terminada',
     playing: 'En juego',
     recordResult: 'Anotar resultado',
-    addToCalendar: 'Añadir al calendario',
     otherClub: 'Esta reserva es de otro club',
     otherClubMessage:
       'Solo la ven sus miembros. Pide un enlace de invitación a quien te la envió o busca el club.',

@@ -74,7 +74,6 @@ export const booking: typeof english = {
     finished: 'Conclusa',
     playing: 'In corso',
     recordResult: 'Registra risultato',
-    addToCalendar: 'Aggiungi al calendario',
     otherClub: 'Questa prenotazione è di un altro club',
     otherClubMessage:
       'La vedono solo i suoi membri. Chiedi un link d’invito a chi te l’ha mandata o cerca il club.',
