@@ -26,6 +26,7 @@ import { rotationRoutes } from './rotations';
 import { safetyRoutes } from './safety';
 import { scheduleRoutes } from './schedule';
 import { teamRoutes } from './teams';
+import { timeZoneRoutes } from './timeZones';
 import { writeRoutes } from './writes';
 
 const resources: ((routes: Routes) => void | Promise<void>)[] = [
@@ -55,6 +56,7 @@ const resources: ((routes: Routes) => void | Promise<void>)[] = [
   safetyRoutes,
   scheduleRoutes,
   teamRoutes,
+  timeZoneRoutes,
   writeRoutes,
 ];
 

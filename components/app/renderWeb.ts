@@ -6,9 +6,13 @@ import { registerRootComponent } from 'expo';
 import { loadLaterScreens } from '@/components/navigation/LaterScreen';
 import { WebRoot } from '@/components/navigation/WebRoot';
 
+import { saveScreens } from './saveScreens';
+
 export function renderWeb() {
   // The fonts arrive while the router starts, so text is laid out only once.
   document.fonts.forEach((font) => void font.load().catch(() => {}));
   registerRootComponent(WebRoot);
   void loadLaterScreens();
+  const root = document.getElementById('root');
+  if (root) saveScreens(root);
 }

@@ -1,9 +1,13 @@
 import { noop } from '@tanstack/react-query';
 
+import { dayOf } from '@/lib/rules/clubTime';
+import { learnOffsets } from '@/lib/rules/zoneOffsets';
+import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 import { bookingEndpoints } from '@/types/bookings';
 import { connectionEndpoints } from '@/types/connections';
+import { courtEndpoints } from '@/types/courts';
 import { eventEndpoints } from '@/types/events';
 import { invitationEndpoints } from '@/types/invitations';
 import { matchEndpoints } from '@/types/matches';
@@ -20,7 +24,7 @@ import { clubOptions, meOptions, pickMembership, settleCurrentClub } from './ses
 /** What a member's Home reads. tests/e2e/start.spec.ts keeps this in step with its cards. */
 const readHome = (scope: { userId: string; clubId: string }) =>
   Promise.allSettled([
-    queryClient.query(readOptions(scheduleEndpoints.list, { bookingsOnly: true, limit: 3 }, scope)),
+    queryClient.infiniteQuery(pagedOptions(scheduleEndpoints.list, { when: 'upcoming' }, scope)),
     queryClient.query(readOptions(rankingEndpoints.progress, { userId: scope.userId }, scope)),
     queryClient.infiniteQuery(pagedOptions(matchEndpoints.toConfirm, { limit: 3 }, scope)),
     queryClient.infiniteQuery(pagedOptions(eventEndpoints.list, { when: 'upcoming' }, scope)),
@@ -36,14 +40,21 @@ const readHome = (scope: { userId: string; clubId: string }) =>
   ]);
 
 /** Loads what the first screen needs before anything renders. A failure shows there, if it is still one by then. */
-export async function prefetchFirstReads({ forHome }: { forHome: boolean }) {
+export async function prefetchFirstReads({ pathname, searchParams }: URL) {
   if (!useSession.getState().token) return;
   const me = await queryClient.query(meOptions()).catch(noop);
   const membership = me && pickMembership(me, useCurrentClub.getState().clubId);
   if (me && membership?.status === 'active') {
-    const club = queryClient.query(clubOptions(membership.clubId)).catch(noop);
-    if (forHome) void readHome({ userId: me.user.id, clubId: membership.clubId });
-    await club;
+    const scope = { userId: me.user.id, clubId: membership.clubId };
+    const club = queryClient.query(clubOptions(scope.clubId)).catch(noop);
+    if (pathname === '/') void readHome(scope);
+    const settings = await club;
+    if (settings && pathname === '/courts') {
+      learnOffsets(settings);
+      const today = dayOf(new Date(Date.now() + useConnection.getState().clockOffset), settings.timeZone);
+      const date = searchParams.get('date') ?? today;
+      queryClient.query(readOptions(courtEndpoints.availability, { date }, scope)).catch(noop);
+    }
   }
   settleCurrentClub();
 }

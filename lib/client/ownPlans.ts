@@ -1,6 +1,7 @@
 import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
+import { agreedMatchEndpoints } from '@/types/agreedMatches';
 import { bookingEndpoints } from '@/types/bookings';
 import type { Endpoint, InputOf } from '@/types/endpoint';
 import { eventEndpoints } from '@/types/events';
@@ -21,6 +22,8 @@ async function loadDetails(entries: ScheduleEntry[]) {
       if (place < KEPT_FRESH || !queryClient.getQueryData(options.queryKey)) await queryClient.query(options);
     }
     if (entry.kind === 'booking') await load(bookingEndpoints.get, { bookingId: entry.id });
+    if ('agreedMatchId' in entry && entry.agreedMatchId)
+      await load(agreedMatchEndpoints.get, { agreedMatchId: entry.agreedMatchId });
     if (entry.kind === 'registration') await load(eventEndpoints.get, { eventId: entry.id });
   }
 }

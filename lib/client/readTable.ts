@@ -13,7 +13,15 @@ export interface ReadRule {
   ignores?: (Topic | 'clock')[];
 }
 
-const PLANS: Topic[] = ['bookings', 'invitations', 'agreedMatches', 'events', 'teams', 'matches', 'rotations'];
+const PLANS: Topic[] = [
+  'bookings',
+  'invitations',
+  'agreedMatches',
+  'events',
+  'teams',
+  'matches',
+  'rotations',
+];
 const NO_RATINGS: ReadRule['ignores'] = ['ratings'];
 /** The grid and the ladder are on many phones at once, and name many members. */
 const WIDELY_SHOWN: ReadRule['ignores'] = ['ratings', 'bookings', 'clock'];
@@ -25,6 +33,11 @@ export const readTable: Record<string, ReadRule> = {
   '/me/export': {},
   '/me/reminders': { any: ['me'], own: PLANS, ignores: NO_RATINGS },
   '/me/writes/:key': {},
+  '/me/reach': { any: ['me'] },
+  '/me/calendar': { any: ['me'] },
+  '/push/key': {},
+  '/unsubscribe/:token': {},
+  '/calendar/:token/plans.ics': {},
   '/operator': {},
   '/time-zones': {},
   '/logos/:imageId': {},
@@ -37,17 +50,20 @@ export const readTable: Record<string, ReadRule> = {
   '/members': { any: ['members', 'people', 'connections', 'ratings'], own: ['bookings', 'matches'] },
   '/members/:userId': { any: ['connections'], own: ['bookings', 'matches'] },
   '/admin/waiting': { any: ['members', 'matches', 'reports'] },
+  '/admin/reach': { any: ['members'] },
   '/audit': { any: ['audit'], ignores: NO_RATINGS },
 
   '/courts': { ignores: NO_RATINGS },
   '/courts/availability': { any: ['grid'], ignores: [...WIDELY_SHOWN, 'members', 'blocks', 'events'] },
   '/courts/next-free': { any: ['grid', 'blocks', 'bookings'] },
   '/closures': { any: ['blocks'] },
-'/blocks': { any: ['blocks'] },
+  '/blocks': { any: ['blocks'] },
   '/blocks/series': { any: ['blocks'] },
   '/bookings/:bookingId': { any: ['connections'], own: ['invitations', 'agreedMatches'] },
-'/bookings/held': { own: ['bookings'], ignores: NO_RATINGS },
-'/bookings/:bookingId/series': { any: ['bookings', 'blocks'] },
+  '/bookings/held': { own: ['bookings'], ignores: NO_RATINGS },
+  '/bookings/:bookingId/series': { any: ['bookings', 'blocks'] },
+  '/bookings/preview': { any: ['bookings', 'blocks', 'grid'] },
+  '/bookings/:bookingId/preview': { any: ['bookings', 'blocks', 'grid'] },
   '/bookings/:bookingId/calendar': {},
   '/open-sessions': { any: ['bookings', 'connections'] },
   '/watches': { any: ['watches'], ignores: NO_RATINGS },
@@ -57,6 +73,10 @@ export const readTable: Record<string, ReadRule> = {
   '/matches/to-confirm': { own: ['matches'] },
   '/matches/:matchId': { any: ['members'] },
   '/matches/:matchId/void-preview': { any: ['matches'] },
+  '/occasion': { any: ['rotations', 'members'], ignores: NO_RATINGS },
+  '/rotations/under-way': { own: ['rotations'], ignores: NO_RATINGS },
+  '/rotations/:rotationId': { any: ['members'] },
+  '/ranking/leaders': { any: ['ranking', 'ratings', 'members', 'people'] },
   '/ranking': { any: ['ranking', 'members'], ignores: WIDELY_SHOWN },
   '/ranking/:userId': { any: ['ranking', 'ratings', 'members'], own: ['matches'] },
 
@@ -72,6 +92,7 @@ export const readTable: Record<string, ReadRule> = {
   '/invitations/:invitationId': { any: ['invitations', 'connections'], own: ['bookings', 'matches'] },
   '/agreed-matches': { own: PLANS, ignores: NO_RATINGS },
   '/agreed-matches/:agreedMatchId': { any: ['invitations', 'connections'], own: ['matches'] },
+  '/usual-people': { any: ['connections', 'members', 'people'], own: ['teams', 'bookings'] },
   '/invite-links': { any: ['inviteLinks', 'members'] },
   '/join/:token': { any: ['inviteLinks'] },
 

@@ -1,12 +1,22 @@
-import { type DehydratedState, hashKey, hydrate, type QueryKey } from '@tanstack/react-query';
+import {
+  type DehydratedState,
+  hashKey,
+  hydrate,
+  type QueryKey,
+  type QueryState,
+} from '@tanstack/react-query';
 import * as z from 'zod';
 
 import { queryClient } from './queryClient';
 
 const unchecked = new Set<string>();
+let adoptedAt = 0;
+
+export const isFromEarlierVisit = ({ dataUpdatedAt }: QueryState) => dataUpdatedAt < adoptedAt;
 
 /** Puts saved replies in the cache. Each is checked when it is first wanted, which keeps the start short. */
 export function adoptSavedReplies(replies: DehydratedState) {
+  adoptedAt = Date.now();
   hydrate(queryClient, replies);
   for (const { queryHash } of replies.queries) unchecked.add(queryHash);
 }

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 import { queryClient } from '@/lib/client/queryClient';
 import { pathOf } from '@/lib/client/reads';
+import { isFromEarlierVisit } from '@/lib/client/savedReplies';
 import { useConnection } from '@/store/useConnection';
 import { courtEndpoints } from '@/types/courts';
 
@@ -24,3 +25,12 @@ export function useLastUpdated() {
   const clockOffset = useConnection((connection) => connection.clockOffset);
   return Number.isFinite(time) ? time + clockOffset : null;
 }
+
+const isReplacingSaved = () =>
+  queryClient.isFetching({
+    type: 'active',
+    predicate: ({ state }) => state.data !== undefined && isFromEarlierVisit(state),
+  }) > 0;
+
+/** Whether the screen shows a reply that an earlier visit saved, while the new one is on its way. */
+export const useShowsSavedData = () => useSyncExternalStore(subscribe, isReplacingSaved);

@@ -3,6 +3,7 @@ import type { syncErrors as englishErrors } from '@/types/errors/sync';
 import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
+  updating: 'Actualizando…',
   saved: 'Tu último cambio sí se guardó',
   notSaved: 'Tu último cambio no se guardó. Vuelve a intentarlo',
   clash: 'Otra persona acaba de cambiar «%{field}»',

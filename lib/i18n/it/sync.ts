@@ -3,6 +3,7 @@ import type { syncErrors as englishErrors } from '@/types/errors/sync';
 import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
+  updating: 'Aggiornamento…',
   saved: 'La tua ultima modifica è stata salvata',
   notSaved: 'La tua ultima modifica non è stata salvata. Riprova',
   clash: 'Un’altra persona ha appena cambiato «%{field}»',

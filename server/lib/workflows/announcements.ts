@@ -3,7 +3,7 @@ import type { Tables } from '../platform/database/tables';
 
 const clubOf = (table: string, column: string) => `select club_id from ${table} where id = it.${column}`;
 const clubsOf = (userId: string) =>
-  `select club_id from memberships where user_id = ${userId} and status in ('active', 'pending')`;
+  `select club_id from memberships where memberships.user_id = ${userId} and status in ('active', 'pending')`;
 const adminsOf = (clubId: string) =>
   `select user_id from memberships where club_id = ${clubId} and role = 'admin'`;
 const ADMINS = adminsOf('it.club_id');
@@ -31,6 +31,8 @@ const aroundGame = (agreedMatchId: string, bookingId: string) => `${onBooking(bo
   union all select user_id from agreed_match_players where agreed_match_id = ${agreedMatchId}
   union all select to_id from invitations where agreed_match_id = ${agreedMatchId} or booking_id = ${bookingId}`;
 const inMatch = (id: string) => `select user_id from match_players where match_id = ${id}`;
+const inRotation = (id: string) => `select started_by from rotations where id = ${id}
+  union all select user_id from rotation_players where rotation_id = ${id}`;
 const inTeam = (id: string) => `select user_id from team_members where team_id = ${id}`;
 
 /** What a write to each table announces. An empty list says that no screen shows the table. */
@@ -44,13 +46,21 @@ export const announcements = {
     },
     { ...toUser(['me'], 'it.id'), on: ['update'] },
   ],
+  sessions: [{ ...toUser(['me']), on: ['delete'] }],
+  devices: [
+    {
+      ...toUser(['me'], '(select user_id from sessions where id = it.session_id)'),
+      columns: ['id', 'session_id', 'push_failed'],
+    },
+  ],
+  calendarFeeds: [toUser(['me'])],
   clubs: [{ topics: ['club'], clubs: 'select it.id', on: ['update', 'delete'] }],
   memberships: [
     { topics: ['members'], id: 'it.user_id', columns: ['user_id', 'club_id', 'status', 'role'] },
     {
       topics: ['ratings'],
       id: 'it.user_id',
-      columns: ['user_id', 'club_id', 'rating', 'rated_matches'],
+      columns: ['user_id', 'club_id', 'rating', 'rated_matches', 'starting_rating'],
       on: ['update'],
     },
   ],
@@ -70,12 +80,22 @@ export const announcements = {
       concerns: `select it.user_id union all ${onBooking('it.booking_id')}`,
     },
   ],
-  bookingRemovals: [partOf('reservations', 'booking_id', ['bookings'])],
   slotWatches: [toUser(['watches'])],
 
   matches: [{ topics: ['matches'], concerns: inMatch('it.id'), on: ['update', 'delete'] }],
   matchPlayers: [{ topics: ['matches'], id: 'it.match_id', concerns: 'select it.user_id' }],
   matchRatings: [{ topics: ['matches'], id: 'it.match_id', concerns: 'select unnest(it.player_ids)' }],
+
+  rotations: [{ topics: ['rotations'], concerns: inRotation('it.id') }],
+  rotationPlayers: [
+    {
+      ...partOf('rotations', 'rotation_id', ['rotations']),
+      concerns: `select it.user_id union all ${inRotation('it.rotation_id')}`,
+    },
+  ],
+  rotationGames: [
+    { ...partOf('rotations', 'rotation_id', ['rotations']), concerns: inRotation('it.rotation_id') },
+  ],
 
   connections: [
     {
@@ -104,7 +124,9 @@ export const announcements = {
       concerns: `select it.user_id union all ${aroundGame('it.agreed_match_id', NONE)}`,
     },
   ],
-  offeredTimes: [{ topics: ['agreedMatches'], id: 'it.agreed_match_id', concerns: aroundGame('it.agreed_match_id', NONE) }],
+  offeredTimes: [
+    { topics: ['agreedMatches'], id: 'it.agreed_match_id', concerns: aroundGame('it.agreed_match_id', NONE) },
+  ],
   inviteLinks: [
     { topics: ['inviteLinks'], concerns: `select it.created_by union all ${ADMINS}`, isPrivate: true },
   ],
