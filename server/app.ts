@@ -4,7 +4,8 @@ import { mountResources } from '@/api';
 import { liveChannel } from '@/api/live';
 import { takeZoneRulesFrom } from '@/lib/rules/zoneOffsets';
 
-import { notificationsAt } from './lib/features/notifications';
+import { type Courier, startCourier } from './lib/features/delivery';
+import { notificationsFor } from './lib/features/notifications';
 import { Callers } from './lib/platform/access/callers';
 import { installTriggers } from './lib/platform/changes/triggers';
 import { isAnswering } from './lib/platform/database/checks';
@@ -26,6 +27,8 @@ declare module 'fastify' {
   interface FastifyInstance {
     /** Does the timed work that is due. */
     sweep(): Promise<void>;
+    /** Carries notices to browsers, phones and mailboxes. */
+    courier: Courier;
   }
 }
 
@@ -56,7 +59,9 @@ export async function buildApp(
     reply.header('date', services.clock().toUTCString());
     done();
   });
-  app.decorate('sweep', () => sweep(services, app.log));
+  const courier = startCourier(services, feed, app.log);
+  app.decorate('courier', courier).addHook('onClose', courier.stop);
+  app.decorate('sweep', () => sweep(services, app.log).then(courier.wake));
 
   for (const path of ['/health', '/api/health']) {
     app.get(path, async (_request, reply) => {
@@ -70,7 +75,7 @@ export async function buildApp(
       acceptJson(api);
       api.setNotFoundHandler(() => Promise.reject(notFound()));
       await documentApi(api);
-      await liveChannel(api, new Hub(services, callers, notificationsAt, feed, app.log), services.settings);
+      await liveChannel(api, new Hub(services, callers, notificationsFor, feed, app.log), services.settings);
       const limits = await createRateLimits(api, services.settings.rateLimitFactor);
       await mountResources(new Routes(api, services, limits, feed, callers));
     },

@@ -10,6 +10,7 @@ const USAGE = `Usage: beach-volleyball-club [command]
 
   serve [--api-only]          Serve the web app and the API (the default)
   demo [--api-only]           Serve a sample club, which is kept in memory only
+  check                       Try the settings, and say what is wrong or missing
   backup FILE                 Save all data to FILE, also while the server runs
   restore FILE [--overwrite]  Load a backup, with the server stopped
   --help, --version
@@ -37,6 +38,7 @@ async function run(seedDemo: SeedDemo): Promise<void> {
   const webRoot = values['api-only'] ? undefined : path.join(__dirname, '../web');
   if (!file) {
     if (command === 'serve') return (await import('./commands/serve')).serve(readConfig(env), { webRoot });
+    if (command === 'check') return (await import('./commands/check')).check(readConfig(env));
     if (command === 'demo') return (await import('./commands/demo')).demo(env, webRoot, seedDemo);
   } else if (extra.length === 0) {
     if (command === 'backup') return (await import('./commands/backup')).backup(readConfig(env), file);

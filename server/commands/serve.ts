@@ -32,6 +32,8 @@ export interface ServeOptions {
 }
 
 function mailerFor(config: Config): Mailer | null {
+  if (config.SMTP_URL && !config.PUBLIC_URL && !isPrivate(config))
+    console.warn('Notices and invitations by mail are off. Set PUBLIC_URL, which their links start with.');
   if (config.SMTP_URL && config.MAIL_FROM) return smtpMailer(config.SMTP_URL, config.MAIL_FROM);
   if (isPrivate(config)) return outboxMailer(outboxFolder(config.DATA_DIR), console.log);
   console.warn('Sign-in by e-mailed code is off. Set SMTP_URL and MAIL_FROM to turn it on.');
@@ -51,6 +53,7 @@ async function servicesFor(config: Config, database: Database): Promise<Services
       signingKey: createSecretKey(secret, 'utf8'),
       rateLimitFactor: config.RATE_LIMIT_FACTOR,
       publicUrl: config.PUBLIC_URL,
+      webPushAllow: config.WEB_PUSH_ALLOW,
       operatorContact: config.OPERATOR_CONTACT,
     },
   };

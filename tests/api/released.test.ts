@@ -20,6 +20,7 @@ const onPostgres = process.env.TEST_ENGINE === 'postgres';
 
 /** Tables whose rows have moved, or were only ever notes of work in progress. */
 const COUNTED_BY: Record<string, string | null> = {
+  claimed_pushes: null,
   reservations: '(select id from reservations union all select id from blocks) as both_kinds',
 };
 
@@ -58,6 +59,14 @@ function losses(then, now, at = ''): string[] {
   });
 }
 
+/** An invitation no longer shows a player whom its reader has blocked. */
+const withoutBlocked = ({ items }) => ({
+  items: items.map((item) => ({
+    ...item,
+    players: item.players.filter(({ displayName }) => displayName !== 'Omar Haddad'),
+  })),
+});
+
 const sources = onPostgres ? { backup: fromBackup } : { 'data folder': fromDataFolder, backup: fromBackup };
 
 describe.each(Object.entries(sources))('the %s of 0.1.0', (_name, open) => {
@@ -93,7 +102,7 @@ describe.each(Object.entries(sources))('the %s of 0.1.0', (_name, open) => {
       const answer = Buffer.isBuffer(body)
         ? { sha256: createHash('sha256').update(body).digest('hex') }
         : body;
-      lost.push(...losses(reply, answer, url));
+      lost.push(...losses(url.startsWith('/invitations') ? withoutBlocked(reply) : reply, answer, url));
     }
     expect(lost.slice(0, 20)).toEqual([]);
   });

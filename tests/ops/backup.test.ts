@@ -46,7 +46,8 @@ test('a club moves from the embedded database to PostgreSQL and back with every 
     await emptyStorage('postgres'),
     await emptyStorage(),
   ];
-  const demo = await launch(embedded, ['demo']);
+  const demoFolder = await emptyStorage();
+  const demo = await launch(demoFolder, ['demo']);
   const login = { email: 'admin@example.com', password: DEMO_PASSWORD };
   const admin = demo.as(await demo.nobody.must('POST', '/auth/login', login));
   const [{ clubId }] = (await admin.must('GET', '/me')).memberships;
@@ -54,7 +55,10 @@ test('a club moves from the embedded database to PostgreSQL and back with every 
   const withPhoto = (await admin.must('GET', '/ranking')).ranked.find(({ user }) => user.photoUrl).user;
   const photoOn = (server) => server.as(admin).must('GET', withPhoto.photoUrl.replace(/^\/api/, ''));
   const photo = await photoOn(demo);
+  const sample = backupFile();
+  await runProgram(['backup', sample], demoFolder);
   await demo.stop();
+  expect(await runProgram(['restore', sample], embedded)).toMatchObject(succeeded);
   const original = await contentsOf(embedded);
   for (const table of ['images', 'reservations', 'matches'])
     expect(original.tables[table].rows).toBeGreaterThan(0);

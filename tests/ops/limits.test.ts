@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 
 import sharp from 'sharp';
@@ -42,4 +43,22 @@ test('with its heap capped at 128 MB, the server refuses past each limit and car
   expect(await live.closed).toBe(1009);
 
   expect((await admin.must('GET', '/me')).user.photoUrl).toBeNull();
+});
+
+test('eight of the costliest pictures at once keep the server under a gigabyte', async () => {
+  const server = await launch(await emptyStorage());
+  const ana = await server.signUp('Ana');
+  const huge = () => sharp({ create: { width: 7000, height: 7000, channels: 4, background: 'tan' } });
+  const pictures = [
+    await huge().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+    await huge().toColourspace('rgb16').png({ progressive: true, compressionLevel: 1 }).toBuffer(),
+  ];
+
+  const uploads = Array.from({ length: 8 }, (_, index) =>
+    ana.must('PUT', '/me/photo', pictures[index % 2], { 'content-type': 'application/octet-stream' }),
+  );
+  await Promise.all(uploads);
+
+  const [, peakKilobytes] = /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.pid}/status`, 'utf8'));
+  expect(Number(peakKilobytes) * 1024).toBeLessThan(GIGABYTE);
 });

@@ -70,10 +70,13 @@ test('without SMTP, mail goes to the outbox and the console, and a deletion leav
   ]);
 });
 
-test('a public server without SMTP says that codes are off', async () => {
-  const storage = await emptyStorage('postgres');
-  const server = await launch({ ...storage, TRUST_PROXY: '1', PUBLIC_URL: 'https://club.example' });
+test.each([{ TRUST_PROXY: '1' }, { PUBLIC_URL: 'https://club.example' }])(
+  'with %o and no SMTP, others can reach the server, so codes are off',
+  async (settings) => {
+    const storage = await emptyStorage('postgres');
+    const server = await launch({ ...storage, ...settings });
 
-  expect((await server.nobody.send('POST', '/auth/code', { email })).code).toBe('codes_off');
-  expect(server.output.stderr).toContain('Set SMTP_URL');
-});
+    expect((await server.nobody.send('POST', '/auth/code', { email })).code).toBe('codes_off');
+    expect(server.output.stderr).toContain('Set SMTP_URL');
+  },
+);

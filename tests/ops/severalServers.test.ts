@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { openDatabase } from '@/server/lib/platform/database/open';
+import { takeLocks } from '@/server/lib/platform/transactions';
 import { closeCodes } from '@/types/live';
 
 import { ALWAYS_OPEN, confirmedMatches, nthHour, singles } from './support/play';
@@ -102,4 +103,34 @@ test('timed work is done once, though every server sweeps', async () => {
     expect(ranked.map(({ ratedMatches }) => ratedMatches)).toEqual([MATCHES, MATCHES]);
     expect(server.output.stdout).not.toContain('"level":50');
   }
+});
+
+test("a server that freezes holding a club's lock holds up no other club, and that one only until it is cut off", async () => {
+  const { servers, url } = await startTogether();
+  const names = Array.from({ length: 12 }, (_, index) => `Player ${index}`);
+  const [stuck, free] = [
+    await servers[0].foundClub(names, ALWAYS_OPEN),
+    await servers[0].foundClub([], ALWAYS_OPEN),
+  ];
+  const { db, close } = await openDatabase({ url });
+  onTestFinished(close);
+  const frozen = await db.startTransaction().execute();
+  await takeLocks(frozen, { clubIds: [stuck.club.id] });
+
+  let answered = 0;
+  const waiting = stuck.members.map((member) =>
+    member.must('POST', '/invite-links', {}).then(() => answered++),
+  );
+  await eventually(async () => {
+    expect((await sql`select from pg_locks where not granted`.execute(db)).rows).not.toHaveLength(0);
+  });
+  await free.admin.must('POST', '/bookings', nthHour(0, free.courts[0]));
+  expect(answered).toBe(0);
+
+  await Promise.all(waiting);
+  await expect(sql`select`.execute(frozen)).rejects.toThrow();
+  await frozen
+    .rollback()
+    .execute()
+    .catch(() => {});
 });

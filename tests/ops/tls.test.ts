@@ -36,7 +36,7 @@ test('with a certificate, the API and the live channel are encrypted and nothing
   await once(socket, 'open');
   socket.send(JSON.stringify({ token }));
 
-  expect(JSON.parse((await once(socket, 'message'))[0])).toEqual({ type: 'ready' });
+  expect(JSON.parse((await once(socket, 'message'))[0])).toMatchObject({ type: 'ready' });
   await expect(fetch(`http://127.0.0.1:${port}/health`)).rejects.toThrow();
 });
 
@@ -56,6 +56,10 @@ test('only a declared proxy is believed about who is calling', async () => {
   expect(await secondStatus(direct, '192.0.2.1', '192.0.2.2')).toBe(429);
   expect(await secondStatus(proxied, '192.0.2.1', '192.0.2.2')).toBe(422);
   expect(await secondStatus(proxied, '192.0.2.3, 192.0.2.9', '192.0.2.4, 192.0.2.9')).toBe(429);
+  expect(await secondStatus(proxied, '2001:db8:0:1::1', '2001:db8:0:1:ffff::2')).toBe(429);
+  expect(await secondStatus(proxied, '2001:db8:0:2::1', '2001:db8:0:3::1')).toBe(422);
+  const withBadToken = () => direct.as({ token: 'made.up.token' }).send('GET', '/me');
+  expect([(await withBadToken()).status, (await withBadToken()).status]).toEqual([401, 429]);
   expect((await fetch(`${proxied.origin}/health`)).headers.get('strict-transport-security')).toContain(
     'max-age',
   );

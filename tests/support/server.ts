@@ -57,6 +57,7 @@ export async function startServer(options: Record<string, any> = {}) {
     async sweep() {
       const before = logs.length;
       await app.sweep();
+      await app.courier.idle();
       const failure = logs.slice(before).find((line) => JSON.parse(line).level >= 50);
       if (failure) throw new Error(failure);
     },

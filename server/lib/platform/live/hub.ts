@@ -25,8 +25,8 @@ interface Listener extends SignedIn {
 
 type InboxRow = Extract<LiveEvent, { type: 'notification.created' }>['notification'] & { userId: string };
 
-/** Reads the inbox rows that a signal names. */
-type ReadInbox = (db: Db, keys: { id: string; userId: string }[]) => Promise<InboxRow[]>;
+/** Reads a notice's inbox rows, for those of its readers who are listening. */
+type ReadInbox = (db: Db, id: string, isListening: (userId: string) => boolean) => Promise<InboxRow[]>;
 
 const encode = (event: LiveEvent) => Buffer.from(JSON.stringify(event));
 
@@ -107,22 +107,23 @@ export class Hub {
       const news: LiveEvent = { type: 'data.changed', topics: ['me'], ids: [] };
       await Promise.all(this.listenersOf(signal.userId).map((listener) => this.review(listener, news)));
     } else if (signal.kind === 'inbox') {
-      const keys = signal.rows
-        .flatMap(({ id, userId }) =>
-          (userId ? [userId] : [...this.byUser.keys()]).map((userId) => ({ id, userId })),
-        )
-        .filter(({ userId }) => this.byUser.has(userId));
-      for (const { userId, ...notification } of await this.readInbox(this.services.database.db, keys)) {
-        for (const { socket, status } of this.listenersOf(userId)) {
-          if (status) sendEvent(socket, { type: 'notification.created', notification });
-        }
-      }
+      for (const { id } of signal.rows) await this.passOnNotice(id);
     } else {
       const message = encode(signal.event);
       const audience =
         signal.toUserIds?.flatMap((id) => this.listenersOf(id)) ?? this.byClub.get(signal.clubId) ?? [];
       for (const { socket, clubId, status } of audience) {
         if (status === 'active' && clubId === signal.clubId) deliver(socket, message);
+      }
+    }
+  }
+
+  private async passOnNotice(id: string) {
+    if (this.byUser.size === 0) return;
+    const rows = await this.readInbox(this.services.database.db, id, (userId) => this.byUser.has(userId));
+    for (const { userId, ...notification } of rows) {
+      for (const { socket, status } of this.listenersOf(userId)) {
+        if (status) sendEvent(socket, { type: 'notification.created', notification });
       }
     }
   }
