@@ -1,4 +1,5 @@
 import { listAudit } from '@/server/lib/features/audit';
+import { approveRequests } from '@/server/lib/features/members';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { countWaiting, updateMember } from '@/server/lib/workflows/administration';
 import { auditEndpoints } from '@/types/audit';
@@ -6,6 +7,7 @@ import { memberEndpoints } from '@/types/members';
 
 export function adminRoutes(routes: Routes) {
   routes.clubWrite(memberEndpoints.update, updateMember);
+  routes.clubWrite(memberEndpoints.approve, approveRequests);
   routes.clubRead(memberEndpoints.waiting, countWaiting);
   routes.clubRead(auditEndpoints.list, listAudit);
 }

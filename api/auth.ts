@@ -1,23 +1,37 @@
-import { endSession, sendCode, signIn, signInByCode, signUp } from '@/server/lib/features/accounts';
-import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
+import {
+  endSession,
+  requesterOf,
+  sendCode,
+  signIn,
+  signInByCode,
+  signUp,
+  storedAddress,
+} from '@/server/lib/features/accounts';
+import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
 import { accountEndpoints } from '@/types/account';
 
+export const codeSent = () => new RawReply(JSON.stringify({ sent: true }), undefined, 202);
+
+export const withStoredAddress = <Input extends { email: string }>(input: Input) => ({
+  ...input,
+  email: storedAddress(input.email),
+});
+
 export function authRoutes(routes: Routes) {
-  const { services, limits } = routes;
+  const { services } = routes;
 
-  routes.anyone(accountEndpoints.signUp, (_, input) => signUp(services, input));
-
-  routes.anyone(accountEndpoints.signIn, async (_, input, request) => {
-    await limits.passwordTries(request, input.email);
-    return signIn(services, input);
+  routes.anyone(accountEndpoints.signUp, (_, input, request) =>
+    signUp(services, requesterOf(services.settings, request), withStoredAddress(input)),
+  );
+  routes.anyone(accountEndpoints.signIn, (_, input, request) =>
+    signIn(services, requesterOf(services.settings, request), withStoredAddress(input)),
+  );
+  routes.anyone(accountEndpoints.code, (_, input, request) => {
+    const requester = requesterOf(services.settings, request);
+    const { code, ...holder } = withStoredAddress(input);
+    return code
+      ? signInByCode(services, requester, { ...holder, code })
+      : sendCode(services, requester, holder).then(codeSent);
   });
-
-  routes.anyone(accountEndpoints.code, async (_, { code, ...input }, request) => {
-    if (code) return signInByCode(services, { ...input, code });
-    await limits.codeMails(request, input.email);
-    await sendCode(services, input.email, input.language ?? 'en');
-    return new RawReply(serialise(accountEndpoints.code, { sent: true }), undefined, 202);
-  });
-
   routes.userWrite(accountEndpoints.signOut, endSession);
 }

@@ -10,9 +10,19 @@ export interface Farewell {
   keptMatches: number;
 }
 
-/** Outlives the sign-out that a deletion ends in, and is held in memory only. */
-export const useFarewell = create<{ farewell: Farewell | 'deleting' | null }>(() => ({ farewell: null }));
+/** For a deletion that was asked for on another device. */
+const WITHOUT_DETAILS: Farewell = { cancelledBookings: 0, handovers: [], closedClubs: [], keptMatches: 0 };
 
-export const dropFarewell = () => useFarewell.setState({ farewell: null });
+/** Outlives the sign-out that a deletion ends in, and is held in memory only. */
+export const useFarewell = create<{
+  farewell: Farewell | 'deleting' | null;
+  /** What the deletion that this phone asked for will have done, once the server says that it went through. */
+  expected: Farewell | null;
+}>(() => ({ farewell: null, expected: null }));
+
+export const noteDeletion = () =>
+  useFarewell.setState(({ expected }) => ({ farewell: expected ?? WITHOUT_DETAILS }));
+
+export const dropFarewell = () => useFarewell.setState({ farewell: null, expected: null });
 
 useSession.subscribe(({ token }, before) => token && !before.token && dropFarewell());

@@ -4,22 +4,22 @@ import { membershipStatusSchema, roleSchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
 import { failsWith, instantSchema } from './fields';
 import { notificationPrefsSchema } from './notifications';
-import { displayNameInput, divisionSchema, languageSchema, levelSchema, personSchema } from './people';
+import {
+  displayNameInput,
+  divisionSchema,
+  emailInput,
+  languageSchema,
+  levelSchema,
+  newEmailInput,
+  personSchema,
+} from './people';
+import { zoneOffsetsSchema } from './timeZones';
 
 /** bcrypt ignores whatever follows, so longer passwords are refused instead of cut. */
 const PASSWORD_MAX_BYTES = 72;
 
 export const fitsPasswordHash = (password: string) =>
   new TextEncoder().encode(password).length <= PASSWORD_MAX_BYTES;
-
-const emailInput = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .min(1, 'required')
-  .max(254)
-  .regex(z.regexes.html5Email, 'bad_email')
-  .regex(/@.+\./, 'bad_email');
 
 const newPasswordInput = z
   .string()
@@ -48,6 +48,11 @@ export type User = z.infer<typeof userSchema>;
 const signInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignIn = z.infer<typeof signInSchema>;
 
+/** A sign-in that proves the address. The first one drops a password that was set before it. */
+export const provenSignInSchema = signInSchema.extend({ passwordDropped: z.boolean() });
+
+const codeSentSchema = z.object({ sent: z.literal(true) });
+
 export const meSchema = z.object({
   user: userSchema,
   memberships: z.array(
@@ -55,8 +60,13 @@ export const meSchema = z.object({
       clubId: z.string(),
       clubName: z.string(),
       timeZone: z.string(),
+      zoneOffsets: zoneOffsetsSchema,
       role: roleSchema,
       status: membershipStatusSchema,
+      /** Whether the user lets this club's admins see their address. */
+      shareEmail: z.boolean(),
+      /** Their words to the admins, while the request waits. */
+      note: z.string().nullable(),
     }),
   ),
 });
@@ -69,7 +79,7 @@ export const accountEndpoints = {
     summary: 'Create an account with a password',
     access: 'public',
     input: z.object({
-      email: emailInput,
+      email: newEmailInput,
       password: newPasswordInput,
       displayName: displayNameInput,
       level: levelSchema.optional(),
@@ -77,7 +87,6 @@ export const accountEndpoints = {
     }),
     reply: signInSchema,
     status: 201,
-    topics: [],
   }),
   signIn: endpoint({
     method: 'POST',
@@ -86,7 +95,6 @@ export const accountEndpoints = {
     access: 'public',
     input: z.object({ email: emailInput, password: z.string().normalize().min(1, 'required') }),
     reply: signInSchema,
-    topics: [],
   }),
   code: endpoint({
     method: 'POST',
@@ -98,13 +106,10 @@ export const accountEndpoints = {
       email: emailInput,
       code: codeInput.optional(),
       displayName: displayNameInput.optional(),
+      level: levelSchema.optional(),
       language: languageSchema.optional(),
     }),
-    reply: z.union([
-      signInSchema.extend({ passwordDropped: z.boolean() }),
-      z.object({ sent: z.literal(true) }),
-    ]),
-    topics: [],
+    reply: z.union([provenSignInSchema, codeSentSchema]),
   }),
   signOut: endpoint({
     method: 'POST',
@@ -113,7 +118,6 @@ export const accountEndpoints = {
     access: 'user',
     input: nothing,
     reply: nothing,
-    topics: [],
   }),
   me: endpoint({
     method: 'GET',
@@ -122,7 +126,6 @@ export const accountEndpoints = {
     access: 'user',
     input: nothing,
     reply: meSchema,
-    topics: ['me', 'club'],
   }),
   updateMe: endpoint({
     method: 'PATCH',
@@ -140,7 +143,6 @@ export const accountEndpoints = {
       })
       .partial(),
     reply: userSchema,
-    topics: ['me'],
   }),
   setPassword: endpoint({
     method: 'PUT',
@@ -149,7 +151,19 @@ export const accountEndpoints = {
     access: 'user',
     input: z.object({ currentPassword: z.string().normalize().optional(), password: newPasswordInput }),
     reply: userSchema,
-    topics: ['me'],
+  }),
+  changeEmail: endpoint({
+    method: 'POST',
+    path: '/me/email',
+    summary:
+      'Without `code`, mail one to the address (202), which needs the password if it is new. With it, prove and use the address',
+    access: 'user',
+    input: z.object({
+      email: newEmailInput,
+      password: z.string().normalize().optional(),
+      code: codeInput.optional(),
+    }),
+    reply: z.union([userSchema, codeSentSchema]),
   }),
   proveEmail: endpoint({
     method: 'POST',
@@ -158,6 +172,5 @@ export const accountEndpoints = {
     access: 'user',
     input: z.object({ code: codeInput }),
     reply: userSchema,
-    topics: ['me'],
   }),
 };

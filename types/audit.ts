@@ -48,6 +48,7 @@ export const auditActionSchema = z.enum([
   'event.cancelled',
   // eventId and userId.
   'event.registered',
+  'event.withdrawn',
   // newsId.
   'news.posted',
   'news.changed',
@@ -128,6 +129,5 @@ export const auditEndpoints = {
     access: 'admin',
     input: pageInput,
     reply: pageOf(auditEntrySchema),
-    topics: ['audit'],
   }),
 };

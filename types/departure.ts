@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { endpoint, nothing } from './endpoint';
 import { idSchema, instantSchema } from './fields';
-import { personSchema } from './people';
+import { levelSchema, personSchema } from './people';
 
 /** What leaving one club, or deleting the account, would do there. */
 export const clubDepartureSchema = z.object({
@@ -12,7 +12,9 @@ export const clubDepartureSchema = z.object({
   /** `needsSuccessor` for its last admin, and `closes` for its only member. */
   outcome: z.enum(['carriesOn', 'needsSuccessor', 'closes']),
   /** With `needsSuccessor`, the other active members, longest-standing first. */
-  successors: z.array(personSchema),
+  successors: z.array(
+    personSchema.extend({ joinedAt: instantSchema.nullable(), level: levelSchema, rating: z.number() }),
+  ),
   /** Future bookings of their own, which are cancelled. */
   bookings: z.array(
     z.object({ id: z.string(), court: z.string(), start: instantSchema, end: instantSchema }),
@@ -37,7 +39,6 @@ export const departureEndpoints = {
     access: 'user',
     input: nothing,
     reply: z.object({ clubs: z.array(clubDepartureSchema) }),
-    topics: ['me', 'members', 'bookings', 'events', 'teams', 'connections', 'matches', 'news'],
   }),
   exportData: endpoint({
     method: 'GET',
@@ -46,7 +47,6 @@ export const departureEndpoints = {
     access: 'user',
     input: nothing,
     reply: z.record(z.string(), z.unknown()),
-    topics: [],
   }),
   deleteAccount: endpoint({
     method: 'DELETE',
@@ -58,15 +58,13 @@ export const departureEndpoints = {
       removePosts: z.boolean().default(false),
     }),
     reply: nothing,
-    topics: [],
   }),
   operator: endpoint({
     method: 'GET',
     path: '/operator',
-    summary: 'How to reach whoever runs this server',
+    summary: 'How to reach whoever runs this server, and whether it sends mail',
     access: 'public',
     input: nothing,
-    reply: z.object({ contact: z.string().nullable() }),
-    topics: [],
+    reply: z.object({ contact: z.string().nullable(), sendsMail: z.boolean() }),
   }),
 };

@@ -22,18 +22,23 @@ const bounded = (text: z.ZodString, min: number, max: number) =>
     .refine((value) => [...value].length >= min, failsWith('too_short', { min }))
     .refine((value) => [...value].length <= max, failsWith('too_long', { max }));
 
-/** One line of text, such as a name: trimmed, with each run of white space made one space. */
-export const line = (min: number, max: number) =>
-  bounded(
-    z.string().overwrite((value) =>
-      value
+// These turn the text around them, too.
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+// Spaces, joiners, marks with no letter to sit on, and the letters that Hangul and braille draw as nothing.
+const SHOWS_NOTHING = /^[\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]*$/u;
+
+/** Trims a line and makes each run of white space one space. A line that would show nothing is empty. */
+export const tidyLine = (text: string) =>
+  SHOWS_NOTHING.test(text)
+    ? ''
+    : text
         .normalize()
+        .replace(DIRECTION_CONTROLS, '')
         .replace(/[\s\u200b]+/g, ' ')
-        .trim(),
-    ),
-    min,
-    max,
-  );
+        .trim();
+
+/** One line of text, such as a name. */
+export const line = (min: number, max: number) => bounded(z.string().overwrite(tidyLine), min, max);
 
 /** Text that may hold line breaks. */
 export const paragraphs = (min = 0, max = LONG_TEXT_MAX) => bounded(z.string().normalize().trim(), min, max);

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { membershipStatusSchema, roleSchema } from './clubs';
+import { clubIdInput, membershipStatusSchema, roleSchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
-import { idSchema, instantSchema, pageInput, pageOf, queryFlag, searchText } from './fields';
+import { idSchema, instantSchema, PAGE_MAX, pageInput, pageOf, queryFlag, searchText } from './fields';
 import { levelSchema, personSchema } from './people';
 
 export const memberSchema = z.object({
@@ -17,8 +17,15 @@ export const memberSchema = z.object({
   invitedBy: personSchema.nullable(),
   /** Whether the caller is connected with this member. */
   connected: z.boolean(),
+  /** For admins only: the words of a pending request, and an address that they may see. */
+  note: z.string().nullish(),
+  email: z.string().nullish(),
+  emailUnproven: z.boolean().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+/** `recent` members have played within that many days, and `lapsed` ones have not. */
+export const LAST_PLAY_DAYS = { recent: 30, lapsed: 90 };
 
 export const memberEndpoints = {
   list: endpoint({
@@ -30,6 +37,11 @@ export const memberEndpoints = {
       q: searchText.default(''),
       status: membershipStatusSchema.default('active'),
       level: levelSchema.optional(),
+      role: roleSchema.optional(),
+      lastPlay: z
+        .enum(['recent', 'lapsed'])
+        .optional()
+        .describe('For admins: played in the last 30 days, or not in the last 90'),
       connected: queryFlag.optional().describe("Only the caller's connections"),
       invitable: queryFlag.optional().describe('Only those whom the caller may invite'),
       order: z
@@ -38,7 +50,6 @@ export const memberEndpoints = {
         .describe('`familiar` puts connections and recent fellow players first'),
     }),
     reply: pageOf(memberSchema),
-    topics: ['members', 'connections'],
   }),
   update: endpoint({
     method: 'PATCH',
@@ -51,7 +62,22 @@ export const memberEndpoints = {
       role: roleSchema.optional(),
     }),
     reply: memberSchema.pick({ role: true, status: true }),
-    topics: ['members', 'me', 'audit'],
+  }),
+  approve: endpoint({
+    method: 'POST',
+    path: '/members/approve',
+    summary: 'Approve several requests at once. Those that no longer wait are passed over',
+    access: 'admin',
+    input: z.object({ userIds: z.array(idSchema).min(1).max(PAGE_MAX) }),
+    reply: z.object({ approved: z.number() }),
+  }),
+  shareEmail: endpoint({
+    method: 'PATCH',
+    path: '/clubs/:clubId/membership',
+    summary: "Let the club's admins see the user's address, or stop",
+    access: 'user',
+    input: clubIdInput.extend({ shareEmail: z.boolean() }),
+    reply: z.object({ shareEmail: z.boolean() }),
   }),
   waiting: endpoint({
     method: 'GET',
@@ -60,6 +86,5 @@ export const memberEndpoints = {
     access: 'admin',
     input: nothing,
     reply: z.object({ requests: z.number(), disputes: z.number(), reports: z.number() }),
-    topics: ['members', 'matches', 'reports'],
   }),
 };

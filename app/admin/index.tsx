@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 
+import { ClubReach } from '@/components/alerts/ClubReach';
 import { Row } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
@@ -30,6 +31,7 @@ const SECTIONS = [
     section: 'people',
     pages: [
       { page: 'members', icon: 'people-outline' },
+      { page: 'roster', icon: 'list-outline' },
       { page: 'links', icon: 'link-outline' },
     ],
   },
@@ -38,6 +40,13 @@ const SECTIONS = [
     pages: [
       { page: 'news', icon: 'newspaper-outline' },
       { page: 'club', icon: 'information-circle-outline' },
+    ],
+  },
+  {
+    section: 'numbers',
+    pages: [
+      { page: 'usage', icon: 'stats-chart-outline' },
+      { page: 'exports', icon: 'download-outline' },
       { page: 'audit', icon: 'receipt-outline' },
     ],
   },
@@ -77,6 +86,7 @@ export default function AdminScreen() {
           ))}
         </Fragment>
       ))}
+      <ClubReach />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { JoinRequests } from '@/components/admin/JoinRequests';
-import { MemberRoster } from '@/components/admin/MemberRoster';
+import { MemberList } from '@/components/admin/MemberList';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useWaitingCounts } from '@/lib/hooks/useAdmin';
@@ -24,7 +24,7 @@ export default function AdminMembersScreen() {
   );
   return (
     <Screen title={t('admin.pages.members')} backTo="/admin" scroll={false}>
-      {show === 'requests' ? <JoinRequests header={header} /> : <MemberRoster header={header} />}
+      {show === 'requests' ? <JoinRequests header={header} /> : <MemberList header={header} />}
     </Screen>
   );
 }

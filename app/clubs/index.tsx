@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { AskToProve } from '@/components/account/AskToProve';
 import { ClubListingCard } from '@/components/clubs/ClubListingCard';
 import { MyClubs } from '@/components/clubs/MyClubs';
+import { RosterOffers } from '@/components/clubs/RosterOffers';
 import { Hello } from '@/components/home/Hello';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,12 +18,17 @@ import { Text } from '@/components/ui/Text';
 import { useAdmission } from '@/lib/hooks/useMe';
 import { useClubSearch } from '@/lib/hooks/useMemberships';
 import { useText } from '@/lib/i18n';
+import { foldForSearch } from '@/lib/rules/search';
+import type { ClubListing } from '@/types/clubs';
 
 export default function ClubPickerScreen() {
   const { t } = useText();
   const isVisitor = useAdmission() === 'visitor';
   const [search, setSearch] = useState('');
   const clubs = useClubSearch(search);
+
+  const namesakesOf = (club: ClubListing) =>
+    clubs.items.filter(({ name }) => foldForSearch(name) === foldForSearch(club.name)).length;
 
   // Someone who installs the app after getting a link has only this field to put it in.
   function searchOrFollow(typed: string) {
@@ -54,7 +61,7 @@ export default function ClubPickerScreen() {
       <PagedList
         query={clubs}
         keyOf={(club) => club.id}
-        renderItem={(club) => <ClubListingCard club={club} />}
+        renderItem={(club) => <ClubListingCard club={club} hasNamesake={namesakesOf(club) > 1} />}
         skeleton={<Skeleton count={3} />}
         header={
           <>
@@ -64,6 +71,8 @@ export default function ClubPickerScreen() {
                 <Text tone="secondary">{t('account.clubs.intro')}</Text>
               </>
             )}
+            <RosterOffers />
+            {isVisitor && <AskToProve />}
             <MyClubs />
             <SectionHead title={t('account.clubs.find')} />
             <SearchField label={t('account.clubs.search')} onSearch={searchOrFollow} />

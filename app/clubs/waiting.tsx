@@ -2,22 +2,22 @@ import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { AccountExits } from '@/components/account/AccountExits';
+import { AskToProve } from '@/components/account/AskToProve';
 import { enterClub } from '@/components/clubs/enterClub';
 import { RequestStatus } from '@/components/clubs/RequestStatus';
+import { RosterOffers } from '@/components/clubs/RosterOffers';
 import { startOver } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { toast } from '@/components/ui/Toast';
-import { refreshTopics } from '@/lib/hooks/useEndpoint';
+import { refreshEverything } from '@/lib/hooks/useEndpoint';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
 
 // The live channel follows one club, which is not this one for a member of another.
 const ASK_AGAIN_MS = 10_000;
-
-const refreshMe = () => refreshTopics(['me']);
 
 export default function WaitingScreen() {
   const { t } = useText();
@@ -33,14 +33,16 @@ export default function WaitingScreen() {
         toast(t('account.waiting.approved', { club: clubName }));
         return void enterClub(clubId);
       }
-      const timer = setInterval(refreshMe, ASK_AGAIN_MS);
+      const timer = setInterval(refreshEverything, ASK_AGAIN_MS);
       return () => clearInterval(timer);
     }, [clubId, clubName, status, t]),
   );
 
   return (
-    <Screen title={t('account.waiting.title')} backTo="/clubs" onRefresh={refreshMe}>
+    <Screen title={t('account.waiting.title')} backTo="/clubs" onRefresh={refreshEverything}>
+      <RosterOffers />
       {request && status !== 'active' ? <RequestStatus request={request} /> : <Skeleton />}
+      <AskToProve />
       <SectionHead title={t('profile.account')} />
       <AccountExits />
     </Screen>

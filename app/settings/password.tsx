@@ -25,7 +25,11 @@ export default function PasswordScreen() {
       )}
       <PasswordForm isProven={Boolean(because)} onSaved={() => goBack(onward)} />
       {because ? (
-        <Button variant="outline" label={t('profile.password.skip')} onPress={() => goBack(onward)} />
+        <Button
+          variant="outline"
+          label={t(hasPassword ? 'profile.password.keep' : 'profile.password.codesOnly')}
+          onPress={() => goBack(onward)}
+        />
       ) : null}
     </Screen>
   );

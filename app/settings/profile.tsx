@@ -1,19 +1,20 @@
-import { LevelField, NameField } from '@/components/account/AccountFields';
+import { DivisionField, LevelField, NameField } from '@/components/account/AccountFields';
+import { Clashes } from '@/components/ui/Clashes';
 import { goBack } from '@/components/ui/navigation';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Screen } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/Toast';
 import { useUpdateMe } from '@/lib/hooks/useAccount';
-import { useForm } from '@/lib/hooks/useForm';
+import { useEditForm } from '@/lib/hooks/useEditForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { accountEndpoints } from '@/types/account';
 
 export default function NameAndLevelScreen() {
   const { t } = useText();
-  const { displayName, level } = useMe().user;
+  const { displayName, level, division } = useMe().user;
   const update = useUpdateMe();
-  const form = useForm(accountEndpoints.updateMe.input, { displayName, level });
+  const form = useEditForm(accountEndpoints.updateMe.input, { displayName, level, division });
   const save = () =>
     form.submit(async (changes) => {
       await update.mutateAsync(changes);
@@ -25,6 +26,15 @@ export default function NameAndLevelScreen() {
     <Screen title={t('profile.nameAndLevel')} backTo="/settings" unsaved={form.isDirty}>
       <NameField {...form.field('displayName')} onSubmitEditing={save} />
       <LevelField {...form.field('level')} />
+      <DivisionField {...form.field('division')} />
+      <Clashes
+        form={form}
+        labels={{ displayName: t('account.name'), level: t('common.level'), division: t('account.division') }}
+        worded={{
+          level: t(`common.levels.${level}`),
+          division: t(`account.divisions.${division ?? 'none'}`),
+        }}
+      />
       <SaveFooter label={t('common.save')} form={form} onPress={save} />
     </Screen>
   );

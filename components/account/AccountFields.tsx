@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextField } from '@/components/ui/TextField';
 import { useText } from '@/lib/i18n';
-import { type Level, levelSchema } from '@/types/people';
+import { type Division, divisionSchema, type Level, levelSchema } from '@/types/people';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
 
@@ -55,4 +55,18 @@ export function LevelField(props: { value: Level; onChange: (level: Level) => vo
   const { t } = useText();
   const options = levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) }));
   return <ChipGroup label={t('common.level')} options={options} {...props} />;
+}
+
+export function DivisionField(props: {
+  value: Division | null;
+  onChange: (division: Division | null) => void;
+}) {
+  const { t } = useText();
+  const options = [null, ...divisionSchema.options].map((value) => ({
+    value,
+    label: t(`account.divisions.${value ?? 'none'}`),
+  }));
+  return (
+    <ChipGroup label={t('account.division')} hint={t('account.divisionHint')} options={options} {...props} />
+  );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Frame } from '@/components/ui/Frame';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePageTitle } from '@/components/ui/usePageTitle';
 import { useText } from '@/lib/i18n';
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 
 import { Logo } from './Logo';
 
@@ -19,6 +19,7 @@ interface Props {
 
 /** The front door: the logo and the app's name over a narrow form. */
 export function AuthFrame({ title, heading, children }: Props) {
+  const styles = useStyles();
   usePageTitle(title);
   return (
     <Frame>
@@ -51,6 +52,7 @@ function Brand() {
 }
 
 export function OrDivider() {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <Row gap="md">
@@ -63,7 +65,7 @@ export function OrDivider() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   column: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -74,4 +76,4 @@ const styles = StyleSheet.create({
   },
   brand: { alignItems: 'center', gap: space.sm, marginVertical: space.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
-});
+}));

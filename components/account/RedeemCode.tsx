@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
-import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/client/ApiError';
-import { useOneTimeCode, useUpdateMe } from '@/lib/hooks/useAccount';
+import { useOneTimeCode } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { startSession } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
@@ -26,24 +25,23 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
   const { t, language } = useText();
   const { next = '/', reset } = useLocalSearchParams<{ next?: string; reset?: string }>();
   const redeem = useOneTimeCode();
+  const resend = useOneTimeCode();
   const [isNewAddress, setNewAddress] = useState(false);
-  const updateMe = useUpdateMe();
   const [level, setLevel] = useState<Level>('beginner');
   const form = useForm(isNewAddress ? codeAndName : codeAlone, { code: '', displayName: '' });
 
   const submit = () =>
     form.submit(async (typed) => {
       try {
-        const reply = await redeem.mutateAsync({ ...typed, email, language });
+        const reply = await redeem.mutateAsync({ ...typed, email, language, level });
         if (!('token' in reply)) return;
         // The route guard follows `next` as soon as the sign-in has started.
-        const because = reset ? 'forgotten' : reply.passwordDropped && 'dropped';
+        const because = reply.passwordDropped ? 'dropped' : reset && 'forgotten';
         if (because)
           router.setParams({
             next: `/settings/password?because=${because}&next=${encodeURIComponent(next)}`,
           });
         await startSession(reply);
-        if (isNewAddress) quickAction(updateMe.mutateAsync({ level }));
       } catch (error) {
         if (problemOf(error).code !== 'name_needed') throw error;
         setNewAddress(true);
@@ -69,7 +67,7 @@ export function RedeemCode({ email, onChangeEmail }: { email: string; onChangeEm
         onPress={submit}
       />
       {isNewAddress && <LegalLinks />}
-      <ResendCode email={email} onSent={() => form.set('code', '')} />
+      <ResendCode send={() => resend.mutateAsync({ email, language })} />
       <Button variant="plain" label={t('account.code.otherAddress')} onPress={onChangeEmail} />
     </>
   );

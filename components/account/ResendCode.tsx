@@ -1,23 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { Button } from '@/components/ui/Button';
-import { toast, toastProblem } from '@/components/ui/Toast';
-import { useOneTimeCode } from '@/lib/hooks/useAccount';
+import { quickAction } from '@/components/ui/quickAction';
+import { toast } from '@/components/ui/Toast';
 import { useText } from '@/lib/i18n';
 
-export function ResendCode({ email, onSent }: { email: string; onSent: () => void }) {
-  const { t, language } = useText();
-  const code = useOneTimeCode();
-  const resend = () =>
-    code.mutate(
-      { email, language },
-      {
-        onSuccess() {
-          onSent();
-          toast(t('account.code.resent'));
-        },
-        onError: ({ problem }) => toastProblem(problem),
-      },
-    );
+export function ResendCode({ send }: { send: () => Promise<unknown> }) {
+  const { t } = useText();
+  const sending = useMutation({ mutationFn: send });
   return (
-    <Button variant="plain" label={t('account.code.resend')} loading={code.isPending} onPress={resend} />
+    <Button
+      variant="plain"
+      label={t('account.code.resend')}
+      loading={sending.isPending}
+      onPress={() => quickAction(sending.mutateAsync(), () => toast(t('account.code.resent')))}
+    />
   );
 }

@@ -13,21 +13,21 @@ import { useCourtList } from '@/lib/hooks/useCourtAdmin';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { DAILY_LIMIT } from '@/lib/rules/booking';
+import { clubCode } from '@/lib/rules/clubCode';
 import { weekdayOf } from '@/lib/rules/clubTime';
 import { weekdaySchema } from '@/types/clubs';
 
 export function ClubInfo({ header }: { header: ReactNode }) {
   const { t } = useText();
-  const { description, address, role } = useClub();
+  const { id, description, address, role } = useClub();
   return (
     <>
       {header}
-      {(description !== '' || address !== '') && (
-        <Card title={t('club.about')}>
-          {description !== '' && <Text tone="secondary">{description}</Text>}
-          {address !== '' && <FactRow icon="location-outline" text={address} />}
-        </Card>
-      )}
+      <Card title={t('club.about')}>
+        {description !== '' && <Text tone="secondary">{description}</Text>}
+        {address !== '' && <FactRow icon="location-outline" text={address} />}
+        <FactRow icon="pricetag-outline" text={t('club.code', { code: clubCode({ id }) })} />
+      </Card>
       <Courts />
       <Hours />
       <Rules />

@@ -12,7 +12,7 @@ export function ClubTitle() {
   return (
     <Row>
       <Fill>
-        <Text variant="title" role="heading">
+        <Text variant="title" typed role="heading">
           {name}
         </Text>
       </Fill>

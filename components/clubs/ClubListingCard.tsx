@@ -8,11 +8,12 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useAskToJoin } from '@/lib/hooks/useMemberships';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
+import { clubCode } from '@/lib/rules/clubCode';
 import type { ClubListing } from '@/types/clubs';
 
-import { openRequest } from './enterClub';
+import { enterClub, openRequest } from './enterClub';
 
-export function ClubListingCard({ club }: { club: ClubListing }) {
+export function ClubListingCard({ club, hasNamesake }: { club: ClubListing; hasNamesake: boolean }) {
   const { t } = useText();
   const isOnline = useOnline();
   const ask = useAskToJoin();
@@ -22,11 +23,15 @@ export function ClubListingCard({ club }: { club: ClubListing }) {
   const askToJoin = () =>
     ask.mutate(
       { clubId: club.id },
-      { onSuccess: () => openRequest(club.id), onError: ({ problem }) => toastProblem(problem) },
+      {
+        onSuccess: (reply) => (reply.status === 'active' ? enterClub(club.id) : openRequest(club.id)),
+        onError: ({ problem }) => toastProblem(problem),
+      },
     );
 
   return (
-    <Card title={club.name}>
+    <Card title={club.name} typedTitle>
+      {hasNamesake && <FactRow icon="pricetag-outline" text={t('club.codeHint', { code: clubCode(club) })} />}
       {club.address !== '' && <FactRow icon="location-outline" text={club.address} numberOfLines={2} />}
       {club.description !== '' && (
         <Text variant="small" tone="secondary" numberOfLines={3}>

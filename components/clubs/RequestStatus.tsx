@@ -7,6 +7,8 @@ import { useWithdrawRequest } from '@/lib/hooks/useMemberships';
 import { useText } from '@/lib/i18n';
 import type { Me } from '@/types/account';
 
+import { RequestDetails } from './RequestDetails';
+
 export function RequestStatus({ request }: { request: Me['memberships'][number] }) {
   const { t } = useText();
   const withdraw = useWithdrawRequest();
@@ -20,6 +22,7 @@ export function RequestStatus({ request }: { request: Me['memberships'][number] 
         title={t(`account.waiting.${state}.title`)}
         message={t(`account.waiting.${state}.message`, { club })}
       />
+      {state === 'pending' && <RequestDetails request={request} />}
       <Button
         variant={state === 'rejected' ? 'accent' : 'outline'}
         icon="search"

@@ -6,14 +6,24 @@ import { FactRow } from '@/components/ui/FactRow';
 import { startOver } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
+import { problemOf } from '@/lib/client/ApiError';
 import { successorIn, useDeleteAccount } from '@/lib/hooks/useDeparture';
 import { forgetEverything, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { dropFarewell, useFarewell } from '@/store/useFarewell';
-import { useSession } from '@/store/useSession';
+import { type Farewell, noteDeletion, useFarewell } from '@/store/useFarewell';
 import type { ClubDeparture } from '@/types/departure';
 
 import { DepartureCard } from './DepartureCard';
+
+function farewellFrom(clubs: ClubDeparture[], handovers: Farewell['handovers']): Farewell {
+  const remaining = clubs.filter(({ outcome }) => outcome !== 'closes');
+  return {
+    handovers,
+    closedClubs: clubs.filter(({ outcome }) => outcome === 'closes').map(({ clubName }) => clubName),
+    cancelledBookings: remaining.flatMap(({ bookings }) => bookings).length,
+    keptMatches: remaining.reduce((sum, { matches }) => sum + matches, 0),
+  };
+}
 
 export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
   const { t, nameOf } = useText();
@@ -35,24 +45,19 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
   // This outlasts the screen, since the server may end the sign-in before it replies.
   async function deleteAccount() {
     const successors = Object.fromEntries(handovers.map(({ clubId, userId }) => [clubId, userId]));
-    useFarewell.setState({ farewell: 'deleting' });
-    await deletion.mutateAsync({ successors, removePosts }).catch((refusal: unknown) => {
-      dropFarewell();
-      throw refusal;
-    });
-    const { wasRevoked } = useSession.getState();
+    useFarewell.setState({ farewell: 'deleting', expected: farewellFrom(clubs, handovers) });
+    try {
+      await deletion.mutateAsync({ successors, removePosts });
+    } catch (error) {
+      // After a lost reply, the repeat finds that the account is gone.
+      if (!problemOf(error).params?.deleted) {
+        useFarewell.setState({ farewell: null });
+        throw error;
+      }
+    }
     await forgetEverything();
-    // When the live channel closed first, sign-in is already open and set to come back here.
-    if (wasRevoked) startOver('/sign-in');
-    const remaining = clubs.filter(({ outcome }) => outcome !== 'closes');
-    useFarewell.setState({
-      farewell: {
-        handovers,
-        closedClubs: clubs.filter(({ outcome }) => outcome === 'closes').map(({ clubName }) => clubName),
-        cancelledBookings: remaining.flatMap(({ bookings }) => bookings).length,
-        keptMatches: remaining.reduce((sum, { matches }) => sum + matches, 0),
-      },
-    });
+    startOver('/sign-in');
+    noteDeletion();
   }
 
   return (

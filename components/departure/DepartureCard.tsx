@@ -43,9 +43,21 @@ interface Props {
 /** What going would cancel, erase and keep in one club, and who takes it over. */
 export function DepartureCard({ departure, removesPosts, pickedId, onPick }: Props) {
   const { t, nameOf } = useText();
-  const { span } = useClubTime(departure.timeZone);
+  const { span, dateTime } = useClubTime(departure.timeZone);
   const { clubName, outcome, bookings, successors } = departure;
   const successor = successorIn(departure, pickedId);
+
+  const holders = new Map<string, number>();
+  for (const person of successors) holders.set(nameOf(person), (holders.get(nameOf(person)) ?? 0) + 1);
+  const describe = ({ level, rating, joinedAt, ...person }: (typeof successors)[number]) =>
+    holders.get(nameOf(person)) === 1
+      ? nameOf(person)
+      : t('deletion.candidate', {
+          name: nameOf(person),
+          level: t(`common.levels.${level}`),
+          rating,
+          day: joinedAt && dateTime(joinedAt),
+        });
 
   const counted = (
     kind: 'joinedSessions' | 'registrations' | 'teams' | 'connections' | 'matches' | 'posts',
@@ -68,7 +80,7 @@ export function DepartureCard({ departure, removesPosts, pickedId, onPick }: Pro
   ];
 
   return (
-    <Card title={clubName}>
+    <Card title={clubName} typedTitle>
       <Column gap="md">
         {closes && <Notice tone="danger" message={t('deletion.closes')} />}
         <Consequences group="cancelled" lines={cancelled} />
@@ -78,7 +90,7 @@ export function DepartureCard({ departure, removesPosts, pickedId, onPick }: Pro
           <SelectField
             label={t('deletion.successor')}
             hint={t('deletion.successorHint')}
-            options={successors.map((person) => ({ value: person.id, label: nameOf(person) }))}
+            options={successors.map((person) => ({ value: person.id, label: describe(person) }))}
             value={successor.id}
             onChange={onPick}
             searchable={successors.length > LONGEST_PLAIN_LIST}

@@ -12,11 +12,11 @@ import { dropFarewell, type Farewell } from '@/store/useFarewell';
 /** Stands in for sign-in from the moment that a deletion signs the phone out. */
 export function FarewellScreen({ farewell }: { farewell: Farewell | 'deleting' }) {
   const { t } = useText();
-  const { accent } = useAccent();
+  const { accentText } = useAccent();
   if (farewell === 'deleting') {
     return (
       <AuthFrame title={t('deletion.title')}>
-        <ActivityIndicator size="large" color={accent} aria-label={t('common.loading')} />
+        <ActivityIndicator size="large" color={accentText} aria-label={t('common.loading')} />
       </AuthFrame>
     );
   }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { EmailField, PasswordField } from '@/components/account/AccountFields';
 import { SaveFooter } from '@/components/ui/SaveFooter';
@@ -9,7 +9,7 @@ import { useSetPassword } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { colors } from '@/lib/theme';
+import { themedStyles } from '@/lib/theme';
 import { accountEndpoints } from '@/types/account';
 
 interface Props {
@@ -21,6 +21,7 @@ interface Props {
 export function PasswordForm({ isProven, onSaved }: Props) {
   const { t } = useText();
   const { email, hasPassword } = useMe().user;
+  const styles = useStyles();
   const setPassword = useSetPassword();
   const form = useForm(accountEndpoints.setPassword.input, { currentPassword: '', password: '' });
   const newPassword = useRef<TextInput>(null);
@@ -64,4 +65,6 @@ export function PasswordForm({ isProven, onSaved }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fixed: { color: colors.muted, backgroundColor: colors.page } });
+const useStyles = themedStyles((colors) => ({
+  fixed: { color: colors.muted, backgroundColor: colors.page },
+}));

@@ -18,4 +18,6 @@ export const useUpdateMe = () => useWrite(accountEndpoints.updateMe, { onSuccess
 
 export const useSetPassword = () => useWrite(accountEndpoints.setPassword, { onSuccess: showUser });
 
-export const useProveEmail = () => useWrite(accountEndpoints.proveEmail, { onSuccess: showUser });
+/** Asks for a code to prove an address, or enters it. */
+export const useChangeEmail = () =>
+  useWrite(accountEndpoints.changeEmail, { onSuccess: (reply) => 'id' in reply && showUser(reply) });

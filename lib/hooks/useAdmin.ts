@@ -1,13 +1,17 @@
 import { auditEndpoints } from '@/types/audit';
+import { PAGE_MAX } from '@/types/fields';
 import { memberEndpoints } from '@/types/members';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 
 export const useWaitingCounts = () => useRead(memberEndpoints.waiting, {});
 
-export const useJoinRequests = () => usePagedRead(memberEndpoints.list, { status: 'pending' });
+export const useJoinRequests = () =>
+  usePagedRead(memberEndpoints.list, { status: 'pending', limit: PAGE_MAX });
 
 export const useChangeMember = () => useWrite(memberEndpoints.update);
+
+export const useApproveRequests = () => useWrite(memberEndpoints.approve);
 
 export const useAuditLog = () => usePagedRead(auditEndpoints.list, {});
 

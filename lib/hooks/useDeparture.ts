@@ -5,9 +5,9 @@ import { write } from '@/lib/client/write';
 import { shareFile } from '@/lib/device/sharing';
 import { clubEndpoints } from '@/types/clubs';
 import { type ClubDeparture, departureEndpoints } from '@/types/departure';
-import { memberEndpoints } from '@/types/members';
 
-import { refreshTopics, useRead, useWrite } from './useEndpoint';
+import { useRead, useWrite } from './useEndpoint';
+import { reloadMemberships } from './useMemberships';
 
 export const useDeparturePreview = () => useRead(departureEndpoints.preview, {});
 
@@ -27,8 +27,7 @@ export const useDataDownload = () => useMutation({ mutationFn: downloadMyData })
 export const useDeleteAccount = () => useWrite(departureEndpoints.deleteAccount);
 
 export async function leaveClub({ clubId, outcome }: ClubDeparture, successorId?: string) {
-  if (successorId) await write(memberEndpoints.update, { userId: successorId, role: 'admin' });
   if (outcome === 'closes') await write(clubEndpoints.close, { clubId });
-  else await write(clubEndpoints.leave, { clubId });
-  await refreshTopics(['me']);
+  else await write(clubEndpoints.leave, { clubId, successorId });
+  await reloadMemberships();
 }

@@ -6,7 +6,7 @@ import { prefetch, usePagedRead, useRead } from './useEndpoint';
 
 export type DirectoryFilters = Pick<
   InputOf<typeof memberEndpoints.list>,
-  'q' | 'level' | 'connected' | 'invitable' | 'order'
+  'q' | 'level' | 'role' | 'lastPlay' | 'connected' | 'invitable' | 'order'
 >;
 
 export const useDirectory = (filters: DirectoryFilters) =>

@@ -1,6 +1,7 @@
 import { call } from '@/lib/client/call';
 import { accountEndpoints } from '@/types/account';
 import { clubEndpoints } from '@/types/clubs';
+import { memberEndpoints } from '@/types/members';
 
 import { patchRead, usePagedRead, useWrite } from './useEndpoint';
 
@@ -9,7 +10,7 @@ export const useClubSearch = (q: string) => usePagedRead(clubEndpoints.search, {
 export const useCreateClub = () => useWrite(clubEndpoints.create);
 
 /** The next screen is chosen from the memberships, so a request only counts as done once they show it. */
-async function reloadMemberships() {
+export async function reloadMemberships() {
   const me = await call(accountEndpoints.me, {});
   patchRead(accountEndpoints.me, {}, () => me);
 }
@@ -17,3 +18,5 @@ async function reloadMemberships() {
 export const useAskToJoin = () => useWrite(clubEndpoints.join, { onSuccess: reloadMemberships });
 
 export const useWithdrawRequest = () => useWrite(clubEndpoints.leave, { onSuccess: reloadMemberships });
+
+export const useShareEmail = () => useWrite(memberEndpoints.shareEmail, { onSuccess: reloadMemberships });

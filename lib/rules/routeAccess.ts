@@ -6,11 +6,13 @@ const AUDIENCES: Partial<Record<string, Audience>> = {
   '(auth)': 'guests',
   '+not-found': 'anyone',
   join: 'anyone',
+  welcome: 'anyone',
   privacy: 'anyone',
   terms: 'anyone',
   clubs: 'users',
   settings: 'users',
   inbox: 'users',
+  open: 'users',
   'delete-account': 'users',
   admin: 'admins',
 };

@@ -3,7 +3,23 @@ import { type QueryExecutorProvider, sql } from 'kysely';
 import { foldForSearch } from '@/lib/rules/search';
 
 const columns = sql`
-  alter table users add division text check (division in ('women', 'men'));
+  alter table users add division text check (division in ('women', 'men')), add last_network text;
+  alter table memberships add join_note text, add share_email boolean not null default false;
+
+  alter table sign_in_codes
+    drop constraint sign_in_codes_pkey,
+    add primary key (email, code_hash),
+    add familiar_tries integer not null default 0;
+  update sign_in_codes set familiar_tries = tries;
+
+  create table counted_tries (
+    subject text not null,
+    counter text not null,
+    tries integer not null,
+    expires_at timestamptz not null,
+    primary key (subject, counter)
+  );
+
   alter table audit_entries add changes jsonb;
 `;
 

@@ -1,9 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+
+import { MailFailure } from '@/server/lib/platform/mail/failure';
 
 import { clientOf, newEmail, PASSWORD, signUpAt } from '../support/client';
 import { serverForFile } from '../support/suite';
 
-const server = serverForFile({ settings: { rateLimitFactor: 1 } });
+const server = serverForFile({ settings: { rateLimitFactor: 1 }, fastify: { trustProxy: true } });
 
 const signIn = (email, password = PASSWORD) => server.nobody.send('POST', '/auth/login', { email, password });
 const askForCode = (email) => server.nobody.send('POST', '/auth/code', { email });
@@ -13,9 +15,13 @@ const holderOf = ({ body }) => clientOf(server.origin, body.token);
 const isSignedIn = async (actor) => (await actor.send('GET', '/me')).status === 200;
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 
+const postFrom = (ip, path, body) => server.nobody.send('POST', path, body, { 'x-forwarded-for': ip });
+const lastMail = (email) => server.mails.findLast(({ to }) => to === email);
+const lastCode = (email) => lastMail(email)?.text.match(/\d{6}/)?.[0] ?? '';
+
 async function mailedCode(email) {
   await askForCode(email);
-  return server.mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0] ?? '';
+  return lastCode(email);
 }
 
 describe('passwords', () => {
@@ -31,6 +37,13 @@ describe('passwords', () => {
     ['password', 'seven77'],
     ['password', 'x'.repeat(73)],
     ['displayName', 'former MEMBER'],
+    ['displayName', 'Former\u200dmember.'],
+    ['displayName', '\u200d\u200d'],
+    ['displayName', '\u3164\u3164'],
+    ['email', 'ana.@x.example'],
+    ['email', '.ana@x.example'],
+    ['email', 'a..b@x.example'],
+    ['email', 'ana@x..example'],
   ])('sign-up refuses %s %j', async (field, value) => {
     const fields = { email: newEmail(), password: PASSWORD, displayName: 'Ana', [field]: value };
     const { body } = await server.nobody.send('POST', '/auth/signup', fields);
@@ -68,7 +81,99 @@ describe('passwords', () => {
   });
 });
 
+describe('addresses and names', () => {
+  test('an accented domain equals its punycode, and invisible characters around an address are dropped', async () => {
+    const ana = await signUpAt(server.origin, 'Ana', 'ana@MÜLLER.example');
+    for (const typed of ['ana@xn--mller-kva.example', '\u200bana@mu\u0308ller.example\u200b '])
+      expect((await signIn(typed)).body.user.id).toBe(ana.id);
+  });
+
+  test('an account that has a stray dot still signs in, and no new one gets one', async () => {
+    const { email } = await server.signUp('Ana', 'ana.@old.example');
+    expect((await signIn(email)).status).toBe(200);
+    expect((await useCode(email, await mailedCode(email))).status).toBe(200);
+    const refused = await useCode('a..b@x.example', await mailedCode('a..b@x.example'), {
+      displayName: 'Ab',
+    });
+    expect(refused.body.error.params.fields.email.code).toBe('email_dots');
+  });
+
+  test('a name keeps its joiners and loses what would turn a sentence around', async () => {
+    const ana = await server.signUp('Ana');
+    const stored = async (displayName) => (await ana.must('PATCH', '/me', { displayName })).displayName;
+    expect(await stored('علی\u200cرضا')).toBe('علی\u200cرضا');
+    expect(await stored('\u202eAna')).toBe('Ana');
+  });
+
+  test('a search finds each word in any order, whatever its marks and punctuation', async () => {
+    const names = ['Marco Rossi', 'María José García', 'Anne-Marie Roy', 'مُحَمَّد', 'Šime O’Neil'];
+    const { admin } = await server.foundClub(names);
+    const found = async (q) =>
+      (await admin.must('GET', `/members?q=${encodeURIComponent(q)}`)).items.map(
+        ({ user }) => user.displayName,
+      );
+    const typed = ['rossi marco', 'maria garcia', 'anne marie', 'محمد', "o'neil sime"];
+    expect(await Promise.all(typed.map(found))).toEqual(names.map((name) => [name]));
+    expect([await found('%'), await found('marco roy')]).toEqual([[], []]);
+  });
+
+  test('a new address needs the password and its own code, and the old one is told', async () => {
+    const [ana, ben, email] = [await server.signUp('Ana'), await server.signUp('Ben'), newEmail()];
+    const change = (body) => ana.send('POST', '/me/email', { email, ...body });
+    expect((await change({})).code).toBe('required');
+    expect((await change({ password: 'not this one' })).code).toBe('wrong_current_password');
+    expect((await change({ email: ben.email, password: PASSWORD })).code).toBe('email_in_use');
+    expect((await change({ code: await mailedCode(email) })).code).toBe('wrong_code');
+
+    expect((await change({ password: PASSWORD })).status).toBe(202);
+    const code = lastCode(email);
+    expect((await useCode(email, code, { displayName: 'Twin' })).code).toBe('wrong_code');
+    expect((await ana.must('GET', '/me')).user.email).toBe(ana.email);
+    for (let repeat = 0; repeat < 2; repeat++)
+      expect((await change({ code })).body).toMatchObject({ email, emailProven: true, hasPassword: true });
+
+    expect(server.mails.filter(({ to }) => to === ana.email)).toMatchObject([
+      { subject: expect.stringContaining('changed'), text: expect.not.stringContaining(email) },
+    ]);
+    expect([(await signIn(ana.email)).status, (await signIn(email)).status]).toEqual([401, 200]);
+  });
+});
+
 describe('one-time codes', () => {
+  test('earlier codes keep working and share their tries, until one is used', async () => {
+    const { email } = await server.signUp('Ana');
+    const [first, second] = [await mailedCode(email), await mailedCode(email)];
+    expect((await useCode(email, first)).status).toBe(200);
+    expect((await useCode(email, second)).status).toBe(401);
+
+    const third = await mailedCode(email);
+    for (let n = 0; n < 3; n++) await useCode(email, otherThan(third));
+    const fourth = await mailedCode(email);
+    for (let n = 0; n < 2; n++) await useCode(email, otherThan(third));
+    expect((await useCode(email, fourth)).status).toBe(401);
+    expect((await useCode(email, await mailedCode(email))).status).toBe(200);
+  });
+
+  test('a failing mail server is logged and spares the first code, and a silent one holds no request', async () => {
+    const { email } = await server.signUp('Ana');
+    const code = await mailedCode(email);
+    vi.spyOn(server.services.mailer, 'send')
+      .mockRejectedValueOnce(new MailFailure('server', 'ECONNREFUSED'))
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    expect((await askForCode(email)).code).toBe('mail_down');
+    expect(server.logs.join()).toContain('ECONNREFUSED');
+    expect((await askForCode(email)).status).toBe(202);
+    expect((await useCode(email, code)).status).toBe(200);
+  });
+
+  test("a code is mailed in the account's language", async () => {
+    const ana = await server.signUp('Ana');
+    await ana.must('PATCH', '/me', { language: 'it' });
+    await askForCode(ana.email);
+    expect(lastMail(ana.email)?.text).toContain('Il tuo codice');
+  });
+
   test('a code may be pasted with spaces, asks a newcomer for a name, and works once', async () => {
     const email = newEmail();
     const code = await mailedCode(email);
@@ -149,6 +254,57 @@ describe('guessing', () => {
     expect(refused.status).toBe(429);
     expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
     expect((await attempt(newEmail())).status).not.toBe(429);
+  });
+
+  test('strangers lock out other strangers, but not the place where the member last signed in', async () => {
+    const { email } = await server.signUp('Ana');
+    const [home, away] = ['2001:db8:1::1', '198.51.100.9'];
+    await postFrom(home, '/auth/login', { email, password: PASSWORD });
+    await postFrom(home, '/auth/code', { email });
+    const code = lastCode(email);
+    for (let n = 0; n < 46; n++) {
+      const stranger = `192.0.2.${n}`;
+      await postFrom(stranger, '/auth/login', { email, password: 'x'.repeat(73) });
+      await postFrom(stranger, '/auth/code', { email });
+      await postFrom(stranger, '/auth/code', { email, code: otherThan(code) });
+    }
+
+    const tries = [
+      ['/auth/login', { email, password: PASSWORD }],
+      ['/auth/code', { email }],
+      ['/auth/code', { email, code }],
+    ];
+    const statusesFrom = async (ip) => {
+      const statuses = [];
+      for (const [path, body] of tries) statuses.push((await postFrom(ip, path, body)).status);
+      return statuses;
+    };
+    expect(await statusesFrom(away)).toEqual([429, 429, 401]);
+    expect(await statusesFrom('2001:db8:1::2')).toEqual([200, 202, 200]);
+  });
+
+  test('right passwords never count, and a code ends a lock', async () => {
+    const { email } = await server.signUp('Ana');
+    for (let n = 0; n < 17; n++) expect((await signIn(email)).status).toBe(200);
+    for (let n = 0; n < 15; n++) await signIn(email, 'x'.repeat(73));
+    expect((await signIn(email)).status).toBe(429);
+
+    const phone = holderOf(await useCode(email, await mailedCode(email)));
+    await phone.must('PUT', '/me/password', { password: 'a new one' });
+    expect((await signIn(email, 'a new one')).status).toBe(200);
+  });
+
+  test('one network, and one account, can mail only so many addresses', async () => {
+    const ana = holderOf(
+      await useCode('many@x.example', await mailedCode('many@x.example'), { displayName: 'Ana' }),
+    );
+    async function sentBefore429(send) {
+      let sent = 0;
+      while (sent < 200 && (await send({ email: newEmail() })).status === 202) sent++;
+      return sent;
+    }
+    expect(await sentBefore429((body) => postFrom('203.0.113.5', '/auth/code', body))).toBe(150);
+    expect(await sentBefore429((body) => ana.send('POST', '/me/email', body))).toBe(10);
   });
 
   test('60 members on one address sign in and keep refreshing the grid', async () => {

@@ -112,13 +112,13 @@ test('a last admin names a successor, and a club with nobody else closes', async
   expect(idsOf((await ben.must('GET', '/clubs')).items)).not.toContain(alone.id);
 });
 
-test('news stays unless its author asks, and their block keeps the court without its reason', async () => {
+test('news stays unless its author asks, and their block keeps the court and its reason', async () => {
   const { admin, members, courts } = await server.foundClub(['Ana', 'Ben'], { courts: 1 });
   for (const member of members) {
     await admin.must('PATCH', `/members/${member.id}`, { role: 'admin' });
     await member.must('POST', '/news', { title: `Post ${members.indexOf(member)}`, body: 'Text' });
   }
-  await members[0].must('POST', '/blocks', { ...on(courts[0], 10), reason: 'My birthday' });
+  await members[0].must('POST', '/blocks', { ...on(courts[0], 10), reason: 'New sand' });
 
   await members[0].must('DELETE', '/me');
   await members[1].must('DELETE', '/me', { removePosts: true });
@@ -126,8 +126,8 @@ test('news stays unless its author asks, and their block keeps the court without
   expect((await admin.must('GET', '/news')).items).toMatchObject([
     { title: 'Post 0', author: { displayName: 'Former member' } },
   ]);
-  expect((await gridOf(admin)).blocks).toMatchObject([{ start: berlinTime(10), reason: '' }]);
-  expect((await admin.must('GET', '/blocks')).items).toMatchObject([{ reason: '' }]);
+  expect((await gridOf(admin)).blocks).toMatchObject([{ start: berlinTime(10), reason: 'New sand' }]);
+  expect((await admin.must('GET', '/blocks')).items).toMatchObject([{ reason: 'New sand' }]);
 });
 
 test('a failure at the last step changes nothing', async () => {

@@ -1,6 +1,8 @@
 export const accountErrors = {
   bad_email: 'Enter an e-mail address like name@example.com',
+  email_dots: 'An address cannot have a dot at its start, before the @ or next to another dot',
   email_taken: 'That address already has an account. Sign in, or ask for a one-time code',
+  email_in_use: 'That address belongs to another account',
   name_reserved: 'That name is reserved. Choose another',
   name_needed: 'Tell us your name to finish creating your account',
   password_too_long: 'That password is too long: use at most 72 plain characters, fewer with accents',
@@ -20,4 +22,19 @@ export const accountErrors = {
   not_active: 'That person is not an active member',
   club_has_members: 'A club can only be closed by its sole member',
   bad_successor: 'Choose another active member of that club as its admin',
+
+  email_unproven: 'Confirm your own e-mail address first',
+  roster_too_large: 'That file is too large: the limit is %{megabytes} MB. Save only the list of members',
+  roster_too_long: 'That list has more than %{max} people. Split it into several files',
+  roster_too_heavy: 'That workbook holds far more than a list of members. Save the list alone, as CSV',
+  roster_old_excel:
+    'That is an old or password-protected Excel file. Save it as XLSX or CSV, with no password',
+  roster_unreadable: 'That is not a CSV or XLSX file. Export your list in one of those formats',
+  roster_open_quote: 'Row %{row} has a quotation mark that is never closed. Remove it and try again',
+  roster_empty: 'There is nobody in that list',
+  roster_full: 'A roster holds up to %{max} people who have not joined yet',
+  roster_reminded: 'Nobody here can be mailed again: each person gets one reminder at most',
+  roster_mail_off: 'This server cannot send e-mail. Share an invite link instead',
+  roster_sign_in: 'Sign in with the address that this invitation was sent to',
+  period_too_long: 'Choose a period of at most %{days} days',
 };

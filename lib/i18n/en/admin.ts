@@ -1,3 +1,6 @@
+import { clubData } from './clubData';
+import { roster } from './roster';
+
 export const admin = {
   title: 'Admin area',
   waiting: {
@@ -7,31 +10,48 @@ export const admin = {
   tiles: {
     requests: 'Requests',
     disputes: 'Disputes',
-    reports: 'Reports',
+    reports: 'Reported members',
   },
   sections: {
     waiting: 'Waiting for you',
     play: 'On the sand',
     people: 'People',
+    numbers: 'Numbers',
     club: 'The club',
   },
   pages: {
     courts: 'Courts',
-    hours: 'Hours and booking',
-    blocks: 'Blocked times',
+    hours: 'Opening hours',
+    'booking-rules': 'Booking rules',
+    blocks: 'Close courts',
     events: 'Events',
     members: 'Members',
+    roster: 'Roster',
     links: 'Invite links',
     news: 'News',
     club: 'Club details',
+    usage: 'Usage',
+    exports: 'Export',
     audit: 'Audit log',
   },
+  roster,
+  data: clubData,
   members: {
     search: 'Search by name',
     invitedBy: 'Invited by %{name}',
     since: 'Member since %{month}',
     approve: 'Approve',
     approved: '%{name} is now a member',
+    select: 'Select several',
+    selectAll: 'Select all',
+    approveSome: { one: 'Approve 1', other: 'Approve %{count}' },
+    approvedSome: { one: '1 new member', other: '%{count} new members' },
+    unproven: '%{email} (not confirmed)',
+    filters: {
+      admins: 'Admins',
+      recent: 'Played in 30 days',
+      lapsed: 'No play in 90 days',
+    },
     noRequests: 'No requests waiting',
     noRequestsHint: 'Players who ask to join show up here.',
     reject: {
@@ -151,6 +171,7 @@ export const admin = {
         voided: 'Match voided',
       },
       event: {
+        withdrawn: 'Member taken off an event',
         registered: 'Member put on an event',
         created: 'Event created',
         changed: 'Event changed',

@@ -6,6 +6,8 @@ export const club = {
     members: 'Members',
   },
   switch: 'Switch club',
+  code: 'Club code %{code}',
+  codeHint: 'Club code %{code}. Members see theirs under Club, Info',
   about: 'About',
   courts: 'Courts',
   noCourts: 'No courts yet',

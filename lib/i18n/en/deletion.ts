@@ -43,6 +43,7 @@ export const deletion = {
   closes: 'You are its only member, so the club closes and all its data is erased.',
   successor: 'New admin',
   successorHint: 'You are the last admin, so another member takes over.',
+  candidate: '%{name} · %{level}, %{rating} · since %{day}',
   takesOver: '%{name} becomes admin of %{club}.',
   removePosts: 'Remove my posts',
   removePostsHint: 'Otherwise any news that you wrote stays with the club.',

@@ -7,7 +7,7 @@ export const profile = {
   teams: 'Teams',
   more: 'More',
   switchClub: 'Switch or join a club',
-  nameAndLevel: 'Name and level',
+  nameAndLevel: 'Name, level and division',
   appearance: 'Appearance',
   accent: 'Accent colours',
   accents: {
@@ -30,13 +30,20 @@ export const profile = {
     effect: 'Your other devices will be signed out.',
     dropped:
       'Your address is now confirmed. The password set before that was removed and other sign-ins were ended, in case they were not yours. Set a new one, or keep using codes.',
-    skip: 'Not now',
+    codesOnly: 'Go on without a password',
+    keep: 'Keep my old password',
     saved: 'Password saved',
   },
   email: {
     title: 'Confirm your e-mail',
-    intro: 'Show that %{email} is yours. Your password then stays when you later sign in with a code.',
+    intro: 'Show that this address is yours, or correct it. Your password stays.',
     confirm: 'Confirm',
+    address: 'E-mail address',
+    ask: 'Is %{email} right? Confirm it, so that your club can reach you and you can always get back in.',
+    askAction: 'Confirm or correct it',
+    proven: '%{email} is confirmed. To use another address, enter it here.',
+    changeHint: 'The new address takes effect once you enter the code that is sent to it.',
+    changed: 'Your address is now %{email}',
     confirmed: 'Your e-mail is confirmed',
   },
 };

@@ -14,6 +14,13 @@ export const account: typeof english = {
   name: 'Nombre',
   nameHint: 'Lo que verán los demás miembros',
   language: 'Idioma',
+  division: 'Categoría',
+  divisionHint: 'Opcional. El ranking se puede filtrar por categoría; tu puntuación es la misma.',
+  divisions: {
+    none: 'Ninguna',
+    women: 'Femenina',
+    men: 'Masculina',
+  },
   signIn: 'Iniciar sesión',
   signUp: 'Registrarse',
   signOut: 'Cerrar sesión',
@@ -37,7 +44,7 @@ export const account: typeof english = {
     label: 'Código',
     sentTo: 'Escribe los 6 dígitos enviados a %{email}. Valen durante 10 minutos.',
     resend: 'Enviar otro código',
-    resent: 'Te hemos enviado otro código',
+    resent: 'Hay un código nuevo en camino. El anterior sigue valiendo',
     otherAddress: 'Usar otra dirección',
     newHere: 'Esta dirección es nueva. Añade tu nombre para crear la cuenta.',
     resetIntro: 'Te enviamos 6 dígitos por correo. Escríbelos y elige una contraseña nueva.',
@@ -61,6 +68,28 @@ export const account: typeof english = {
       rejected: 'Solicitud no aceptada',
     },
     removed: 'Ya no formas parte de %{club}',
+  },
+  request: {
+    note: 'Nota para los admins (opcional)',
+    noteHint: 'Quién eres o con quién juegas',
+    share: 'Compartir mi correo con los admins',
+    shareHint: 'Los demás miembros nunca lo ven',
+    update: 'Añadir a mi solicitud',
+    updated: 'Los admins ya pueden verlo',
+  },
+  welcome: {
+    title: 'Invitación',
+    waits: 'Tu sitio te espera en',
+    as: 'Entras como %{email}. No necesitas contraseña.',
+    join: 'Unirme al club',
+    open: 'Abrir el club',
+    signIn: '%{email} ya tiene cuenta. Inicia sesión para continuar.',
+    someoneElse: 'Esta invitación es para %{email}, y has entrado con otra dirección.',
+    gone: 'Esta invitación ya no vale',
+    goneHint: 'Aún puedes buscar el club en la app y pedir unirte.',
+    toApp: 'Abrir la app',
+    offer: '%{club} te tiene en su lista de miembros.',
+    accept: 'Unirme a %{club}',
   },
   newClub: {
     title: 'Nuevo club',
@@ -97,7 +126,9 @@ export const account: typeof english = {
 
 export const accountErrors: typeof englishErrors = {
   bad_email: 'Escribe un correo como nombre@example.com',
+  email_dots: 'Una dirección no puede llevar un punto al principio, antes de la @ ni junto a otro punto',
   email_taken: 'Esa dirección ya tiene cuenta. Inicia sesión o pide un código',
+  email_in_use: 'Esa dirección es de otra cuenta',
   name_reserved: 'Ese nombre está reservado. Elige otro',
   name_needed: 'Dinos tu nombre para terminar de crear la cuenta',
   password_too_long:
@@ -118,4 +149,20 @@ export const accountErrors: typeof englishErrors = {
   not_active: 'Esa persona no es miembro activo',
   club_has_members: 'Un club solo lo puede cerrar su único miembro',
   bad_successor: 'Elige a otro miembro activo del club como admin',
+
+  email_unproven: 'Confirma antes tu propia dirección de correo',
+  roster_too_large:
+    'El archivo es demasiado grande: el límite es de %{megabytes} MB. Guarda solo la lista de miembros',
+  roster_too_long: 'La lista tiene más de %{max} personas. Divídela en varios archivos',
+  roster_too_heavy: 'Ese libro contiene mucho más que una lista de miembros. Guarda solo la lista, como CSV',
+  roster_old_excel:
+    'Es un archivo de Excel antiguo o con contraseña. Guárdalo como XLSX o CSV, sin contraseña',
+  roster_unreadable: 'No es un archivo CSV ni XLSX. Exporta la lista en uno de esos formatos',
+  roster_open_quote: 'En la fila %{row} hay unas comillas sin cerrar. Quítalas y prueba de nuevo',
+  roster_empty: 'No hay nadie en esa lista',
+  roster_full: 'La lista admite hasta %{max} personas que aún no se han unido',
+  roster_reminded: 'No se puede escribir a nadie más: cada persona recibe un recordatorio como máximo',
+  roster_mail_off: 'Este servidor no puede enviar correos. Comparte un enlace de invitación',
+  roster_sign_in: 'Inicia sesión con la dirección a la que se envió esta invitación',
+  period_too_long: 'Elige un periodo de %{days} días como máximo',
 };

@@ -1,3 +1,5 @@
+import { clubData } from './clubData';
+import { roster } from './roster';
 import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
@@ -9,31 +11,48 @@ export const admin: typeof english = {
   tiles: {
     requests: 'Solicitudes',
     disputes: 'Disputas',
-    reports: 'Denuncias',
+    reports: 'Miembros denunciados',
   },
   sections: {
     waiting: 'Pendiente',
     play: 'En la arena',
     people: 'Personas',
+    numbers: 'Cifras',
     club: 'El club',
   },
   pages: {
     courts: 'Pistas',
-    hours: 'Horario y reservas',
-    blocks: 'Cierres de pistas',
+    hours: 'Horario',
+    'booking-rules': 'Normas de reserva',
+    blocks: 'Cerrar pistas',
     events: 'Eventos',
     members: 'Miembros',
+    roster: 'Lista de miembros',
     links: 'Enlaces de invitación',
     news: 'Noticias',
     club: 'Datos del club',
+    usage: 'Uso de las pistas',
+    exports: 'Exportar',
     audit: 'Registro de actividad',
   },
+  roster,
+  data: clubData,
   members: {
     search: 'Buscar por nombre',
     invitedBy: 'Invitación de %{name}',
     since: 'Miembro desde %{month}',
     approve: 'Aprobar',
     approved: '%{name} ya es miembro',
+    select: 'Elegir varias',
+    selectAll: 'Elegir todas',
+    approveSome: { one: 'Aprobar 1', other: 'Aprobar %{count}' },
+    approvedSome: { one: '1 miembro nuevo', other: '%{count} miembros nuevos' },
+    unproven: '%{email} (sin confirmar)',
+    filters: {
+      admins: 'Admins',
+      recent: 'Jugó en 30 días',
+      lapsed: '90 días sin jugar',
+    },
     noRequests: 'No hay solicitudes',
     noRequestsHint: 'Aquí aparece quien pide unirse.',
     reject: {
@@ -157,6 +176,7 @@ export const admin: typeof english = {
         voided: 'Partido anulado',
       },
       event: {
+        withdrawn: 'Miembro dado de baja de un evento',
         registered: 'Miembro inscrito en un evento',
         created: 'Evento creado',
         changed: 'Evento modificado',

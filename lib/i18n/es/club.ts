@@ -8,6 +8,8 @@ export const club: typeof english = {
     members: 'Miembros',
   },
   switch: 'Cambiar de club',
+  code: 'Código del club: %{code}',
+  codeHint: 'Código %{code}. Los miembros ven el suyo en Club, Info',
   about: 'Sobre el club',
   courts: 'Pistas',
   noCourts: 'Aún no hay pistas',

@@ -45,6 +45,7 @@ export const deletion: typeof english = {
   closes: 'No hay más miembros, así que el club se cierra y se borran todos sus datos.',
   successor: 'Quién administrará el club',
   successorHint: 'Nadie más administra el club, así que otra persona toma el relevo.',
+  candidate: '%{name} · %{level}, %{rating} · desde %{day}',
   takesOver: '%{name} pasa a ser admin de %{club}.',
   removePosts: 'Eliminar mis noticias',
   removePostsHint: 'Si no, las noticias que hayas escrito se quedan en el club.',

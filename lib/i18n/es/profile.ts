@@ -9,7 +9,7 @@ export const profile: typeof english = {
   teams: 'Equipos',
   more: 'Más',
   switchClub: 'Cambiar de club o unirse a otro',
-  nameAndLevel: 'Nombre y nivel',
+  nameAndLevel: 'Nombre, nivel y categoría',
   appearance: 'Apariencia',
   accent: 'Colores',
   accents: {
@@ -32,13 +32,20 @@ export const profile: typeof english = {
     effect: 'Se cerrará la sesión en tus otros dispositivos.',
     dropped:
       'Tu dirección ya está confirmada. Hemos quitado la contraseña anterior y cerrado las demás sesiones, por si no eran tuyas. Crea una nueva o sigue usando códigos.',
-    skip: 'Ahora no',
+    codesOnly: 'Seguir sin contraseña',
+    keep: 'Mantener mi contraseña',
     saved: 'Contraseña guardada',
   },
   email: {
     title: 'Confirmar tu correo',
-    intro: 'Demuestra que %{email} es tuyo. Así conservarás la contraseña cuando entres con un código.',
+    intro: 'Demuestra que esta dirección es tuya, o corrígela. Tu contraseña se mantiene.',
     confirm: 'Confirmar',
+    address: 'Dirección de correo',
+    ask: '¿Es correcto %{email}? Confírmalo para que tu club pueda avisarte y siempre puedas volver a entrar.',
+    askAction: 'Confirmar o corregir',
+    proven: '%{email} está confirmado. Para usar otra dirección, escríbela aquí.',
+    changeHint: 'La nueva dirección vale en cuanto escribas el código que le enviamos.',
+    changed: 'Tu dirección ahora es %{email}',
     confirmed: 'Tu correo está confirmado',
   },
 };

@@ -1,3 +1,5 @@
+import { clubData } from './clubData';
+import { roster } from './roster';
 import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
@@ -9,31 +11,48 @@ export const admin: typeof english = {
   tiles: {
     requests: 'Richieste',
     disputes: 'Contestazioni',
-    reports: 'Segnalazioni',
+    reports: 'Membri segnalati',
   },
   sections: {
     waiting: 'In attesa',
     play: 'Sulla sabbia',
     people: 'Persone',
+    numbers: 'Numeri',
     club: 'Il club',
   },
   pages: {
     courts: 'Campi',
-    hours: 'Orari e prenotazioni',
-    blocks: 'Chiusure dei campi',
+    hours: 'Orari di apertura',
+    'booking-rules': 'Regole di prenotazione',
+    blocks: 'Chiudi i campi',
     events: 'Eventi',
     members: 'Membri',
+    roster: 'Elenco dei membri',
     links: 'Link di invito',
     news: 'Notizie',
     club: 'Dati del club',
+    usage: 'Utilizzo',
+    exports: 'Esporta',
     audit: 'Registro attività',
   },
+  roster,
+  data: clubData,
   members: {
     search: 'Cerca per nome',
     invitedBy: 'Invito di %{name}',
     since: 'Membro da %{month}',
     approve: 'Approva',
     approved: '%{name} ora fa parte del club',
+    select: 'Seleziona più richieste',
+    selectAll: 'Seleziona tutte',
+    approveSome: { one: 'Approva 1', other: 'Approva %{count}' },
+    approvedSome: { one: '1 nuovo membro', other: '%{count} nuovi membri' },
+    unproven: '%{email} (non confermato)',
+    filters: {
+      admins: 'Admin',
+      recent: 'Ha giocato in 30 giorni',
+      lapsed: 'Non gioca da 90 giorni',
+    },
     noRequests: 'Nessuna richiesta in attesa',
     noRequestsHint: 'Qui compare chi chiede di entrare.',
     reject: {
@@ -157,6 +176,7 @@ export const admin: typeof english = {
         voided: 'Partita annullata',
       },
       event: {
+        withdrawn: 'Membro tolto da un evento',
         registered: 'Membro iscritto a un evento',
         created: 'Evento creato',
         changed: 'Evento modificato',

@@ -8,6 +8,8 @@ export const club: typeof english = {
     members: 'Membri',
   },
   switch: 'Cambia club',
+  code: 'Codice del club: %{code}',
+  codeHint: 'Codice %{code}. I membri lo trovano in Club, Info',
   about: 'Il club',
   courts: 'Campi',
   noCourts: 'Ancora nessun campo',

@@ -45,6 +45,7 @@ export const deletion: typeof english = {
   closes: 'Non ci sono altri membri, quindi il club chiude e tutti i suoi dati vengono cancellati.',
   successor: 'Chi amministrerà il club',
   successorHint: 'Nessun altro amministra il club, quindi subentra un’altra persona.',
+  candidate: '%{name} · %{level}, %{rating} · dal %{day}',
   takesOver: '%{name} diventa admin di %{club}.',
   removePosts: 'Rimuovi le mie notizie',
   removePostsHint: 'Altrimenti le notizie che hai scritto restano al club.',

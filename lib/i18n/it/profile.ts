@@ -9,7 +9,7 @@ export const profile: typeof english = {
   teams: 'Squadre',
   more: 'Altro',
   switchClub: 'Cambia club o entra in un altro',
-  nameAndLevel: 'Nome e livello',
+  nameAndLevel: 'Nome, livello e categoria',
   appearance: 'Aspetto',
   accent: 'Colori',
   accents: {
@@ -32,13 +32,20 @@ export const profile: typeof english = {
     effect: 'Gli altri tuoi dispositivi verranno disconnessi.',
     dropped:
       'Il tuo indirizzo ora è confermato. La password precedente è stata rimossa e gli altri accessi chiusi, nel caso non fossero tuoi. Impostane una nuova o continua con i codici.',
-    skip: 'Non ora',
+    codesOnly: 'Continua senza password',
+    keep: 'Tieni la vecchia password',
     saved: 'Password salvata',
   },
   email: {
     title: 'Conferma l’e-mail',
-    intro: 'Dimostra che %{email} è tuo. Così la password resta anche quando accedi con un codice.',
+    intro: 'Dimostra che questo indirizzo è tuo, o correggilo. La password resta.',
     confirm: 'Conferma',
+    address: 'Indirizzo e-mail',
+    ask: '%{email} è giusto? Confermalo, così il club può avvisarti e puoi sempre rientrare.',
+    askAction: 'Conferma o correggi',
+    proven: '%{email} è confermato. Per usare un altro indirizzo, scrivilo qui.',
+    changeHint: 'Il nuovo indirizzo vale appena inserisci il codice che gli inviamo.',
+    changed: 'Il tuo indirizzo ora è %{email}',
     confirmed: 'La tua e-mail è confermata',
   },
 };

@@ -1,54 +1,23 @@
-import type { Role } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 import type { memberEndpoints } from '@/types/members';
 
-import { audit } from '../features/audit';
-import { admit, findMembership, hasOtherAdmin, setMembership } from '../features/members';
-import { notify } from '../features/notifications';
+import { approveRequests, changeRole, rejectRequest, requireMembership } from '../features/members';
+import { takeOffRoster } from '../features/roster';
 import { reportsFor } from '../features/safety';
-import type { ClubChange, MemberChange, MemberReading } from '../platform/context';
-import { departFromClub } from './leaving/leaving';
+import type { MemberChange, MemberReading } from '../platform/context';
+import { removeMember } from './leaving/leaving';
 import { countOf } from '../platform/database/countOf';
-import { refusal } from '../platform/refusal';
 
 type Update = ParsedInputOf<typeof memberEndpoints.update>;
 
-async function requireMembership(change: MemberChange, userId: string) {
-  const membership = await findMembership(change, userId);
-  if (!membership) throw refusal('not_found');
-  return membership;
-}
-
 async function changeStatus(change: MemberChange, userId: string, status: NonNullable<Update['status']>) {
-  const before = await requireMembership(change, userId);
-  if (before.status === status) return;
-  if (status === 'left') {
-    if (before.status !== 'active') throw refusal('not_active');
-    if (!(await hasOtherAdmin(change, userId))) throw refusal('last_admin');
-    await departFromClub(change, userId, { turnedAway: userId !== change.userId });
-    return audit(change, 'member.removed', { userId });
+  if ((await requireMembership(change, userId)).status === status) return;
+  if (status === 'active') await approveRequests(change, { userIds: [userId] });
+  if (status === 'left') await removeMember(change, userId);
+  if (status === 'rejected') {
+    await rejectRequest(change, userId);
+    await takeOffRoster(change, userId);
   }
-
-  if (before.status !== 'pending') throw refusal('not_pending');
-  if (status === 'active') await admit(change, userId, change.userId);
-  else await setMembership(change, userId, { status, invitedBy: null, turnedAway: true });
-  await audit(change, status === 'active' ? 'member.approved' : 'member.rejected', { userId });
-}
-
-export async function promote(change: ClubChange & { userId: string }, userId: string) {
-  await setMembership(change, userId, { role: 'admin' });
-  await notify(change, [userId], 'membership.promoted', { actorId: change.userId });
-  await audit(change, 'member.promoted', { userId });
-}
-
-async function changeRole(change: MemberChange, userId: string, role: Role) {
-  const before = await requireMembership(change, userId);
-  if (before.role === role) return;
-  if (before.status !== 'active') throw refusal('not_active');
-  if (role === 'admin') return promote(change, userId);
-  if (!(await hasOtherAdmin(change, userId))) throw refusal('last_admin');
-  await setMembership(change, userId, { role });
-  await audit(change, 'member.demoted', { userId });
 }
 
 export async function updateMember(change: MemberChange, { userId, status, role }: Update) {

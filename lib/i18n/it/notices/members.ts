@@ -5,5 +5,8 @@ export const memberNotices: typeof english = {
     requested: '%{actor} chiede di entrare in %{club}',
     approved: 'Ora fai parte di %{club}! La tua richiesta è stata approvata',
     promoted: 'Ora sei admin di %{club}',
+    demoted: 'Non sei più admin di %{club}. Resti membro del club',
+    rejected: '%{club} non ha accettato la tua richiesta',
+    removed: 'Un admin ha chiuso la tua iscrizione a %{club}. Le tue prenotazioni lì sono annullate',
   },
 };

@@ -1,116 +1,73 @@
-import { createHmac, randomInt } from 'node:crypto';
+import * as z from 'zod';
 
-import { addMinutes } from 'date-fns/addMinutes';
+import { type Language, type Level, newEmailInput } from '@/types/people';
 
-import type { Language } from '@/types/people';
-
-import { codeLetter } from './letters';
+import { mailCode, spendCode, wrongCode } from './codes';
+import type { Requester } from './requester';
 import { endAllSessions, startSession } from './sessions';
-import { createUser, findByEmail, loadUser } from './users';
-import type { Change, SignedIn } from '../../platform/context';
+import { createUser, findByEmail, markProven } from './users';
+import type { Change } from '../../platform/context';
+import { parseInput } from '../../platform/http/input';
 import { refusal } from '../../platform/refusal';
 import type { Services, Settings } from '../../platform/services';
-import { changeUser, reviewAccess, takeLocks, transact } from '../../platform/transactions';
+import { takeLocks, transact } from '../../platform/transactions';
 
-const CODE_MINUTES = 10;
-const CODE_TRIES = 5;
-
-const hashCode = ({ signingKey }: Settings, email: string, code: string) =>
-  createHmac('sha256', signingKey).update(`${email} ${code}`).digest('base64url');
-
-/** Mails a code whether or not the address has an account, so the reply tells nothing about it. */
-export async function sendCode(
-  { database, clock, mailer, settings }: Services,
-  email: string,
-  language: Language,
-) {
-  if (!mailer) throw refusal('codes_off');
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    codeHash: hashCode(settings, email, code),
-    tries: 0,
-    expiresAt: addMinutes(clock(), CODE_MINUTES).toISOString(),
-  };
-  await database.db
-    .insertInto('signInCodes')
-    .values({ email, ...fresh })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
-    .execute();
-  await mailer.send({ to: email, ...codeLetter(language, code, CODE_MINUTES) }).catch(() => {
-    throw refusal('mail_down');
-  });
-}
-
-/** Uses up a right code, or counts a wrong try. The caller must commit either way for the try to count. */
-async function spendCode({ db, nowIso }: Change, settings: Settings, email: string, code: string) {
-  const stored = await db
-    .updateTable('signInCodes')
-    .set((column) => ({ tries: column('tries', '+', 1) }))
-    .where('email', '=', email)
-    .where('tries', '<', CODE_TRIES)
-    .where('expiresAt', '>', nowIso)
-    .returning('codeHash')
-    .executeTakeFirst();
-  if (stored?.codeHash !== hashCode(settings, email, code)) return false;
-  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
-  return true;
-}
-
-/** True when this is the address's first proof. */
-async function markProven({ db, nowIso }: Change, userId: string) {
-  const { numUpdatedRows } = await db
-    .updateTable('users')
-    .set({ emailProvenAt: nowIso })
-    .where('id', '=', userId)
-    .where('emailProvenAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
-const wrongCode = () => refusal('wrong_code', { field: 'code' });
-
-interface CodeSignIn {
+interface AddressHolder {
   email: string;
-  code: string;
   displayName?: string;
+  level?: Level;
   language?: Language;
 }
 
-export async function signInByCode(services: Services, { email, code, displayName, language }: CodeSignIn) {
+/** Mails a code whether or not the address has an account, so the reply tells nothing about it. */
+export async function sendCode(services: Services, requester: Requester, { email, language }: AddressHolder) {
+  const holder = await findByEmail(services.database.db, email);
+  await mailCode(services, requester, { email }, language ?? holder?.language ?? 'en');
+}
+
+/** Takes the lock of the account that has an address, if one has. */
+export async function lockHolder({ db }: Change, email: string) {
+  const holder = await findByEmail(db, email);
+  if (holder) await takeLocks(db, { userIds: [holder.id] });
+}
+
+function createHolder(change: Change, { email, displayName, level, language }: AddressHolder) {
+  parseInput(z.object({ email: newEmailInput }), { email });
+  if (!displayName) throw refusal('name_needed', { field: 'displayName' });
+  return createUser(change, { email, displayName, level, language });
+}
+
+/** Signs in whoever has just shown that they read an address's mail, with a new account if need be. */
+export async function signInProven(
+  change: Change,
+  settings: Settings,
+  requester: Requester,
+  holder: AddressHolder,
+) {
+  const known = await findByEmail(change.db, holder.email);
+  const userId = known?.id ?? (await createHolder(change, holder));
+
+  // Whoever set a password before the address was proven may not be its owner.
+  const passwordDropped = (await markProven(change, userId)) && Boolean(known?.passwordHash);
+  if (passwordDropped) {
+    await change.db.updateTable('users').set({ passwordHash: null }).where('id', '=', userId).execute();
+    await endAllSessions(change, userId);
+  }
+  return { ...(await startSession(change, settings, userId, 'code', requester)), passwordDropped };
+}
+
+/** A refusal other than a wrong code rolls back, which gives the code and its try back. */
+export async function signInByCode(
+  services: Services,
+  requester: Requester,
+  { code, ...holder }: AddressHolder & { code: string },
+) {
+  const { settings } = services;
   const signIn = await transact(services, {}, async (change) => {
-    const { db } = change;
-    const holder = await findByEmail(db, email);
-    if (holder) await takeLocks(db, { userIds: [holder.id] });
-    if (!(await spendCode(change, services.settings, email, code))) return null;
-
-    const known = await findByEmail(db, email);
-    let userId = known?.id;
-    if (!userId) {
-      // The rollback gives the code and its try back.
-      if (!displayName) throw refusal('name_needed', { field: 'displayName' });
-      userId = await createUser(change, { email, displayName, language });
-    }
-
-    // Whoever set a password before the address was proven may not be its owner.
-    const passwordDropped = (await markProven(change, userId)) && Boolean(known?.passwordHash);
-    if (passwordDropped) {
-      await db.updateTable('users').set({ passwordHash: null }).where('id', '=', userId).execute();
-      await endAllSessions(change, userId);
-    }
-    return { ...(await startSession(change, services.settings, userId, 'code')), passwordDropped };
+    await lockHolder(change, holder.email);
+    const isRight = await spendCode(change, settings, requester, { email: holder.email, code });
+    return isRight && signInProven(change, settings, requester, holder);
   });
   if (!signIn) throw wrongCode();
   return signIn;
-}
-
-export async function proveEmail(services: Services, caller: SignedIn, code: string) {
-  const user = await changeUser(services, caller, async (change) => {
-    const before = await loadUser(change.db, caller.userId);
-    if (!(await spendCode(change, services.settings, before.email, code))) return null;
-    await markProven(change, caller.userId);
-    reviewAccess(change, caller.userId);
-    return { ...before, emailProven: true };
-  });
-  if (!user) throw wrongCode();
-  return user;
 }

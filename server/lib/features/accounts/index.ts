@@ -1,7 +1,10 @@
-export { proveEmail, sendCode, signInByCode } from './codeSignIn';
-export { deletionReceipt } from './letters';
+export { askToProve, proveAddress } from './addressChange';
+export { storedAddress } from './addresses';
+export { lockHolder, sendCode, signInByCode, signInProven } from './codeSignIn';
+export { eraseAccount, sendReceipt } from './erasing';
 export { setPassword, signIn, signUp } from './passwordSignIn';
 export { hashPassword } from './passwords';
-export { endSession } from './sessions';
-export { announceProfile, loadMe, loadUser, updateUser } from './users';
 export { accountsData } from './personalData';
+export { fingerprint, type Requester, requesterOf } from './requester';
+export { endSession } from './sessions';
+export { announceProfile, findByEmail, loadMe, loadUser, markProven, updateUser } from './users';

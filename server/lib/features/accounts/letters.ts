@@ -2,7 +2,7 @@ import type { Language } from '@/types/people';
 
 import type { Mail } from '../../platform/services';
 
-type Letter = Omit<Mail, 'to'>;
+export type Letter = Omit<Mail, 'to'>;
 
 export const codeLetter = (language: Language, code: string, minutes: number): Letter =>
   ({
@@ -19,6 +19,22 @@ export const codeLetter = (language: Language, code: string, minutes: number): L
       text: `Il tuo codice è ${code}\n\nVale una sola volta, per ${minutes} minuti.\nSe non lo hai chiesto tu, ignora questa e-mail.\n`,
     },
   })[language];
+
+// It leaves out the new address, since a mistyped old one belongs to a stranger.
+export const addressChangedLetter: Record<Language, Letter> = {
+  en: {
+    subject: 'Your Beach Volleyball Club address has changed',
+    text: 'The account that used this address now uses another.\nIf it is your account and you did not change it, tell an admin of your club at once.\n',
+  },
+  es: {
+    subject: 'Tu dirección en Beach Volleyball Club ha cambiado',
+    text: 'La cuenta que usaba esta dirección ahora usa otra.\nSi es tu cuenta y no la has cambiado tú, avisa cuanto antes a un admin de tu club.\n',
+  },
+  it: {
+    subject: 'Il tuo indirizzo in Beach Volleyball Club è cambiato',
+    text: 'L’account che usava questo indirizzo ora ne usa un altro.\nSe è il tuo account e non lo hai cambiato tu, avvisa subito un admin del tuo club.\n',
+  },
+};
 
 export const deletionReceipt: Record<Language, Letter> = {
   en: {

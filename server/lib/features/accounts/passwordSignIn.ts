@@ -4,9 +4,11 @@ import type { accountEndpoints } from '@/types/account';
 import type { ParsedInputOf } from '@/types/endpoint';
 
 import { hashPassword, passwordMatches } from './passwords';
+import type { Requester } from './requester';
 import { endAllSessions, startSession } from './sessions';
+import { countTryAt, forgiveWrongPasswords } from './tries';
 import { createUser, findByEmail, loadUser } from './users';
-import type { Moment, SignedIn } from '../../platform/context';
+import type { SignedIn } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { changeUser, transact } from '../../platform/transactions';
@@ -16,50 +18,72 @@ type Inputs = { [Name in keyof typeof accountEndpoints]: ParsedInputOf<(typeof a
 /** For this long after signing in by code, a forgotten password can be replaced without knowing it. */
 const RESET_WINDOW_MINUTES = 30;
 
-export async function signUp(services: Services, { password, ...user }: Inputs['signUp']) {
+export async function signUp(
+  services: Services,
+  requester: Requester,
+  { password, ...user }: Inputs['signUp'],
+) {
   const passwordHash = await hashPassword(password);
-  return transact(services, {}, async (change) =>
-    startSession(change, services.settings, await createUser(change, { ...user, passwordHash }), 'password'),
-  );
+  return transact(services, {}, async (change) => {
+    const userId = await createUser(change, { ...user, passwordHash });
+    return startSession(change, services.settings, userId, 'password', requester);
+  });
 }
 
-export async function signIn(services: Services, { email, password }: Inputs['signIn']) {
+export async function signIn(
+  services: Services,
+  requester: Requester,
+  { email, password }: Inputs['signIn'],
+) {
+  await countTryAt(services, 'password', email, requester);
   const user = await findByEmail(services.database.db, email);
   if (!(await passwordMatches(password, user?.passwordHash)) || !user) throw refusal('wrong_password');
   return transact(services, { userIds: [user.id] }, async (change) => {
     // The password may have been changed or dropped while it was being checked.
     if ((await findByEmail(change.db, email))?.passwordHash !== user.passwordHash)
       throw refusal('wrong_password');
-    return startSession(change, services.settings, user.id, 'password');
+    return startSession(change, services.settings, user.id, 'password', requester);
   });
+}
+
+/** Before a change that could take the account over, asks for its password, if it has one. */
+export async function requireOwner(
+  services: Services,
+  { sessionId }: SignedIn,
+  requester: Requester,
+  { password, field }: { password?: string; field: string },
+) {
+  const { database, clock, settings } = services;
+  const { email, passwordHash, method, createdAt } = await database.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['email', 'passwordHash', 'method', 'sessions.createdAt'])
+    .where('sessions.id', '=', sessionId)
+    .$narrowType<{ email: string }>()
+    .executeTakeFirstOrThrow(() => refusal('signed_out'));
+  const justProven = method === 'code' && createdAt > subMinutes(clock(), RESET_WINDOW_MINUTES).toISOString();
+  if (!passwordHash || justProven) return;
+
+  if (!password) throw refusal('required', { field });
+  await countTryAt(services, 'password', email, requester);
+  if (!(await passwordMatches(password, passwordHash))) throw refusal('wrong_current_password', { field });
+  await forgiveWrongPasswords(database.db, settings, email);
 }
 
 export async function setPassword(
   services: Services,
-  caller: Moment & SignedIn,
+  caller: SignedIn,
+  requester: Requester,
   { currentPassword, password }: Inputs['setPassword'],
 ) {
-  const session = await caller.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['passwordHash', 'method', 'sessions.createdAt'])
-    .where('sessions.id', '=', caller.sessionId)
-    .executeTakeFirstOrThrow(() => refusal('signed_out'));
-  const justProven =
-    session.method === 'code' &&
-    session.createdAt > subMinutes(caller.now, RESET_WINDOW_MINUTES).toISOString();
-  if (session.passwordHash && !justProven) {
-    const field = 'currentPassword';
-    if (!currentPassword) throw refusal('required', { field });
-    if (!(await passwordMatches(currentPassword, session.passwordHash))) {
-      throw refusal('wrong_current_password', { field });
-    }
-  }
-
+  await requireOwner(services, caller, requester, { password: currentPassword, field: 'currentPassword' });
   const passwordHash = await hashPassword(password);
   return changeUser(services, caller, async (change) => {
-    await change.db.updateTable('users').set({ passwordHash }).where('id', '=', change.userId).execute();
-    await endAllSessions(change, change.userId, { except: change.sessionId });
-    return loadUser(change.db, change.userId);
+    const { db, userId, sessionId } = change;
+    await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await endAllSessions(change, userId, { except: sessionId });
+    const user = await loadUser(db, userId);
+    await forgiveWrongPasswords(db, services.settings, user.email);
+    return user;
   });
 }

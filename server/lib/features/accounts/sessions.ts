@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 
 import type { SignIn } from '@/types/account';
 
+import type { Requester } from './requester';
+import { forgiveWrongPasswords } from './tries';
 import { loadUser } from './users';
 import { issueToken } from '../../platform/access/tokens';
 import type { Change, UserChange } from '../../platform/context';
@@ -15,6 +17,7 @@ export async function startSession(
   settings: Settings,
   userId: string,
   method: 'password' | 'code',
+  from?: Requester,
 ): Promise<SignIn> {
   const { db, now, nowIso } = change;
   const { id: sessionId } = await db
@@ -22,8 +25,15 @@ export async function startSession(
     .values({ userId, method, createdAt: nowIso, expiresAt: addDays(now, SESSION_DAYS).toISOString() })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await db
+    .updateTable('users')
+    .set({ lastNetwork: from?.network ?? null })
+    .where('id', '=', userId)
+    .execute();
+  const user = await loadUser(db, userId);
+  await forgiveWrongPasswords(db, settings, user.email);
   reviewAccess(change, userId);
-  return { token: issueToken(settings, { userId, sessionId }), user: await loadUser(db, userId) };
+  return { token: issueToken(settings, { userId, sessionId }), user };
 }
 
 export async function endSession(change: UserChange) {

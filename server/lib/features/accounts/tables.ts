@@ -25,6 +25,8 @@ declare module '../../platform/database/tables' {
         (keyof NotificationPrefs)[] | undefined,
         (keyof NotificationPrefs)[]
       >;
+      /** A fingerprint of the network from which they last signed in. */
+      lastNetwork: string | null;
       createdAt: Instant;
       deletionRequestedAt: Instant | null;
     };
@@ -38,6 +40,15 @@ declare module '../../platform/database/tables' {
     signInCodes: {
       email: string;
       codeHash: string;
+      /** Wrong tries from the network where the member last signed in, and from anywhere else. */
+      familiarTries: number;
+      tries: number;
+      expiresAt: Instant;
+    };
+    countedTries: {
+      /** A fingerprint of the address, account or network that is protected or limited. */
+      subject: string;
+      counter: string;
       tries: number;
       expiresAt: Instant;
     };

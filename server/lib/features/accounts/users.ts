@@ -5,7 +5,6 @@ import type { accountEndpoints, Me, User } from '@/types/account';
 import type { ParsedInputOf } from '@/types/endpoint';
 import { notificationPrefsSchema } from '@/types/notifications';
 import type { Language, Level } from '@/types/people';
-import type { Topic } from '@/types/topics';
 
 import type { Change, Moment, UserChange } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
@@ -16,7 +15,11 @@ import { reviewAccess } from '../../platform/transactions';
 const toggles = notificationPrefsSchema.keyof().options;
 
 export const findByEmail = (db: Db, email: string) =>
-  db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
+  db
+    .selectFrom('users')
+    .select(['id', 'passwordHash', 'emailProvenAt', 'language', 'lastNetwork'])
+    .where('email', '=', email)
+    .executeTakeFirst();
 
 export async function loadUser(db: Db, userId: string): Promise<User> {
   const { email, mutedNotifications, ...user } = await db
@@ -36,7 +39,16 @@ export async function loadMe({ db, userId }: Moment & { userId: string }): Promi
   const memberships = await db
     .selectFrom('memberships')
     .innerJoin('clubs', 'clubs.id', 'clubId')
-    .select(['clubId', 'name as clubName', 'timeZone', 'role', 'status'])
+    .select([
+      'clubId',
+      'name as clubName',
+      'timeZone',
+      'zoneOffsets',
+      'role',
+      'status',
+      'shareEmail',
+      'joinNote as note',
+    ])
     .where('userId', '=', userId)
     .orderBy('searchName')
     .execute();
@@ -61,32 +73,20 @@ export async function createUser({ db, nowIso }: Change, user: NewUser) {
   return id;
 }
 
-const TOPICS_WITH_PEOPLE: Topic[] = [
-  'members',
-  'grid',
-  'bookings',
-  'matches',
-  'connections',
-  'events',
-  'teams',
-  'news',
-  'notifications',
-  'audit',
-];
-
-/** Call after changing how a user appears to others: it refreshes every club that shows them. */
-export async function announceProfile(change: Change, userId: string) {
-  const clubs = await change.db
-    .selectFrom('memberships')
-    .select('clubId')
-    .where('userId', '=', userId)
-    .execute();
-  for (const { clubId } of clubs) {
-    change.signal({ kind: 'event', clubId, event: { type: 'data.changed', topics: TOPICS_WITH_PEOPLE } });
-    // Unlike its topic, this has the phones fetch the ladder at different moments.
-    change.signal({ kind: 'event', clubId, event: { type: 'ranking.changed' } });
-  }
+/** True when this is the first proof of the user's address. */
+export async function markProven(change: Change, userId: string) {
+  const { numUpdatedRows } = await change.db
+    .updateTable('users')
+    .set({ emailProvenAt: change.nowIso })
+    .where('id', '=', userId)
+    .where('emailProvenAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  reviewAccess(change, userId);
+  return numUpdatedRows > 0;
 }
+
+/** For images, until it no longer asks. */
+export const announceProfile = async (_change: Change, _userId: string) => {};
 
 export async function updateUser(
   change: UserChange,
@@ -94,7 +94,7 @@ export async function updateUser(
 ) {
   const { db, userId } = change;
   const before = await loadUser(db, userId);
-  const { displayName = before.displayName, level = before.level, division = before.division } = fields;
+  const { displayName = before.displayName } = fields;
   const prefs = { ...before.notificationPrefs, ...notificationPrefs };
   await db
     .updateTable('users')
@@ -105,8 +105,6 @@ export async function updateUser(
     })
     .where('id', '=', userId)
     .execute();
-  if (displayName !== before.displayName || level !== before.level || division !== before.division)
-    await announceProfile(change, userId);
   reviewAccess(change, userId);
   return loadUser(db, userId);
 }

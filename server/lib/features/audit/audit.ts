@@ -14,9 +14,7 @@ import type { PageInput } from '@/types/fields';
 import type { References } from '@/types/references';
 
 import type { ClubChange, ClubReading } from '../../platform/context';
-import { sendWithNext } from '../../platform/database/statements';
 import { paginate } from '../../platform/paging';
-import { announce } from '../../platform/transactions';
 import { namesOf } from '../references';
 
 type AdminChange = ClubChange & { userId: string };
@@ -31,13 +29,9 @@ export async function auditEach(
 ) {
   const { db, club, userId, nowIso } = change;
   const params = JSON.stringify(subjects.map((references) => ({ ...references, actorId: userId })));
-  await sendWithNext(
-    db,
-    sql`insert into audit_entries (club_id, actor_id, action, params, reason, changes, created_at)
+  await sql`insert into audit_entries (club_id, actor_id, action, params, reason, changes, created_at)
       select ${club.id}, ${userId}, ${action}, params, ${reason || null}, ${changes ? JSON.stringify(changes) : null}, ${nowIso}
-      from jsonb_array_elements(${params}) as params`,
-  );
-  announce(change, ['audit']);
+      from jsonb_array_elements(${params}) as params`.execute(db);
 }
 
 /** Records what the acting admin did. */

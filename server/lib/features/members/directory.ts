@@ -1,7 +1,8 @@
+import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { memberEndpoints } from '@/types/members';
+import { LAST_PLAY_DAYS, type memberEndpoints } from '@/types/members';
 import type { Person } from '@/types/people';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
@@ -9,6 +10,7 @@ import { paginate } from '../../platform/paging';
 import { nameContains, personOf } from '../../platform/people';
 import { refusal } from '../../platform/refusal';
 import { connectionsOf, fellowPlayersOf, invitableBy } from '../relations';
+import { playersDuring } from './activity';
 
 export const BY_NAME = ['users.searchName', 'users.id'] as const;
 
@@ -34,16 +36,46 @@ export const membersIn = (reading: MemberReading) =>
     isConnected(reading).as('connected'),
   ]);
 
+/** The address that a member lets the club's admins see, or the one that they put on the roster themselves. */
+export const addressForAdmins = sql<string | null>`case when share_email then users.email else (
+  select email from roster_entries where club_id = memberships.club_id and user_id = users.id limit 1) end`;
+
+function lastPlayed({ club, now, nowIso }: ClubReading, lastPlay: keyof typeof LAST_PLAY_DAYS) {
+  const start = subDays(now, LAST_PLAY_DAYS[lastPlay]).toISOString();
+  const hasPlayed = sql<boolean>`users.id in ${playersDuring(club.id, { start, end: nowIso })}`;
+  return sql<boolean>`(${hasPlayed}) = ${lastPlay === 'recent'}`;
+}
+
 export function listMembers(
   reading: MemberReading,
-  { q, status, level, connected, invitable, order, ...page }: ParsedInputOf<typeof memberEndpoints.list>,
+  {
+    q,
+    status,
+    level,
+    role,
+    lastPlay,
+    connected,
+    invitable,
+    order,
+    ...page
+  }: ParsedInputOf<typeof memberEndpoints.list>,
 ) {
-  if (status !== 'active' && reading.role !== 'admin') throw refusal('admins_only');
+  const isAdmin = reading.role === 'admin';
+  if ((status !== 'active' || lastPlay) && !isAdmin) throw refusal('admins_only');
   let members = membersIn(reading)
+    .$if(isAdmin, (all) =>
+      all.select([
+        'joinNote as note',
+        addressForAdmins.as('email'),
+        sql<boolean>`share_email and email_proven_at is null`.as('emailUnproven'),
+      ]),
+    )
     .where('memberships.status', '=', status)
     .where('deletionRequestedAt', 'is', null);
   if (q) members = members.where(nameContains('users.searchName', q));
   if (level) members = members.where('level', '=', level);
+  if (role) members = members.where('role', '=', role);
+  if (lastPlay) members = members.where(lastPlayed(reading, lastPlay));
   if (connected) members = members.where(isConnected(reading));
   if (invitable) members = members.where(invitableBy(reading.club.id, reading.userId));
 

@@ -1,4 +1,12 @@
-export { BY_NAME, listMembers, membersIn, peopleIn } from './directory';
-export { findMembership, hasOtherAdmin, otherMembers, setMembership } from './membershipRows';
-export { admit, requestMembership } from './requests';
+export { playersDuring } from './activity';
+export { addressForAdmins, BY_NAME, listMembers, membersIn, peopleIn } from './directory';
+export {
+  endMembership,
+  findMembership,
+  otherMembers,
+  requireMembership,
+  shareAddress,
+} from './membershipRows';
 export { membersData } from './personalData';
+export { type Application, approveRequests, rejectRequest, requestMembership } from './requests';
+export { changeRole, handOver, outcomeWithout, requireOtherAdmin, successorsOf } from './roles';

@@ -1,8 +1,9 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 
-import type { ClubChange, ClubReading } from '../../platform/context';
+import type { ClubChange, ClubReading, SignedIn } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
-import { announce, reviewAccess } from '../../platform/transactions';
+import { refusal } from '../../platform/refusal';
+import { reviewAccess } from '../../platform/transactions';
 
 export const findMembership = ({ db, club }: ClubReading, userId: string) =>
   db
@@ -12,6 +13,12 @@ export const findMembership = ({ db, club }: ClubReading, userId: string) =>
     .where('userId', '=', userId)
     .executeTakeFirst();
 
+export async function requireMembership(reading: ClubReading, userId: string) {
+  const membership = await findMembership(reading, userId);
+  if (!membership) throw refusal('not_found');
+  return membership;
+}
+
 /** The club's active members other than `userId`. */
 export const otherMembers = ({ db, club }: ClubReading, userId: string) =>
   db
@@ -20,32 +27,46 @@ export const otherMembers = ({ db, club }: ClubReading, userId: string) =>
     .where('status', '=', 'active')
     .where('userId', '<>', userId);
 
-export const hasOtherAdmin = async (reading: ClubReading, userId: string) =>
-  Boolean(
-    await otherMembers(reading, userId)
-      .select('userId')
-      .where('role', '=', 'admin')
-      .limit(1)
-      .executeTakeFirst(),
-  );
+type MembershipFields = Pick<
+  Updateable<Tables['memberships']>,
+  'status' | 'role' | 'joinedAt' | 'invitedBy' | 'turnedAway' | 'joinNote' | 'shareEmail'
+>;
 
-/** The one way to change a status or role, so that sockets, caches and lists always follow. */
-export async function setMembership(
+/** The one way to change a status or role, so that sockets and the ladder always follow. */
+export async function setMemberships(
   change: ClubChange,
-  userId: string,
-  fields: Pick<
-    Updateable<Tables['memberships']>,
-    'status' | 'role' | 'joinedAt' | 'invitedBy' | 'turnedAway'
-  >,
+  userIds: readonly string[],
+  fields: MembershipFields,
 ) {
   await change.db
     .updateTable('memberships')
     .set(fields)
     .where('clubId', '=', change.club.id)
-    .where('userId', '=', userId)
+    .where(sql<boolean>`user_id = any(${userIds}::uuid[])`)
     .execute();
-  reviewAccess(change, userId);
+  for (const userId of userIds) reviewAccess(change, userId);
   const movesLadder = fields.status === 'active' || fields.status === 'left';
-  announce(change, ['members']);
   if (movesLadder) change.publish({ type: 'ranking.changed' });
+}
+
+/** Ends a membership or a request for one. The rating stays in the row, in case they come back. */
+export const endMembership = (
+  change: ClubChange,
+  userId: string,
+  fields: Pick<MembershipFields, 'status' | 'turnedAway'> = {},
+) =>
+  setMemberships(change, [userId], {
+    status: 'left',
+    role: 'member',
+    invitedBy: null,
+    joinNote: null,
+    shareEmail: false,
+    ...fields,
+  });
+
+export async function shareAddress(change: ClubChange & SignedIn, { shareEmail }: { shareEmail: boolean }) {
+  const { status } = await requireMembership(change, change.userId);
+  if (status !== 'active' && status !== 'pending') throw refusal('not_a_member');
+  await setMemberships(change, [change.userId], { shareEmail });
+  return { shareEmail };
 }

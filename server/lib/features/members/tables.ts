@@ -20,6 +20,10 @@ declare module '../../platform/database/tables' {
       invitedBy: string | null;
       /** An admin rejected or removed them, and none has approved them since. */
       turnedAway: Generated<boolean>;
+      /** Their words to the admins, until the request is answered. */
+      joinNote: string | null;
+      shareEmail: Generated<boolean>;
+      startingRating: Generated<number>;
       joinedAt: Instant | null;
     };
   }

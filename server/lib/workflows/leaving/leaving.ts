@@ -1,85 +1,81 @@
-import { sql } from 'kysely';
-
-import type { NotificationType } from '@/types/notifications';
-
-import { releaseBookings } from './bookings';
-import { releaseEventsAndTeams } from './eventsAndTeams';
-import { releaseSocialTies } from './socialTies';
-import { findMembership, hasOtherAdmin, otherMembers, setMembership } from '../../features/members';
-import type { ClubChange, MemberChange } from '../../platform/context';
+import { audit } from '../../features/audit';
+import { endConnectionsOf } from '../../features/connections';
+import { withdrawEntriesOf } from '../../features/events';
+import { leaveInvitations } from '../../features/invitations';
+import { revokeLinksOf } from '../../features/inviteLinks';
+import { referResultsOf } from '../../features/matches';
+import {
+  endMembership,
+  findMembership,
+  handOver,
+  outcomeWithout,
+  requireOtherAdmin,
+} from '../../features/members';
+import { dropNoticesOf, notify } from '../../features/notifications';
+import { dropRoster, takeOffRoster } from '../../features/roster';
+import { dropFromRotations } from '../../features/rotations';
+import type { ClubChange, MemberChange, SignedIn } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
-import { announce, reviewAccess } from '../../platform/transactions';
+import { reviewAccess } from '../../platform/transactions';
+import { releaseBookings } from '../bookings';
+import { leaveTeams } from '../teams';
 
-/** Notifications that ask for an answer to their actor, which nobody can give once the actor has gone. */
-const ASKING: NotificationType[] = [
-  'membership.requested',
-  'connection.requested',
-  'invitation.received',
-  'team.invited',
-];
-
-async function retractQuestions(change: ClubChange, userId: string) {
-  const asked = await change.db
-    .deleteFrom('notifications')
-    .where('clubId', '=', change.club.id)
-    .where('type', 'in', ASKING)
-    .where(sql`params ->> 'actorId'`, '=', userId)
-    .returning('userId')
-    .execute();
-  announce(change, ['notifications'], [...new Set(asked.map((row) => row.userId))]);
-}
-
-export async function withdrawRequest(change: ClubChange & { userId: string }) {
-  await setMembership(change, change.userId, { status: 'left', invitedBy: null });
-  await retractQuestions(change, change.userId);
-}
-
-/** The clean-up that leaving, removal and account deletion share. Rating and history stay. */
-export async function departFromClub(change: ClubChange, userId: string, { turnedAway = false } = {}) {
-  await setMembership(change, userId, { status: 'left', role: 'member', turnedAway });
-  await releaseSocialTies(change, userId);
+/** What leaving, removal and account deletion all do in a club. The rating and the history stay. */
+async function depart(change: ClubChange, userId: string, { turnedAway = false } = {}) {
+  await endMembership(change, userId, { turnedAway });
+  // Member blocks and reports stay, so that leaving and joining again shakes off neither.
+  await endConnectionsOf(change, userId);
+  await revokeLinksOf(change, userId);
+  await leaveInvitations(change, userId);
   await releaseBookings(change, userId);
-  await releaseEventsAndTeams(change, userId);
-  await retractQuestions(change, userId);
-  await change.db
-    .deleteFrom('notifications')
-    .where('userId', '=', userId)
-    .where('clubId', '=', change.club.id)
-    .execute();
+  await leaveTeams(change, userId);
+  await withdrawEntriesOf(change, userId);
+  await dropFromRotations(change, userId);
+  await takeOffRoster(change, userId);
+  await dropNoticesOf(change, userId);
 }
 
-export async function leaveClub(change: ClubChange & { userId: string }) {
+/** Leaves a club, or withdraws the request to join it. A last admin names who takes over. */
+export async function leaveClub(
+  change: ClubChange & SignedIn,
+  { successorId }: { successorId?: string } = {},
+) {
   const { userId } = change;
   const membership = await findMembership(change, userId);
   if (!membership) throw refusal('not_a_member');
-  if (membership.role === 'admin' && !(await hasOtherAdmin(change, userId))) throw refusal('last_admin');
-  if (membership.status === 'active') await departFromClub(change, userId);
-  else await withdrawRequest(change);
+  if (membership.status === 'active') {
+    await handOver(change, successorId);
+    await depart(change, userId);
+  } else {
+    await endMembership(change, userId);
+    await dropNoticesOf(change, userId);
+  }
   return { status: 'left' } as const;
 }
 
-/** Deletes the club with everything in it. */
-export async function closeClub(change: ClubChange) {
-  const { db, club } = change;
-  const people = await db
-    .deleteFrom('memberships')
-    .where('clubId', '=', club.id)
-    .returning('userId')
-    .execute();
-  await db
-    .deleteFrom('notifications')
-    .where(sql<boolean>`user_id = any(${people.map(({ userId }) => userId)}::uuid[])`)
-    .where('clubId', '=', club.id)
-    .execute();
-  await db.deleteFrom('clubs').where('id', '=', club.id).execute();
-  for (const { userId } of people) reviewAccess(change, userId);
-  announce(change, ['club']);
+export async function removeMember(change: MemberChange, userId: string) {
+  if ((await findMembership(change, userId))?.status !== 'active') throw refusal('not_active');
+  await requireOtherAdmin(change, userId);
+  const isAnother = userId !== change.userId;
+  await depart(change, userId, { turnedAway: isAnother });
+  if (isAnother) {
+    await referResultsOf(change, userId);
+    await notify(change, [userId], 'membership.removed');
+  }
+  await audit(change, 'member.removed', { userId });
 }
 
-export async function closeAsSoleMember(change: MemberChange) {
-  if (await otherMembers(change, change.userId).select('userId').limit(1).executeTakeFirst()) {
-    throw refusal('club_has_members');
-  }
-  await closeClub(change);
+/** Its sole member deletes the club, with everything in it. */
+export async function closeClub(change: ClubChange & SignedIn) {
+  const { db, club } = change;
+  if ((await outcomeWithout(change, change.userId)) !== 'closes') throw refusal('club_has_members');
+  await dropRoster(change);
+  const people = db.selectFrom('memberships').select('userId').where('clubId', '=', club.id);
+  for (const { userId } of await people.execute()) reviewAccess(change, userId);
+  // The inbox has no foreign keys to take its rows along.
+  await db.deleteFrom('notifications').where('userId', 'in', people).where('clubId', '=', club.id).execute();
+  await db.deleteFrom('clubs').where('id', '=', club.id).execute();
   return {};
 }
+
+export { closeClub as closeAsSoleMember };

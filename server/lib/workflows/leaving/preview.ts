@@ -2,31 +2,12 @@ import { sql } from 'kysely';
 
 import type { ClubDeparture } from '@/types/departure';
 
-import { upcomingBookingsOf } from './bookings';
+import { upcomingBookingsOf } from '../../features/booking';
 import { comingEntriesOf } from '../../features/events';
-import { findMembership, hasOtherAdmin, otherMembers } from '../../features/members';
+import { outcomeWithout, successorsOf } from '../../features/members';
 import { involves } from '../../features/relations';
 import type { ClubReading, Moment, SignedIn } from '../../platform/context';
 import { countOf } from '../../platform/database/countOf';
-import { personOf } from '../../platform/people';
-
-/** What becomes of a club when this active member goes. */
-export async function successionIn(
-  reading: ClubReading,
-  userId: string,
-): Promise<Pick<ClubDeparture, 'outcome' | 'successors'>> {
-  const isAdmin = (await findMembership(reading, userId))?.role === 'admin';
-  if (!isAdmin || (await hasOtherAdmin(reading, userId))) return { outcome: 'carriesOn', successors: [] };
-  const others = await otherMembers(reading, userId)
-    .select(personOf('memberships.userId').as('person'))
-    .orderBy('joinedAt')
-    .orderBy('userId')
-    .execute();
-  return {
-    outcome: others.length > 0 ? 'needsSuccessor' : 'closes',
-    successors: others.map(({ person }) => person),
-  };
-}
 
 async function previewClub(reading: ClubReading, userId: string): Promise<ClubDeparture> {
   const { db, club } = reading;
@@ -51,14 +32,15 @@ async function previewClub(reading: ClubReading, userId: string): Promise<ClubDe
     ])
     .executeTakeFirstOrThrow();
 
-  const succession = await successionIn(reading, userId);
+  const outcome = await outcomeWithout(reading, userId);
   return {
     clubId: club.id,
     clubName: club.name,
     timeZone: club.timeZone,
     bookings,
     ...counts,
-    ...succession,
+    outcome,
+    successors: outcome === 'needsSuccessor' ? await successorsOf(reading, userId) : [],
   };
 }
 

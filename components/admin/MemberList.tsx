@@ -9,18 +9,21 @@ import { PersonRow } from '@/components/ui/PersonRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useDirectory } from '@/lib/hooks/useDirectory';
+import { type DirectoryFilters, useDirectory } from '@/lib/hooks/useDirectory';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import type { Member } from '@/types/members';
 
 import { type MemberChange, MemberChangeDialog } from './MemberChangeDialog';
+import { MemberFilters } from './MemberFilters';
+import { SharedAddress } from './SharedAddress';
 
-export function MemberRoster({ header }: { header: ReactNode }) {
+export function MemberList({ header }: { header: ReactNode }) {
   const { t } = useText();
   const { month } = useClubTime();
   const [q, setSearch] = useState('');
-  const members = useDirectory({ q });
+  const [filters, setFilters] = useState<DirectoryFilters>({});
+  const members = useDirectory({ q, ...filters });
   const [chosen, setChosen] = useState<Member | null>(null);
   return (
     <>
@@ -31,12 +34,18 @@ export function MemberRoster({ header }: { header: ReactNode }) {
           <>
             {header}
             <SearchField label={t('admin.members.search')} onSearch={setSearch} />
+            <MemberFilters filters={filters} onChange={setFilters} />
           </>
         }
         renderItem={(member) => (
           <PersonRow
             person={member.user}
-            detail={member.joinedAt ? t('admin.members.since', { month: month(member.joinedAt) }) : undefined}
+            detail={[
+              t(`common.levels.${member.level}`),
+              member.joinedAt && t('admin.members.since', { month: month(member.joinedAt) }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={member.role === 'admin' && <Badge label={t('common.admin')} />}
             onPress={() => setChosen(member)}
           />
@@ -48,7 +57,8 @@ export function MemberRoster({ header }: { header: ReactNode }) {
   );
 }
 
-function MemberSheet({ member: { user, role }, onClose }: { member: Member; onClose: () => void }) {
+function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+  const { user, role } = member;
   const { t } = useText();
   const isMe = useMe().user.id === user.id;
   const [change, setChange] = useState<MemberChange | null>(null);
@@ -60,7 +70,8 @@ function MemberSheet({ member: { user, role }, onClose }: { member: Member; onCl
   }
 
   return (
-    <Sheet visible title={user.displayName} onClose={onClose}>
+    <Sheet visible title={user.displayName} typedTitle onClose={onClose}>
+      <SharedAddress member={member} />
       <MenuRow icon="person-outline" label={t('admin.members.profile')} onPress={openProfile} />
       <MenuRow
         icon="shield-outline"

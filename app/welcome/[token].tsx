@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Logo } from '@/components/account/Logo';
+import { WelcomeChoices } from '@/components/clubs/WelcomeChoices';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { startOver } from '@/components/ui/navigation';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useWelcome } from '@/lib/hooks/useRoster';
+import { useText } from '@/lib/i18n';
+
+/** Where the link in a roster's mail leads. */
+export default function WelcomeScreen() {
+  const { t } = useText();
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const welcome = useWelcome(token);
+  const hasEnded = welcome.error?.problem.code === 'not_found';
+
+  return (
+    <Screen title={t('account.welcome.title')}>
+      <Column style={styles.page}>
+        {hasEnded ? (
+          <EmptyState
+            icon="mail-open-outline"
+            title={t('account.welcome.gone')}
+            message={t('account.welcome.goneHint')}
+            action={{ label: t('account.welcome.toApp'), onPress: () => startOver('/') }}
+          />
+        ) : (
+          <QueryView query={welcome}>
+            {(offer) => (
+              <>
+                <Logo />
+                <Text tone="secondary" center>
+                  {t('account.welcome.waits')}
+                </Text>
+                <Text variant="display" typed tone="accent" center role="heading">
+                  {offer.clubName}
+                </Text>
+                <WelcomeChoices token={token} welcome={offer} />
+              </>
+            )}
+          </QueryView>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,38 @@
+import { ScrollView } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import type { DirectoryFilters } from '@/lib/hooks/useDirectory';
+import { useText } from '@/lib/i18n';
+import { levelSchema } from '@/types/people';
+
+interface Props {
+  filters: DirectoryFilters;
+  onChange: (filters: DirectoryFilters) => void;
+}
+
+export function MemberFilters({ filters, onChange }: Props) {
+  const { t } = useText();
+  const chip = <Name extends keyof DirectoryFilters>(
+    name: Name,
+    value: DirectoryFilters[Name],
+    label: string,
+  ) => (
+    <Chip
+      key={label}
+      label={label}
+      selected={filters[name] === value}
+      onPress={() => onChange({ ...filters, [name]: filters[name] === value ? undefined : value })}
+    />
+  );
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <Row gap="sm">
+        {chip('role', 'admin', t('admin.members.filters.admins'))}
+        {chip('lastPlay', 'recent', t('admin.members.filters.recent'))}
+        {chip('lastPlay', 'lapsed', t('admin.members.filters.lapsed'))}
+        {levelSchema.options.map((level) => chip('level', level, t(`common.levels.${level}`)))}
+      </Row>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,2 @@
+export { exportCsv } from './exporting';
+export { readUsage } from './usage';

@@ -1,0 +1,66 @@
+// Runs in a worker thread with a bounded heap, which loads it without the TypeScript loader.
+const chardet = require('chardet');
+const iconv = require('iconv-lite');
+const Papa = require('papaparse');
+const { default: readWorkbook } = require('read-excel-file/node');
+const yauzl = require('yauzl');
+
+const ZIP = Buffer.from('PK\x03\x04', 'latin1');
+const OLD_OFFICE = Buffer.from('d0cf11e0', 'hex');
+const UNPACKED_MAX = 40_000_000;
+const COLUMNS_MAX = 200;
+const CELL_MAX = 300;
+
+/** @typedef {import('./sheet').Sheet} Sheet */
+
+/** Counts what a workbook really unpacks to, whatever its index says, and stops at the limit. @param {Buffer} bytes */
+async function unpacksTooFar(bytes) {
+  const zip = await yauzl.fromBufferPromise(bytes);
+  let size = 0;
+  for await (const entry of zip.eachEntry()) {
+    if (size + entry.uncompressedSize > UNPACKED_MAX) return true;
+    for await (const chunk of await zip.openReadStreamPromise(entry)) size += chunk.length;
+  }
+  return false;
+}
+
+/** @param {Buffer} bytes @returns {Promise<{ table: unknown[][] } | Sheet>} */
+async function fromWorkbook(bytes) {
+  if (await unpacksTooFar(bytes)) return { refusal: 'roster_too_heavy' };
+  const tables = (await readWorkbook(bytes)).map(({ data }) => data);
+  const addressesIn = (/** @type {unknown[][]} */ table) =>
+    table.filter((cells) => cells.some((cell) => String(cell).includes('@'))).length;
+  return { table: tables.sort((a, b) => addressesIn(b) - addressesIn(a))[0] ?? [] };
+}
+
+/** @param {Buffer} bytes @returns {{ table: unknown[][] } | Sheet} */
+function fromText(bytes) {
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
+  if (text.includes('\0')) return { refusal: 'roster_unreadable' };
+  // Blank rows keep their place, so that a row's number is the one that a spreadsheet shows.
+  const { delimiter } = Papa.parse(text, { skipEmptyLines: 'greedy', comments: 'sep=', preview: 1 }).meta;
+  const { data, errors } = Papa.parse(text, { delimiter, comments: 'sep=' });
+  const openQuote = errors.find(({ code }) => code === 'MissingQuotes');
+  return openQuote ? { refusal: 'roster_open_quote', row: (openQuote.row ?? 0) + 1 } : { table: data };
+}
+
+/** @param {{ file: Uint8Array, rowsMax: number }} task @returns {Promise<Sheet>} */
+module.exports = async ({ file, rowsMax }) => {
+  const bytes = Buffer.from(file);
+  const startsWith = (/** @type {Buffer} */ mark) => mark.equals(bytes.subarray(0, mark.length));
+  if (startsWith(OLD_OFFICE)) return { refusal: 'roster_old_excel' };
+  const read = startsWith(ZIP) ? await fromWorkbook(bytes) : fromText(bytes);
+  if (!('table' in read)) return read;
+
+  const lines = [];
+  for (const [index, row] of read.table.entries()) {
+    const cells = row.slice(0, COLUMNS_MAX).map((cell) =>
+      String(cell ?? '')
+        .trim()
+        .slice(0, CELL_MAX),
+    );
+    if (cells.some(Boolean)) lines.push({ row: index + 1, cells });
+    if (lines.length > rowsMax) return { refusal: 'roster_too_long' };
+  }
+  return { lines };
+};
