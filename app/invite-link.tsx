@@ -36,7 +36,7 @@ export default function InviteLinkScreen() {
         empty={newLink}
         renderItem={(link) => (
           <LinkCard key={link.id} link={link}>
-            <LinkSharing token={link.token} />
+            <LinkSharing link={link} />
           </LinkCard>
         )}
       />

@@ -20,6 +20,7 @@ export type InviteLink = z.infer<typeof inviteLinkSchema>;
 const linkPreviewSchema = z.object({
   clubId: z.string(),
   clubName: z.string(),
+  logoUrl: z.string().nullable(),
   state: z.enum(['open', 'expired', 'revoked']),
 });
 export type LinkPreview = z.infer<typeof linkPreviewSchema>;

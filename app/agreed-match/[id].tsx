@@ -1,12 +1,12 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 
 import { MatchOverview } from '@/components/agreedMatches/MatchOverview';
+import { useLinkedClub } from '@/components/booking/useLinkedClub';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAgreedMatch } from '@/lib/hooks/useAgreedMatches';
-import { useLinkedClub } from '@/lib/hooks/useBookings';
 import { refreshEverything } from '@/lib/hooks/useEndpoint';
 import { useText } from '@/lib/i18n';
 

@@ -37,7 +37,7 @@ export default function JoinScreen() {
                 <Text variant="overline" tone="partner" center>
                   {t('social.join.invitedTo')}
                 </Text>
-                <Text variant="display" tone="accent" center role="heading" style={styles.name}>
+                <Text variant="display" typed tone="accent" center role="heading" style={styles.name}>
                   {link.clubName}
                 </Text>
                 <JoinChoices token={token} link={link} />

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
+import { AlertsOffer } from '@/components/alerts/AlertsOffer';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
+import { SameAgainRow } from '@/components/booking/SameAgainRow';
 import { AskedCard } from '@/components/invitations/AskedCard';
 import { DropOutButton } from '@/components/invitations/DropOutButton';
 import { FillPlaces } from '@/components/invitations/FillPlaces';
@@ -36,7 +38,9 @@ export function MatchOverview({ match }: { match: AgreedMatch }) {
 
 function AsPlayer({ match }: { match: AgreedMatch }) {
   const { id, booking, offeredTimes, invitations } = match;
-  const isOwner = useMe().user.id === booking?.owner.id;
+  const myId = useMe().user.id;
+  const isOwner = myId === booking?.owner.id;
+  const awaitsAnswers = invitations.some(({ from, status }) => from.id === myId && status === 'pending');
   return (
     <>
       {offeredTimes.length > 0 ? (
@@ -48,6 +52,7 @@ function AsPlayer({ match }: { match: AgreedMatch }) {
         </>
       )}
       <AskedCard invitations={invitations} isPlayer />
+      {awaitsAnswers && <AlertsOffer after="invitation" />}
       <FillPlaces
         game={{ ...match, times: timesOf(match) }}
         path={`/agreed-match/${id}`}
@@ -87,13 +92,14 @@ function AsOnlooker({ match }: { match: AgreedMatch }) {
 function Afterwards({ match }: { match: AgreedMatch }) {
   const { t } = useText();
   const myId = useMe().user.id;
-  const { format, players } = match;
+  const { format, players, booking, calledOff } = match;
   const othersIds = players.map(({ id }) => id).filter((id) => id !== myId);
   const played = othersIds.length > 0 && othersIds.length < players.length;
   return (
     <>
       <PlayersCard match={match} />
-      {played && (
+      {played && booking && !calledOff && <SameAgainRow booking={booking} />}
+      {played && (!booking || calledOff) && (
         <Button
           variant="outline"
           icon="refresh"

@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { quickAction } from '@/components/ui/quickAction';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
-import { useEditSession } from '@/lib/hooks/useBookings';
+import { useChangeBooking } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
@@ -13,7 +13,7 @@ export function OpenToClubButton({ match: { booking, placesLeft } }: { match: Ag
   const { t, nameOf } = useText();
   const myId = useMe().user.id;
   const online = useOnline();
-  const edit = useEditSession();
+  const edit = useChangeBooking();
   if (placesLeft === 0 || booking?.isOpenSession) return null;
 
   if (booking?.owner.id !== myId) {

@@ -79,7 +79,11 @@ export function JoinChoices({ token, link: { clubId, clubName, state } }: Props)
           pill
           variant="outline"
           label={t('social.join.findClub')}
-          onPress={() => router.push('/clubs')}
+          onPress={() =>
+            admission === 'signedOut'
+              ? startOver({ pathname: '/sign-in', params: { next: '/clubs' } })
+              : router.push('/clubs')
+          }
         />
       </>
     );

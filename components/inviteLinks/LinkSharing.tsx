@@ -6,11 +6,13 @@ import { copyText } from '@/lib/device/clipboard';
 import { webAddressOf } from '@/lib/hooks/useInviteLinks';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
+import type { InviteLink } from '@/types/inviteLinks';
 
+import { PosterButton } from './PosterButton';
 import { QrCode } from './QrCode';
 import { shareAddress } from './shareAddress';
 
-export function LinkSharing({ token }: { token: string }) {
+export function LinkSharing({ link: { token, expiresAt } }: { link: InviteLink }) {
   const { t } = useText();
   const club = useClub().name;
   const url = webAddressOf(`/join/${token}`);
@@ -22,7 +24,7 @@ export function LinkSharing({ token }: { token: string }) {
 
   return (
     <Column>
-      <Text variant="heading" center>
+      <Text variant="heading" typed center>
         {club}
       </Text>
       <QrCode content={url} label={t('social.links.qrCode')} />
@@ -41,6 +43,7 @@ export function LinkSharing({ token }: { token: string }) {
           onPress={() => shareAddress(url, t('social.links.shareText', { club }))}
         />
       </Row>
+      <PosterButton address={url} expiresAt={expiresAt} />
     </Column>
   );
 }

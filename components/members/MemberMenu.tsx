@@ -49,7 +49,7 @@ function MenuSheet({ member, onClose }: { member: MemberProfile; onClose: () => 
   });
 
   return (
-    <Sheet visible title={named.name} onClose={onClose}>
+    <Sheet visible typedTitle title={named.name} onClose={onClose}>
       {member.connected && (
         <MenuRow
           icon="person-remove-outline"

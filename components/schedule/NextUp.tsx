@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { BookingCard } from '@/components/booking/BookingCard';
 import { Column } from '@/components/ui/Layout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
@@ -9,7 +8,7 @@ import { useGridPrefetch } from '@/lib/hooks/useAvailability';
 import { useNextGame } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 
-import { AgreedMatchCard } from './AgreedMatchCard';
+import { GameCard } from './GameCard';
 
 /** The member's next booking or agreed match, and with whom. */
 export function NextUp() {
@@ -23,18 +22,18 @@ export function NextUp() {
         action={{ label: t('schedule.title'), onPress: () => router.push('/schedule') }}
       />
       <QueryView query={query}>
-        {({ next }) => {
-          if (next?.kind === 'invitation') return <AgreedMatchCard entry={next} highlight="accent" />;
-          if (next?.kind === 'booking') return <BookingCard booking={next.booking} highlight="accent" />;
-          return (
+        {({ next }) =>
+          next ? (
+            <GameCard entry={next} highlight="accent" />
+          ) : (
             <MenuRow
               icon="add-circle"
               label={t('schedule.bookCourt')}
               detail={t('schedule.noBooking')}
               onPress={() => router.navigate('/courts')}
             />
-          );
-        }}
+          )
+        }
       </QueryView>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,7 @@ export function TeamDetails({ team }: { team: Team }) {
   const invite = useInviteToTeam();
   const [renaming, setRenaming] = useState(false);
   const isIn = teamPlayers(team).some(({ id }) => id === user.id);
+  const mateIds = teamPlayers(team).flatMap(({ id }) => (id === user.id ? [] : id));
 
   const sendInvites = (people: Person[]) =>
     invite.mutate(
@@ -32,10 +34,17 @@ export function TeamDetails({ team }: { team: Team }) {
 
   return (
     <>
-      <Text variant="display" role="heading">
+      <Text variant="display" typed role="heading">
         {team.name}
       </Text>
       <TeamRoster team={team} />
+      {isIn && mateIds.length > 0 && (
+        <Button
+          icon="flash"
+          label={t('teams.play')}
+          onPress={() => router.push({ pathname: '/invite', params: { userId: mateIds.join() } })}
+        />
+      )}
       {user.id === team.captainId && (
         <>
           <InviteToTeamButton

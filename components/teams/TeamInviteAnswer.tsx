@@ -13,7 +13,10 @@ export function TeamInviteAnswer({ team, onDeclined }: { team: Team; onDeclined?
   const { t } = useText();
   const named = { team: team.name };
   const accept = useAcceptTeamInvite(() => toast(t('teams.joined', named)));
-  const decline = useDeclineTeamInvite(onDeclined);
+  const decline = useDeclineTeamInvite(() => {
+    toast(t('teams.declined', named), 'muted');
+    onDeclined?.();
+  });
   const disabled = !useOnline() || accept.isPending || decline.isPending;
 
   return (

@@ -38,7 +38,7 @@ export function useNextBooking() {
 export function useNextGame() {
   const now = useNow();
   const { data, error, refetch } = useSchedule('upcoming');
-  const next = data?.find(({ kind, end }) => kind !== 'registration' && !hasPassed(end, now));
+  const next = data?.filter((entry) => entry.kind !== 'registration').find(({ end }) => !hasPassed(end, now));
   return { data: data && { next }, error, refetch };
 }
 

@@ -63,6 +63,18 @@ async function seedInvitations({ member, others, club, call, today, travelTo }: 
   });
   await call(one(3), invitationEndpoints.accept, { invitationId: cycle(sent.items, 0).id });
   await call(one(7), invitationEndpoints.decline, { invitationId: cycle(sent.items, 1).id });
+
+  const proposedTimes = [at(8, '18:00'), at(9, '19:00'), at(11, '10:00')];
+  const offered = await call(one(0), invitationEndpoints.sendSeveral, {
+    kind: 'match',
+    userIds: [member, one(1), one(3), one(4)].map(({ id }) => id),
+    proposedTimes,
+    note: 'Which suits you next week?',
+  });
+  for (const [place, invitee] of [one(1), one(3)].entries()) {
+    const invitationId = cycle(offered.items, place + 1).id;
+    await call(invitee, invitationEndpoints.accept, { invitationId, starts: proposedTimes.slice(place) });
+  }
 }
 
 export async function seedSocial(demo: Demo) {

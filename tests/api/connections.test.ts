@@ -212,6 +212,7 @@ describe('invite links', () => {
     expect(await server.nobody.must('GET', `/join/${token}`)).toEqual({
       clubId: club.id,
       clubName: club.name,
+      logoUrl: null,
       state: 'open',
     });
     expect((await nina.must('POST', `/join/${token}`)).status).toBe('pending');

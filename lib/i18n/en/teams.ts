@@ -28,6 +28,8 @@ export const teams = {
   acceptLabel: 'Accept the invitation to %{team}',
   declineLabel: 'Decline the invitation to %{team}',
   joined: 'You joined %{team}',
+  play: 'Invite the team to play',
+  declined: 'You declined %{team}',
   rename: 'Rename team',
   removeLabel: 'Remove %{name}',
   removeTitle: 'Remove %{name}?',

@@ -148,6 +148,11 @@ export const social: typeof english = {
     title: 'Invitar al club',
     adminTitle: 'Enlaces de invitación',
     lead: 'Pide que escaneen este código, o envía el enlace.',
+    poster: 'Imprimir un cartel',
+    posterHeadline: 'Ven a jugar al vóley playa',
+    posterSteps:
+      'Escanea el código con la cámara del móvil para unirte, reservar pista y encontrar jugadores.',
+    posterFailed: 'No se ha podido imprimir el cartel',
     qrCode: 'Código QR del enlace de invitación',
     share: 'Compartir',
     copy: 'Copiar',

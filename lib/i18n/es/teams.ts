@@ -31,6 +31,8 @@ export const teams: typeof english = {
   acceptLabel: 'Aceptar la invitación a %{team}',
   declineLabel: 'Rechazar la invitación a %{team}',
   joined: 'Ya estás en %{team}',
+  play: 'Invitar al equipo a jugar',
+  declined: 'Has rechazado %{team}',
   rename: 'Cambiar el nombre',
   removeLabel: 'Quitar a %{name}',
   removeTitle: '¿Quitar a %{name}?',

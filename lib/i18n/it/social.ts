@@ -149,6 +149,11 @@ export const social: typeof english = {
     title: 'Invita nel club',
     adminTitle: 'Link di invito',
     lead: 'Fai inquadrare questo codice, oppure manda il link.',
+    poster: 'Stampa una locandina',
+    posterHeadline: 'Vieni a giocare a beach volley',
+    posterSteps:
+      'Inquadra il codice con la fotocamera per iscriverti, prenotare i campi e trovare giocatori.',
+    posterFailed: 'Non è stato possibile stampare la locandina',
     qrCode: 'Codice QR del link di invito',
     share: 'Condividi',
     copy: 'Copia',

@@ -31,6 +31,8 @@ export const teams: typeof english = {
   acceptLabel: 'Accetta l’invito in %{team}',
   declineLabel: 'Rifiuta l’invito in %{team}',
   joined: 'Ora fai parte di %{team}',
+  play: 'Invita la squadra a giocare',
+  declined: 'Hai rifiutato %{team}',
   rename: 'Rinomina la squadra',
   removeLabel: 'Rimuovi %{name}',
   removeTitle: 'Rimuovere %{name}?',

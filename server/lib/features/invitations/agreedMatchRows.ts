@@ -36,6 +36,13 @@ export const matchesAt = async (member: Member, start: string) =>
       .execute(),
   );
 
+/** A member's matches at a time when they might join these players. One that shares a player would be a copy. */
+export async function rivalsOf(member: Member, start: string, playerIds: string[]) {
+  return (await matchesAt(member, start))
+    .filter(({ offeredTimes }) => offeredTimes.length === 0)
+    .map((match) => ({ match, shared: match.players.find(({ id }) => playerIds.includes(id)) }));
+}
+
 export const matchesNeedingCourt = async (member: Member) =>
   gamesOf(member, await comingMatchesOf(member).where('bookingId', 'is', null).execute());
 

@@ -6,7 +6,7 @@ import type { ParsedInputOf } from '@/types/endpoint';
 import type { Invitation, invitationEndpoints } from '@/types/invitations';
 import type { NotificationType } from '@/types/notifications';
 
-import { matchesAt } from './agreedMatchRows';
+import { rivalsOf } from './agreedMatchRows';
 import { findGame, type Game, isTo, playerIdsOf, referencesOf } from './games';
 import { findInvitation } from './invitationRows';
 import { addPlayers, dropPlayer, settleGame } from './lineUp';
@@ -55,10 +55,9 @@ const tellAsker = (change: MemberChange, game: Game, invitation: Invitation, typ
  */
 async function ruleOutCopies(change: MemberChange, game: Game) {
   const playerIds = playerIdsOf(game);
-  for (const other of await matchesAt(change, game.start)) {
-    const shared = other.players.find(({ id }) => playerIds.includes(id));
+  for (const { match, shared } of await rivalsOf(change, game.start, playerIds)) {
     if (shared) throw refusal('already_playing_with', { name: shared.displayName });
-    const asksThem = sql<boolean>`${isTo(other)} and ${IS_PENDING} and to_id = any(${playerIds}::uuid[])`;
+    const asksThem = sql<boolean>`${isTo(match)} and ${IS_PENDING} and to_id = any(${playerIds}::uuid[])`;
     await endInvitations(change, asksThem, 'withdrawn');
   }
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { freePlaces } from '@/lib/rules/invitations';
 import { hasPassed } from '@/lib/rules/ranges';
 
+import { rivalsOf } from './agreedMatchRows';
 import { findGame, type Game, isTo, keyOf, playerIdsOf, referencesOf, requireOwnComingGame } from './games';
 import { addPlayers, settleGame } from './lineUp';
 import { endInvitations, hasIdOf, pendingTo, tellInvitees } from './status';
@@ -17,14 +18,19 @@ export async function setStart({ db }: ClubChange, game: Game, startsAt: string)
   await db.updateTable('invitations').set({ startsAt }).where(isTo(game)).execute();
 }
 
-/** Who would play at an offered time: those who ticked it, in order, but never two that a block keeps apart. */
+/**
+ * Who would play at an offered time: those who ticked it, in order.
+ * Never two that a block keeps apart, nor two who already play together then.
+ */
 async function whoCanMake(change: ClubChange, game: Game, start: string) {
   const pending = await pendingTo(change, game);
   const tickedBy = game.offeredTimes.find((time) => time.start === start)?.tickedBy ?? [];
   const userIds: string[] = [];
   for (const { toId } of tickedBy.flatMap((id) => pending.find((invitation) => invitation.id === id) ?? [])) {
     const blocked = await blockedIds(change.db, change.club.id, toId);
-    if (!userIds.some((id) => blocked.includes(id))) userIds.push(toId);
+    const rivals = await rivalsOf({ ...change, userId: toId }, start, [...playerIdsOf(game), ...userIds]);
+    if (!userIds.some((id) => blocked.includes(id)) && !rivals.some(({ shared }) => shared))
+      userIds.push(toId);
   }
   return userIds.slice(0, freePlaces(game));
 }

@@ -91,6 +91,7 @@ export const findLink = ({ db, nowIso }: Moment, { token }: Input<'preview'>) =>
     .select([
       'clubId',
       'clubs.name as clubName',
+      'clubs.logoUrl',
       'inviteLinks.createdBy',
       APPROVES.as('approves'),
       sql<LinkPreview['state']>`case
