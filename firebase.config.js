@@ -1,9 +1,13 @@
 const { existsSync } = require('node:fs');
 const { join } = require('node:path');
 
-const files = { android: './google-services.json', ios: './GoogleService-Info.plist' };
+const FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
 
-/** Firebase's native code fails without its project files, so it is built in only when both are there. */
-const hasFirebase = Object.values(files).every((file) => existsSync(join(__dirname, file)));
+const ifPresent = (file) => (existsSync(join(__dirname, file)) ? file : undefined);
 
-module.exports = { files, hasFirebase };
+/** Firebase's native code fails without its project file, so a platform gets it only when its file is there. */
+const firebaseFiles = { android: ifPresent(FILES.android), ios: ifPresent(FILES.ios) };
+
+const platformsWithoutFirebase = Object.keys(FILES).filter((platform) => !firebaseFiles[platform]);
+
+module.exports = { firebaseFiles, platformsWithoutFirebase };

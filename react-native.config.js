@@ -1,9 +1,7 @@
-const { hasFirebase } = require('./firebase.config');
+const { platformsWithoutFirebase } = require('./firebase.config');
 
-const unlinked = { platforms: { android: null, ios: null } };
+const unlinked = { platforms: Object.fromEntries(platformsWithoutFirebase.map((name) => [name, null])) };
 
 module.exports = {
-  dependencies: hasFirebase
-    ? {}
-    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+  dependencies: { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
 };

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { preferredLanguages } from '@/lib/device/languages';
 import type { AccentName, Scheme } from '@/lib/theme/colors';
 import { type Language, languageSchema } from '@/types/people';
 
@@ -13,8 +13,8 @@ interface Preferences {
 }
 
 const phoneLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageSchema.safeParse(languageCode).data)
+  preferredLanguages()
+    .map((code) => languageSchema.safeParse(code).data)
     .find(Boolean) ?? 'en';
 
 /** Choices that belong to this phone and outlast a sign-out. Change them with `usePreferences.setState`. */

@@ -1,30 +1,40 @@
+import { useDeferredValue } from 'react';
+
 import { AdminEntry } from '@/components/admin/AdminEntry';
-import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
-import { NextBookingCard } from '@/components/booking/NextBookingCard';
 import { useWordOfRemoval } from '@/components/clubs/useWordOfRemoval';
-import { NextEventCard } from '@/components/events/NextEventCard';
 import { TabScreen } from '@/components/frames/TabScreen';
-import { FirstConnections } from '@/components/home/FirstConnections';
+import { AroundTheClub } from '@/components/home/AroundTheClub';
+import { ClubBanner } from '@/components/home/ClubBanner';
 import { FirstSteps } from '@/components/home/FirstSteps';
-import { Greeting } from '@/components/home/Greeting';
 import { PendingAnswers } from '@/components/invitations/PendingAnswers';
 import { MatchesToConfirm } from '@/components/matches/MatchesToConfirm';
-import { LatestNewsCard } from '@/components/news/LatestNewsCard';
-import { PushBanner } from '@/components/notifications/PushBanner';
-import { RatingCard } from '@/components/ranking/RatingCard';
+import { PinnedNews } from '@/components/news/PinnedNews';
+import { NextUp } from '@/components/schedule/NextUp';
 import { TeamInvites } from '@/components/teams/TeamInvites';
 import { Shortcuts } from '@/components/ui/Shortcuts';
 import { refreshEverything } from '@/lib/client/queryClient';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
+/** In order: what is urgent, what needs an answer, what is next, and the rest. */
 export default function HomeScreen() {
   const { t } = useText();
   const isAdmin = useClub().role === 'admin';
+  // The first screenful does not wait for what lies below it.
+  const isDrawn = useDeferredValue(true, false);
   useWordOfRemoval();
   return (
     <TabScreen title={t('common.tabs.home')} onRefresh={refreshEverything}>
-      <Greeting />
+      <ClubBanner />
+      <PinnedNews />
+
+      {isAdmin && <AdminEntry />}
+      {isAdmin && <FirstSteps />}
+      <MatchesToConfirm />
+      <PendingAnswers />
+      <TeamInvites />
+
+      <NextUp />
       <Shortcuts
         links={[
           { icon: 'grid', label: t('home.book'), href: '/courts' },
@@ -32,18 +42,8 @@ export default function HomeScreen() {
           { icon: 'calendar', label: t('profile.schedule'), href: '/schedule' },
         ]}
       />
-      {isAdmin && <AdminEntry />}
-      {isAdmin && <FirstSteps />}
-      <NextBookingCard />
-      <RatingCard />
-      <MatchesToConfirm />
-      <PendingAnswers />
-      <TeamInvites />
-      <PushBanner />
-      <FirstConnections />
-      <ConnectionSessions />
-      <NextEventCard />
-      <LatestNewsCard />
+
+      {isDrawn && <AroundTheClub />}
     </TabScreen>
   );
 }

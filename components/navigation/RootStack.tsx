@@ -1,6 +1,8 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
+import { UpdatingMark } from '@/components/app/UpdatingMark';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { TapGuard } from '@/components/ui/taps/TapGuard';
 import { ToastHost } from '@/components/ui/Toast';
 
@@ -20,12 +22,15 @@ export function RootStack() {
   if (!isReady) return null;
   return (
     <Themed>
-      <TapGuard>
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-        />
-      </TapGuard>
+      <KeyboardProvider>
+        <TapGuard>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+          />
+        </TapGuard>
+      </KeyboardProvider>
+      <UpdatingMark />
       <ToastHost />
     </Themed>
   );

@@ -34,7 +34,7 @@ export function ClubImageField({ label, value, onChange, problem }: ClubImageFie
           />
         </Column>
       ) : (
-        <ImageSources kind="picture" onStored={onChange} />
+        <ImageSources use="picture" onStored={onChange} />
       )}
     </Field>
   );

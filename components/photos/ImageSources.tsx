@@ -8,10 +8,9 @@ import { toastProblem } from '@/components/ui/Toast';
 import { problemOf } from '@/lib/client/ApiError';
 import { openSettings } from '@/lib/device/openSettings';
 import { type ImageSource, isDenied } from '@/lib/device/pickImage';
-import { useImageUpload } from '@/lib/hooks/useImages';
 import { useOnline } from '@/lib/hooks/useOnline';
+import { type ImageUse, useImageUpload } from '@/lib/hooks/usePictures';
 import { useText } from '@/lib/i18n';
-import type { ImageKind } from '@/types/images';
 
 const SOURCES = [
   { source: 'library', icon: 'images-outline', label: 'device.photo.choose' },
@@ -19,15 +18,15 @@ const SOURCES = [
 ] as const;
 
 interface ImageSourcesProps {
-  kind: ImageKind;
+  use: ImageUse;
   onStored: (imageId: string) => void;
 }
 
 /** "Choose" and "Take", with what went wrong when one of them ends without an image. */
-export function ImageSources({ kind, onStored }: ImageSourcesProps) {
+export function ImageSources({ use, onStored }: ImageSourcesProps) {
   const { t } = useText();
   const isOnline = useOnline();
-  const upload = useImageUpload(kind);
+  const upload = useImageUpload(use);
   const [denied, setDenied] = useState<ImageSource | null>(null);
 
   // An earlier refusal is explained before any tap, and no longer once it has been lifted in Settings.

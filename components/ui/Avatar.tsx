@@ -4,16 +4,9 @@ import { avatarPastels, fonts, radius, useColors } from '@/lib/theme';
 import { isFormerMember, type Person } from '@/types/people';
 
 import { Icon } from './Icon';
+import { initialsOf } from './initials';
 import { ServerImage } from './ServerImage';
 import { Text } from './Text';
-
-const initialsOf = (name: string) =>
-  name
-    .split(' ')
-    .slice(0, 2)
-    .map(([first]) => first)
-    .join('')
-    .toUpperCase();
 
 const pastelOf = ({ id }: Person) => avatarPastels[id.charCodeAt(id.length - 1) % avatarPastels.length];
 

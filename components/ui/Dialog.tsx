@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { space, themedStyles } from '@/lib/theme';
 
-import { FormScroll } from './FormScroll';
+import { AboveKeyboard } from './keyboard';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
 import { cardSurface } from './surfaces';
@@ -20,23 +21,34 @@ interface Props {
 export function Dialog({ title, message, buttons, onClose, children }: Props) {
   const styles = useStyles();
   return (
-    <Overlay label={title} onClose={onClose} style={styles.centre}>
-      <FormScroll style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text variant="heading" typed role="heading">
-          {title}
-        </Text>
-        {message ? <Text tone="secondary">{message}</Text> : null}
-        {children}
-        <Column gap="sm" style={styles.buttons}>
-          {buttons}
-        </Column>
-      </FormScroll>
+    <Overlay label={title} onClose={onClose}>
+      <AboveKeyboard style={styles.room}>
+        <View style={styles.centre}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.dialog}
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="heading" typed role="heading">
+              {title}
+            </Text>
+            {message ? <Text tone="secondary">{message}</Text> : null}
+            {children}
+            <Column gap="sm" style={styles.buttons}>
+              {buttons}
+            </Column>
+          </ScrollView>
+        </View>
+      </AboveKeyboard>
     </Overlay>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  room: { flex: 1, pointerEvents: 'box-none' },
   centre: {
+    flex: 1,
+    pointerEvents: 'box-none',
     justifyContent: 'center',
     alignItems: 'center',
     paddingHorizontal: space.xl + space.xs,

@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, space, themedStyles, useAccent } from '@/lib/theme';
 
-import { FormScroll } from './FormScroll';
+import { AboveKeyboard, FormScroll } from './keyboard';
 import { Column, Fill } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScrollPadding } from './scrollPadding';
@@ -54,34 +54,39 @@ export function Frame({
     paddingTop: space.sm,
     paddingBottom: space.xl + (floating ? FLOATING_CLEARANCE : 0),
   };
+  const foot = (
+    <View style={column}>
+      {floating ? <View>{floating}</View> : null}
+      {footer ? (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </View>
+  );
 
   return (
     <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: homeBar }]}>
       <LinearGradient colors={[`${accent}00`, `${accent}12`]} style={styles.wash} />
       <View style={column}>{header}</View>
       <OfflineBanner />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Fill>
-          <ScrollPadding value={padding}>
-            {scroll ? (
-              <FormScroll
-                refreshControl={refreshControl}
-                contentContainerStyle={[styles.content, padding, column]}
-              >
-                {children}
-              </FormScroll>
-            ) : (
-              <Fill style={column}>{children}</Fill>
-            )}
-          </ScrollPadding>
-          {floating ? <View style={column}>{floating}</View> : null}
-        </Fill>
-        {footer ? (
-          <Column gap="sm" style={[styles.footer, column]}>
-            {footer}
-          </Column>
-        ) : null}
-      </KeyboardAvoidingView>
+      <ScrollPadding value={padding}>
+        {scroll ? (
+          <FormScroll
+            footer={foot}
+            bottomInset={homeBar}
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, padding, column]}
+          >
+            {children}
+          </FormScroll>
+        ) : (
+          <AboveKeyboard style={styles.fill}>
+            <Fill style={column}>{children}</Fill>
+            {foot}
+          </AboveKeyboard>
+        )}
+      </ScrollPadding>
     </View>
   );
 }
@@ -92,6 +97,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md },
   footer: {
+    backgroundColor: colors.page,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,

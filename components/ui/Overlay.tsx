@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '@/lib/theme';
@@ -13,14 +13,14 @@ interface Props {
   label: string;
   /** Called for a tap on the scrim, Android's back button and Escape. */
   onClose: () => void;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** How a dialog tells the sheet around it that it covers that sheet. */
 const CoverParent = createContext<((isCovered: boolean) => void) | null>(null);
 
-/** The scrim under a sheet or dialog. Its content stays above the keyboard. */
+/** The scrim under a sheet or dialog. */
 export function Overlay({ label, onClose, style, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -43,11 +43,11 @@ export function Overlay({ label, onClose, style, children }: Props) {
         onPress={() => tap.isMeant() && onClose()}
         style={styles.scrim}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
-          <CoverParent value={setCovered}>{children}</CoverParent>
-        </View>
-      </KeyboardAvoidingView>
+
+      <View style={[styles.layer, { paddingTop: top + space.xl }, style]} onAccessibilityEscape={onClose}>
+        <CoverParent value={setCovered}>{children}</CoverParent>
+      </View>
+
       <ToastHost />
     </TopLayer>
   );

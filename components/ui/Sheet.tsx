@@ -6,8 +6,8 @@ import { COLUMN_WIDTH, radius, space, themedStyles } from '@/lib/theme';
 
 import { DiscardDialog } from './DiscardDialog';
 import { Enter } from './Enter';
-import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
+import { AboveKeyboard, FormScroll } from './keyboard';
 import { Column, Fill, Row } from './Layout';
 import { countAsUnsaved } from './navigation';
 import { Overlay } from './Overlay';
@@ -39,6 +39,11 @@ function OpenSheet({ title, typedTitle, onClose, footer, scroll = true, unsaved,
   const [asking, setAsking] = useState(false);
   const close = () => (unsaved ? setAsking(true) : onClose());
   useEffect(() => (unsaved ? countAsUnsaved() : undefined), [unsaved]);
+  const foot = footer ? (
+    <Column gap="sm" style={styles.footer}>
+      {footer}
+    </Column>
+  ) : null;
 
   return (
     <Overlay label={title} onClose={close} style={styles.bottom}>
@@ -51,16 +56,20 @@ function OpenSheet({ title, typedTitle, onClose, footer, scroll = true, unsaved,
         </Row>
         <ScrollPadding value={styles.padding}>
           {scroll ? (
-            <FormScroll contentContainerStyle={[styles.padding, styles.spaced]}>{children}</FormScroll>
+            <FormScroll
+              footer={foot}
+              bottomInset={bottom}
+              contentContainerStyle={[styles.padding, styles.spaced]}
+            >
+              {children}
+            </FormScroll>
           ) : (
-            <Fill>{children}</Fill>
+            <AboveKeyboard style={styles.fill}>
+              <Fill>{children}</Fill>
+              {foot}
+            </AboveKeyboard>
           )}
         </ScrollPadding>
-        {footer ? (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
       </Enter>
       <DiscardDialog visible={asking} onDiscard={onClose} onKeep={() => setAsking(false)} />
     </Overlay>
@@ -80,9 +89,16 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  fill: { flex: 1 },
   tall: { flexGrow: 1 },
   head: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   padding: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   spaced: { gap: space.md },
-  footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    backgroundColor: colors.page,
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -7,8 +7,11 @@ import { CountBubble } from './CountBubble';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { cardSurface } from './surfaces';
-import { Text } from './Text';
+import { Text, useTextScale } from './Text';
 import { Touchable } from './Touchable';
+
+/** Room for the longest word of a label. */
+const TILE_WIDTH = 88;
 
 interface Shortcut {
   icon: IconName;
@@ -20,14 +23,16 @@ interface Shortcut {
 
 export function Shortcuts({ links }: { links: Shortcut[] }) {
   const styles = useStyles();
+  // With large text, fewer tiles share a line, so that no word is broken.
+  const flexBasis = TILE_WIDTH * useTextScale();
   return (
-    <Row equal>
+    <Row wrap style={styles.row}>
       {links.map(({ icon, label, href, count }) => (
         <Touchable
           key={label}
           aria-label={count ? `${label} (${count})` : label}
           onPress={() => router.navigate(href)}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <Icon name={icon} size={24} tone="accent" />
           <Text variant="smallStrong" center>
@@ -43,6 +48,7 @@ export function Shortcuts({ links }: { links: Shortcut[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  row: { alignItems: 'stretch' },
   tile: {
     ...cardSurface(colors),
     flexGrow: 1,

@@ -1,8 +1,17 @@
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+  useWindowDimensions,
+} from 'react-native';
 
 import { fonts, type Tone, useTones } from '@/lib/theme';
 
 export const MAX_TEXT_SCALE = 2;
+
+/** How much larger than its size the member has asked text to be, for a layout that must make room. */
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
 export type TextVariant = keyof typeof variants;
 

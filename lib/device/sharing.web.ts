@@ -3,7 +3,7 @@ import type { SharedFile, SharedLink, ShareOutcome } from './sharingTypes';
 
 export async function shareLink({ url, message }: SharedLink): Promise<ShareOutcome> {
   if (!navigator.share) {
-    await copyText(url);
+    await copyText(`${message} ${url}`);
     return 'copied';
   }
   return navigator.share({ url, text: message }).then(

@@ -11,7 +11,7 @@ test('a reload with no server still shows the saved grid, and recovers by itself
   await book(members[1], on(courts[0], 10, 11, TODAY));
   const page = await openApp(members[0], '/courts', { serviceWorkers: 'allow' });
   await expect(page.getByText('Benedetta')).toBeVisible();
-  await expect.poll(() => page.evaluate(async () => Boolean(await caches.match('/')))).toBe(true);
+  await page.evaluate(() => navigator.serviceWorker.ready);
 
   page.loseServer();
   await page.reload();

@@ -104,7 +104,7 @@ describe('notifications', () => {
     const other = await admin.must('POST', '/clubs', { name: 'B second club', timeZone: 'Europe/Berlin' });
     const app = await openApp(admin, '/admin/club');
     const tapAlert = () =>
-      localPush.fire({ data: { clubId: other.id, type: 'member.reported' }, isOpened: true });
+      localPush.fire({ data: { clubId: other.id, screen: '/admin/reports' }, isOpened: true });
     async function rename(from: string, to: string) {
       fireEvent.changeText(await screen.findByDisplayValue(from), to);
       await screen.findByDisplayValue(to);

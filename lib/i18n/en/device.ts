@@ -21,6 +21,14 @@ export const device = {
     saved: 'Photo saved',
     removed: 'Photo removed',
   },
+  logo: {
+    title: 'Club logo',
+    hint: 'Shown on Home, the join page and the poster.',
+    change: 'Change the club’s logo',
+    remove: 'Remove the logo',
+    saved: 'Logo saved',
+    removed: 'Logo removed',
+  },
   denied: {
     library:
       'The app may not open your photos, so nothing was changed. Allow photo access in Settings to choose one.',

@@ -25,6 +25,14 @@ export const device: typeof english = {
     saved: 'Foto guardada',
     removed: 'Foto quitada',
   },
+  logo: {
+    title: 'Logo del club',
+    hint: 'Aparece en Inicio, en la página para unirse y en el cartel.',
+    change: 'Cambiar el logo del club',
+    remove: 'Quitar el logo',
+    saved: 'Logo guardado',
+    removed: 'Logo quitado',
+  },
   denied: {
     library:
       'La app no tiene acceso a tus fotos, así que no ha cambiado nada. Permítelo en Ajustes para elegir una.',

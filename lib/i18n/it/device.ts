@@ -25,6 +25,14 @@ export const device: typeof english = {
     saved: 'Foto salvata',
     removed: 'Foto rimossa',
   },
+  logo: {
+    title: 'Logo del club',
+    hint: 'Appare nella Home, nella pagina di iscrizione e sul poster.',
+    change: 'Cambia il logo del club',
+    remove: 'Rimuovi il logo',
+    saved: 'Logo salvato',
+    removed: 'Logo rimosso',
+  },
   denied: {
     library:
       'L’app non ha accesso alle tue foto, quindi non è cambiato nulla. Consentilo nelle Impostazioni per sceglierne una.',

@@ -1,0 +1,21 @@
+import { ReachCard } from '@/components/alerts/ReachCard';
+import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
+import { NextEventCard } from '@/components/events/NextEventCard';
+import { LatestNewsCard } from '@/components/news/LatestNewsCard';
+import { RatingCard } from '@/components/ranking/RatingCard';
+
+import { FirstConnections } from './FirstConnections';
+
+/** The part of Home that asks nothing of the member. */
+export function AroundTheClub() {
+  return (
+    <>
+      <RatingCard />
+      <ReachCard />
+      <ConnectionSessions />
+      <FirstConnections />
+      <NextEventCard />
+      <LatestNewsCard />
+    </>
+  );
+}
