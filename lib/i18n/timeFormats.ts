@@ -60,6 +60,7 @@ export function timeFormats(timeZone: string, language: Language, today: string)
     dayMonth: (when: When) => write(when, 'd MMM'),
     weekday: (when: When) => write(when, 'EEE'),
     month: (when: When) => write(when, 'LLLL yyyy'),
+    monthName: (when: When) => write(when, 'LLLL'),
     duration: (minutes: number) =>
       [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
         .filter(Boolean)

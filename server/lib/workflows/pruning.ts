@@ -21,6 +21,7 @@ export const pruneOldRows: Job = async (services) => {
   await db.deleteFrom('sessions').where('expiresAt', '<=', daysAgo(0)).execute();
   await deleteSparePictures(db, daysAgo(1));
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', daysAgo(0)).execute();
+  await db.deleteFrom('countedTries').where('expiresAt', '<=', daysAgo(0)).execute();
   await db.deleteFrom('idempotentReplies').where('createdAt', '<', daysAgo(REPLIES_KEPT_DAYS)).execute();
   await db.deleteFrom('notifications').where('createdAt', '<', daysAgo(NOTIFICATIONS_KEPT_DAYS)).execute();
 };

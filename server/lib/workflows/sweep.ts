@@ -1,5 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { askRegulars } from './bookings';
+import { claimMembersEntries } from './joining';
 import { pruneOldRows } from './pruning';
 import { bookingJobs } from '../features/booking';
 import { notificationJobs } from '../features/delivery';
@@ -13,9 +15,11 @@ import type { Job, Services } from '../platform/services';
 const jobs: Job[] = [
   ...matchJobs,
   ...rotationJobs,
+  askRegulars,
   ...bookingJobs,
   ...invitationJobs,
   ...rosterJobs,
+  claimMembersEntries,
   pruneOldRows,
   ...notificationJobs,
 ];

@@ -1,10 +1,4 @@
-import {
-  type PostgresCursor,
-  type PostgresPoolClient,
-  type PostgresQueryResult,
-  type RawBuilder,
-  sql,
-} from 'kysely';
+import { type PostgresCursor, type PostgresPoolClient, type PostgresQueryResult, sql } from 'kysely';
 import type pg from 'pg';
 
 import type { Db } from './tables';
@@ -32,10 +26,6 @@ function nameOf(text: string, values: readonly unknown[]) {
   if (isWorthPreparing && !names.has(text) && names.size < PREPARED_MAX) names.set(text, `s${names.size}`);
   return names.get(text);
 }
-
-/** @deprecated Write `await statement.execute(db)`. */
-export const sendWithNext = async (db: Db, statement: RawBuilder<unknown>) =>
-  void (await statement.execute(db));
 
 /** A connection for Kysely that prepares its statements. */
 export function withPreparedStatements(

@@ -31,8 +31,6 @@ export async function createRateLimits(api: FastifyInstance, factor: number) {
     perAddress: limit(600, '1 minute'),
     badTokens: limit(600, '1 minute'),
     uploads: limit(120, '1 hour'),
-    passwordTries: limit(15, '10 minutes'),
-    codeMails: limit(8, '1 hour'),
   };
 }
 
