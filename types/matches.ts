@@ -98,6 +98,7 @@ export const matchEndpoints = {
       ...occasionInput.omit({ invitationId: true }).shape,
       userId: idSchema.optional(),
       status: matchStatusSchema.optional(),
+      rotationId: idSchema.optional(),
       inRotation: queryFlag.optional(),
     }),
     reply: pageOf(matchSchema),

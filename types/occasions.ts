@@ -15,3 +15,11 @@ export const occasionInput = z
   .object({ bookingId: idSchema, agreedMatchId: idSchema, invitationId: idSchema, eventId: idSchema })
   .partial();
 export type OccasionKey = z.infer<typeof occasionInput>;
+
+/** Just the ids that name an occasion, out of anything that holds them. */
+export const occasionKeyOf = (holder: Partial<Record<keyof OccasionKey, string | null>>): OccasionKey => ({
+  bookingId: holder.bookingId ?? undefined,
+  agreedMatchId: holder.agreedMatchId ?? undefined,
+  invitationId: holder.invitationId ?? undefined,
+  eventId: holder.eventId ?? undefined,
+});

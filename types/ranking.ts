@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { endpoint, nothing } from './endpoint';
+import { endpoint } from './endpoint';
 import { idSchema, instantSchema } from './fields';
-import { personSchema } from './people';
+import { divisionSchema, personSchema } from './people';
 
 const tallySchema = z.object({ wins: z.number(), losses: z.number() });
 export type Tally = z.infer<typeof tallySchema>;
@@ -13,10 +13,14 @@ export const ladderFiguresSchema = tallySchema.extend({
   lastChange: z.number().describe('The change from the last rated match'),
   lastRatedAt: instantSchema.nullable(),
 });
-export type LadderFigures = z.infer<typeof ladderFiguresSchema>;
 
 const ladderEntrySchema = ladderFiguresSchema.extend({
   user: personSchema,
+  division: divisionSchema.nullable(),
+  weekAgoRating: z
+    .number()
+    .nullable()
+    .describe('At the start of the day a week ago; null if provisional then'),
   rank: z.number().nullable().describe('Null while provisional'),
 });
 export type LadderEntry = z.infer<typeof ladderEntrySchema>;
@@ -31,6 +35,8 @@ const ratingPointSchema = z.object({ at: instantSchema, rating: z.number() });
 export type RatingPoint = z.infer<typeof ratingPointSchema>;
 
 const progressSchema = ladderEntrySchema.extend({
+  startingRating: z.number(),
+  form: z.array(z.boolean()).describe('Whether each of the last rated matches was won, oldest first'),
   change30Days: z.number(),
   streak: z.number().describe('Wins in a row, or minus the losses in a row'),
   peak: z.number(),
@@ -43,14 +49,30 @@ const progressSchema = ladderEntrySchema.extend({
 });
 export type Progress = z.infer<typeof progressSchema>;
 
+const periodSchema = z.enum(['month', 'year']);
+export type Period = z.infer<typeof periodSchema>;
+
+const leaderSchema = tallySchema.extend({ user: personSchema, place: z.number(), change: z.number() });
+export type Leader = z.infer<typeof leaderSchema>;
+
+const divisionInput = z.object({ division: divisionSchema.optional() });
+
 export const rankingEndpoints = {
   ladder: endpoint({
     method: 'GET',
     path: '/ranking',
-    summary: 'The whole ladder',
+    summary: 'The whole ladder, or that of a division with ranks counted within it',
     access: 'member',
-    input: nothing,
+    input: divisionInput,
     reply: ladderSchema,
+  }),
+  leaders: endpoint({
+    method: 'GET',
+    path: '/ranking/leaders',
+    summary: 'Who won most and who climbed most in this calendar month or year',
+    access: 'member',
+    input: divisionInput.extend({ period: periodSchema.default('month') }),
+    reply: z.object({ mostWins: z.array(leaderSchema), mostClimbed: z.array(leaderSchema) }),
   }),
   progress: endpoint({
     method: 'GET',

@@ -74,11 +74,11 @@ const rotationSchema = rotationSummarySchema.extend({
 });
 export type Rotation = z.infer<typeof rotationSchema>;
 
-export const guestNameInput = line(1, GUEST_NAME_MAX);
+export const guestInput = z.object({ name: line(1, GUEST_NAME_MAX) });
 
 // The size of a rotation is a rule in lib/rules/rotation, whose refusal names it.
 const ids = z.array(idSchema).max(200);
-const names = z.array(guestNameInput).max(200);
+const names = z.array(guestInput.shape.name).max(200);
 const courtsInput = z.number().int().min(1).max(MAX_ROTATION_COURTS);
 const rotationIdInput = z.object({ rotationId: idSchema });
 
@@ -172,6 +172,7 @@ export const rotationEndpoints = {
 
 const occasionSchema = occasionIdsSchema.extend({
   start: instantSchema,
+  end: instantSchema.describe('The start, for an agreed match with no court'),
   format: matchFormatSchema.nullable(),
   mayRecord: z.boolean().describe('It stands, and the caller takes part or is an admin'),
   players: z.array(personSchema).describe('Empty unless the caller may record'),

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { RecordMatchForm } from '@/components/matches/RecordMatchForm';
 import { QueryView } from '@/components/ui/QueryView';
@@ -9,9 +10,11 @@ import type { DraftSource } from '@/lib/rules/matchDraft';
 
 export default function NewMatchScreen() {
   const { t } = useText();
-  const { bookingId, invitationId, rematchOf, correctionOf } = useLocalSearchParams<DraftSource>();
-  const start = useDraftStart({ bookingId, invitationId, rematchOf, correctionOf });
-  if (start.data) return <RecordMatchForm start={start.data} />;
+  const start = useDraftStart(useLocalSearchParams<DraftSource>());
+  // Once open, the form stays open, even if its source can no longer be read.
+  const [isOpen, setOpen] = useState(false);
+  if (start.data && !isOpen) setOpen(true);
+  if (isOpen) return <RecordMatchForm start={start.data ?? {}} />;
   return (
     <Screen title={t('matches.record.title')} backTo="/ranking">
       <QueryView query={start}>{() => null}</QueryView>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { MemberPicker } from '@/components/people/MemberPicker';
 import { Chip } from '@/components/ui/Chip';
@@ -6,9 +6,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { useMe } from '@/lib/hooks/useMe';
-import { useLadder } from '@/lib/hooks/useRanking';
+import { useLadderEntries } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
-import { everyoneOn } from '@/lib/rules/ladder';
 import {
   draftWith,
   type MatchDraft,
@@ -20,53 +19,50 @@ import {
   withNextPartner,
 } from '@/lib/rules/matchDraft';
 import { expectedForA, fairestSplit, stakesOf } from '@/lib/rules/rating';
+import type { Side } from '@/types/matches';
 import type { Person } from '@/types/people';
 
 import { EmptySeat, SeatTile } from './SeatTile';
 import { WinChance } from './WinChance';
 
-/** The court as two columns, with the recorder's side on the left. */
+/** The court as two columns, with side A on the left. */
 const SEAT_ROWS = {
-  singles: [['recorder', 'opponent']],
+  singles: [['first', 'opponent']],
   doubles: [
-    ['recorder', 'opponent'],
+    ['first', 'opponent'],
     ['partner', 'secondOpponent'],
   ],
 } as const;
 
+const sideOfSeat = (seat?: OpenSeat) => (seat === 'first' || seat === 'partner' ? 'A' : 'B');
+
 interface Props {
   draft: MatchDraft;
+  sideNames: Record<Side, string>;
   onChange: (seats: MatchDraft['seats']) => void;
   marksEmptySeats: boolean;
 }
 
-export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
+export function LineupFields({ draft, sideNames, onChange, marksEmptySeats }: Props) {
   const { t } = useText();
   const { user } = useMe();
-  const ladder = useLadder().data;
-  const standings = useMemo(
-    () =>
-      new Map(
-        (ladder ? everyoneOn(ladder) : []).map((entry) => [
-          entry.user.id,
-          { ...entry, userId: entry.user.id },
-        ]),
-      ),
-    [ladder],
-  );
+  const entries = useLadderEntries();
   const [filling, setFilling] = useState<OpenSeat[]>([]);
-  const { format, seats } = draft;
+  const { format, seats, forOthers } = draft;
 
   const players = seatedPlayers(draft, user);
-  const known = players?.map(({ id }) => standings.get(id));
-  const rated = known?.every((standing) => standing !== undefined) ? known : undefined;
+  const known = players?.map(({ id }) => entries?.get(id));
+  const rated = known?.every((entry) => entry !== undefined)
+    ? known.map((entry) => ({ ...entry, userId: entry.user.id }))
+    : undefined;
   const stakes = rated && stakesOf(rated);
 
-  // Both opponents can be picked in one go.
+  // Both players of a side can be picked in one go.
   const emptySeatsBeside = (seat: OpenSeat) =>
-    seatsOnSide(format, seat === 'partner' ? 'A' : 'B').filter((other) => !seats[other]);
+    seatsOnSide(draft, sideOfSeat(seat)).filter((other) => !seats[other]);
   const isReplacing = filling.some((seat) => seats[seat]);
-  const takenIds = isReplacing ? [] : openSeats(format).flatMap((seat) => seats[seat]?.id ?? []);
+  const takenIds = isReplacing ? [] : openSeats(draft).flatMap((seat) => seats[seat]?.id ?? []);
+  const askFor = (seat: OpenSeat) => t(`matches.record.seats.${forOthers ? 'first' : seat}`);
 
   function seatAll(people: Person[]) {
     onChange(
@@ -78,21 +74,21 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
   }
 
   function makeFair(four: NonNullable<typeof rated>) {
-    const [, ...others] = fairestSplit(four).map((standing) => standing.user);
-    onChange(draftWith('doubles', others).seats);
+    const split = fairestSplit(four).map((entry) => entry.user);
+    onChange(draftWith(draft, forOthers ? split : split.slice(1)).seats);
     toast(t('matches.record.alreadyFair'));
   }
 
-  function tileFor(seat: OpenSeat | 'recorder') {
-    const figuresOf = ({ id }: Person) => ({ rating: standings.get(id)?.rating, stakes: stakes?.get(id) });
-    if (seat === 'recorder') return <SeatTile key={seat} person={user} {...figuresOf(user)} />;
+  function tileFor(seat: OpenSeat) {
+    const figuresOf = ({ id }: Person) => ({ rating: entries?.get(id)?.rating, stakes: stakes?.get(id) });
+    if (seat === 'first' && !forOthers) return <SeatTile key={seat} person={user} {...figuresOf(user)} />;
     const person = seats[seat];
     return person ? (
       <SeatTile key={seat} person={person} {...figuresOf(person)} onPress={() => setFilling([seat])} />
     ) : (
       <EmptySeat
         key={seat}
-        label={t(`matches.record.seats.${seat}`)}
+        label={askFor(seat)}
         invalid={marksEmptySeats}
         onPress={() => setFilling(emptySeatsBeside(seat))}
       />
@@ -103,10 +99,10 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
     <Column gap="sm">
       <Row equal>
         <Text variant="overline" tone="accent">
-          {t('matches.record.sides.A')}
+          {sideNames.A}
         </Text>
         <Text variant="overline" tone="partner">
-          {t('matches.record.sides.B')}
+          {sideNames.B}
         </Text>
       </Row>
       {SEAT_ROWS[format].map((row) => (
@@ -114,7 +110,7 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
           {row.map(tileFor)}
         </Row>
       ))}
-      {rated && <WinChance chance={expectedForA(rated)} />}
+      {rated && !forOthers && <WinChance chance={expectedForA(rated)} />}
       {players && format === 'doubles' && (
         <Row wrap>
           <Chip
@@ -133,7 +129,7 @@ export function LineupFields({ draft, onChange, marksEmptySeats }: Props) {
       )}
       <MemberPicker
         visible={filling.length > 0}
-        title={t(filling[0] === 'partner' ? 'matches.record.seats.partner' : 'matches.record.sides.B')}
+        title={filling[0] === 'partner' ? askFor('partner') : sideNames[sideOfSeat(filling[0])]}
         max={filling.length}
         excludeIds={[user.id, ...takenIds]}
         onPick={(members) => seatAll(members.map((member) => member.user))}

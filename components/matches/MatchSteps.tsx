@@ -12,6 +12,7 @@ const ICONS = {
   confirm: 'checkmark-circle-outline',
   timeout: 'hourglass-outline',
   dispute: 'flag-outline',
+  referral: 'flag-outline',
   withdraw: 'arrow-undo-outline',
   uphold: 'shield-checkmark-outline',
   void: 'close-circle-outline',
@@ -21,13 +22,12 @@ const ICONS = {
 export function MatchSteps({ match }: { match: Match }) {
   const { t, nameOf } = useText();
   const { dayTime } = useClubTime();
-  const recorder = match.players.find((person) => person.id === match.recordedBy);
   const steps = [
-    { move: 'record', actor: recorder, reason: null, createdAt: match.recordedAt } as const,
+    { move: 'record', actor: match.recorder, reason: null, createdAt: match.recordedAt } as const,
     ...match.steps,
   ];
   return steps.map(({ move, actor, reason, createdAt }) => {
-    const kind = actor ? move : 'timeout';
+    const kind = actor ? move : move === 'dispute' ? 'referral' : 'timeout';
     return (
       <Row key={move} accessible style={styles.step}>
         <Icon name={ICONS[kind]} tone="accent" size={18} />

@@ -6,13 +6,15 @@ import { useText } from '@/lib/i18n';
 import { setsSeenFrom, setsWon, sideOf } from '@/lib/rules/matchResult';
 import type { Match, SetScore } from '@/types/matches';
 
-/** Says whether side A, the member's own, won. It catches a score typed into the wrong column. */
-export function Outcome({ sets }: { sets: SetScore[] }) {
+/** Says whether side A won, which is the member's own unless `forOthers`. It catches a score typed into the wrong column. */
+export function Outcome({ sets, forOthers }: { sets: SetScore[]; forOthers?: boolean }) {
   const { t } = useText();
   const { A, B } = setsWon(sets);
   return (
     <Text variant="cardTitle" tone={A > B ? 'accent' : 'partner'} center accessibilityLiveRegion="polite">
-      {t(A > B ? 'matches.record.won' : 'matches.record.lost', { score: `${A}–${B}` })}
+      {forOthers
+        ? `${t(`matches.score.sideWon.${A > B ? 'A' : 'B'}`)} ${Math.max(A, B)}–${Math.min(A, B)}`
+        : t(A > B ? 'matches.record.won' : 'matches.record.lost', { score: `${A}–${B}` })}
     </Text>
   );
 }

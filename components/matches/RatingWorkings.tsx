@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openPlayer } from '@/components/people/openMember';
 import { signed } from '@/components/rating/figures';
 import { RatingChange } from '@/components/rating/RatingChange';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -12,9 +14,10 @@ import { sideOf } from '@/lib/rules/matchResult';
 import { averageOf, sidesOf } from '@/lib/rules/rating';
 import type { Match } from '@/types/matches';
 
-/** Each player's change, with the numbers to check it by hand. */
+/** Each player's change, and on request the numbers to check it by hand. */
 export function RatingWorkings({ match }: { match: Match }) {
   const { t, language } = useText();
+  const [isExplained, setExplained] = useState(false);
   const decimal = (value: number) =>
     value.toLocaleString(language, { maximumFractionDigits: 3, useGrouping: false });
   const { A, B } = sidesOf(match.workings.map((working) => working.ratingBefore));
@@ -33,12 +36,16 @@ export function RatingWorkings({ match }: { match: Match }) {
             key={person.id}
             person={person}
             plain
-            detail={t('matches.detail.working', {
-              k,
-              score,
-              expected: decimal(expected),
-              change: signed(change),
-            })}
+            detail={
+              isExplained
+                ? t('matches.detail.working', {
+                    k,
+                    score,
+                    expected: decimal(expected),
+                    change: signed(change),
+                  })
+                : undefined
+            }
             onPress={openPlayer(person)}
             trailing={
               <Column accessible style={styles.figures}>
@@ -53,10 +60,19 @@ export function RatingWorkings({ match }: { match: Match }) {
           />
         );
       })}
-      <Text variant="caption" tone="muted">
-        {t('matches.detail.formula')}{' '}
-        {t('matches.detail.expectation', { a: decimal(averageOf(A)), b: decimal(averageOf(B)) })}
-      </Text>
+      {isExplained ? (
+        <Text variant="caption" tone="muted">
+          {t('matches.detail.formula')}{' '}
+          {t('matches.detail.expectation', { a: decimal(averageOf(A)), b: decimal(averageOf(B)) })}
+        </Text>
+      ) : (
+        <Button
+          label={t('matches.detail.explain')}
+          variant="plain"
+          compact
+          onPress={() => setExplained(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -6,8 +6,11 @@ import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { haptics } from '@/lib/device/haptics';
+import { useClubTime } from '@/lib/hooks/useClubTime';
 import { type DraftStart, useMatchDraft } from '@/lib/hooks/useMatchDraft';
 import { useRecordMatch } from '@/lib/hooks/useMatches';
 import { useClub, useMe } from '@/lib/hooks/useMe';
@@ -16,25 +19,32 @@ import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { type MatchDraft, playedAtOf, readScore, seatedPlayers } from '@/lib/rules/matchDraft';
 import { lineupOf, playedAtProblem } from '@/lib/rules/matchResult';
+import type { Side } from '@/types/matches';
+import { occasionKeyOf } from '@/types/occasions';
 
 import { DuplicateSheet } from './DuplicateSheet';
 import { LineupFields } from './LineupFields';
 import { Outcome } from './Outcome';
 import { PlayedFields } from './PlayedFields';
 import { SetFields } from './SetFields';
+import { SetWinner } from './SetWinner';
 
 const FORMATS = ['doubles', 'singles'] as const;
 
 export function RecordMatchForm({ start }: { start: DraftStart }) {
   const { t } = useText();
   const { user } = useMe();
-  const { timeZone } = useClub();
+  const { timeZone, role } = useClub();
+  const { dayTime } = useClubTime();
   const now = useNow();
   const isOnline = useOnline();
-  const { draft, source, isResumed, edit, discard, startOver } = useMatchDraft(start);
+  const { draft, source, isResumed, older, edit, discard, startOver } = useMatchDraft(start);
   const record = useRecordMatch();
   const [hasTried, setTried] = useState(false);
 
+  const { forOthers = false } = draft;
+  const sideName = (side: Side) => t(`matches.record.${forOthers ? 'othersSides' : 'sides'}.${side}`);
+  const sideNames = { A: sideName('A'), B: sideName('B') };
   const players = seatedPlayers(draft, user);
   const score = readScore(draft.sets);
   const playedAt = playedAtOf(draft, timeZone);
@@ -63,11 +73,10 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
     setTried(true);
     if (!players || score.problem || timeProblem) return haptics.warning();
     const result = { format: draft.format, ...lineupOf(players.map(({ id }) => id)), sets: score.sets };
-    const { bookingId, invitationId } = source;
-    record.mutateAsync({ ...result, playedAt, allowDuplicate, bookingId, invitationId }).then(
+    record.mutateAsync({ ...result, playedAt, allowDuplicate, ...occasionKeyOf(source) }).then(
       (match) => {
         haptics.success();
-        toast(t('matches.record.saved'));
+        toast(t(forOthers ? 'matches.record.savedForOthers' : 'matches.record.saved'));
         leaveFor(match.id);
       },
       () => haptics.warning(),
@@ -85,7 +94,12 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
         <Notice tone="muted" icon="cloud-offline-outline" message={t('matches.record.offline')} />
       )}
       {isOnline && !duplicateId && <FormError problem={refusal} />}
-      {!score.problem && <Outcome sets={score.sets} />}
+      {!score.problem && <Outcome sets={score.sets} forOthers={forOthers} />}
+      {playedAt && (
+        <Text variant="caption" tone="secondary" center>
+          {t('matches.record.playedAt', { when: dayTime(playedAt) })}
+        </Text>
+      )}
       <Button
         label={t('matches.record.save')}
         loading={record.isPending}
@@ -104,14 +118,39 @@ export function RecordMatchForm({ start }: { start: DraftStart }) {
           action={{ label: t('matches.record.startOver'), onPress: reset }}
         />
       )}
+      {older && (
+        <Notice
+          tone="muted"
+          message={t('matches.record.older', { when: dayTime(older.editedAt) })}
+          action={{ label: t('matches.record.resume'), onPress: older.resume }}
+        />
+      )}
       <Segments
         label={t('matches.record.format')}
         options={FORMATS.map((value) => ({ value, label: t(`matches.formats.${value}`) }))}
         value={draft.format}
         onChange={(format) => change({ format })}
       />
-      <LineupFields draft={draft} onChange={(seats) => change({ seats })} marksEmptySeats={hasTried} />
-      <SetFields sets={draft.sets} onChange={(sets) => change({ sets })} isStrict={hasTried} />
+      {role === 'admin' && (
+        <ToggleRow
+          label={t('matches.record.forOthers')}
+          value={forOthers}
+          onChange={(value) => change({ forOthers: value })}
+        />
+      )}
+      <LineupFields
+        draft={draft}
+        sideNames={sideNames}
+        onChange={(seats) => change({ seats })}
+        marksEmptySeats={hasTried}
+      />
+      <SetWinner sets={draft.sets} forOthers={forOthers} onChange={(sets) => change({ sets })} />
+      <SetFields
+        sets={draft.sets}
+        sideNames={sideNames}
+        onChange={(sets) => change({ sets })}
+        isStrict={hasTried}
+      />
       <PlayedFields played={draft.played} onChange={(played) => change({ played })} problem={timeProblem} />
       {duplicateId && (
         <DuplicateSheet

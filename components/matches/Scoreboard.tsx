@@ -1,12 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { type Translator, useText } from '@/lib/i18n';
-import { setsSeenFrom } from '@/lib/rules/matchResult';
+import { scoreText, setsSeenFrom } from '@/lib/rules/matchResult';
 import { otherSide, sidesOf } from '@/lib/rules/rating';
-import { colors, space } from '@/lib/theme';
+import { themedStyles, space } from '@/lib/theme';
 import type { Match, Side } from '@/types/matches';
 
 /** More sets than this leave no room for names beside them. */
@@ -22,13 +22,12 @@ function describeResult({ t, nameOf }: Translator, match: Match) {
   return t('matches.result', {
     winners: namesOn(match.winner),
     losers: namesOn(otherSide(match.winner)),
-    score: setsSeenFrom(match.winner, match.sets)
-      .map(({ a, b }) => `${a}–${b}`)
-      .join(', '),
+    score: scoreText(setsSeenFrom(match.winner, match.sets)),
   });
 }
 
 export function Scoreboard({ match, large }: { match: Match; large?: boolean }) {
+  const styles = useStyles();
   const text = useText();
   return (
     <Column accessible role="img" aria-label={describeResult(text, match)} gap={large ? 'md' : 'sm'}>
@@ -40,6 +39,7 @@ export function Scoreboard({ match, large }: { match: Match; large?: boolean }) 
 }
 
 function SideLine({ match, side, large }: { match: Match; side: Side; large?: boolean }) {
+  const styles = useStyles();
   const { nameOf } = useText();
   const hasWon = match.winner === side && match.status !== 'void';
   const players = sidesOf(match.players)[side];
@@ -87,9 +87,9 @@ function SideLine({ match, side, large }: { match: Match; side: Side; large?: bo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   net: { height: 1, backgroundColor: colors.border },
   points: { minWidth: space.xl },
   largePoints: { minWidth: 36 },
   pointsFirst: { flexDirection: 'column-reverse' },
-});
+}));

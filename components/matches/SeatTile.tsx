@@ -1,15 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { signed } from '@/components/rating/figures';
 import { RatingChange } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
-import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
+import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
-import { colors, radius, space } from '@/lib/theme';
+import { themedStyles, radius, space } from '@/lib/theme';
 import type { Person } from '@/types/people';
 
 interface Props {
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function SeatTile({ person, rating, stakes, onPress }: Props) {
+  const styles = useStyles();
   const { t } = useText();
   const name = person.displayName;
   const spoken = [
@@ -70,6 +71,7 @@ export function EmptySeat({
   invalid: boolean;
   onPress: () => void;
 }) {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
@@ -84,9 +86,9 @@ export function EmptySeat({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   seat: {
-    ...cardSurface,
+    ...cardSurface(colors),
     borderRadius: radius.input,
     flexGrow: 1,
     minHeight: 72,
@@ -102,4 +104,4 @@ const styles = StyleSheet.create({
     borderColor: colors.inputEdge,
   },
   invalid: { borderColor: colors.dangerText },
-});
+}));

@@ -19,17 +19,19 @@ import {
 import { isUsualSet, MAX_SETS } from '@/lib/rules/matchResult';
 import { boxOf, typeScore } from '@/lib/rules/scoreTyping';
 import { fonts, useTones } from '@/lib/theme';
+import type { Side } from '@/types/matches';
 
 const SIDE_OF = { a: 'A', b: 'B' } as const;
 
 interface Props {
   sets: TypedSet[];
+  sideNames: Record<Side, string>;
   onChange: (sets: TypedSet[]) => void;
   /** After a try at saving, a missing score is an error too. */
   isStrict: boolean;
 }
 
-export function SetFields({ sets, onChange, isStrict }: Props) {
+export function SetFields({ sets, sideNames, onChange, isStrict }: Props) {
   const { t } = useText();
   const tones = useTones();
   const inputs = useRef(new Map<number, TextInput | null>());
@@ -76,7 +78,7 @@ export function SetFields({ sets, onChange, isStrict }: Props) {
           ref={(input) => void inputs.current.set(box, input)}
           aria-label={t('matches.record.points', {
             set: index + 1,
-            side: t(`matches.record.sides.${SIDE_OF[side]}`),
+            side: sideNames[SIDE_OF[side]],
           })}
           value={set[side]}
           onChangeText={(typed) => type(box, typed)}

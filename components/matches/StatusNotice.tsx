@@ -1,6 +1,7 @@
 import { Notice } from '@/components/ui/Notice';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
+import { sideOf } from '@/lib/rules/matchResult';
 import type { Match } from '@/types/matches';
 
 import { useTimeToAnswer } from './useTimeToAnswer';
@@ -23,7 +24,10 @@ export function StatusNotice({ match }: { match: Match }) {
 
   switch (match.status) {
     case 'pending': {
-      const key = match.moves.includes('confirm') ? 'matches.detail.yourAnswer' : 'matches.detail.waiting';
+      const waiting = sideOf(match, match.recordedBy)
+        ? 'matches.detail.waiting'
+        : 'matches.detail.waitingForLosers';
+      const key = match.moves.includes('confirm') ? 'matches.detail.yourAnswer' : waiting;
       return <Notice icon="hourglass-outline" message={t(key, { time: timeToAnswer(match) })} />;
     }
     case 'disputed':

@@ -1,32 +1,31 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
+import { Place } from '@/components/rating/Place';
 import { Button } from '@/components/ui/Button';
-import { cardSurface } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Layout';
+import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
-import { space, useAccent } from '@/lib/theme';
+import { space, useAccent, themedStyles } from '@/lib/theme';
 import type { LadderEntry } from '@/types/ranking';
 
-import { LadderRank } from './LadderRank';
 import { spokenRank } from './LadderRow';
 
-/** The member's own place and the tab's main action, pinned under the ladder so that they cover no row. */
+/** The member's own place and the tab's main actions, pinned under the ladder so that they cover no row. */
 export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: () => void }) {
+  const styles = useStyles();
   const { t } = useText();
-  const { accent } = useAccent();
+  const { accentText } = useAccent();
   return (
     <Row wrap style={styles.bar}>
       {own && (
         <Touchable
-          aria-label={`${t('matches.ladder.findMe')}, ${spokenRank(t, own.rank)}, ${t('matches.ladder.rating', own)}`}
+          aria-label={`${t('matches.ladder.findMe')}, ${spokenRank(t, own.rank)}, ${t('matches.ladder.rating', { rating: own.rating })}`}
           onPress={onFindMe}
-          style={[styles.own, { borderColor: accent }]}
+          style={[styles.own, { borderColor: accentText }]}
         >
-          <LadderRank rank={own.rank} />
+          <Place rank={own.rank} />
           <Fill>
             <Text variant="tiny" tone="muted">
               {t('common.you')}
@@ -35,31 +34,38 @@ export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: (
               {own.rating}
             </Text>
           </Fill>
-          <Icon name="locate" size={18} tone="accent" />
         </Touchable>
       )}
       <Button
         compact
-        icon="add"
+        variant="outline"
+        label={t('matches.rotation.title')}
+        accessibilityLabel={t('matches.rotation.start')}
+        icon="sync"
+        onPress={() => router.push('/rotation/new')}
+        style={styles.action}
+      />
+      <Button
+        compact
         label={t('matches.record.title')}
         onPress={() => router.push('/match/new')}
-        style={styles.record}
+        style={styles.action}
       />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { alignItems: 'stretch' },
   own: {
-    ...cardSurface,
+    ...cardSurface(colors),
     flexGrow: 1,
-    flexBasis: 120,
+    flexBasis: 92,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
   },
-  record: { flexGrow: 1, minHeight: 48 },
-});
+  action: { flexGrow: 1, minHeight: 48 },
+}));

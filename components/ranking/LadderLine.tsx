@@ -1,21 +1,40 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Place } from '@/components/rating/Place';
 import { RatingChange } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
-import { cardSurface } from '@/components/ui/Card';
+import { Enter } from '@/components/ui/Enter';
 import { Fill } from '@/components/ui/Layout';
+import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 
-import type { LadderLineProps } from './ladderLineProps';
-import { LadderRank } from './LadderRank';
+import { climbLook, type LadderLineProps } from './ladderLineProps';
 
-export function LadderLine({ entry, facts, spoken, hasMoved, borderColor, ...presses }: LadderLineProps) {
+export function LadderLine({
+  entry,
+  facts,
+  spoken,
+  hasMoved,
+  climb,
+  motion,
+  borderColor,
+  ...presses
+}: LadderLineProps) {
+  const styles = useStyles();
   const { user, rank, rating, lastChange } = entry;
-  return (
+  const move = climbLook(climb);
+  const line = (
     <Touchable aria-label={spoken} {...presses} style={[styles.row, { borderColor }]}>
-      <LadderRank rank={rank} />
+      <View style={styles.place}>
+        <Place rank={rank} />
+        {climb !== 0 && (
+          <Text variant="tiny" tone={move.tone}>
+            {move.text}
+          </Text>
+        )}
+      </View>
       <Avatar person={user} />
       <Fill>
         <Text variant="strong" numberOfLines={1}>
@@ -33,11 +52,12 @@ export function LadderLine({ entry, facts, spoken, hasMoved, borderColor, ...pre
       </View>
     </Touchable>
   );
+  return motion ? <Enter motion={motion}>{line}</Enter> : line;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
-    ...cardSurface,
+    ...cardSurface(colors),
     borderRadius: radius.row,
     minHeight: 58,
     flexDirection: 'row',
@@ -47,5 +67,6 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: 6,
   },
+  place: { alignItems: 'center' },
   figures: { alignItems: 'flex-end' },
-});
+}));

@@ -1,12 +1,12 @@
 import type { CSSProperties } from 'react';
 
+import { rankLook } from '@/components/rating/Place';
 import { changeLook } from '@/components/rating/RatingChange';
 import { Avatar } from '@/components/ui/Avatar';
-import { cardSurface } from '@/components/ui/Card';
-import { colors, fonts, radius, space, useTones } from '@/lib/theme';
+import { cardSurface } from '@/components/ui/surfaces';
+import { fonts, radius, space, useColors, useTones } from '@/lib/theme';
 
-import type { LadderLineProps } from './ladderLineProps';
-import { rankLook } from './LadderRank';
+import { climbLook, type LadderLineProps } from './ladderLineProps';
 
 /** Bare elements: a fling redraws every row in one frame, and react-native-web's take far longer. */
 export function LadderLine({
@@ -14,13 +14,17 @@ export function LadderLine({
   facts,
   spoken,
   hasMoved,
+  climb,
+  motion,
   borderColor,
   onPress,
   onPressIn,
 }: LadderLineProps) {
   const { user, rank, rating, lastChange } = entry;
   const tones = useTones();
-  const place = rankLook(rank);
+  const colors = useColors();
+  const place = rankLook(rank, colors);
+  const move = climbLook(climb);
   const change = changeLook(lastChange);
   return (
     <button
@@ -28,14 +32,18 @@ export function LadderLine({
       aria-label={spoken}
       onClick={onPress}
       onMouseDown={onPressIn}
-      style={{ ...styles.row, borderColor }}
+      style={{ ...cardSurface(colors), ...styles.row, borderColor }}
+      data-enter={motion}
     >
-      <span style={{ ...styles.rank, backgroundColor: place.medal, color: tones[place.tone] }}>
-        {place.text}
+      <span style={{ ...styles.place, color: tones[move.tone] }}>
+        <span style={{ ...styles.rank, backgroundColor: place.medal, color: tones[place.tone] }}>
+          {place.text}
+        </span>
+        {climb !== 0 && move.text}
       </span>
       <Avatar person={user} />
-      <span style={styles.facts}>
-        <span dir="auto" style={styles.name}>
+      <span style={{ ...styles.facts, color: tones.muted }}>
+        <span dir="auto" style={{ ...styles.name, color: tones.text }}>
           {user.displayName}
         </span>
         {facts}
@@ -58,7 +66,6 @@ const figure = (size: string) => ({
 
 const styles = {
   row: {
-    ...cardSurface,
     borderStyle: 'solid',
     borderRadius: radius.row,
     minHeight: 58,
@@ -69,17 +76,16 @@ const styles = {
     font: `13px/18px ${fonts.regular}`,
     textAlign: 'left',
   },
+  place: { flex: 'none', font: `11px/14px ${fonts.strong}`, textAlign: 'center' },
   rank: {
     ...figure('13px/28px'),
-    flex: 'none',
+    display: 'block',
     minWidth: 28,
     borderRadius: radius.pill,
-    textAlign: 'center',
   },
-  facts: { flex: 1, minWidth: 0, color: colors.muted },
+  facts: { flex: 1, minWidth: 0 },
   name: {
     display: 'block',
-    color: colors.text,
     font: `16px/22px ${fonts.strong}`,
     whiteSpace: 'nowrap',
     overflow: 'clip',

@@ -1,9 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 
 import { TabScreen } from '@/components/frames/TabScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
@@ -16,46 +14,54 @@ import { useConnectedIds } from '@/lib/hooks/useConnections';
 import { useMe } from '@/lib/hooks/useMe';
 import { useLadder } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
-import { shiftDay } from '@/lib/rules/clubTime';
-import { foldForSearch } from '@/lib/rules/search';
+import { instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { ACTIVE_DAYS, narrowed, rankMoves } from '@/lib/rules/ladder';
+import { searchFor } from '@/lib/rules/search';
 import type { Ladder, LadderEntry } from '@/types/ranking';
 
+import { EmptyLadder, type LadderFilter, LadderFilters } from './LadderFilters';
 import { LadderFooter } from './LadderFooter';
 import { LadderRow } from './LadderRow';
+import { Leaders } from './Leaders';
 
 const RECENT_DAYS = 14;
-const VIEWS = ['everyone', 'connections'] as const;
+const VIEWS = ['ladder', 'month', 'year'] as const;
 const SECTIONS = ['ranked', 'provisional'] as const;
 
 type Line = LadderEntry | keyof Ladder;
 
-function linesOf(ladder: Ladder, search: string, only: (userId: string) => boolean): Line[] {
-  const typed = foldForSearch(search);
-  const isShown = ({ user }: LadderEntry) =>
-    only(user.id) && (typed === '' || foldForSearch(user.displayName).includes(typed));
-  return SECTIONS.flatMap((section) => {
+const linesOf = (ladder: Ladder, isShown: (entry: LadderEntry) => boolean): Line[] =>
+  SECTIONS.flatMap((section) => {
     const entries = ladder[section].filter(isShown);
     return entries.length > 0 ? [section, ...entries] : [];
   });
-}
 
 export function LadderScreen() {
   const { t } = useText();
   const viewerId = useMe().user.id;
   const query = useLadder();
   const connectedIds = useConnectedIds();
-  const recentSince = shiftDay(useClubTime().today, -RECENT_DAYS);
+  const { today, timeZone } = useClubTime();
+  const recentSince = shiftDay(today, -RECENT_DAYS);
   const [search, setSearch] = useState('');
-  const [view, setView] = useState<(typeof VIEWS)[number]>('everyone');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('ladder');
+  const [filter, setFilter] = useState<LadderFilter>({});
   const list = useRef<FlashListRef<Line>>(null);
 
-  const ladder = query.data;
-  const isAlone = view === 'connections' && connectedIds.size === 0;
+  const { division, active, connections } = filter;
+  const since = active ? instantAt(shiftDay(today, -ACTIVE_DAYS), '00:00', timeZone) : undefined;
+  const ladder = useMemo(
+    () => query.data && narrowed(query.data, { division, since }),
+    [query.data, division, since],
+  );
+  const climbs = useMemo(() => ladder && rankMoves(ladder), [ladder]);
+  const isAlone = Boolean(connections) && connectedIds.size === 0;
   const lines = useMemo(() => {
-    const isInView = (userId: string) =>
-      view === 'everyone' || userId === viewerId || connectedIds.has(userId);
-    return ladder && !isAlone ? linesOf(ladder, search, isInView) : [];
-  }, [ladder, isAlone, search, view, viewerId, connectedIds]);
+    if (!ladder || isAlone || view !== 'ladder') return [];
+    const isFound = searchFor(search);
+    const isInView = (userId: string) => !connections || userId === viewerId || connectedIds.has(userId);
+    return linesOf(ladder, ({ user }) => isInView(user.id) && isFound(user.displayName));
+  }, [ladder, isAlone, view, search, connections, viewerId, connectedIds]);
   const own = lines.find(
     (line): line is LadderEntry => typeof line !== 'string' && line.user.id === viewerId,
   );
@@ -64,27 +70,25 @@ export function LadderScreen() {
     if (own) void list.current?.scrollToItem({ item: own, viewPosition: 0.4 });
   }
 
+  function changeView(next: typeof view) {
+    setView(next);
+    setSearch('');
+  }
+
   const header = (
     <>
       <Segments
         label={t('matches.ladder.view')}
-        options={VIEWS.map((value) => ({ value, label: t(`matches.ladder.${value}`) }))}
+        options={VIEWS.map((value) => ({ value, label: t(`matches.ladder.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={changeView}
       />
-      <SearchField label={t('matches.ladder.search')} onSearch={setSearch} />
-      {ladder?.ranked.length === 0 && <Notice tone="muted" message={t('matches.ladder.noneRanked')} />}
+      <LadderFilters filter={filter} onChange={setFilter} divisionOnly={view !== 'ladder'} />
+      {view === 'ladder' && <SearchField label={t('matches.ladder.search')} onSearch={setSearch} />}
+      {view === 'ladder' && query.data?.ranked.length === 0 && (
+        <Notice tone="muted" message={t('matches.ladder.noneRanked')} />
+      )}
     </>
-  );
-  const empty = isAlone ? (
-    <EmptyState
-      icon="people-outline"
-      title={t('matches.ladder.noConnectionsTitle')}
-      message={t('matches.ladder.noConnectionsMessage')}
-      action={{ label: t('matches.ladder.findMembers'), onPress: () => router.push('/connections') }}
-    />
-  ) : (
-    <EmptyState icon="search" title={t('common.noResults')} message={t('matches.ladder.noResultsMessage')} />
   );
 
   return (
@@ -103,13 +107,22 @@ export function LadderScreen() {
           typeof line === 'string' ? (
             <SectionHead title={t(`matches.ladder.${line}`)} />
           ) : (
-            <LadderRow entry={line} viewerId={viewerId} recentSince={recentSince} />
+            <LadderRow
+              entry={line}
+              climb={climbs?.get(line.user.id) ?? 0}
+              viewerId={viewerId}
+              recentSince={recentSince}
+            />
           )
         }
         empty={
-          <QueryView query={query} skeleton={<Skeleton shape="row" count={8} />}>
-            {() => empty}
-          </QueryView>
+          view === 'ladder' ? (
+            <QueryView query={query} skeleton={<Skeleton shape="row" count={8} />}>
+              {() => <EmptyLadder isAlone={isAlone} isSearching={search !== ''} />}
+            </QueryView>
+          ) : (
+            <Leaders period={view} division={division} />
+          )
         }
         onRefresh={query.refetch}
       />

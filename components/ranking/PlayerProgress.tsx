@@ -10,11 +10,13 @@ import { Tile } from '@/components/ui/Tile';
 import { useProgress } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
 import { successRate } from '@/lib/rules/ladder';
+import { USUAL_STARTING_RATING } from '@/lib/rules/rating';
 import type { Progress } from '@/types/ranking';
 
 import { HeadToHead } from './HeadToHead';
 import { RatingChart } from './RatingChart';
 import { RatingHeadline } from './RatingHeadline';
+import { RecentForm } from './RecentForm';
 
 /** A player's rating, statistics and latest matches, for their profile. */
 export function PlayerProgress({ userId }: { userId: string }) {
@@ -26,7 +28,13 @@ export function PlayerProgress({ userId }: { userId: string }) {
         <Column>
           <Card title={t('matches.progress.rating')}>
             <RatingHeadline progress={progress} />
+            <RecentForm form={progress.form} />
             <RatingChart points={progress.chart} />
+            {progress.startingRating !== USUAL_STARTING_RATING && (
+              <Text variant="caption" tone="muted">
+                {t('matches.progress.startedAt', { rating: progress.startingRating })}
+              </Text>
+            )}
           </Card>
           <Statistics progress={progress} />
           <HeadToHead progress={progress} />

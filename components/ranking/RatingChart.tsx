@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
-import { colors, fonts, useAccent } from '@/lib/theme';
+import { themedStyles, fonts, useAccent, useColors } from '@/lib/theme';
 import type { RatingPoint } from '@/types/ranking';
 
 const HEIGHT = 132;
@@ -23,9 +23,11 @@ function axisFor(ratings: number[]) {
 }
 
 export function RatingChart({ points }: { points: RatingPoint[] }) {
+  const styles = useStyles();
   const { t } = useText();
   const { date } = useClubTime();
-  const { accent } = useAccent();
+  const colors = useColors();
+  const { accent, accentText } = useAccent();
   const [width, setWidth] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState(-1);
   const [first, last] = [points[0], points.at(-1)];
@@ -73,10 +75,10 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
             xAxisLabelsHeight={0}
             rulesType="solid"
             rulesColor={colors.border}
-            color={accent}
+            color={accentText}
             thickness={2.5}
             hideDataPoints={points.length > MARKED_POINTS_MAX}
-            dataPointsColor={accent}
+            dataPointsColor={accentText}
             areaChart
             startFillColor={accent}
             endFillColor={accent}
@@ -110,7 +112,7 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   plot: { height: HEIGHT + 22, overflow: 'hidden', pointerEvents: 'none' },
   touchArea: {
     position: 'absolute',
@@ -130,4 +132,4 @@ const styles = StyleSheet.create({
   },
   axis: { color: colors.muted, fontFamily: fonts.regular, fontSize: 11 },
   dates: { paddingLeft: AXIS_WIDTH },
-});
+}));

@@ -14,7 +14,7 @@ export const useMatchResult = (matchId: string | undefined) =>
 export const useMatchList = (filters: InputOf<typeof matchEndpoints.list>) =>
   usePagedRead(matchEndpoints.list, filters);
 
-export const useMatchesToConfirm = () => usePagedRead(matchEndpoints.toConfirm, { limit: 3 });
+export const useMatchesToConfirm = () => usePagedRead(matchEndpoints.toConfirm, { limit: 20 });
 
 /** Read afresh at each opening and never kept, since an old preview would mislead. */
 export const useVoidPreview = (matchId: string) =>

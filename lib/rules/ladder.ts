@@ -1,13 +1,34 @@
-import type { Ladder, LadderEntry, Tally } from '@/types/ranking';
+import type { Division } from '@/types/people';
+import type { Ladder, LadderEntry, Leader, Period, Tally } from '@/types/ranking';
 import type { RankingChanged } from '@/types/rankingEvents';
 
+import { dayOf, instantAt, shiftDay } from './clubTime';
 import { matchesStillNeeded } from './rating';
 import { foldForSearch } from './search';
 
+export const ACTIVE_DAYS = 90;
+const LEADERS_SHOWN = 5;
+
 const byText = (one: string, other: string) => Number(one > other) - Number(one < other);
 
+/** The places of items that come best first, where equals share one: 1, 2, 2, 4. */
+function placesOf<Item>(ordered: readonly Item[], scoreOf: (item: Item) => number) {
+  let last = { score: NaN, place: 0 };
+  return ordered.map((item, index) => {
+    if (scoreOf(item) !== last.score) last = { score: scoreOf(item), place: index + 1 };
+    return { item, place: last.place };
+  });
+}
+
+type Player = Omit<LadderEntry, 'rank'>;
+
+const isRanked = (player: Player) => matchesStillNeeded(player.ratedMatches) === 0;
+
+const withRanks = (ordered: readonly Player[]) =>
+  placesOf(ordered, (player) => player.rating).map(({ item, place }) => ({ ...item, rank: place }));
+
 /** Orders players by rating and gives equal ratings one rank. Those yet to play come last. */
-export function rankPlayers(players: readonly Omit<LadderEntry, 'rank'>[]): Ladder {
+export function rankPlayers(players: readonly Player[]): Ladder {
   const ordered = players
     .map((player) => ({ player, name: foldForSearch(player.user.displayName) }))
     .sort(
@@ -16,15 +37,71 @@ export function rankPlayers(players: readonly Omit<LadderEntry, 'rank'>[]): Ladd
         other.player.rating - one.player.rating ||
         byText(one.name, other.name) ||
         byText(one.player.user.id, other.player.user.id),
-    );
-  const ladder: Ladder = { ranked: [], provisional: [] };
-  for (const { player } of ordered) {
-    const above = ladder.ranked.at(-1);
-    const rank = above?.rating === player.rating ? above.rank : ladder.ranked.length + 1;
-    if (matchesStillNeeded(player.ratedMatches) > 0) ladder.provisional.push({ ...player, rank: null });
-    else ladder.ranked.push({ ...player, rank });
+    )
+    .map(({ player }) => player);
+  return {
+    ranked: withRanks(ordered.filter(isRanked)),
+    provisional: ordered.filter((player) => !isRanked(player)).map((player) => ({ ...player, rank: null })),
+  };
+}
+
+/** The ladder of one division, or of those with a match rated since an instant. Ranks count within it. */
+export function narrowed(
+  ladder: Ladder,
+  { division, since }: { division?: Division; since?: string },
+): Ladder {
+  if (!division && !since) return ladder;
+  const belongs = (entry: LadderEntry) =>
+    (!division || entry.division === division) && (!since || (entry.lastRatedAt ?? '') >= since);
+  return {
+    ranked: withRanks(ladder.ranked.filter(belongs)),
+    provisional: ladder.provisional.filter(belongs),
+  };
+}
+
+export const weekAgoAt = (now: Date, timeZone: string) =>
+  instantAt(shiftDay(dayOf(now, timeZone), -7), '00:00', timeZone);
+
+/** How many places each player has climbed in a week, among those who were ranked then. */
+export function rankMoves({ ranked }: Ladder) {
+  const ratingThen = (entry: LadderEntry) => entry.weekAgoRating ?? 0;
+  const then = ranked
+    .filter((entry) => entry.weekAgoRating !== null)
+    .sort((one, other) => ratingThen(other) - ratingThen(one));
+  return new Map(
+    placesOf(then, ratingThen).map(({ item, place }) => [item.user.id, place - (item.rank ?? place)]),
+  );
+}
+
+export function periodStart(period: Period, now: Date, timeZone: string) {
+  const today = dayOf(now, timeZone);
+  return instantAt(
+    period === 'month' ? `${today.slice(0, 7)}-01` : `${today.slice(0, 4)}-01-01`,
+    '00:00',
+    timeZone,
+  );
+}
+
+export interface PeriodTally extends Tally {
+  userId: string;
+  change: number;
+}
+
+/** Those on the ladder who won most, and who gained most, in a period. Among equals the fewer losses come first. */
+export function leadersOf(ladder: Ladder, tallies: readonly PeriodTally[]) {
+  const byUser = new Map(tallies.map(({ userId, ...tally }) => [userId, tally]));
+  const players = everyoneOn(ladder).flatMap(({ user }) => {
+    const tally = byUser.get(user.id);
+    return tally ? [{ ...tally, user }] : [];
+  });
+  function leadersBy(figure: 'wins' | 'change'): Leader[] {
+    const best = players
+      .filter((player) => player[figure] > 0)
+      .sort((one, other) => other[figure] - one[figure] || one.losses - other.losses)
+      .slice(0, LEADERS_SHOWN);
+    return placesOf(best, (player) => player[figure]).map(({ item, place }) => ({ ...item, place }));
   }
-  return ladder;
+  return { mostWins: leadersBy('wins'), mostClimbed: leadersBy('change') };
 }
 
 export const everyoneOn = (ladder: Ladder) => [...ladder.ranked, ...ladder.provisional];

@@ -1,66 +1,80 @@
 import type { Problem } from '@/types/errors';
 import type { Match, MatchFormat, SetScore, Side } from '@/types/matches';
-import { isFormerMember, type Person } from '@/types/people';
+import type { OccasionKey } from '@/types/occasions';
+import type { Person } from '@/types/people';
+import type { Occasion } from '@/types/rotations';
 
 import { clockOf, dayOf, instantAt } from './clubTime';
 import { scoreProblem, setProblem, setsSeenFrom, sideOf } from './matchResult';
 import { hasPassed, MINUTE_MS, minutesAfter } from './ranges';
 
 export const PLAYED_STEP_MINUTES = 15;
+const RECENT_MINUTES = 6 * 60;
 
 /** A set as typed: either score may still be empty. */
 export type TypedSet = Record<keyof SetScore, string>;
 
 export const BLANK_SET: TypedSet = { a: '', b: '' };
 
-/** A result being entered. The recorder is always first on side A, so has no seat here. */
+/** A result being entered. The recorder is first on side A and has no seat here, unless it is `forOthers`. */
 export interface MatchDraft {
   format: MatchFormat;
-  seats: Record<OpenSeat, Person | null>;
+  forOthers?: boolean;
+  seats: Partial<Record<OpenSeat, Person | null>>;
   sets: TypedSet[];
   /** Club time; null for "just now". */
   played: { day: string; time: string } | null;
 }
 
 /** What a result is filled in from. */
-export type DraftSource = Partial<
-  Record<'bookingId' | 'invitationId' | 'rematchOf' | 'correctionOf', string>
->;
+export type DraftSource = OccasionKey & Partial<Record<'rematchOf' | 'nextGameOf' | 'correctionOf', string>>;
 
-export type OpenSeat = 'partner' | 'opponent' | 'secondOpponent';
+export type OpenSeat = 'first' | 'partner' | 'opponent' | 'secondOpponent';
 
-const OPEN_SEATS: Record<MatchFormat, Record<Side, OpenSeat[]>> = {
-  singles: { A: [], B: ['opponent'] },
-  doubles: { A: ['partner'], B: ['opponent', 'secondOpponent'] },
+const SEATS: Record<MatchFormat, Record<Side, OpenSeat[]>> = {
+  singles: { A: ['first'], B: ['opponent'] },
+  doubles: { A: ['first', 'partner'], B: ['opponent', 'secondOpponent'] },
 };
 
-export const seatsOnSide = (format: MatchFormat, side: Side) => OPEN_SEATS[format][side];
+type Shape = Pick<MatchDraft, 'format' | 'forOthers'>;
 
-export const openSeats = (format: MatchFormat) => [...OPEN_SEATS[format].A, ...OPEN_SEATS[format].B];
+export const seatsOnSide = ({ format, forOthers }: Shape, side: Side) =>
+  SEATS[format][side].filter((seat) => forOthers || seat !== 'first');
 
-const playable = (person?: Person) => (person && !isFormerMember(person) ? person : null);
+export const openSeats = (shape: Shape) => [...seatsOnSide(shape, 'A'), ...seatsOnSide(shape, 'B')];
 
-/** Seats the recorder's fellow players in the order partner, opponent, opponent. */
-export function draftWith(format: MatchFormat, others: readonly Person[]): MatchDraft {
-  const seats: MatchDraft['seats'] = { partner: null, opponent: null, secondOpponent: null };
-  openSeats(format).forEach((seat, index) => (seats[seat] = playable(others[index])));
-  return { format, seats, sets: [BLANK_SET, BLANK_SET], played: null };
-}
+/** Fills the open seats in order. */
+export const draftWith = (shape: Shape, people: readonly Person[]): MatchDraft => ({
+  format: shape.format,
+  forOthers: shape.forOthers,
+  seats: Object.fromEntries(openSeats(shape).map((seat, index) => [seat, people[index] ?? null])),
+  sets: [BLANK_SET, BLANK_SET],
+  played: null,
+});
 
-/** Everyone by seat, the recorder first; null while a seat is empty. */
-export function seatedPlayers({ format, seats }: MatchDraft, recorder: Person) {
-  const others = openSeats(format).map((seat) => seats[seat]);
-  return others.every((person) => person !== null) ? [recorder, ...others] : null;
+/** Empties the seats of those who can no longer be picked. */
+export const withOnly = (draft: MatchDraft, canPlay: (person: Person) => boolean): MatchDraft => ({
+  ...draft,
+  seats: Object.fromEntries(Object.entries(draft.seats).filter(([, person]) => person && canPlay(person))),
+});
+
+/** Everyone by seat; null while a seat is empty. */
+export function seatedPlayers(draft: MatchDraft, recorder: Person) {
+  const seated = openSeats(draft).map((seat) => draft.seats[seat] ?? null);
+  if (!seated.every((person) => person !== null)) return null;
+  return draft.forOthers ? seated : [recorder, ...seated];
 }
 
 /** Puts a player in a seat. One who already has a seat trades places, so nobody is there twice. */
 export function seatPlayer(seats: MatchDraft['seats'], seat: OpenSeat, person: Person) {
-  const former = openSeats('doubles').find((other) => seats[other]?.id === person.id) ?? seat;
+  const former =
+    openSeats({ format: 'doubles', forOthers: true }).find((other) => seats[other]?.id === person.id) ?? seat;
   return { ...seats, [former]: seats[seat], [seat]: person };
 }
 
 /** The next of the three ways to pair the same four players. */
-export const withNextPartner = ({ partner, opponent, secondOpponent }: MatchDraft['seats']) => ({
+export const withNextPartner = ({ first, partner, opponent, secondOpponent }: MatchDraft['seats']) => ({
+  first,
   partner: opponent,
   opponent: secondOpponent,
   secondOpponent: partner,
@@ -100,42 +114,61 @@ export function playedAround(instant: string | Date, timeZone: string) {
 export const playedAtOf = ({ played }: MatchDraft, timeZone: string) =>
   played ? instantAt(played.day, played.time, timeZone) : undefined;
 
-/** The same sides again, seen from the recorder's. */
+export const typedOf = ({ a, b }: SetScore): TypedSet => ({ a: String(a), b: String(b) });
+
+/** The first set with no score yet, which may be one past the last. */
+export const nextSetIndex = (sets: readonly TypedSet[]) =>
+  [...sets, BLANK_SET].findIndex((set) => !scoreOf(set));
+
+/** The same sides again, seen from the recorder's if they played. */
 export function rematchDraft(match: Match, recorderId: string) {
-  const isTeammate = (person: Person) => sideOf(match, person.id) === sideOf(match, recorderId);
+  const ownSide = sideOf(match, recorderId);
+  const isFirstSide = (person: Person) => sideOf(match, person.id) === (ownSide ?? 'A');
   const others = match.players.filter((person) => person.id !== recorderId);
-  return draftWith(match.format, [...others.filter(isTeammate), ...others.filter((one) => !isTeammate(one))]);
+  return draftWith({ format: match.format, forOthers: !ownSide }, [
+    ...others.filter(isFirstSide),
+    ...others.filter((person) => !isFirstSide(person)),
+  ]);
+}
+
+/** The same four with their partners changed, dated like the game before unless that was "just now". */
+export function nextGameDraft(match: Match, recorderId: string, timeZone: string): MatchDraft {
+  const rematch = rematchDraft(match, recorderId);
+  return {
+    ...rematch,
+    seats: match.format === 'doubles' ? withNextPartner(rematch.seats) : rematch.seats,
+    played: match.playedAt === match.recordedAt ? null : playedAround(match.playedAt, timeZone),
+  };
 }
 
 /** A void match as it was recorded, seen from the new recorder's side, for them to put right. */
-export function correctionDraft(match: Match, recorderId: string, timeZone: string): MatchDraft {
-  const sets = setsSeenFrom(sideOf(match, recorderId) ?? 'A', match.sets);
-  return {
-    ...rematchDraft(match, recorderId),
-    sets: sets.map(({ a, b }) => ({ a: String(a), b: String(b) })),
-    played: playedAround(match.playedAt, timeZone),
-  };
-}
+export const correctionDraft = (match: Match, recorderId: string, timeZone: string): MatchDraft => ({
+  ...rematchDraft(match, recorderId),
+  sets: setsSeenFrom(sideOf(match, recorderId) ?? 'A', match.sets).map(typedOf),
+  played: playedAround(match.playedAt, timeZone),
+});
 
-interface Occasion {
-  players: readonly Person[];
-  start: string;
-  format?: MatchFormat | null;
-}
-
-/** The players and the time of a booking or an invitation. Two players with no format named played singles. */
+/** The players and the time of a booking or an agreed match. Two players with no format named played singles. */
 export function occasionDraft(
-  { players, start, format }: Occasion,
+  occasion: Occasion,
   recorderId: string,
   timeZone: string,
   now: Date,
-) {
+): MatchDraft {
+  const { players, start, eventId, mayRecord } = occasion;
   const others = players.filter((person) => person.id !== recorderId);
+  const format = occasion.format ?? (players.length === 2 && !eventId ? 'singles' : 'doubles');
+  const forOthers = mayRecord && others.length === players.length;
   return {
-    ...draftWith(format ?? (others.length === 1 ? 'singles' : 'doubles'), others),
+    // An event's list does not say who met whom.
+    ...draftWith({ format, forOthers }, eventId ? [] : others),
     played: hasPassed(start, now) ? playedAround(start, timeZone) : null,
   };
 }
+
+/** Whether what was entered then still belongs to today's play. */
+export const isRecent = (enteredAt: string, now: Date) =>
+  !hasPassed(minutesAfter(enteredAt, RECENT_MINUTES), now);
 
 /** A score that was typed over an hour ago was not played "just now", so it takes the time of typing. */
 export function resumedDraft(draft: MatchDraft, editedAt: string, timeZone: string, now: Date) {

@@ -94,6 +94,22 @@ export function isUsualSet({ a, b }: SetScore) {
   return high === 21 || high === 15 ? lead >= 2 : high > 15 && lead === 2;
 }
 
+export const SET_LENGTHS = [21, 15] as const;
+export type SetLength = (typeof SET_LENGTHS)[number];
+
+/** A deciding set is short, and any other is as long as the one before. */
+export function likelyLengthAfter(sets: readonly SetScore[]): SetLength {
+  const last = sets.at(-1);
+  const won = setsWon(sets);
+  return last && (won.A === won.B || Math.max(last.a, last.b) < 21) ? 15 : 21;
+}
+
+/** The usual set in which the losers got these points. */
+export function usualSet(winner: Side, length: SetLength, losing: number): SetScore {
+  const winning = Math.max(length, losing + 2);
+  return winner === 'A' ? { a: winning, b: losing } : { a: losing, b: winning };
+}
+
 export const playedAtProblem = (playedAt: string | undefined, now: Date): Problem | null =>
   playedAt && !hasPassed(playedAt, now) ? { code: 'played_in_future', params: { field: 'playedAt' } } : null;
 

@@ -4,6 +4,7 @@ import { sideOfSeat, sidesOf } from './rating';
 
 const CHART_POINTS = 60;
 const BEST_PARTNERS = 3;
+const MATCHES_OF_FORM = 5;
 
 /** One of a player's ledger rows. Lists of them are in order of confirmation. */
 export interface RatedResult {
@@ -18,6 +19,9 @@ export interface RatedResult {
 
 export const changeSince = (results: readonly RatedResult[], since: string) =>
   results.reduce((sum, { appliedAt, change }) => (appliedAt >= since ? sum + change : sum), 0);
+
+export const recentForm = (results: readonly RatedResult[]) =>
+  results.slice(-MATCHES_OF_FORM).map(({ won }) => won);
 
 /** Wins in a row up to the last match, or minus the losses in a row. */
 export function streakOf(results: readonly RatedResult[]) {

@@ -1,5 +1,7 @@
 import type { RatingWorking, Side } from '@/types/matches';
 
+export const USUAL_STARTING_RATING = 1000;
+
 /** A player is provisional, and moves faster, until they have this many rated matches. */
 export const MATCHES_TO_RANK = 5;
 

@@ -16,7 +16,17 @@ function scoreIn(sets: readonly TypedSet[], box: number) {
 function withScore(sets: readonly TypedSet[], box: number, score: string) {
   const { setIndex, side } = placeOf(box);
   const all = setIndex < sets.length ? sets : [...sets, BLANK_SET];
-  return all.map((set, index) => (index === setIndex ? { ...set, [side]: score } : set));
+  return all.map((set, index) => (index === setIndex ? withLowFirstScore({ ...set, [side]: score }) : set));
+}
+
+/** Whether a first digit is all of the score. Sets hardly ever reach 40, and 30 only with the other side close behind. */
+const isWholeScore = (digit: string, otherScore = '') =>
+  Number(digit) >= (otherScore === '' || Number(otherScore) >= 28 ? 4 : 3);
+
+/** The keys of "3–21" arrive as 32 and 1, which no set could be. */
+function withLowFirstScore(set: TypedSet) {
+  const [, a, b] = /^([03])(21|15)$/.exec(set.a + set.b) ?? [];
+  return a && b ? { a, b } : set;
 }
 
 /** The Arabic, Persian and full-width keypads have digits of their own. */
@@ -38,8 +48,8 @@ export function typeScore(before: readonly TypedSet[], box: number, typed: strin
   }
 
   const score = scoreIn(sets, last) ?? '';
-  // Sets hardly ever reach 40, so a first digit of 4 or more is taken as the whole score.
-  const isLoneDigit = !scoreIn(before, last) && Number(score) >= 4;
+  const isLoneDigit =
+    !scoreIn(before, last) && isWholeScore(score, scoreIn(sets, last % 2 === 0 ? last + 1 : last - 1));
   const isFinished = score.length === 2 || isLoneDigit || (score !== '' && /\D$/.test(text));
   if (!isFinished) return { sets, nextBox: last === box ? null : last };
 

@@ -2,19 +2,15 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
-import { lineupOf } from '@/lib/rules/matchResult';
+import { lineupOf, usualSet } from '@/lib/rules/matchResult';
 import { sidesOf } from '@/lib/rules/rating';
+import { repeatableRandom } from '@/lib/rules/repeatableRandom';
 import { matchEndpoints, type SetScore } from '@/types/matches';
+import { type Rotation, rotationEndpoints } from '@/types/rotations';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
 
 const SEASON_DAYS = 130;
-
-/** The same numbers from 0 to 1 on every run, so the demo's ladder is always the same. */
-function repeatableRandom(seed: number) {
-  let state = seed;
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
 
 function playSets(chanceForA: number, random: () => number) {
   const sets: SetScore[] = [];
@@ -65,9 +61,31 @@ async function playSeason(demo: Demo) {
   }
 }
 
-/** A season of results, then one that is disputed and three that still wait for an answer. */
+/** The first player starts it and enters its games, twenty minutes apart. */
+async function playRotation(
+  demo: Demo,
+  start: Date,
+  players: DemoPerson[],
+  plan: { guests?: string[]; courts?: number; games: number },
+) {
+  const { travelTo, call } = demo;
+  const scorer = cycle(players, 0);
+  const random = repeatableRandom(1521);
+  travelTo(start);
+  const { id: rotationId, games }: Rotation = await call(scorer, rotationEndpoints.start, {
+    ...plan,
+    players: players.map(({ id }) => id),
+  });
+  for (const { id: gameId, round } of games.slice(0, plan.games)) {
+    travelTo(addMinutes(start, round * 20));
+    const set = usualSet(random() < 0.5 ? 'A' : 'B', 21, 11 + Math.floor(random() * 10));
+    await call(scorer, rotationEndpoints.enterScore, { rotationId, gameId, sets: [set] });
+  }
+}
+
+/** A season of results, then a dispute, results that wait for an answer, and two rotations, one still under way. */
 export async function seedMatches(demo: Demo) {
-  const { member, others, today, travelTo, call } = demo;
+  const { admin, member, others, today, travelTo, call } = demo;
   const other = (index: number) => cycle(others, index);
   const score = (...sets: [number, number][]) => sets.map(([a, b]) => ({ a, b }));
   await playSeason(demo);
@@ -80,10 +98,17 @@ export async function seedMatches(demo: Demo) {
     reason: 'We took the second set 21–19, and the lights went off before a third.',
   });
 
+  await playRotation(demo, subHours(today, 25), [other(0), member, other(2), other(3), other(5)], {
+    games: 5,
+  });
+
   travelTo(subHours(today, 22));
   await record(demo, [member, other(8), other(5), other(10)], score([21, 14], [21, 18]));
   travelTo(subHours(today, 20));
   await record(demo, [other(7), member], score([21, 16], [22, 20]));
   travelTo(subHours(today, 2));
   await record(demo, [other(1), other(11), member, other(6)], score([21, 19], [17, 21], [12, 15]));
+
+  const evening = [member, admin, ...others.slice(0, 6)];
+  await playRotation(demo, subHours(today, 1), evening, { guests: ['Tom'], courts: 2, games: 4 });
 }

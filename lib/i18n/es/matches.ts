@@ -1,5 +1,6 @@
 import type { matchErrors as englishErrors } from '@/types/errors/matches';
 
+import { rotation } from './rotation';
 import type { matches as english } from '../en/matches';
 
 export const matches: typeof english = {
@@ -11,13 +12,27 @@ export const matches: typeof english = {
   up: 'Sube %{points}',
   down: 'Baja %{points}',
   unchanged: 'Sin cambios',
+  vs: 'vs',
+  versus: '%{one} contra %{other}',
+  rotation,
   record: {
     title: 'Registrar partido',
     format: 'Formato',
+    older: 'Tienes un resultado sin guardar de esta fecha: %{when}.',
+    resume: 'Abrirlo',
+    forOthers: 'Lo registro para otras personas',
+    othersSides: { A: 'Lado A', B: 'Lado B' },
+    playedAt: 'Jugado: %{when}',
+    savedForOthers: 'Guardado. El lado perdedor ya puede confirmarlo.',
     startOver: 'Empezar de nuevo',
     resumed: 'Tu resultado sin guardar sigue aquí.',
     sides: { A: 'Tu lado', B: 'Rivales' },
-    seats: { partner: 'Añadir pareja', opponent: 'Añadir rival', secondOpponent: 'Añadir rival' },
+    seats: {
+      first: 'Añadir persona',
+      partner: 'Añadir pareja',
+      opponent: 'Añadir rival',
+      secondOpponent: 'Añadir rival',
+    },
     changePlayer: 'Cambiar a %{name}',
     stakes: '%{rating} puntos. Una victoria da %{win} y una derrota %{loss}',
     missingPlayers: 'Elige a todas las personas que jugaron',
@@ -45,9 +60,35 @@ export const matches: typeof english = {
     duplicateOpen: 'Sí, es este',
     duplicateSave: 'Fue otro partido',
   },
+  score: {
+    whoWon: '¿Quién ganó el set %{set}?',
+    weWon: { A: 'Ganamos', B: 'Ganaron' },
+    sideWon: { A: 'Ganó el lado A', B: 'Ganó el lado B' },
+    losersPoints: 'Puntos de quien perdió',
+    length: 'Duración del set',
+    to: 'A %{points}',
+  },
+  moment: {
+    title: 'Tu nueva puntuación',
+    firstRank: 'Entras en el ranking, en el puesto %{rank}',
+    sameRank: 'Mantienes el puesto %{rank}',
+    rankUp: 'Subes del puesto %{before} al %{rank}',
+    rankDown: 'Pasas del puesto %{before} al %{rank}',
+  },
+  leaders: {
+    mostWins: 'Más victorias',
+    mostClimbed: 'Mayores subidas',
+    emptyTitle: 'Aún no hay resultados',
+    emptyMessage: 'El primer partido confirmado se pone en cabeza.',
+  },
+  play: { title: 'Resultados', record: 'Registrar resultado', recordAnother: 'Registrar otro' },
   detail: {
     confirmsIn: 'Se confirma solo en %{time}',
     waiting: 'Falta la respuesta del lado rival. Se confirma solo en %{time}.',
+    waitingForLosers: 'Falta la respuesta del lado perdedor. Se confirma solo en %{time}.',
+    explain: '¿Cómo se ha calculado?',
+    nextGame: 'Siguiente',
+    inRotation: 'Jugado en una rotación',
     yourAnswer: '¿Es correcto? Sin respuesta, se confirma solo en %{time}.',
     disputed:
       'Un admin del club confirmará o anulará el partido. Hasta entonces no cambia ninguna puntuación.',
@@ -68,6 +109,7 @@ export const matches: typeof english = {
   steps: {
     record: 'Registrado por %{name}',
     confirm: 'Confirmado por %{name}',
+    referral: 'Enviado a los admins por la baja de un miembro',
     timeout: 'Confirmado tras 48 h sin respuesta',
     dispute: 'Impugnado por %{name}',
     withdraw: 'Retirado por %{name}',
@@ -109,7 +151,15 @@ export const matches: typeof english = {
     },
     more: 'Ver más',
   },
-  toConfirm: { title: 'Resultados por confirmar', more: 'Ver más resultados' },
+  toConfirm: {
+    title: 'Resultados por confirmar',
+    more: 'Ver más resultados',
+    games: 'Tus partidos de la rotación',
+    gamesHint: 'Toca un partido para impugnarlo. Se confirman solos en %{time}.',
+    confirmGames: { one: 'Confirmar este partido', other: 'Confirmar los %{count}' },
+    gamesDone: { one: '1 partido confirmado', other: '%{count} partidos confirmados' },
+    openRotation: 'Ver la rotación',
+  },
   disputes: {
     title: 'Disputas',
     emptyTitle: 'Sin disputas',
@@ -129,8 +179,15 @@ export const matches: typeof english = {
   },
   ladder: {
     search: 'Buscar por nombre',
-    view: 'A quién mostrar',
-    everyone: 'Todo el club',
+    views: { ladder: 'Ranking', month: 'Este mes', year: 'Este año' },
+    view: 'Qué mostrar',
+    divisions: { women: 'Femenino', men: 'Masculino' },
+    active: 'Últimos %{days} días',
+    climbed: { one: 'Sube 1 puesto esta semana', other: 'Sube %{count} puestos esta semana' },
+    dropped: { one: 'Baja 1 puesto esta semana', other: 'Baja %{count} puestos esta semana' },
+    nobodyTitle: 'Aún no hay nadie',
+    nobodyMessage: 'Cada miembro elige su categoría en su perfil. Quita un filtro para ver a más gente.',
+    filter: 'A quién mostrar',
     connections: 'Mis contactos',
     ranked: 'Clasificación',
     provisional: 'Provisional',
@@ -148,6 +205,10 @@ export const matches: typeof english = {
   progress: {
     yourRating: 'Tu puntuación',
     rating: 'Puntuación',
+    form: 'Últimos resultados',
+    winLetter: 'V',
+    lossLetter: 'D',
+    startedAt: 'Empezó con %{rating}, del ranking anterior del club.',
     last30Days: 'últimos 30 días',
     wins: 'Victorias',
     losses: 'Derrotas',

@@ -1,5 +1,6 @@
 import type { matchErrors as englishErrors } from '@/types/errors/matches';
 
+import { rotation } from './rotation';
 import type { matches as english } from '../en/matches';
 
 export const matches: typeof english = {
@@ -11,13 +12,27 @@ export const matches: typeof english = {
   up: 'Sale di %{points}',
   down: 'Scende di %{points}',
   unchanged: 'Nessuna variazione',
+  vs: 'vs',
+  versus: '%{one} contro %{other}',
+  rotation,
   record: {
     title: 'Registra partita',
     format: 'Formato',
+    older: 'Hai un risultato non salvato con questa data: %{when}.',
+    resume: 'Aprilo',
+    forOthers: 'Lo registro per altre persone',
+    othersSides: { A: 'Lato A', B: 'Lato B' },
+    playedAt: 'Giocata: %{when}',
+    savedForOthers: 'Salvato. Ora chi ha perso può confermarlo.',
     startOver: 'Ricomincia',
     resumed: 'Il risultato non salvato è ancora qui.',
     sides: { A: 'Il tuo lato', B: 'Rivali' },
-    seats: { partner: 'Aggiungi partner', opponent: 'Aggiungi rivale', secondOpponent: 'Aggiungi rivale' },
+    seats: {
+      first: 'Aggiungi persona',
+      partner: 'Aggiungi partner',
+      opponent: 'Aggiungi rivale',
+      secondOpponent: 'Aggiungi rivale',
+    },
     changePlayer: 'Cambia %{name}',
     stakes: '%{rating} punti. Una vittoria dà %{win}, una sconfitta %{loss}',
     missingPlayers: 'Scegli tutte le persone che hanno giocato',
@@ -45,9 +60,35 @@ export const matches: typeof english = {
     duplicateOpen: 'Sì, è questa',
     duplicateSave: 'Era un’altra partita',
   },
+  score: {
+    whoWon: 'Chi ha vinto il set %{set}?',
+    weWon: { A: 'Abbiamo vinto', B: 'Hanno vinto' },
+    sideWon: { A: 'Vince il lato A', B: 'Vince il lato B' },
+    losersPoints: 'Punti di chi ha perso',
+    length: 'Lunghezza del set',
+    to: 'A %{points}',
+  },
+  moment: {
+    title: 'Il tuo nuovo rating',
+    firstRank: 'Entri in classifica, in posizione %{rank}',
+    sameRank: 'Resti in posizione %{rank}',
+    rankUp: 'Sali dalla posizione %{before} alla %{rank}',
+    rankDown: 'Passi dalla posizione %{before} alla %{rank}',
+  },
+  leaders: {
+    mostWins: 'Più vittorie',
+    mostClimbed: 'Chi è salito di più',
+    emptyTitle: 'Ancora nessun risultato',
+    emptyMessage: 'La prima partita confermata va in testa.',
+  },
+  play: { title: 'Risultati', record: 'Registra risultato', recordAnother: 'Registrane un altro' },
   detail: {
     confirmsIn: 'Si conferma da sola tra %{time}',
     waiting: 'Manca la risposta del lato avversario. Si conferma da sola tra %{time}.',
+    waitingForLosers: 'Manca la risposta di chi ha perso. Si conferma da sola tra %{time}.',
+    explain: 'Come è stato calcolato?',
+    nextGame: 'Prossima',
+    inRotation: 'Giocata in una rotazione',
     yourAnswer: 'È tutto giusto? Senza risposta si conferma da sola tra %{time}.',
     disputed: 'Un admin del club confermerà o annullerà la partita. Fino ad allora nessun rating cambia.',
     void: 'Questa partita non conta per il rating né per le statistiche.',
@@ -67,6 +108,7 @@ export const matches: typeof english = {
   steps: {
     record: 'Registrata da %{name}',
     confirm: 'Confermata da %{name}',
+    referral: 'Inviata agli admin per la rimozione di un membro',
     timeout: 'Confermata dopo 48 h senza risposta',
     dispute: 'Contestata da %{name}',
     withdraw: 'Ritirata da %{name}',
@@ -108,7 +150,15 @@ export const matches: typeof english = {
     },
     more: 'Mostra altri',
   },
-  toConfirm: { title: 'Risultati da confermare', more: 'Mostra altri risultati' },
+  toConfirm: {
+    title: 'Risultati da confermare',
+    more: 'Mostra altri risultati',
+    games: 'Le tue partite della rotazione',
+    gamesHint: 'Tocca una partita per contestarla. Si confermano da sole tra %{time}.',
+    confirmGames: { one: 'Conferma questa partita', other: 'Conferma tutte e %{count}' },
+    gamesDone: { one: '1 partita confermata', other: '%{count} partite confermate' },
+    openRotation: 'Vedi la rotazione',
+  },
   disputes: {
     title: 'Contestazioni',
     emptyTitle: 'Nessuna contestazione',
@@ -128,8 +178,22 @@ export const matches: typeof english = {
   },
   ladder: {
     search: 'Cerca per nome',
-    view: 'Chi mostrare',
-    everyone: 'Tutto il club',
+    views: { ladder: 'Classifica', month: 'Questo mese', year: 'Quest’anno' },
+    view: 'Cosa mostrare',
+    divisions: { women: 'Femminile', men: 'Maschile' },
+    active: 'Ultimi %{days} giorni',
+    climbed: {
+      one: 'Sale di 1 posizione questa settimana',
+      other: 'Sale di %{count} posizioni questa settimana',
+    },
+    dropped: {
+      one: 'Scende di 1 posizione questa settimana',
+      other: 'Scende di %{count} posizioni questa settimana',
+    },
+    nobodyTitle: 'Ancora nessuno',
+    nobodyMessage:
+      'Ogni membro sceglie la categoria nel proprio profilo. Togli un filtro per vedere più persone.',
+    filter: 'Chi mostrare',
     connections: 'I miei contatti',
     ranked: 'In classifica',
     provisional: 'Provvisorio',
@@ -147,6 +211,10 @@ export const matches: typeof english = {
   progress: {
     yourRating: 'Il tuo rating',
     rating: 'Rating',
+    form: 'Ultimi risultati',
+    winLetter: 'V',
+    lossLetter: 'S',
+    startedAt: 'Partenza da %{rating}, dalla classifica precedente del club.',
     last30Days: 'ultimi 30 giorni',
     wins: 'Vittorie',
     losses: 'Sconfitte',

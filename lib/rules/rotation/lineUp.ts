@@ -1,6 +1,7 @@
 import type { Problem } from '@/types/errors';
-import { ROTATION_PLAYERS, type RotationPlayer } from '@/types/rotations';
+import { MAX_ROTATION_COURTS, type Occasion, ROTATION_PLAYERS, type RotationPlayer } from '@/types/rotations';
 
+import { hasPassed, minutesAfter } from '../ranges';
 import { foldForSearch } from '../search';
 
 /** How long games can be drawn and scores entered, which leaves the next day for what a dead network held back. */
@@ -9,13 +10,30 @@ export const MAX_ROTATIONS_A_DAY = 30;
 export const MAX_PASSES = 10;
 /** Those who left count too. */
 export const MAX_PLAYERS_EVER = 64;
+const OFFERED_AROUND_MINUTES = 12 * 60;
 
 export const sizeProblem = (players: number): Problem | null =>
   players < ROTATION_PLAYERS.min || players > ROTATION_PLAYERS.max
     ? { code: 'rotation_size', params: { field: 'players', ...ROTATION_PLAYERS } }
     : null;
 
-export const isSameGuest = (one: string, other: string) =>
+export const mostCourtsFor = (players: number) =>
+  Math.min(Math.max(1, Math.floor(players / 4)), MAX_ROTATION_COURTS);
+
+/** How long it takes for everyone to partner everyone. */
+export function passSize(players: number, courts: number) {
+  const games = Math.floor((players * (players - 1)) / 4);
+  return { games, rounds: Math.ceil(games / courts) };
+}
+
+/** Around its time, an occasion offers to start a rotation. A booking or an agreed match has one at a time. */
+export const offersRotation = ({ start, end, eventId, format, rotations }: Occasion, now: Date) =>
+  format !== 'singles' &&
+  hasPassed(minutesAfter(start, -OFFERED_AROUND_MINUTES), now) &&
+  !hasPassed(minutesAfter(end, OFFERED_AROUND_MINUTES), now) &&
+  (eventId !== null || rotations.every(({ gamesLeft }) => gamesLeft === 0));
+
+const isSameGuest = (one: string, other: string) =>
   (foldForSearch(one) || one) === (foldForSearch(other) || other);
 
 /** Two guests of one name could not be told apart on the board. */

@@ -131,11 +131,20 @@ const PLAYERS_NEWEST_FIRST: Order = { by: ['own.playedAt', 'own.matchSeq'], dire
 
 export async function listMatches(
   reading: MemberReading,
-  { userId, status, inRotation, cursor, limit, ...occasion }: ParsedInputOf<typeof matchEndpoints.list>,
+  {
+    userId,
+    status,
+    rotationId,
+    inRotation,
+    cursor,
+    limit,
+    ...occasion
+  }: ParsedInputOf<typeof matchEndpoints.list>,
 ) {
   const page = { cursor, limit };
   let matches = selectMatches(reading);
   if (status) matches = matches.where('matches.status', '=', status);
+  if (rotationId) matches = matches.where('matches.rotationId', '=', rotationId);
   if (inRotation !== undefined)
     matches = matches.where('matches.rotationId', inRotation ? 'is not' : 'is', null);
   if (Object.keys(occasion).length > 0) matches = matches.where(playedIn('matches', occasion));

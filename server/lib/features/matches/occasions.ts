@@ -28,7 +28,11 @@ function findBooking({ db, club }: MemberReading, bookingId: string) {
     .selectFrom('reservations')
     .leftJoin('agreedMatches', 'agreedMatches.bookingId', 'reservations.id')
     .select(['reservations.id as bookingId', 'agreedMatches.id as agreedMatchId', 'format', 'guestNames'])
-    .select(['reservations.startsAt as start', sql<boolean>`status = 'confirmed'`.as('stands')])
+    .select([
+      'reservations.startsAt as start',
+      'endsAt as end',
+      sql<boolean>`status = 'confirmed'`.as('stands'),
+    ])
     .select(peopleAmong(playersOfBooking, club.id).as('players'))
     .where('reservations.clubId', '=', club.id)
     .where('reservations.id', '=', bookingId)
@@ -60,14 +64,19 @@ function findEvent({ db, club }: MemberReading, eventId: string) {
     where event_id = events.id and registrations.status = 'registered'`;
   return db
     .selectFrom('events')
-    .select(['id as eventId', 'startsAt as start', sql<boolean>`status <> 'cancelled'`.as('stands')])
+    .select([
+      'id as eventId',
+      'startsAt as start',
+      'endsAt as end',
+      sql<boolean>`status <> 'cancelled'`.as('stands'),
+    ])
     .select(peopleAmong(players, club.id).as('players'))
     .where('clubId', '=', club.id)
     .where('id', '=', eventId)
     .executeTakeFirst();
 }
 
-interface Found extends Partial<OccasionIds & Pick<Occasion, 'format'>> {
+interface Found extends Partial<OccasionIds & Pick<Occasion, 'format' | 'end'>> {
   start: string;
   stands: boolean;
   players: Person[];
@@ -92,11 +101,25 @@ async function findByKey(reading: MemberReading, key: OccasionKey): Promise<Foun
 export async function findOccasion(reading: MemberReading, key: OccasionKey) {
   const found = await findByKey(reading, key);
   if (!found) return undefined;
-  const { bookingId = null, agreedMatchId = null, eventId = null, format = null, start, players } = found;
+  const {
+    bookingId = null,
+    agreedMatchId = null,
+    eventId = null,
+    format = null,
+    start,
+    end = start,
+    players,
+  } = found;
   const mayRecord =
     found.stands && (reading.role === 'admin' || players.some(({ id }) => id === reading.userId));
   return {
-    ...{ bookingId, agreedMatchId, eventId, format, start, mayRecord },
+    bookingId,
+    agreedMatchId,
+    eventId,
+    format,
+    start,
+    end,
+    mayRecord,
     players: mayRecord ? players : [],
     guests: (mayRecord && found.guestNames) || [],
   };

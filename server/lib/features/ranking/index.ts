@@ -1,4 +1,4 @@
-export { readLadder } from './ladder';
+export { keptLadders } from './keptLadders';
 export { addToLedger, ratingStatesOf } from './ledger';
 export { readProgress } from './progress';
 export { finishReplay, isReplaying, previewVoid, removeFromLedger } from './voiding';

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 
-import { rankPlayers } from '@/lib/rules/ladder';
+import { rankPlayers, weekAgoAt } from '@/lib/rules/ladder';
+import { MATCHES_TO_RANK } from '@/lib/rules/rating';
 import type { LadderEntry } from '@/types/ranking';
 
 import type { ClubReading } from '../../platform/context';
 import { isoText, manyRows } from '../../platform/database/manyRows';
 import type { Db } from '../../platform/database/tables';
-import { personIn } from '../../platform/people';
+import { imageUrlOf, personIn } from '../../platform/people';
 
 export const LADDER_FIGURES = [
   'rating',
@@ -17,20 +18,38 @@ export const LADDER_FIGURES = [
   'lastRatedAt',
 ] as const;
 
-/** Every membership with its figures. Only the active ones are on the ladder. */
-export const selectPlayers = ({ db, club }: ClubReading) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select([...LADDER_FIGURES, personIn('users').as('user')])
-    .where('memberships.clubId', '=', club.id);
+/** Subquery of what each player won, lost and gained in the matches rated since an instant. */
+export const talliesSince = (clubId: string, since: string) => sql`(
+  select player_ids[seat] as user_id, count(*)::int as played, sum(changes[seat])::int as change,
+    count(*) filter (where (seat * 2 <= cardinality(player_ids)) = (winner = 'A'))::int as won
+  from match_ratings join (values (1), (2), (3), (4)) as seats (seat) on seat <= cardinality(player_ids)
+  where club_id = ${clubId} and applied_at >= ${since}
+  group by 1)`;
 
-/** The same for every member and at any time, so it can be kept until a rating or a member changes. */
+/** Every membership, with its player and their last week as `week`. Only the active ones are on the ladder. */
+export const playersOf = ({ club, now }: ClubReading) => sql`
+  memberships join users on users.id = memberships.user_id and memberships.club_id = ${club.id}
+  left join ${talliesSince(club.id, weekAgoAt(now, club.timeZone))} as week using (user_id)`;
+
+export const ENTRY_COLUMNS = sql`
+  users.id, display_name as "displayName", ${imageUrlOf('users.photoId')} as "photoUrl", division,
+  rating, rated_matches as "ratedMatches", wins, losses,
+  last_change as "lastChange", ${isoText('lastRatedAt')} as "lastRatedAt",
+  case when rated_matches - coalesce(week.played, 0) >= ${sql.lit(MATCHES_TO_RANK)}
+    then rating - coalesce(week.change, 0) end as "weekAgoRating"`;
+
+export type EntryRow = Omit<LadderEntry, 'rank' | 'user'> & LadderEntry['user'];
+
+/** Nesting the person here costs a fraction of what it does in SQL. */
+export const entryOf = ({ id, displayName, photoUrl, ...figures }: EntryRow) => ({
+  ...figures,
+  user: { id, displayName, photoUrl },
+});
+
+/** The same for every member all day, so it can be kept until a rating or a member changes. */
 export async function readLadder(reading: ClubReading) {
-  const players = sql`select rating, rated_matches as "ratedMatches", wins, losses, last_change as "lastChange",
-      ${isoText('lastRatedAt')} as "lastRatedAt", player.user
-    from ${selectPlayers(reading).where('status', '=', 'active')} as player`;
-  return rankPlayers(await manyRows<Omit<LadderEntry, 'rank'>>(reading.db, players));
+  const players = sql`select ${ENTRY_COLUMNS} from ${playersOf(reading)} where status = 'active'`;
+  return rankPlayers((await manyRows<EntryRow>(reading.db, players)).map(entryOf));
 }
 
 /** Adds the person to rows that name a user, keeping their order. */

@@ -31,7 +31,7 @@ export async function saveFigures(
     where club_id = ${club.id} and user_id = state."userId"`.execute(db);
 }
 
-export async function publishFigures(change: ClubChange, userIds: readonly string[], matchIds: string[]) {
+async function publishFigures(change: ClubChange, userIds: readonly string[], matchIds: string[]) {
   if (Math.max(userIds.length, matchIds.length) > LIVE_ROWS_MAX)
     return change.publish({ type: 'ranking.changed' });
   const rows = await membersAmong(change, userIds)

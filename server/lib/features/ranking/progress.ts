@@ -6,6 +6,7 @@ import {
   headToHead,
   type RatedResult,
   ratingHistory,
+  recentForm,
   streakOf,
   thinned,
 } from '@/lib/rules/progress';
@@ -13,9 +14,9 @@ import { minutesAfter } from '@/lib/rules/ranges';
 import { MATCHES_TO_RANK } from '@/lib/rules/rating';
 import type { Progress } from '@/types/ranking';
 
-import { selectPlayers, withPeople } from './ladder';
+import { ENTRY_COLUMNS, entryOf, type EntryRow, playersOf, withPeople } from './ladder';
 import type { MemberReading } from '../../platform/context';
-import { isoText } from '../../platform/database/manyRows';
+import { isoText, manyRows } from '../../platform/database/manyRows';
 import { notFound } from '../../platform/refusal';
 
 const THIRTY_DAYS_IN_MINUTES = 30 * 24 * 60;
@@ -27,9 +28,8 @@ const rankOfMember = sql<number | null>`case when ${isRanked('memberships')} the
   select count(*)::int + 1 from memberships as above
   where above.club_id = memberships.club_id and ${isRanked('above')} and above.rating > memberships.rating) end`;
 
-// As JSON text, a thousand results cost a fraction of what as many rows do.
-const ledgerOfMember = sql<string | null>`(
-  select json_agg(result)::text from (
+const ledgerOfMember = sql`(
+  select coalesce(json_agg(result), '[]') from (
     select
       ${isoText('appliedAt')} as "appliedAt",
       won, rating_before as "ratingBefore", change, seat, player_ids as "playerIds"
@@ -37,22 +37,28 @@ const ledgerOfMember = sql<string | null>`(
     where club_id = memberships.club_id and user_id = memberships.user_id
     order by seq) as result)`;
 
+type ProgressRow = EntryRow & Pick<Progress, 'rank' | 'startingRating'> & { results: RatedResult[] };
+
 /** A member's statistics. Someone who left keeps theirs; a deleted account has none. */
 export async function readProgress(
   reading: MemberReading,
   { userId }: { userId: string },
 ): Promise<Progress> {
   const { db, nowIso } = reading;
-  const { ledger, ...player } = await selectPlayers(reading)
-    .select([rankOfMember.as('rank'), ledgerOfMember.as('ledger')])
-    .where('userId', '=', userId)
-    .where('joinedAt', 'is not', null)
-    .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirstOrThrow(notFound);
-  const results: RatedResult[] = JSON.parse(ledger ?? '[]');
+  const [row] = await manyRows<ProgressRow>(
+    db,
+    sql`select ${ENTRY_COLUMNS}, ${rankOfMember} as rank, starting_rating as "startingRating", ${ledgerOfMember} as results
+      from ${playersOf(reading)}
+      where user_id = ${userId} and joined_at is not null and deletion_requested_at is null`,
+  );
+  if (!row) throw notFound();
+  const { results, rank, startingRating, ...player } = row;
   const chart = thinned(ratingHistory(results));
   return {
-    ...player,
+    ...entryOf(player),
+    rank,
+    startingRating,
+    form: recentForm(results),
     chart,
     change30Days: changeSince(results, minutesAfter(nowIso, -THIRTY_DAYS_IN_MINUTES)),
     streak: streakOf(results),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { continueReplay, type LedgerEntry, movedBy, type Replay, startReplay } from '@/lib/rules/replay';
 
 import { withPeople } from './ladder';
-import { publishFigures, ratingStatesOf, saveFigures } from './ledger';
+import { ratingStatesOf, saveFigures } from './ledger';
 import type { ClubChange, ClubReading } from '../../platform/context';
 import { manyRows } from '../../platform/database/manyRows';
 import type { Db } from '../../platform/database/tables';
@@ -68,11 +68,8 @@ async function saveOutcome(change: ClubChange, replay: Replay) {
         order by seq desc limit 1) as last_match)
     where club_id = ${club.id} and user_id = any(${replay.voided.playerIds}::uuid[])`.execute(db);
   await db.deleteFrom('ratingReplays').where('clubId', '=', club.id).execute();
-  await publishFigures(
-    change,
-    states.map(({ userId }) => userId),
-    [replay.voided.matchId],
-  );
+  // What ratings were a week ago may have changed too, which the event's rows cannot carry.
+  change.publish({ type: 'ranking.changed' });
 }
 
 /** Rewrites the next rows, then stores how far it came, or after the last ones the players' figures. */

@@ -1,21 +1,20 @@
 import { sql } from 'kysely';
 
+import { USUAL_STARTING_RATING } from '@/lib/rules/rating';
 import { planGames } from '@/lib/rules/rotation/plan';
 import { keptGames, openRounds } from '@/lib/rules/rotation/rounds';
 
 import { gamesIn, type StoredRotation } from './rotationRows';
 import type { ClubChange } from '../../platform/context';
 
-/** A guest is drawn as if they had the rating that every member starts with. */
-const GUEST_RATING = 1000;
-
+/** A guest is drawn as if they were a new member. */
 const playersHere = ({ db, club }: ClubChange, rotationId: string) =>
   db
     .selectFrom('rotationPlayers')
     .leftJoin('memberships', (join) =>
       join.onRef('memberships.userId', '=', 'rotationPlayers.userId').on('memberships.clubId', '=', club.id),
     )
-    .select(['playerId as id', sql<number>`coalesce(rating, ${GUEST_RATING})`.as('rating')])
+    .select(['playerId as id', sql<number>`coalesce(rating, ${USUAL_STARTING_RATING})`.as('rating')])
     .where('rotationId', '=', rotationId)
     .where('presence', '=', 'in')
     .orderBy('seq')

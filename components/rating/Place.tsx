@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, radius } from '@/lib/theme';
+import { type Colors, radius, useColors } from '@/lib/theme';
 
-const MEDALS: Partial<Record<number, string>> = { 1: colors.gold, 2: colors.silver, 3: colors.bronze };
-
-/** A place on the ladder, on a medal for the first three. A provisional player has a dash. */
-export function rankLook(rank: number | null) {
-  const medal = MEDALS[rank ?? 0];
+/** A place, on a medal for the first three. A player without one has a dash. */
+export function rankLook(rank: number | null, colors: Colors) {
+  const medal = [colors.gold, colors.silver, colors.bronze][(rank ?? 0) - 1];
   return { text: rank ?? '–', medal, tone: medal ? 'onAccent' : 'secondary' } as const;
 }
 
-export function LadderRank({ rank }: { rank: number | null }) {
-  const { text, medal, tone } = rankLook(rank);
+export function Place({ rank }: { rank: number | null }) {
+  const { text, medal, tone } = rankLook(rank, useColors());
   return (
     <View style={[styles.rank, { backgroundColor: medal }]}>
       <Text variant="overline" tone={tone} tabular>
