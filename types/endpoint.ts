@@ -1,7 +1,5 @@
 import * as z from 'zod';
 
-import type { Topic } from './topics';
-
 /** Who may call: anyone, any signed-in user, an active member of the club, or one of its admins. */
 export type Access = 'public' | 'user' | 'member' | 'admin';
 
@@ -22,8 +20,6 @@ export interface Endpoint<
   reply: Reply;
   /** Status of a success, when it is not 200. */
   status?: 201 | 202;
-  /** A read goes stale when one of these topics changes; a write makes them stale. */
-  topics?: readonly Topic[];
 }
 
 export const endpoint = <Input extends z.ZodType, Reply extends z.ZodType, Caller extends Access>(

@@ -9,8 +9,8 @@ import { WebRoot } from '@/components/navigation/WebRoot';
 import { saveScreens } from './saveScreens';
 
 export function renderWeb() {
-  // The fonts arrive while the router starts, so text is laid out only once.
-  document.fonts.forEach((font) => void font.load().catch(() => {}));
+  // The Latin fonts arrive while the router starts, so text is laid out only once.
+  document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
   registerRootComponent(WebRoot);
   void loadLaterScreens();
   const root = document.getElementById('root');

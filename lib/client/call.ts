@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
+import { noteDeletion } from '@/store/useFarewell';
 import { useSession } from '@/store/useSession';
 import { addressOf, type Endpoint, type InputOf, type ReplyOf } from '@/types/endpoint';
 import { errorReplySchema, type Problem } from '@/types/errors';
@@ -65,7 +66,8 @@ export async function send<Reply>(
   const problem = refusalIn(response);
   // A late refusal of an earlier token must not end a newer sign-in.
   if (problem.code === 'signed_out' && token && token === useSession.getState().token) {
-    void forgetEverything({ wasRevoked: true });
+    void forgetEverything({ wasRevoked: !problem.params?.deleted });
+    if (problem.params?.deleted) noteDeletion();
   }
   throw new ApiError(problem);
 }

@@ -48,13 +48,13 @@ export async function prefetchFirstReads({ pathname, searchParams }: URL) {
     const scope = { userId: me.user.id, clubId: membership.clubId };
     const club = queryClient.query(clubOptions(scope.clubId)).catch(noop);
     if (pathname === '/') void readHome(scope);
-    const settings = await club;
-    if (settings && pathname === '/courts') {
-      learnOffsets(settings);
-      const today = dayOf(new Date(Date.now() + useConnection.getState().clockOffset), settings.timeZone);
-      const date = searchParams.get('date') ?? today;
+    if (pathname === '/courts') {
+      learnOffsets(membership);
+      const now = new Date(Date.now() + useConnection.getState().clockOffset);
+      const date = searchParams.get('date') ?? dayOf(now, membership.timeZone);
       queryClient.query(readOptions(courtEndpoints.availability, { date }, scope)).catch(noop);
     }
+    await club;
   }
   settleCurrentClub();
 }

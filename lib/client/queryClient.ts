@@ -1,14 +1,12 @@
 import { type FetchStatus, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { ErrorCode } from '@/types/errors';
-import type { Topic } from '@/types/topics';
 
 import { type ApiError, problemOf } from './ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { topics: readonly Topic[] };
   }
 }
 
@@ -69,8 +67,6 @@ export async function refreshWhere(predicate: Predicate, delay = 0) {
 }
 
 export const refreshEverything = () => refreshWhere(() => true);
-
-export const refreshTopics = (_topics: readonly Topic[]) => refreshEverything();
 
 const askedAt = new WeakMap<Query, number>();
 queryClient.getQueryCache().subscribe((event) => {

@@ -30,12 +30,12 @@ export function pickMembership({ memberships }: Me, wantedClubId: string | null)
 export function settleCurrentClub(wantedClubId = useCurrentClub.getState().clubId) {
   const me = queryClient.getQueryData(meOptions().queryKey);
   if (!me) return;
+  me.memberships.forEach(learnOffsets);
   const membership = pickMembership(me, wantedClubId);
   let club = null;
   if (membership?.status === 'active') {
     const settings = queryClient.getQueryData(clubOptions(membership.clubId).queryKey);
     if (!settings) return;
-    learnOffsets(settings);
     club = { ...settings, role: membership.role };
   }
   const current = useCurrentClub.getState();

@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 
 import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
+import { accountEndpoints } from '@/types/account';
 import { closeCodes, type LiveEvent } from '@/types/live';
 
-import { send } from './call';
-import { forgetEverything } from './forgetEverything';
+import { call, send } from './call';
 import { openLiveChannel } from './liveChannel';
 import { dispatchLiveEvent, onLiveEvent } from './liveEvents';
 import { saveOfflineCache } from './offlineCache';
@@ -79,8 +79,12 @@ export function staySynced(token: string, clubId: string | null) {
           onDown({ closeCode, heardAt }) {
             isLive = false;
             if (heardAt) confirmCurrentUntil(heardAt);
-            if (closeCode === closeCodes.signedOut) void forgetEverything({ wasRevoked: true });
-            else if (closeCode === closeCodes.notAMember) applyChange({ topics: ['me'], ids: [] });
+            // The account's own read says what has ended: the sign-in, the account or the membership.
+            if (closeCode === closeCodes.signedOut || closeCode === closeCodes.notAMember)
+              void call(accountEndpoints.me, {}).then(
+                () => applyChange({ topics: ['me'], ids: [] }),
+                () => {},
+              );
             else probe();
           },
         });

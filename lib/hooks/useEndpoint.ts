@@ -11,7 +11,7 @@ import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 
 import { useClearWhenOnline } from './useOnline';
 
-export { refreshEverything, refreshTopics } from '@/lib/client/queryClient';
+export { refreshEverything } from '@/lib/client/queryClient';
 export { patchRead, prefetch, refreshRead } from '@/lib/client/reads';
 
 interface ReadOptions {

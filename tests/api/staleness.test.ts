@@ -14,7 +14,9 @@ import { serverForFile } from '../support/suite';
 
 // The app's own data layer runs here, with only the phone's modules replaced.
 vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
-vi.mock('@react-native-community/netinfo', () => ({ default: { configure() {}, addEventListener: () => () => {} } }));
+vi.mock('@react-native-community/netinfo', () => ({
+  default: { configure() {}, addEventListener: () => () => {} },
+}));
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: { getItem() {}, setItem() {} } }));
 vi.mock('expo-crypto', () => ({ randomUUID }));
 vi.mock('@/lib/client/forgetEverything', () => ({}));
@@ -30,7 +32,8 @@ const endpoints = () => routes.flatMap(({ endpoint }) => endpoint ?? []);
 const { SEED = 1, ROUNDS = 1, READS = 30 } = process.env;
 
 /** Files, and what belongs to no club or is read once and never kept. */
-const NOT_CACHED = /^\/(images|logos|exports|calendar|unsubscribe|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
+const NOT_CACHED =
+  /^\/(images|logos|exports|calendar|unsubscribe|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
 /** Head counts, which move with what members do in private and are loaded when their screen opens. */
 const COUNTS = ['/admin/reach'];
 /** These need a password, a mail or an empty club, or only answer a question. */
@@ -95,7 +98,9 @@ function asShown(reply) {
 test('every read has its row in the table of what makes it stale', () => {
   const reads = endpoints().filter(({ method }) => method === 'GET');
   expect(reads.map(({ path }) => path).filter((path) => !(path in readTable))).toEqual([]);
-  expect(Object.keys(readTable).filter((path) => !endpoints().some((route) => route.path === path))).toEqual([]);
+  expect(Object.keys(readTable).filter((path) => !endpoints().some((route) => route.path === path))).toEqual(
+    [],
+  );
 });
 
 test('after any write, what a phone holds as current equals a fresh read', async () => {
@@ -111,13 +116,16 @@ test('after any write, what a phone holds as current equals a fresh read', async
     now: server.clock,
     seed: Number(SEED),
     isSpared: ({ method, path }, actor, { userId }) =>
-      ENDS_MEMBERSHIP.includes(`${method} ${path}`) ? isWatcher(actor.id) : path === '/members/:userId' && isWatcher(userId),
+      ENDS_MEMBERSHIP.includes(`${method} ${path}`)
+        ? isWatcher(actor.id)
+        : path === '/members/:userId' && isWatcher(userId),
   });
   const reads = endpoints().filter(
     ({ method, path }) => method === 'GET' && !NOT_CACHED.test(path) && !COUNTS.includes(path),
   );
   const writes = endpoints().filter(
-    ({ method, path }) => method !== 'GET' && !NOT_RANDOM.test(path) && `${method} ${path}` !== 'DELETE /clubs/:clubId',
+    ({ method, path }) =>
+      method !== 'GET' && !NOT_RANDOM.test(path) && `${method} ${path}` !== 'DELETE /clubs/:clubId',
   );
   const phones = [await openPhone(admin, club), await openPhone(members[0], club)];
 
@@ -157,7 +165,9 @@ test('after any write, what a phone holds as current equals a fresh read', async
       if (!write) continue;
       taken.add(endpoint);
       await settle();
-      for (const { endpoint: read, ...fault } of (await Promise.all(phones.map((phone) => phone.outdated()))).flat()) {
+      for (const { endpoint: read, ...fault } of (
+        await Promise.all(phones.map((phone) => phone.outdated()))
+      ).flat()) {
         faults.set(`${endpoint.method} ${endpoint.path} left ${read.path}`, { write: write.name, ...fault });
       }
     }
@@ -166,7 +176,9 @@ test('after any write, what a phone holds as current equals a fresh read', async
   for (const [name, { shown, fresh, write, input }] of faults) {
     expect.soft(shown, `${name} ${JSON.stringify(input)}: ${write}`).toEqual(fresh);
   }
-  const neverTaken = writes.filter((endpoint) => !taken.has(endpoint)).map(({ method, path }) => `${method} ${path}`);
+  const neverTaken = writes
+    .filter((endpoint) => !taken.has(endpoint))
+    .map(({ method, path }) => `${method} ${path}`);
   console.log(neverTaken);
   expect(neverTaken.length, neverTaken.join(', ')).toBeLessThan(writes.length / 5);
 }, 1_800_000);

@@ -47,6 +47,10 @@ async function demoClub(server) {
   const event = await idOf(first('events'));
   const ids = {
     booking: await idOf(first('reservations').where('kind', '=', 'booking').orderBy('startsAt', 'desc')),
+    'agreed-match': await idOf(first('agreedMatches').orderBy('startsAt', 'desc')),
+    series: await idOf(first('reservations').where('seriesId', 'is not', null).orderBy('startsAt', 'desc')),
+    rotation: await idOf(first('rotations').orderBy('startedAt', 'desc')),
+    welcome: 'used-up',
     event,
     events: event,
     join: (await first('inviteLinks').executeTakeFirstOrThrow()).token,

@@ -30,8 +30,15 @@ async function clubWithOneOfEverything() {
     capacity: 8,
   });
   const match = { format: 'singles', teamA: [admin.id], teamB: [member.id], sets: [{ a: 21, b: 15 }] };
+  const weekly = await book(member, { ...on(courts[0], 18), weeklyUntil: '2027-03-20' });
+  const proposal = { kind: 'match', userId: admin.id, proposedAt: berlinTime(15) };
+  const rotation = { players: [admin.id, member.id], guests: ['Gus', 'Gia'] };
   const ids = {
-    booking: (await book(member, on(courts[0], 18))).id,
+    'agreed-match': (await member.must('POST', '/invitations', proposal)).agreedMatchId,
+    booking: weekly.id,
+    series: weekly.id,
+    rotation: (await member.must('POST', '/rotations', rotation)).id,
+    welcome: 'used-up',
     event: event.id,
     events: event.id,
     join: (await admin.must('POST', '/invite-links', {})).token,

@@ -6,6 +6,8 @@ import { audienceOf } from '@/lib/rules/routeAccess';
 export const everyRoute = readdirSync('app', { recursive: true, encoding: 'utf8' })
   .map((file) => file.replaceAll('\\', '/'))
   .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  // This one only passes a link on.
+  .filter((file) => file !== 'open.tsx')
   .map((file) => file.replace('.tsx', ''))
   .sort();
 
@@ -25,4 +27,4 @@ export const addressOf = (route: string, ids: Record<string, string>) =>
   `/${route}`
     .replace(/\/\(\w+\)|\/index$/g, '')
     .replace('+not-found', 'no-such-page')
-    .replace(/(\w+)\/\[\w+\]/, (_, folder) => `${folder}/${ids[folder]}`) || '/';
+    .replace(/([\w-]+)\/\[\w+\]/, (_, folder) => `${folder}/${ids[folder]}`) || '/';

@@ -34,7 +34,9 @@ const USUAL = new Set(
 /** These would make most later writes fail, or need what only a mail holds. */
 const LEFT_OUT = new Set(
   `timeZone openingHours hours slotMinutes minSlots maxSlots bookAheadDays imageId successors otherCourts inSeries
-  replaces keys sandbox ids registrationDeadline playedAt starts teamSize notificationPrefs code cursor limit q from to`.split(/\s+/),
+  replaces keys sandbox ids registrationDeadline playedAt starts teamSize notificationPrefs code cursor limit q from to`.split(
+    /\s+/,
+  ),
 );
 
 /**
@@ -84,7 +86,12 @@ export function randomWriter({ db, clubId, people, now, seed, isSpared = (..._wr
       ...(path === '/matches' && { format: isDoubles ? 'doubles' : 'singles' }),
       teamA: isDoubles ? [a, c] : [a],
       teamB: isDoubles ? [b, d] : [b],
-      sets: [pick([{ a: 21, b: below(20) }, { a: below(20), b: 21 }])],
+      sets: [
+        pick([
+          { a: 21, b: below(20) },
+          { a: below(20), b: 21 },
+        ]),
+      ],
       capacity: 1 + below(3),
       maxUpcomingBookings: pick([null, 12]),
       maxGuests: 1 + below(3),
@@ -103,11 +110,18 @@ export function randomWriter({ db, clubId, people, now, seed, isSpared = (..._wr
       courtIds: async () => [await rowFor('courtId')],
       closureIds: async () => [await rowFor('closureId')],
       entryIds: async () => [await rowFor('entryId')],
-      token: async () => (path === '/devices' ? `device-${serial}` : (await someRow('invite_links', 'token'))?.token),
+      token: async () =>
+        path === '/devices' ? `device-${serial}` : (await someRow('invite_links', 'token'))?.token,
       gameId: async ({ rotationId }) =>
-        pick(await rowsOf(`select id from rotation_games where rotation_id::text = '${rotationId}' and sets is null`))?.id,
+        pick(
+          await rowsOf(
+            `select id from rotation_games where rotation_id::text = '${rotationId}' and sets is null`,
+          ),
+        )?.id,
       matchIds: async ({ rotationId }) =>
-        (await rowsOf(`select id from matches where rotation_id::text = '${rotationId}'`)).map(({ id }) => id),
+        (await rowsOf(`select id from matches where rotation_id::text = '${rotationId}'`)).map(
+          ({ id }) => id,
+        ),
     };
     return async (field: string, schema, input) => {
       if (field in values) return values[field];

@@ -39,7 +39,25 @@ export async function furnishClub(server, mark: string) {
   await admin.must('POST', '/blocks', { courtId, ...hourFrom(10), reason: mark });
   await ben.must('POST', '/reports', { userId: ana.id, reason: mark });
   const link = await ana.must('POST', '/invite-links', {});
-  const session = { courtId, ...hourFrom(12), isOpenSession: true, playersNeeded: 3 };
+  const session = {
+    courtId,
+    ...hourFrom(12),
+    isOpenSession: true,
+    playersNeeded: 3,
+    weeklyUntil: '2027-03-09',
+  };
+  const invitation = await propose(ben, ana, { note: mark });
+  const rotation = await ana.must('POST', '/rotations', {
+    players: [ana.id, ben.id, admin.id],
+    guests: [mark],
+  });
+  await server.db
+    .updateTable('users')
+    .set({ emailProvenAt: server.clock().toISOString() })
+    .where('id', '=', admin.id)
+    .execute();
+  await admin.must('POST', '/roster', { rows: [{ name: mark, email: `${mark}@example.com` }], mail: false });
+  await admin.must('POST', '/blocks', { weather: true, ...hourFrom(19) });
   const ids = {
     clubId: club.id,
     courtId,
@@ -49,7 +67,12 @@ export async function furnishClub(server, mark: string) {
     linkId: link.id,
     bookingId: (await ana.must('POST', '/bookings', session)).id,
     matchId: (await recordMatch([ben, ana])).id,
-    invitationId: (await propose(ben, ana, { note: mark })).id,
+    invitationId: invitation.id,
+    agreedMatchId: invitation.agreedMatchId,
+    rotationId: rotation.id,
+    gameId: rotation.games[0].id,
+    entryId: (await firstOf('/roster')).id,
+    closureId: (await firstOf('/closures')).id,
     eventId: (await publishEvent(admin, { title: mark })).id,
     teamId: (await formTeam(mark, ana, ben)).id,
     newsId: (await admin.must('POST', '/news', { title: mark, body: mark })).id,
@@ -63,6 +86,16 @@ export async function furnishClub(server, mark: string) {
       ['name', 'title', 'body', 'reason', 'displayName'].map((key) => [key, 'Plain text']),
     ),
     userIds: [ben.id],
+    players: [ana.id, ben.id],
+    matchIds: [ids.matchId],
+    closureIds: [ids.closureId],
+    entryIds: [ids.entryId],
+    courts: [{ name: 'Plain text' }],
+    rows: [{ name: 'Plain text', email: 'someone@example.com' }],
+    key: 'some-key',
+    q: 'plain',
+    from: '2027-03-01',
+    to: '2027-03-31',
     memberIds: [ben.id],
     token: link.token ?? link.url.split('/').at(-1),
     email: 'someone@example.com',
@@ -83,12 +116,15 @@ export const inputSchemaOf = (endpoint): any =>
   z.toJSONSchema(endpoint.input, { io: 'input', unrepresentable: 'any' });
 
 /** What some routes need beyond their required fields. */
-const extrasOf = ({ method, path }, { courtId }) =>
+const extrasOf = ({ method, path }, { courtId, bookingId }) =>
   ({
     'POST /blocks': { courtId },
     'POST /blocks/preview': { courtId },
     'POST /invitations': { proposedAt: tomorrowAt(17) },
     'POST /invitations/batch': { proposedAt: tomorrowAt(17) },
+    'POST /invitations/nudge': { bookingId },
+    'GET /occasion': { bookingId },
+    'POST /rotations': { guests: ['Gus', 'Gia'] },
     'POST /devices': { token: 'ExponentPushToken[abc]' },
     'PATCH /members/:userId': { role: 'member' },
   })[`${method} ${path}`];

@@ -58,6 +58,15 @@ export const announcements = {
   memberships: [
     { topics: ['members'], id: 'it.user_id', columns: ['user_id', 'club_id', 'status', 'role'] },
     {
+      topics: ['members'],
+      id: 'it.user_id',
+      columns: ['user_id', 'club_id', 'join_note', 'share_email'],
+      concerns: ADMINS,
+      isPrivate: true,
+      on: ['update'],
+    },
+    { ...toUser(['me']), columns: ['user_id', 'club_id', 'share_email'], on: ['update'] },
+    {
       topics: ['ratings'],
       id: 'it.user_id',
       columns: ['user_id', 'club_id', 'rating', 'rated_matches', 'starting_rating'],
@@ -66,6 +75,7 @@ export const announcements = {
   ],
   // A new row travels whole in `notification.created`.
   notifications: [{ ...toUser(['notifications']), on: ['update', 'delete'] }],
+  rosterEntries: [{ topics: ['roster'], concerns: ADMINS, isPrivate: true }],
   auditEntries: [{ topics: ['audit'], concerns: ADMINS, isPrivate: true }],
 
   courts: [{ topics: ['club', 'grid'] }],

@@ -2,7 +2,7 @@ import axios from 'axios';
 import RealSocket from 'ws';
 
 const sockets = new Set<FakeSocket>();
-const state = { isOffline: false, isSilent: false, losesNextReply: false };
+const state = { isOffline: false, isSilent: false, losesNextReply: false, dropsAfterLoss: false };
 
 /** The app's WebSocket. It relays the real server's events, unless a test silences it or emits its own. */
 export class FakeSocket {
@@ -51,7 +51,8 @@ export const network = {
   /** The socket stays open, but nothing from the server arrives. */
   silenceSocket: (isSilent = true) => void (state.isSilent = isSilent),
   /** The server carries out the next write, and its reply never arrives. */
-  loseNextReply: () => void (state.losesNextReply = true),
+  loseNextReply: ({ thenOffline = false } = {}) =>
+    void Object.assign(state, { losesNextReply: true, dropsAfterLoss: thenOffline }),
   goOffline() {
     state.isOffline = true;
     sockets.forEach((socket) => socket.end(1006));
@@ -72,6 +73,7 @@ axios.defaults.adapter = async (request) => {
   const isLost = state.losesNextReply && request.method !== 'get';
   if (isLost) state.losesNextReply = false;
   const response = await http(request);
+  if (isLost && state.dropsAfterLoss) network.goOffline();
   if (isLost) throw new Error('Network Error');
   return response;
 };

@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache';
 
-import type { RankingChanged } from '@/types/rankingEvents';
 import type { Topic } from '@/types/topics';
 
 import type { SignalFeed } from './signals';
@@ -38,14 +37,8 @@ export class Memory<Value> {
 /**
  * Remembers something about each club until a change to `topic`, the club or a member's profile is announced.
  * On the grid's topic the key is the day, which a `slot.changed` forgets alone.
- * On the ranking's there is no key, and `withRows` applies the figures that a `ranking.changed` carries.
  */
-export function clubMemory<Value>(
-  feed: SignalFeed,
-  topic: Topic,
-  max: number,
-  withRows?: (value: Value, rows: NonNullable<RankingChanged['rows']>) => Value,
-) {
+export function clubMemory<Value>(feed: SignalFeed, topic: Topic, max: number) {
   const memory = new Memory<Value>(feed, max);
   const generations = new Map<string, number>();
   const keyOf = (clubId: string, key: string) => `${clubId} ${generations.get(clubId)} ${key}`;
@@ -55,12 +48,7 @@ export function clubMemory<Value>(
     if (signal.kind !== 'event') return;
     const { clubId, event } = signal;
     if (event.type === 'slot.changed' && topic === 'grid') memory.forget(keyOf(clubId, event.date));
-    const isNewRanking = event.type === 'ranking.changed' && topic === 'ranking';
-    if (isNewRanking && event.rows && withRows) {
-      const { rows } = event;
-      return memory.amend(keyOf(clubId, ''), (value) => withRows(value, rows));
-    }
-    const allStale = isNewRanking || (event.type === 'data.changed' && event.topics.some(outdates));
+    const allStale = event.type === 'data.changed' && event.topics.some(outdates);
     if (allStale) generations.set(clubId, (generations.get(clubId) ?? 0) + 1);
   });
 

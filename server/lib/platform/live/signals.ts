@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 
 import type { LiveEvent } from '@/types/live';
 
-import type { InboxKey } from '../../features/notifications';
 import type { Db } from '../database/tables';
 import type { Database } from '../services';
 
@@ -12,7 +11,7 @@ import type { Database } from '../services';
 export type Signal =
   | { kind: 'event'; clubId: string; event: LiveEvent; toUserIds?: readonly string[] }
   | { kind: 'access'; userId: string }
-  | { kind: 'inbox'; rows: readonly InboxKey[] };
+  | { kind: 'inbox'; rows: readonly { id: string }[] };
 
 /** `gap` means that signals may have been lost, so nothing derived from them can be trusted. */
 export type SignalFeed = EventEmitter<{ signal: [Signal]; gap: [] }>;
@@ -28,7 +27,6 @@ const inParts = <Item>(items: readonly Item[]) =>
   );
 
 function split(signal: Signal): Signal[] {
-  if (signal.kind === 'inbox') return inParts(signal.rows).map((rows) => ({ ...signal, rows }));
   if (signal.kind === 'event' && signal.toUserIds) {
     return inParts(signal.toUserIds).map((toUserIds) => ({ ...signal, toUserIds }));
   }
