@@ -43,6 +43,3 @@ export const useChangeBooking = () => useBookingWrite(bookingEndpoints.update);
 export const useJoinSession = () => useBookingWrite(bookingEndpoints.join);
 export const useLeaveSession = () => useBookingWrite(bookingEndpoints.leave);
 export const useRemovePlayer = () => useBookingWrite(bookingEndpoints.removePlayer);
-
-export const useEditSession = useChangeBooking;
-export { useLinkedClub } from '@/components/booking/useLinkedClub';

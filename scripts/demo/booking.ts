@@ -1,8 +1,9 @@
 import { DAILY_LIMIT } from '@/lib/rules/booking';
+import { weeksLater } from '@/lib/rules/bookingSeries';
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { overlaps } from '@/lib/rules/ranges';
 import { blockEndpoints } from '@/types/blocks';
-import { bookingEndpoints, type CourtTime } from '@/types/bookings';
+import { bookingEndpoints, type CourtTime, type SessionChanges } from '@/types/bookings';
 import { courtEndpoints } from '@/types/courts';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
@@ -15,6 +16,7 @@ const COURTS = [
 ];
 const DAYS_BACK = 21;
 const DAYS_AHEAD = 10;
+const SEASON_WEEKS = 9;
 /** Evenings come up most often. */
 const START_HOURS = [18, 10, 19, 16, 20, 9, 17, 12, 19, 8, 14, 18, 11, 20, 15];
 
@@ -26,6 +28,7 @@ interface Plan {
   /** Makes it an open session. */
   places?: number;
   players?: DemoPerson[];
+  session?: SessionChanges;
 }
 
 /** The bookings that make sure that the member login has something on every screen. */
@@ -36,12 +39,28 @@ function storyOf({ member, admin, others }: Demo): Plan[] {
     { day: -13, court: 1, hours: [18, 20], owner: member },
     { day: -6, court: 0, hours: [19, 21], owner: one(7), places: 3, players: [member, ...some(8, 2)] },
     { day: -1, court: 2, hours: [18, 20], owner: member, places: 3, players: some(6, 3) },
-    { day: 0, court: 1, hours: [20, 22], owner: one(0), places: 3, players: some(1, 2) },
+    {
+      day: 0,
+      court: 1,
+      hours: [20, 22],
+      owner: one(0),
+      places: 3,
+      players: some(1, 2),
+      session: { level: 'advanced', note: 'Fast games to 21. We have the balls.' },
+    },
     { day: 0, court: 0, hours: [19, 21], owner: member, places: 3, players: some(6, 2) },
     { day: 1, court: 2, hours: [18, 20], owner: one(3), places: 3, players: [...some(4, 2), admin] },
-    { day: 2, court: 0, hours: [18, 20], owner: one(8), places: 3, players: [member] },
+    {
+      day: 2,
+      court: 0,
+      hours: [18, 20],
+      owner: one(8),
+      places: 3,
+      players: [member],
+      session: { level: 'intermediate', note: 'Easy-going doubles, drinks afterwards.' },
+    },
     { day: 2, court: 2, hours: [10, 11], owner: admin },
-    { day: 4, court: 1, hours: [10, 12], owner: member },
+    { day: 4, court: 1, hours: [10, 12], owner: member, session: { guests: ['Nina', 'Tom'] } },
   ];
 }
 
@@ -92,9 +111,32 @@ export async function seedBooking(demo: Demo) {
   const taken: (CourtTime & { owner?: DemoPerson; day?: number })[] = (
     await call(admin, blockEndpoints.list, {})
   ).items;
+  // The admin gives two members a court for the season. The second series is the member login's own.
+  const [captain, regulars] = [cycle(demo.others, 11), demo.others.slice(6, 10)];
+  for (const series of [
+    { day: 3, court: 2, hours: [19, 21], owner: captain, players: [demo.member, ...regulars.slice(2)] },
+    { day: 5, court: 0, hours: [18, 20], owner: demo.member, players: regulars },
+  ] satisfies Plan[]) {
+    const time = timeOf(series);
+    demo.travelTo(at(-1, 9));
+    await call(admin, bookingEndpoints.create, {
+      ...time,
+      ownerId: series.owner.id,
+      weeklyUntil: dateOf(series.day + 7 * SEASON_WEEKS),
+      regulars: series.players.map(({ id }) => id),
+      opensDayBefore: true,
+    });
+    for (const weeks of [0, 1])
+      taken.push({
+        ...weeksLater(time, weeks, club.timeZone),
+        owner: series.owner,
+        day: series.day + 7 * weeks,
+      });
+  }
+
   const days = Array.from({ length: DAYS_BACK + DAYS_AHEAD + 1 }, (_, index) => index - DAYS_BACK);
   for (const plan of [...storyOf(demo), ...days.flatMap((day) => crowdOn(day, demo))]) {
-    const { day, owner, places, players = [] } = plan;
+    const { day, owner, places, players = [], session } = plan;
     const time = timeOf(plan);
     const clashes = taken.some(
       (other) => (other.courtId === time.courtId || other.owner === owner) && overlaps(other, time),
@@ -106,6 +148,7 @@ export async function seedBooking(demo: Demo) {
     demo.travelTo(at(Math.min(day, 0) - 1, 12));
     const { id } = await call(owner, bookingEndpoints.create, {
       ...time,
+      ...session,
       isOpenSession: Boolean(places),
       playersNeeded: places,
     });

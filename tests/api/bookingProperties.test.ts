@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { dayRange } from '@/lib/rules/clubTime';
+import { dayRange, shiftDay } from '@/lib/rules/clubTime';
 
 import { anyDayInAnyZone, anyHours, daily } from '../support/clubTimes';
-import { gridOf } from '../support/courtClub';
+import { gridOf, on, TODAY } from '../support/courtClub';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
@@ -108,7 +109,9 @@ it('no run of operations, in any zone and hours, makes an overlap or breaks a li
       if (status >= 300) expect(grid).toEqual(before);
       if (step.action === 'hours' && !step.flag) expect(grid.bookings).toEqual(before.bookings);
       const taken = [...grid.bookings, ...grid.blocks];
-      expect(taken.filter((one) => taken.some((other) => other !== one && overlap(one, other)))).toEqual([]);
+      expect(
+        grid.bookings.filter((one) => taken.some((other) => other !== one && overlap(one, other))),
+      ).toEqual([]);
       for (const { owner, players, playersNeeded } of grid.bookings) {
         expect(players.length).toBeLessThanOrEqual(playersNeeded);
         const held = grid.bookings.filter(
@@ -132,4 +135,131 @@ it('no run of operations, in any zone and hours, makes an overlap or breaks a li
       'past_cutoff',
     ]),
   );
+}, 120_000);
+
+const CAPS = {
+  maxUpcomingBookings: 5,
+  maxGuests: 2,
+  peak: { days: ['mon', 'tue', 'wed'], from: '18:00', to: '20:00', maxPerWeek: 2 },
+};
+
+const anyWrite = fc.record({
+  action: fc.constantFrom(
+    'book',
+    'book',
+    'series',
+    'give',
+    'move',
+    'move',
+    'move',
+    'guests',
+    'join',
+    'cancel',
+    'block',
+    'wait',
+  ),
+  who: fc.nat(1),
+  pick: fc.nat(1000),
+  days: fc.constantFrom(0, 1, 2, 7, 8, 14),
+  hour: fc.integer({ min: 16, max: 20 }),
+  size: fc.integer({ min: 1, max: 2 }),
+  scope: fc.constantFrom('one', 'later'),
+});
+
+/** What the rows must never show, worked out apart from the rules' own code. Berlin is on UTC+1 throughout. */
+function brokenIn(rows, now) {
+  const local = ({ start }) => new Date(Date.parse(start) + HOUR);
+  const dayOf = (row) => Math.floor(local(row) / (24 * HOUR));
+  const isPeak = (row) =>
+    [1, 2, 3].includes(local(row).getUTCDay()) &&
+    local(row).getUTCHours() < 20 &&
+    new Date(row.end).getUTCHours() + 1 > 18;
+  const most = (items, keyOf) =>
+    Math.max(0, ...items.map((one) => items.filter((other) => keyOf(one) === keyOf(other)).length));
+  const bookings = rows.filter(({ ownerId }) => ownerId);
+  const ahead = bookings.filter(({ start }) => Date.parse(start) > now);
+  const counted = ({ byAdmin }) => !byAdmin;
+  return Object.entries({
+    overlap: bookings.some((one) => rows.some((other) => other !== one && overlap(one, other))),
+    daily: most(ahead, (row) => row.ownerId + dayOf(row)) > 2,
+    upcoming: most(ahead.filter(counted), ({ ownerId }) => ownerId) > CAPS.maxUpcomingBookings,
+    peak:
+      most(bookings.filter(counted).filter(isPeak), (row) => row.ownerId + Math.floor((dayOf(row) + 3) / 7)) >
+      2,
+    places: bookings.some(
+      (row) => row.guestCount > CAPS.maxGuests || row.guestCount + row.joined > row.playersNeeded,
+    ),
+  }).flatMap(([rule, isBroken]) => (isBroken ? rule : []));
+}
+
+it('no run of series, moves, guests and bookings for members makes an overlap or breaks a cap', async () => {
+  const outcomes = new Set();
+
+  async function run(steps) {
+    server.clock.set(on({}, 8, 9, TODAY).start);
+    const { club, admin, members, courts } = await server.foundClub(['Ana', 'Ben'], { courts: 2, ...CAPS });
+    const times = ['id', 'courtId', 'startsAt as start', 'endsAt as end'] as const;
+    const stored = async () => [
+      ...(await server.db
+        .selectFrom('reservations')
+        .select([...times, 'ownerId', 'byAdmin', 'guestCount', 'playersNeeded'])
+        .select(sql`(select count(*) from booking_players where booking_id = id)`.as('joined'))
+        .where((where) => where.and({ clubId: club.id, status: 'confirmed' }))
+        .orderBy('startsAt')
+        .orderBy(sql`court_id = ${courts[0].id}`)
+        .execute()),
+      ...(await server.db
+        .selectFrom('blocks')
+        .select(times)
+        .where('clubId', '=', club.id)
+        .orderBy('id')
+        .execute()),
+    ];
+    let rows = [];
+
+    for (const { action, who, pick, days, hour, size, scope } of steps) {
+      const me = members[who];
+      const day = shiftDay(TODAY, days);
+      const time = on(courts[pick % 2], hour, hour + size, day);
+      const weekly = { ...time, weeklyUntil: shiftDay(day, 7 * size) };
+      const choices = rows.filter(({ ownerId }) => ownerId && (ownerId === me.id) !== (action === 'join'));
+      const path = `/bookings/${choices[pick % choices.length]?.id}`;
+      if (action === 'wait') server.clock.advance({ hours: 6 * size });
+      const request = {
+        book: [me, 'POST', '/bookings', { ...time, isOpenSession: true, playersNeeded: size }],
+        series: [me, 'POST', '/bookings', weekly],
+        give: [admin, 'POST', '/bookings', { ...(scope === 'one' ? time : weekly), ownerId: me.id }],
+        block: [admin, 'POST', '/blocks', { ...time, reason: 'Works', cancelBookings: scope === 'one' }],
+        ...(choices.length > 0 && {
+          move: [me, 'PATCH', path, { ...time, scope }],
+          guests: [me, 'PATCH', path, { guests: Array(pick % 4).fill('Guest'), scope }],
+          join: [me, 'POST', `${path}/join`],
+          cancel: [me, 'DELETE', path, { scope }],
+        }),
+      }[action];
+      if (!request) continue;
+      const { status, code } = await request[0].send(...request.slice(1));
+      outcomes.add(code ?? action);
+      expect(status).toBeLessThan(500);
+
+      const before = rows;
+      rows = await stored();
+      if (status >= 300) expect(rows).toEqual(before);
+      if (action === 'move') expect(rows).toHaveLength(before.length);
+      expect(brokenIn(rows, server.clock().getTime()), action).toEqual([]);
+    }
+  }
+
+  const anyRun = fc.array(anyWrite, { minLength: 50, maxLength: 60 });
+  await fc.assert(fc.asyncProperty(anyRun, run), { seed: 20270328, numRuns: 6, endOnFailure: true });
+  const done = ['series', 'give', 'move', 'guests', 'join', 'cancel', 'block'];
+  const refused = [
+    'slot_taken',
+    'daily_limit',
+    'upcoming_limit',
+    'peak_limit',
+    'guest_limit',
+    'session_full',
+  ];
+  expect([...outcomes]).toEqual(expect.arrayContaining([...done, ...refused]));
 }, 120_000);

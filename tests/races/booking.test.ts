@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { shiftDay } from '@/lib/rules/clubTime';
 
 import { clientOf } from '../support/client';
-import { gridOf, on, openSession, TOMORROW } from '../support/courtClub';
+import { book, gridOf, on, openSession, TOMORROW } from '../support/courtClub';
 import { startServer } from '../support/server';
 import { serverForFile } from '../support/suite';
 
@@ -19,8 +19,8 @@ beforeAll(async () => {
 afterAll(() => second.close());
 
 /** One server commits its own bookings in groups, so it takes two for transactions to race. */
-const bookOnEither = (member, wish, index) =>
-  clientOf([server, second][index % 2].origin, member.token).send('POST', '/bookings', wish);
+const onEither = (member, index) => clientOf([server, second][index % 2].origin, member.token);
+const bookOnEither = (member, wish, index) => onEither(member, index).send('POST', '/bookings', wish);
 
 let daysUsed = 0;
 const freshDays = (count) => Array.from({ length: count }, () => shiftDay(TOMORROW, daysUsed++));
@@ -94,5 +94,61 @@ describe('racing', { timeout: 120_000 }, () => {
       expect((early.ok ?? 0) + (late.ok ?? 0)).toBe(block.cancelledBookings);
       expect((await gridOf(admin, day)).bookings).toEqual([]);
     }
+  });
+
+  it('eight members moving to one slot moves one, and the others keep their time', async () => {
+    for (const day of freshDays(5)) {
+      const movers = members.slice(0, 8);
+      const own = await Promise.all(
+        movers.map((member, index) => book(member, on(courts[0], 8 + index, 9 + index, day))),
+      );
+      const requests = movers.map((member, index) =>
+        onEither(member, index).send('PATCH', `/bookings/${own[index].id}`, on(courts[1], 18, 19, day)),
+      );
+      expect(await tally(requests)).toEqual({ ok: 1, slot_taken: 7 });
+      const { bookings } = await gridOf(admin, day);
+      const kept = bookings.filter(({ id, start }) =>
+        own.some((before) => before.id === id && before.start === start),
+      );
+      expect([bookings.length, kept.length]).toEqual([8, 7]);
+    }
+  });
+
+  it('two series over the same weeks give each date to one of them', async () => {
+    const days = freshDays(28);
+    const wish = { ...on(courts[0], 18, 19, days[0]), weeklyUntil: days[27] };
+    const single = on(courts[0], 18, 19, days[14]);
+    const replies = await tally(
+      [wish, wish, single].map((body, index) => bookOnEither(members[index], body, index)),
+    );
+    expect(Object.keys(replies).sort()).toEqual(['ok', 'slot_taken']);
+    for (const index of [0, 7, 14, 21]) expect((await gridOf(admin, days[index])).bookings).toHaveLength(1);
+  });
+
+  it('one member’s bookings, series and moves stop at the fair-use caps', async () => {
+    const peak = {
+      days: ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'],
+      from: '18:00',
+      to: '22:00',
+      maxPerWeek: 2,
+    };
+    const fair = await server.foundClub(['Ana', 'Ben'], { courts: 1, maxUpcomingBookings: 5, peak });
+    const [[ana, ben], [court]] = [fair.members, fair.courts];
+    const days = [0, 1, 2, 3, 4].map((index) => shiftDay(TOMORROW, index));
+
+    const wishes = days.flatMap((day) => [
+      on(court, 8, 9, day),
+      { ...on(court, 9, 10, day), weeklyUntil: shiftDay(day, 14) },
+    ]);
+    await tally(wishes.map((wish, index) => bookOnEither(ana, wish, index >> 1)));
+    expect((await ana.must('GET', '/bookings/held')).items).toHaveLength(5);
+
+    const early = await Promise.all(days.slice(0, 3).map((day) => book(ben, on(court, 12, 13, day))));
+    const intoPeak = days.map((day, index) =>
+      early[index]
+        ? onEither(ben, index).send('PATCH', `/bookings/${early[index].id}`, on(court, 18, 19, day))
+        : bookOnEither(ben, on(court, 18, 19, day), index),
+    );
+    expect(await tally(intoPeak)).toEqual({ ok: 2, peak_limit: 3 });
   });
 });

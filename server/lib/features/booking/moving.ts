@@ -8,7 +8,7 @@ import { decideInTurn, type Wanted } from '@/lib/rules/wantedBookings';
 import type { Booking, Move } from '@/types/bookings';
 
 import type { MemberChange, MemberReading } from '../../platform/context';
-import { Refusal } from '../../platform/refusal';
+import { Refusal, refusal } from '../../platform/refusal';
 import { notifyEach } from '../notifications';
 import { bookingsById, idsOf, referencesTo } from './bookingRows';
 import { occupancyOf } from './occupancy';
@@ -30,6 +30,7 @@ export function wantedByMove(
 ): WantedMove[] {
   const from = dates[0]?.booking;
   if (!from) return [];
+  if (to.end && to.end <= (to.start ?? from.start)) throw refusal('end_before_start', { field: 'end' });
   return dates.flatMap(({ booking, weeksOn }) => {
     const time = movedAlong(booking, weeksOn, { from, to }, club.timeZone);
     if (isSameCourtTime(time, booking)) return [];

@@ -1,2 +1,0 @@
-export { upcomingBookingsOf } from '../../features/booking';
-export { releaseBookings } from '../bookings';
