@@ -1,4 +1,5 @@
 import { BookingInvitations } from '@/components/invitations/BookingInvitations';
+import { PlaySection } from '@/components/play/PlaySection';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useClub, useMe } from '@/lib/hooks/useMe';
@@ -17,7 +18,6 @@ import { CourtTimeHead } from './CourtTimeHead';
 import { LineUp } from './LineUp';
 import { MoveButtons } from './MoveButtons';
 import { OtherTimes } from './OtherTimes';
-import { PlaySection } from './PlaySection';
 
 export function BookingOverview({ booking }: { booking: BookingDetail }) {
   const { t, explain } = useText();

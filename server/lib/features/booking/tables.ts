@@ -16,7 +16,7 @@ declare module '../../platform/database/tables' {
       startsAt: Instant;
       endsAt: Instant;
       version: Generated<number>;
-      ownerId: string | null;
+      ownerId: string;
       isOpenSession: Generated<boolean>;
       playersNeeded: Generated<number>;
       guestCount: Generated<number>;

@@ -1,1 +1,0 @@
-export const PlaySection = (_: { bookingId: string }) => null;
