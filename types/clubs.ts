@@ -24,13 +24,20 @@ export const clockTimeInput = z
   )
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'bad_clock_time');
 
-export const openingHoursSchema = z.partialRecord(
-  weekdaySchema,
-  z
-    .tuple([clockTimeInput, clockTimeInput])
-    .refine(([open, close]) => open < close, failsWith('overnight_hours')),
-);
+export const dayHoursSchema = z
+  .tuple([clockTimeInput, clockTimeInput])
+  .refine(([open, close]) => open < close, failsWith('overnight_hours'));
+export type DayHours = z.infer<typeof dayHoursSchema>;
+
+/** What a new club opens with. */
+export const USUAL_HOURS: DayHours = ['08:00', '22:00'];
+
+export const openingHoursSchema = z.partialRecord(weekdaySchema, dayHoursSchema);
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
+
+/** A week with Monday first, so that two equal weeks also serialise alike. */
+export const weekWith = (hoursOn: (day: Weekday) => DayHours | undefined): OpeningHours =>
+  Object.fromEntries(weekdaySchema.options.flatMap((day) => (hoursOn(day) ? [[day, hoursOn(day)]] : [])));
 
 /** Only the server knows every zone, so it refuses an unknown one. */
 const timeZoneInput = z
@@ -39,6 +46,7 @@ const timeZoneInput = z
   .overwrite((typed) => typed.replaceAll(' ', '_'))
   .regex(/^[a-z][\w+/-]{0,63}$/i, 'bad_time_zone');
 
+export const BOOK_AHEAD_DAYS_MAX = 3650;
 export const SLOTS_MAX = 48;
 export const FAIR_USE_MAX = { upcoming: 1000, peakPerWeek: 100, guests: 7 } as const;
 
@@ -63,7 +71,7 @@ export const clubSettingsInput = z.object({
   minSlots: z.int().min(1).max(SLOTS_MAX),
   maxSlots: z.int().min(1).max(SLOTS_MAX),
   cancelCutoffHours: z.int().min(0).max(8760),
-  bookAheadDays: z.int().min(1).max(3650),
+  bookAheadDays: z.int().min(1).max(BOOK_AHEAD_DAYS_MAX),
   openingHours: openingHoursSchema,
   maxUpcomingBookings: z.int().min(1).max(FAIR_USE_MAX.upcoming).nullable(),
   peak: peakSchema.nullable(),

@@ -16,7 +16,11 @@ const monthDayInput = z
   .refine((monthDay) => daySchema.safeParse(`2000-${monthDay}`).success, failsWith('bad_date'));
 
 /** A part of every year, both days included, with its weekly hours. It may cross New Year. */
-const periodSchema = z.object({ from: monthDayInput, to: monthDayInput, openingHours: openingHoursSchema });
+export const periodSchema = z.object({
+  from: monthDayInput,
+  to: monthDayInput,
+  openingHours: openingHoursSchema,
+});
 export type Period = z.infer<typeof periodSchema>;
 
 const courtSchema = z.object({

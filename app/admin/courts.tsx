@@ -3,28 +3,23 @@ import { useState } from 'react';
 
 import { CourtCard } from '@/components/courtAdmin/CourtCard';
 import { CourtSheet } from '@/components/courtAdmin/CourtSheet';
+import { NewCourtsSheet } from '@/components/courtAdmin/NewCourtsSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useCourtList } from '@/lib/hooks/useCourtAdmin';
 import { useText } from '@/lib/i18n';
-import type { Court } from '@/types/courts';
 
 export default function CourtAdminScreen() {
   const { t } = useText();
   const { add } = useLocalSearchParams<{ add?: string }>();
   const query = useCourtList();
-  const [editing, setEditing] = useState<Court | 'new' | null>(add ? 'new' : null);
+  const [isAdding, setAdding] = useState(Boolean(add));
+  const [editingId, setEditingId] = useState<string>();
   const courts = query.data?.items;
-  const addCourt = { label: t('courtAdmin.courts.add'), onPress: () => setEditing('new') };
-  const nextCourt = {
-    name: t('courtAdmin.courts.nameExample', { number: (courts?.length ?? 0) + 1 }),
-    surface: courts?.at(-1)?.surface ?? null,
-    active: true,
-    indoor: courts?.at(-1)?.indoor ?? false,
-    hours: [],
-  };
+  const editing = courts?.find(({ id }) => id === editingId);
+  const addCourt = { label: t('courtAdmin.courts.add'), onPress: () => setAdding(true) };
 
   return (
     <Screen
@@ -43,13 +38,14 @@ export default function CourtAdminScreen() {
               action={addCourt}
             />
           ) : (
-            items.map((court) => <CourtCard key={court.id} court={court} onPress={() => setEditing(court)} />)
+            items.map((court) => (
+              <CourtCard key={court.id} court={court} onPress={() => setEditingId(court.id)} />
+            ))
           )
         }
       </QueryView>
-      {editing && courts && (
-        <CourtSheet court={editing === 'new' ? nextCourt : editing} onClose={() => setEditing(null)} />
-      )}
+      {isAdding && courts && <NewCourtsSheet others={courts} onClose={() => setAdding(false)} />}
+      {editing && <CourtSheet court={editing} onClose={() => setEditingId(undefined)} />}
     </Screen>
   );
 }

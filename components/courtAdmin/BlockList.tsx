@@ -29,7 +29,9 @@ export function BlockList({ courts }: { courts: Court[] }) {
         skeleton={<Skeleton />}
         header={
           <Column>
-            {courts.some(({ indoor }) => !indoor) && <RainCard />}
+            {courts.some(({ indoor }) => !indoor) && (
+              <RainCard sparesIndoor={courts.some(({ indoor }) => indoor)} />
+            )}
             <SectionHead title={t('courtAdmin.blocks.upcoming')} />
           </Column>
         }

@@ -27,6 +27,7 @@ export function BlockSeriesCard({ series, activeCourtNames, onShowEach, onRemove
 
   return (
     <Card
+      typedTitle
       title={series.reason || t('courtAdmin.blocks.noReason')}
       trailing={hasPassed(series.start, now) && <Badge label={t('courtAdmin.blocks.running')} />}
       actions={
@@ -43,6 +44,10 @@ export function BlockSeriesCard({ series, activeCourtNames, onShowEach, onRemove
             compact
             variant="dangerLine"
             label={t(count > 1 ? 'courtAdmin.blocks.removeAll' : 'common.remove')}
+            accessibilityLabel={t('courtAdmin.blocks.removeOne', {
+              court: series.reason,
+              time: span(series.start, series.end),
+            })}
             disabled={!online}
             onPress={onRemove}
           />

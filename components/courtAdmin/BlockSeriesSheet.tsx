@@ -22,7 +22,13 @@ export function BlockSeriesSheet({ series, onClose }: { series: BlockSeries; onC
   const [removingId, setRemovingId] = useState<string | null>(null);
 
   return (
-    <Sheet visible scroll={false} title={series.reason || t('courtAdmin.blocks.noReason')} onClose={onClose}>
+    <Sheet
+      visible
+      scroll={false}
+      typedTitle
+      title={series.reason || t('courtAdmin.blocks.noReason')}
+      onClose={onClose}
+    >
       <PagedList
         query={blocks}
         keyOf={({ id }) => id}

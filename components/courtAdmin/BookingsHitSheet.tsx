@@ -2,8 +2,11 @@ import { useState } from 'react';
 import * as z from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
 import { FormError } from '@/components/ui/FormError';
 import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -14,65 +17,79 @@ import type { WaitingChange } from '@/lib/hooks/usePreviewedChange';
 import { useText } from '@/lib/i18n';
 import { reasonInput } from '@/types/bookings';
 
+const BOOKINGS_SHOWN = 50;
+
 const choiceSchema = z.object({ reason: reasonInput });
 
-interface Props {
-  waiting: WaitingChange;
-  /** A block cannot leave bookings in place, and brings its own reason. */
-  cause: 'block' | 'court' | 'hours';
-}
-
-const EXPLANATIONS = {
-  block: 'courtAdmin.blocks.inTheWay',
-  court: 'courtAdmin.courts.stranded',
-  hours: 'courtAdmin.hours.stranded',
+/** A block or an event cannot leave bookings in place, and brings its own reason. */
+const CAUSES = {
+  block: { why: 'courtAdmin.blocks.inTheWay', cancel: 'courtAdmin.hit.cancelAndBlock', mayKeep: false },
+  weather: { why: 'courtAdmin.rain.inTheWay', cancel: 'courtAdmin.hit.cancelAndClose', mayKeep: false },
+  event: { why: 'courtAdmin.hit.underEvent', cancel: 'courtAdmin.hit.cancelAndSave', mayKeep: false },
+  court: { why: 'courtAdmin.courts.stranded', cancel: 'courtAdmin.hit.cancelAndSave', mayKeep: true },
+  hours: { why: 'courtAdmin.hours.stranded', cancel: 'courtAdmin.hit.cancelAndSave', mayKeep: true },
 } as const;
 
-export function BookingsHitSheet({ waiting: { hit, settle, dismiss }, cause }: Props) {
+export function BookingsHitSheet({ waiting, cause }: { waiting: WaitingChange; cause: keyof typeof CAUSES }) {
   const { t } = useText();
   const { span } = useClubTime();
   const form = useForm(choiceSchema, { reason: '' });
   const [cancelling, setCancelling] = useState(false);
-  const mayKeep = cause !== 'block';
-  const notShown = hit.total - hit.bookings.length;
+  const { total, bookings, events = [] } = waiting.hit;
+  const { why, cancel: cancelLabel, mayKeep } = CAUSES[cause];
 
-  const choose = (cancelBookings: boolean) => ({
-    loading: form.isSubmitting && cancelling === cancelBookings,
+  const choose = (cancel: boolean) => ({
+    loading: form.isSubmitting && cancelling === cancel,
     disabled: form.isSubmitting,
     onPress: () => {
-      setCancelling(cancelBookings);
-      void form.submit(({ reason }) => settle({ cancelBookings, ...(mayKeep && { reason }) }));
+      setCancelling(cancel);
+      void form.submit(({ reason }) => waiting.settle({ cancel, reason }));
     },
   });
 
   return (
     <Sheet
       visible
-      title={t('courtAdmin.hit.title', { count: hit.total })}
-      onClose={dismiss}
+      title={
+        total > 0
+          ? t('courtAdmin.hit.title', { count: total })
+          : t('courtAdmin.hit.events', { count: events.length })
+      }
+      onClose={waiting.dismiss}
       footer={
         <>
+          {waiting.hasGrown && <Notice tone="danger" message={t('errors.more_bookings_hit')} />}
           <FormError problem={form.problem} />
           <Button
             variant="danger"
-            label={t(mayKeep ? 'courtAdmin.hit.cancelAndSave' : 'courtAdmin.hit.cancelAndBlock')}
+            label={t(total > 0 ? cancelLabel : 'courtAdmin.hit.goAhead')}
             {...choose(true)}
           />
           {mayKeep && <Button variant="outline" label={t('courtAdmin.hit.keepAndSave')} {...choose(false)} />}
         </>
       }
     >
-      <Text tone="secondary">{t(EXPLANATIONS[cause])}</Text>
+      {total > 0 && <Text tone="secondary">{t(why)}</Text>}
       {mayKeep && <TextField label={t('common.optionalReason')} {...form.field('reason')} />}
       {/* A keyboard can scroll only what holds something to focus. */}
       <Column gap="sm" tabIndex={0}>
-        {hit.bookings.map(({ id, owner, courtName, start, end }) => (
+        {events.length > 0 && (
+          <Card title={total > 0 ? t('courtAdmin.hit.events', { count: events.length }) : undefined}>
+            {events.slice(0, BOOKINGS_SHOWN).map(({ id, title, start, end }) => (
+              <FactRow key={id} icon="trophy-outline" tone="text" text={`${title} · ${span(start, end)}`} />
+            ))}
+            <Text variant="caption" tone="muted">
+              {t(cause === 'weather' ? 'courtAdmin.hit.eventsAreTold' : 'courtAdmin.hit.eventsStay')}
+            </Text>
+          </Card>
+        )}
+        {bookings.slice(0, BOOKINGS_SHOWN).map(({ id, owner, courtName, start, end }) => (
           <PersonRow key={id} person={owner} detail={`${courtName} · ${span(start, end)}`} />
         ))}
       </Column>
-      {notShown > 0 && (
+      {total > BOOKINGS_SHOWN && (
         <Text tone="muted" center>
-          {t('courtAdmin.hit.more', { count: notShown })}
+          {t('courtAdmin.hit.more', { count: total - BOOKINGS_SHOWN })}
         </Text>
       )}
     </Sheet>

@@ -1,114 +1,64 @@
 import { TimeZoneField } from '@/components/clubs/TimeZoneField';
-import { Field } from '@/components/ui/Field';
-import { Column } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Screen } from '@/components/ui/Screen';
-import { SectionHead } from '@/components/ui/SectionHead';
-import { Segments } from '@/components/ui/Segments';
-import { Stepper } from '@/components/ui/Stepper';
-import { TextField } from '@/components/ui/TextField';
-import { toast } from '@/components/ui/Toast';
-import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useHoursChange } from '@/lib/hooks/useCourtAdmin';
-import { useForm } from '@/lib/hooks/useForm';
+import { Notice } from '@/components/ui/Notice';
+import { useEditForm } from '@/lib/hooks/useEditForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { type Club, clubSettingsInput, SLOTS_MAX } from '@/types/clubs';
-import { typedNumber } from '@/types/typedNumber';
+import {
+  clubSettingsInput,
+  dayHoursSchema,
+  type OpeningHours,
+  type Weekday,
+  weekdaySchema,
+  weekWith,
+} from '@/types/clubs';
 
-import { BookingsHitSheet } from './BookingsHitSheet';
-import { inWeekOrder, OpeningHoursFields } from './OpeningHoursFields';
+import { OpeningHoursFields } from './OpeningHoursFields';
+import { SettingsScreen } from './SettingsScreen';
 
-const SLOT_LENGTHS = [30, 60] as const;
-
-const { cancelCutoffHours, bookAheadDays } = clubSettingsInput.shape;
-const hoursForm = clubSettingsInput
-  .pick({ openingHours: true, timeZone: true, slotMinutes: true, minSlots: true, maxSlots: true })
-  .extend({ cancelCutoffHours: typedNumber(cancelCutoffHours), bookAheadDays: typedNumber(bookAheadDays) });
-
-const valuesOf = (club: Club) => ({
-  openingHours: inWeekOrder(club.openingHours),
-  timeZone: club.timeZone,
-  slotMinutes: club.slotMinutes,
-  minSlots: club.minSlots,
-  maxSlots: club.maxSlots,
-  cancelCutoffHours: String(club.cancelCutoffHours),
-  bookAheadDays: String(club.bookAheadDays),
+/** Each day is a field of its own, so that another admin's change to Monday survives one to Tuesday. */
+const byDay = <Value,>(valueOn: (day: Weekday) => Value): Record<Weekday, Value> => ({
+  mon: valueOn('mon'),
+  tue: valueOn('tue'),
+  wed: valueOn('wed'),
+  thu: valueOn('thu'),
+  fri: valueOn('fri'),
+  sat: valueOn('sat'),
+  sun: valueOn('sun'),
 });
+
+const hoursForm = clubSettingsInput
+  .pick({ timeZone: true })
+  .extend(byDay(() => dayHoursSchema.nullable()))
+  .transform(({ timeZone, ...days }) => ({
+    timeZone,
+    openingHours: weekWith((day) => days[day] ?? undefined),
+  }));
 
 export function HoursEditor() {
   const { t } = useText();
-  const { duration } = useClubTime();
-  const club = useClub();
-  const form = useForm(hoursForm, valuesOf(club));
-  const change = useHoursChange(() => {
-    form.markSaved();
-    toast(t('common.saved'));
-  });
-  const { slotMinutes, minSlots, maxSlots } = form.values;
-  const asDuration = (slots: number) => duration(slots * slotMinutes);
+  const { timeZone, openingHours } = useClub();
+  const form = useEditForm(hoursForm, { timeZone, ...byDay((day) => openingHours[day] ?? null) });
 
-  // The limits count slots, so they are converted to keep their length in time.
-  function changeSlotLength(minutes: Club['slotMinutes']) {
-    const converted = (slots: number) => Math.min(SLOTS_MAX, Math.ceil((slots * slotMinutes) / minutes));
-    form.set('slotMinutes', minutes);
-    form.set('minSlots', converted(minSlots));
-    form.set('maxSlots', converted(maxSlots));
+  function setWeek(week: OpeningHours) {
+    for (const day of weekdaySchema.options) {
+      if (week[day]?.join() !== form.values[day]?.join()) form.set(day, week[day] ?? null);
+    }
   }
 
-  const save = () => form.submit((settings) => change.start({ clubId: club.id, ...settings }));
-
   return (
-    <Screen
-      title={t('admin.pages.hours')}
-      backTo="/admin"
-      unsaved={form.isDirty}
-      footer={
-        <SaveFooter label={t('common.save')} form={form} long disabled={!form.isDirty} onPress={save} />
-      }
+    <SettingsScreen
+      title={t('courtAdmin.hours.opening')}
+      form={form}
+      labels={{ timeZone: t('courtAdmin.hours.timeZone'), ...byDay((day) => t(`common.weekdays.${day}`)) }}
+      worded={byDay((day) => openingHours[day]?.join('–') ?? t('courtAdmin.hours.closed'))}
     >
-      <SectionHead title={t('courtAdmin.hours.opening')} />
-      <Column gap="sm">
-        <OpeningHoursFields {...form.field('openingHours')} problems={form.problems} />
-      </Column>
+      <OpeningHoursFields
+        value={weekWith((day) => form.values[day] ?? undefined)}
+        onChange={setWeek}
+        problemOn={(day) => form.field(day).problem}
+      />
       <TimeZoneField {...form.field('timeZone')} />
-
-      <SectionHead title={t('courtAdmin.hours.booking')} />
-      <Field label={t('courtAdmin.hours.slotLength')}>
-        <Segments
-          label={t('courtAdmin.hours.slotLength')}
-          options={SLOT_LENGTHS.map((minutes) => ({ value: minutes, label: duration(minutes) }))}
-          value={slotMinutes}
-          onChange={changeSlotLength}
-        />
-      </Field>
-      <Stepper
-        label={t('courtAdmin.hours.shortest')}
-        min={1}
-        max={maxSlots}
-        format={asDuration}
-        {...form.field('minSlots')}
-      />
-      <Stepper
-        label={t('courtAdmin.hours.longest')}
-        min={minSlots}
-        max={SLOTS_MAX}
-        format={asDuration}
-        {...form.field('maxSlots')}
-      />
-      <TextField
-        label={t('courtAdmin.hours.cutoff')}
-        hint={t('courtAdmin.hours.cutoffHint')}
-        inputMode="numeric"
-        {...form.field('cancelCutoffHours')}
-      />
-      <TextField
-        label={t('courtAdmin.hours.ahead')}
-        hint={t('courtAdmin.hours.aheadHint')}
-        inputMode="numeric"
-        {...form.field('bookAheadDays')}
-      />
-      {change.waiting && <BookingsHitSheet waiting={change.waiting} cause="hours" />}
-    </Screen>
+      {form.values.timeZone !== timeZone && <Notice message={t('courtAdmin.hours.newZone')} />}
+    </SettingsScreen>
   );
 }

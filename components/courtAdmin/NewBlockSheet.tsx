@@ -1,4 +1,5 @@
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ClubTimeNote } from '@/components/ui/ClubTimeNote';
 import { DayField } from '@/components/ui/DayField';
 import { Column, Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
@@ -17,10 +18,18 @@ import { useText } from '@/lib/i18n';
 import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
 import type { Court } from '@/types/courts';
 
-import { ALL_COURTS, blockFormIn, type BlockSuggestion, firstBlockValues, slotEndAfter } from './blockForm';
+import {
+  ALL_COURTS,
+  blockFormIn,
+  type BlockSuggestion,
+  firstBlockValues,
+  slotEndAfter,
+  WEATHER,
+} from './blockForm';
 import { BookingsHitSheet } from './BookingsHitSheet';
 
 const USUAL_REASONS = ['upkeep', 'training', 'tournament'] as const;
+const WEATHER_REASONS = ['rain', 'storm', 'heat'] as const;
 
 interface Props {
   courts: Court[];
@@ -35,10 +44,11 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
   const now = useNow();
   const form = useForm(blockFormIn(club.timeZone), firstBlockValues(club, now, suggestion));
   const block = useNewBlock(() => {
-    toast(t('courtAdmin.blocks.added'));
+    toast(t(isWeather ? 'courtAdmin.rain.closed' : 'courtAdmin.blocks.added'));
     onClose();
   });
   const { firstDay, lastDay, weeklyUntil, isWeekly } = form.values;
+  const isWeather = form.values.courtId === WEATHER;
 
   function moveTo(day: string) {
     const shift = daysBetween(firstDay, day);
@@ -71,6 +81,9 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
         label={t('courtAdmin.blocks.court')}
         options={[
           { value: ALL_COURTS, label: t('courtAdmin.blocks.allCourts') },
+          ...(courts.some(({ indoor }) => !indoor)
+            ? [{ value: WEATHER, label: t('courtAdmin.blocks.forWeather') }]
+            : []),
           ...courts.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         {...form.field('courtId')}
@@ -85,10 +98,12 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
           scroll
           hideLabel
           label={t('courtAdmin.blocks.usualReasons')}
-          options={USUAL_REASONS.map((key) => t(`courtAdmin.blocks.reasons.${key}`)).map((label) => ({
-            label,
-            value: label,
-          }))}
+          options={(isWeather ? WEATHER_REASONS : USUAL_REASONS)
+            .map((key) => t(`courtAdmin.blocks.reasons.${key}`))
+            .map((label) => ({
+              label,
+              value: label,
+            }))}
           {...form.field('reason')}
           problem={undefined}
         />
@@ -101,11 +116,12 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
         <DayField label={t('courtAdmin.blocks.lastDay')} min={firstDay} {...form.field('lastDay')} />
         <TimeField endOfDay label={t('courtAdmin.blocks.endTime')} {...form.field('end')} />
       </Row>
-      <ToggleRow label={t('courtAdmin.blocks.weekly')} {...form.field('isWeekly')} />
-      {isWeekly && (
+      <ClubTimeNote at={now.toISOString()} />
+      {!isWeather && <ToggleRow label={t('courtAdmin.blocks.weekly')} {...form.field('isWeekly')} />}
+      {isWeekly && !isWeather && (
         <DayField label={t('courtAdmin.blocks.weeklyUntil')} min={firstDay} {...form.field('weeklyUntil')} />
       )}
-      {block.waiting && <BookingsHitSheet waiting={block.waiting} cause="block" />}
+      {block.waiting && <BookingsHitSheet waiting={block.waiting} cause={isWeather ? 'weather' : 'block'} />}
     </Sheet>
   );
 }

@@ -4,42 +4,40 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useText } from '@/lib/i18n';
-import { type OpeningHours, type Weekday, weekdaySchema } from '@/types/clubs';
-import type { FieldProblems } from '@/types/errors/fieldProblems';
-
-type Hours = [open: string, close: string];
-
-const USUAL_HOURS: Hours = ['08:00', '22:00'];
-
-const weekWith = (hoursOn: (day: Weekday) => Hours | undefined): OpeningHours =>
-  Object.fromEntries(weekdaySchema.options.flatMap((day) => (hoursOn(day) ? [[day, hoursOn(day)]] : [])));
-
-/** The same hours with Monday first, so that two equal weeks also serialise alike. */
-export const inWeekOrder = (week: OpeningHours) => weekWith((day) => week[day]);
+import {
+  type DayHours,
+  type OpeningHours,
+  USUAL_HOURS,
+  type Weekday,
+  weekdaySchema,
+  weekWith,
+} from '@/types/clubs';
+import type { Problem } from '@/types/errors';
 
 interface Props {
   value: OpeningHours;
   onChange: (week: OpeningHours) => void;
-  problems: FieldProblems;
+  problemOn: (day: Weekday) => Problem | undefined;
 }
 
-export function OpeningHoursFields({ value: week, onChange, problems }: Props) {
+export function OpeningHoursFields({ value: week, onChange, problemOn }: Props) {
   const { t } = useText();
   const [editing, setEditing] = useState<Weekday | null>(null);
-  const set = (day: Weekday, hours?: Hours) => onChange(inWeekOrder({ ...week, [day]: hours }));
+  const set = (day: Weekday, hours?: DayHours) =>
+    onChange(weekWith((other) => (other === day ? hours : week[other])));
 
-  return weekdaySchema.options.map((day) => {
+  const days = weekdaySchema.options.map((day) => {
     const hours = week[day];
     const name = t(`common.weekdays.${day}`);
-    const problem = problems[`openingHours.${day}`];
+    const problem = problemOn(day);
     const summary = hours ? hours.join('–') : t('courtAdmin.hours.closed');
     const isExpanded = editing === day || problem !== undefined;
-    const isSameAllWeek = weekdaySchema.options.every((other) => week[other]?.join() === hours?.join());
+    const isSameAllWeek = Object.values(week).every((other) => other.join() === hours?.join());
     return (
       <Card
         key={day}
@@ -86,7 +84,7 @@ export function OpeningHoursFields({ value: week, onChange, problems }: Props) {
                   variant="outline"
                   icon="copy-outline"
                   label={t('courtAdmin.hours.sameEveryDay')}
-                  onPress={() => onChange(weekWith(() => hours))}
+                  onPress={() => onChange(weekWith((other) => week[other] && hours))}
                 />
               )}
             </>
@@ -95,4 +93,5 @@ export function OpeningHoursFields({ value: week, onChange, problems }: Props) {
       />
     );
   });
+  return <Column gap="sm">{days}</Column>;
 }

@@ -23,7 +23,7 @@ import { ReopenButton } from './ReopenButton';
 const HOURS_OFFERED = [undefined, 1, 2];
 
 /** Closes the outdoor courts from now on. While they are closed, it opens them again or keeps them closed for longer. */
-export function RainCard() {
+export function RainCard({ sparesIndoor }: { sparesIndoor: boolean }) {
   const { t } = useText();
   const { duration, span } = useClubTime();
   const club = useClub();
@@ -31,9 +31,9 @@ export function RainCard() {
   const [hours, setHours] = useState<number>();
   const form = useForm(nothing, {});
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
-  const reason = t('courtAdmin.rain.reason');
   const next = useClosure();
   const closure = next && hasPassed(next.start, now) ? next : null;
+  const reason = closure?.reason || t('courtAdmin.blocks.reasons.rain');
 
   const choices = HOURS_OFFERED.map((value) => ({
     value,
@@ -65,13 +65,19 @@ export function RainCard() {
           />
           <FactRow icon="time-outline" text={span(chosen.range.start, chosen.range.end)} />
           <SaveFooter
-            label={t(closure ? 'courtAdmin.rain.extend' : 'courtAdmin.rain.close')}
+            label={t(
+              closure
+                ? 'courtAdmin.rain.extend'
+                : sparesIndoor
+                  ? 'courtAdmin.rain.closeOutdoor'
+                  : 'courtAdmin.rain.close',
+            )}
             form={form}
             onPress={() => form.submit(() => block.start({ ...chosen.range, weather: true, reason }))}
           />
         </>
       )}
-      {block.waiting && <BookingsHitSheet waiting={block.waiting} cause="block" />}
+      {block.waiting && <BookingsHitSheet waiting={block.waiting} cause="weather" />}
     </Card>
   );
 }

@@ -6,6 +6,8 @@ import { type SlotSettings, slotsOfDay } from '@/lib/rules/slots';
 import { blockReasonInput } from '@/types/blocks';
 
 export const ALL_COURTS = 'all';
+/** The outdoor courts, closed for the weather. */
+export const WEATHER = 'weather';
 const WEEKS_SUGGESTED = 8;
 
 /** `start` and `end` are the times of day, so that the server's refusals land under their fields. */
@@ -22,10 +24,14 @@ export const blockFormIn = (timeZone: string) =>
       reason: blockReasonInput,
     })
     .transform(({ courtId, firstDay, start, lastDay, end, isWeekly, weeklyUntil, reason }) => ({
-      ...(courtId === ALL_COURTS ? { allCourts: true } : { courtId }),
+      ...(courtId === ALL_COURTS
+        ? { allCourts: true }
+        : courtId === WEATHER
+          ? { weather: true }
+          : { courtId }),
       start: instantAt(firstDay, start, timeZone),
       end: instantAt(lastDay, end, timeZone),
-      weeklyUntil: isWeekly ? weeklyUntil : undefined,
+      weeklyUntil: isWeekly && courtId !== WEATHER ? weeklyUntil : undefined,
       reason,
     }));
 

@@ -1,17 +1,25 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openPlayer } from '@/components/people/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Fill, Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import type { EventEntry } from '@/types/events';
 
+interface Props {
+  entry: EventEntry;
+  position: number;
+  /** An admin's button for the entry. */
+  control?: ReactNode;
+}
+
 /** A player, or a team with its players, at its place among an event's entries or on the waitlist. */
-export function EntryRow({ entry: { team, players }, position }: { entry: EventEntry; position: number }) {
+export function EntryRow({ entry: { team, players }, position, control }: Props) {
   const { t } = useText();
   const viewerId = useMe().user.id;
   const place = (
@@ -26,7 +34,12 @@ export function EntryRow({ entry: { team, players }, position }: { entry: EventE
       person={player}
       plain={isTeam}
       leading={!isTeam && place}
-      trailing={player.id === viewerId && <Badge label={t('common.you')} />}
+      trailing={
+        <Row>
+          {player.id === viewerId && <Badge label={t('common.you')} />}
+          {!isTeam && control}
+        </Row>
+      }
       onPress={openPlayer(player)}
     />
   ));
@@ -35,7 +48,12 @@ export function EntryRow({ entry: { team, players }, position }: { entry: EventE
     <Card>
       <Row gap="md">
         {place}
-        <Text variant="cardTitle">{team?.name ?? t('teams.team')}</Text>
+        <Fill>
+          <Text variant="cardTitle" typed>
+            {team?.name ?? t('teams.team')}
+          </Text>
+        </Fill>
+        {control}
       </Row>
       <View>{rows}</View>
     </Card>

@@ -1,25 +1,41 @@
+import { PlaySection } from '@/components/booking/PlaySection';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
+import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { registrationProblem } from '@/lib/rules/events';
+import { endedProblem, registrationProblem } from '@/lib/rules/events';
 import type { ClubEvent } from '@/types/events';
 
 import { EntryRow } from './EntryRow';
-import { EventCard } from './EventCard';
+import { EventHero } from './EventHero';
+import { AddToList, TakeOffList } from './ListControls';
+import { OtherDates } from './OtherDates';
 
 export function EventDetails({ event, onRefresh }: { event: ClubEvent; onRefresh: () => Promise<unknown> }) {
   const { t } = useText();
+  const now = useNow();
+  const mayManage = useClub().role === 'admin' && !endedProblem(event, now);
   return (
     <List
       items={event.registrations}
       keyOf={(entry) => entry.id}
       onRefresh={onRefresh}
-      header={<Overview event={event} />}
+      header={
+        // Focusable, so that a keyboard can scroll a long description before anyone has registered.
+        <Column gap="md" role="article" tabIndex={0}>
+          {event.seriesId !== null && <OtherDates eventId={event.id} seriesId={event.seriesId} />}
+          <EventHero event={event} />
+          <Particulars event={event} />
+          <PlaySection eventId={event.id} />
+          <SectionHead title={t('events.registrations')} />
+          {mayManage && event.format === 'individual' && <AddToList event={event} />}
+        </Column>
+      }
       empty={<Text tone="muted">{t('events.noRegistrations')}</Text>}
       renderItem={(entry, index) => (
         <Column gap="md">
@@ -27,6 +43,7 @@ export function EventDetails({ event, onRefresh }: { event: ClubEvent; onRefresh
           <EntryRow
             entry={entry}
             position={index + 1 - (entry.status === 'waitlisted' ? event.registeredCount : 0)}
+            control={mayManage && <TakeOffList key={entry.id} eventId={event.id} entry={entry} />}
           />
         </Column>
       )}
@@ -34,36 +51,28 @@ export function EventDetails({ event, onRefresh }: { event: ClubEvent; onRefresh
   );
 }
 
-function Overview({ event }: { event: ClubEvent }) {
+function Particulars({ event }: { event: ClubEvent }) {
   const { t } = useText();
   const { dayTime } = useClubTime();
-  const isOpen = !registrationProblem(event, useNow());
-  const taken = t('events.placesTaken', { taken: event.registeredCount, capacity: event.capacity });
-  const waiting = event.waitlistedCount > 0 && t('events.waiting', { count: event.waitlistedCount });
+  const closesEarly = !registrationProblem(event, useNow()) && event.registrationDeadline !== event.start;
   const team = event.myRegistration?.team;
-
   return (
-    // Focusable, so that a keyboard can scroll a long description before anyone has registered.
-    <Column gap="md" role="article" tabIndex={0}>
-      <EventCard event={event} expanded>
-        <FactRow icon="ticket-outline" text={[taken, waiting].filter(Boolean).join(' · ')} />
-        {event.feeNote !== '' && <FactRow icon="cash-outline" text={event.feeNote} />}
-        {isOpen && (
-          <FactRow
-            icon="hourglass-outline"
-            text={t('events.registerBy', { when: dayTime(event.registrationDeadline) })}
-          />
-        )}
-        {team && (
-          <FactRow icon="shirt-outline" tone="accent" text={t('events.playingFor', { team: team.name })} />
-        )}
-      </EventCard>
+    <>
+      {team && (
+        <FactRow icon="shirt-outline" tone="accent" text={t('events.playingFor', { team: team.name })} />
+      )}
+      {event.feeNote !== '' && <FactRow icon="cash-outline" text={event.feeNote} />}
+      {closesEarly && (
+        <FactRow
+          icon="hourglass-outline"
+          text={t('events.registerBy', { when: dayTime(event.registrationDeadline) })}
+        />
+      )}
       {event.description !== '' && (
         <Text tone="secondary" selectable>
           {event.description}
         </Text>
       )}
-      <SectionHead title={t('events.registrations')} />
-    </Column>
+    </>
   );
 }

@@ -3,14 +3,14 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FactRow } from '@/components/ui/FactRow';
 import { goBack, leaveSaved } from '@/components/ui/navigation';
 import { toast, toastProblem } from '@/components/ui/Toast';
-import { useChangeEvent } from '@/lib/hooks/useEvents';
+import { useChangeEvent } from '@/lib/hooks/useEventAdmin';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { hasPassed } from '@/lib/rules/ranges';
-import type { EventSummary } from '@/types/events';
+import type { EventScope, EventSummary } from '@/types/events';
 
-export function EventStatusButtons({ event }: { event: EventSummary }) {
+export function EventStatusButtons({ event, scope }: { event: EventSummary; scope: EventScope }) {
   const { t } = useText();
   const online = useOnline();
   const toggle = useChangeEvent();
@@ -33,7 +33,7 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
           disabled={!online}
           onPress={() =>
             toggle.mutate(
-              { eventId: event.id, status: isOpen ? 'closed' : 'open' },
+              { eventId: event.id, scope, status: isOpen ? 'closed' : 'open' },
               {
                 onSuccess: () => toast(t(isOpen ? 'events.admin.closed' : 'events.admin.reopened')),
                 onError: (error) => toastProblem(error.problem),
@@ -43,11 +43,11 @@ export function EventStatusButtons({ event }: { event: EventSummary }) {
         />
       )}
       <ConfirmButton
-        label={t('events.admin.cancel')}
-        title={t('events.admin.cancelTitle')}
+        label={t(event.seriesId ? `events.admin.cancelDates.${scope}` : 'events.admin.cancel')}
+        title={t(event.seriesId ? `events.admin.cancelDatesTitle.${scope}` : 'events.admin.cancelTitle')}
         message={t('events.admin.cancelMessage')}
         cancelLabel={t('events.admin.keep')}
-        onConfirm={() => cancel.mutateAsync({ eventId: event.id, status: 'cancelled' })}
+        onConfirm={() => cancel.mutateAsync({ eventId: event.id, scope, status: 'cancelled' })}
       />
     </>
   );

@@ -42,8 +42,12 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
   }
 
   return (
-    <Sheet visible title={t('grid.block.title')} onClose={onClose}>
-      <Card title={block.courtName}>
+    <Sheet
+      visible
+      title={t(block.weather ? 'courtAdmin.rain.closedTitle' : 'grid.block.title')}
+      onClose={onClose}
+    >
+      <Card typedTitle title={block.courtName}>
         <FactRow icon="time-outline" text={time.span(block.start, block.end)} />
         {block.reason !== '' && <FactRow icon="information-circle-outline" text={block.reason} />}
       </Card>

@@ -1,10 +1,10 @@
-import { colors, fonts, radius, space, useTones } from '@/lib/theme';
+import { type Colors, fonts, space, useColors, useTones } from '@/lib/theme';
 
 import { CELL_LOOKS } from './cellFace';
-import { IDLE_GROUND, TONES, useCellFills } from './cellLooks';
-import { CELL_INSET } from './gridMeasures';
+import { TONES, useCellFills } from './cellLooks';
+import { CELL_INSET, CELL_RADIUS } from './gridMeasures';
 
-const SHAPES = `
+const shapesIn = (colors: Colors) => `
 .cell {
   width: calc(100% - ${2 * CELL_INSET}px);
   box-sizing: border-box;
@@ -13,32 +13,29 @@ const SHAPES = `
   margin: ${CELL_INSET}px;
   padding: 0 5px;
   border: 1px solid transparent;
-  border-radius: ${radius.row}px;
-  font: 13px/18px ${fonts.regular};
+  border-radius: ${CELL_RADIUS}px;
+  font: 12px/15px ${fonts.regular};
   text-align: start;
-  white-space: nowrap;
 }
-.cell:not(.free) { overflow: clip }
-.cell.free, .cell.idle { align-items: center; justify-content: center }
-.cell.idle span { padding: 0 ${space.xs}px; background-color: ${IDLE_GROUND} }
+.cell:not(.free, .peak) { overflow: clip }
+.cell.free, .cell.peak { align-items: center; justify-content: center; font-size: 16px }
+.cell.idle { align-items: center; justify-content: center; padding: 0; font-size: 11px; text-align: center }
 .cell.blocked {
-  background-image: repeating-linear-gradient(135deg, ${colors.raised} 0 2px, transparent 2px 7px);
+  background-image: repeating-linear-gradient(135deg, ${colors.raised} 0 1px, transparent 1px 7px);
 }
 button.cell:focus-visible { outline: 2px solid ${colors.text} }
 .cell .label { flex: 1; align-self: stretch; padding-top: ${space.xs}px }
-.cell .title { display: block; font-family: ${fonts.strong}; overflow: hidden; text-overflow: ellipsis }
-.cell .detail {
+.cell .title { font-family: ${fonts.strong} }
+.cell .title, .cell .detail {
   display: -webkit-box;
   -webkit-box-orient: vertical;
-  font-size: 12px;
-  line-height: 15px;
-  white-space: normal;
   overflow: hidden;
   overflow-wrap: anywhere;
 }`;
 
 /** The style sheet of the browser's cells. */
 export function CellStyles() {
+  const colors = useColors();
   const tones = useTones();
   const fills = useCellFills();
   const paints = CELL_LOOKS.map((look) => {
@@ -46,5 +43,5 @@ export function CellStyles() {
     const color = tones[TONES[look]];
     return `.cell.${look} { background-color: ${backgroundColor}; border-color: ${borderColor}; color: ${color} }`;
   });
-  return <style>{[SHAPES, ...paints].join('\n')}</style>;
+  return <style>{[shapesIn(colors), ...paints].join('\n')}</style>;
 }

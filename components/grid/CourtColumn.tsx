@@ -7,16 +7,17 @@ import { useStableCallback } from '@/lib/hooks/useStableCallback';
 import { elapsedOf, type GridPiece, type GridRow, piecesOf } from '@/lib/rules/gridLayout';
 import type { Block } from '@/types/blocks';
 import type { Booking } from '@/types/bookings';
-import type { Court } from '@/types/courts';
+import type { Court, CourtOnDay } from '@/types/courts';
 
 import type { CellFace } from './cellFace';
 import { GridCell } from './GridCell';
 
 interface Props {
-  court: Court;
+  court: CourtOnDay;
   rows: GridRow[];
   bookings: Booking[];
   blocks: Block[];
+  minSlots: number;
   faceOf: (courtName: string, piece: GridPiece) => CellFace;
   /** The minutes of the rows that are over. */
   passedOffset: number;
@@ -27,8 +28,12 @@ interface Props {
 }
 
 function Column(props: Props) {
-  const { court, rows, bookings, blocks, faceOf, passedOffset, left, width, minuteHeight, onPick } = props;
-  const pieces = useMemo(() => piecesOf(court, rows, bookings, blocks), [court, rows, bookings, blocks]);
+  const { court, rows, bookings, blocks, minSlots, faceOf, passedOffset, left, width, minuteHeight, onPick } =
+    props;
+  const pieces = useMemo(
+    () => piecesOf(court, rows, { bookings, blocks, minSlots }),
+    [court, rows, bookings, blocks, minSlots],
+  );
   const pieceAt = (offset: number) => pieces.find((piece) => piece.offset === offset);
 
   const pick = useStableCallback((offset: number) => {

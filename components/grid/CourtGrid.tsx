@@ -1,9 +1,8 @@
 import { startTransition, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useConnectedIds } from '@/lib/hooks/useConnections';
-import { useClub, useMe } from '@/lib/hooks/useMe';
+import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useStableCallback } from '@/lib/hooks/useStableCallback';
 import { useText } from '@/lib/i18n';
@@ -16,15 +15,15 @@ import {
   rowsOf,
 } from '@/lib/rules/gridLayout';
 import { hasPassed } from '@/lib/rules/ranges';
-import { colors, radius } from '@/lib/theme';
+import { themedStyles } from '@/lib/theme';
 import type { Availability, Court } from '@/types/courts';
 
-import { cellFaces } from './cellFace';
 import { CourtColumn } from './CourtColumn';
-import { CourtNames, RowTimes } from './GridEdges';
-import { CELL_INSET, gridMeasures } from './gridMeasures';
+import { CourtNames, MoreCourts, RowTimes } from './GridEdges';
+import { CELL_INSET, CELL_RADIUS, gridMeasures } from './gridMeasures';
 import { NowLine, NowTag, tagCovers } from './NowMarker';
 import { PinnedFrame } from './PinnedFrame';
+import { useCellFaces } from './useCellFaces';
 import { useDrawnCourts } from './useDrawnCourts';
 
 /** How much of the earlier row stays in view above the time that the grid opens at. */
@@ -41,23 +40,23 @@ interface Props {
 }
 
 export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
+  const styles = useStyles();
   const text = useText();
   const time = useClubTime();
   const now = useNow();
-  const userId = useMe().user.id;
-  const connectedIds = useConnectedIds();
-  const { slotMinutes } = useClub();
+  const { slotMinutes, minSlots, peak, timeZone } = useClub();
   const { width, fontScale } = useWindowDimensions();
   const [firstInView, setFirstInView] = useState(0);
+  const [courtsEnded, setCourtsEnded] = useState(0);
   const pick = useStableCallback(onPick);
 
   const { courts, slots, closedSlots } = day;
-  const rows = useMemo(() => rowsOf(slots, closedSlots), [slots, closedSlots]);
-  const passed = lastEdgePassed(rows, now);
-  const faceOf = useMemo(
-    () => cellFaces(rows, { text, userId, connectedIds, passed }, time),
-    [rows, text, userId, connectedIds, passed, time],
+  const rows = useMemo(
+    () => rowsOf(slots, closedSlots, { peak, timeZone }),
+    [slots, closedSlots, peak, timeZone],
   );
+  const passed = lastEdgePassed(rows, now);
+  const faceOf = useCellFaces(day, rows, passed);
 
   const measures = gridMeasures(width, courts.length, slotMinutes, fontScale);
   const { courtWidth, courtsInView, minuteHeight } = measures;
@@ -71,7 +70,18 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   const distances = courts.map((_, index) => Math.max(0, first - index, index - last));
   const drawn = useDrawnCourts(day.date, distances);
 
-  return (
+  /** How many courts end within the view, when it is scrolled this far. */
+  const endingBy = (left: number) => Math.floor((left + measures.room + CELL_INSET) / courtWidth);
+  const courtsToTheRight = Math.max(0, courts.length - Math.max(courtsEnded, endingBy(0)));
+  const courtsToTheLeft = Math.max(0, courts.length - courtsToTheRight - endingBy(0));
+
+  const followScroll = (left: number) =>
+    startTransition(() => {
+      setFirstInView(Math.floor(left / courtWidth));
+      setCourtsEnded(endingBy(left));
+    });
+
+  const frame = (
     <PinnedFrame
       label={text.t('grid.label')}
       headerHeight={measures.headerHeight}
@@ -79,7 +89,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
       bodyWidth={courts.length * courtWidth}
       top={target === null ? null : Math.max(0, topOf(target) - LEAD_IN)}
       anchor={`${day.date} ${openAt}`}
-      onScrollAcross={(left) => startTransition(() => setFirstInView(Math.floor(left / courtWidth)))}
+      onScrollAcross={followScroll}
       onRefresh={onRefresh}
       header={<CourtNames courts={courts} width={courtWidth} />}
       side={
@@ -112,6 +122,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
                   rows={rows}
                   bookings={day.bookings.filter(({ courtId }) => courtId === court.id)}
                   blocks={day.blocks.filter(({ courtId }) => courtId === court.id)}
+                  minSlots={minSlots}
                   faceOf={faceOf}
                   passedOffset={offsetOf(rows, passed)}
                   left={index * courtWidth}
@@ -125,9 +136,17 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
       </View>
     </PinnedFrame>
   );
+  return (
+    <View style={styles.grid}>
+      {frame}
+      <MoreCourts side="left" count={courtsToTheLeft} height={measures.headerHeight} />
+      <MoreCourts side="right" count={courtsToTheRight} height={measures.headerHeight} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  grid: { flex: 1 },
   skeleton: { flex: 1, flexDirection: 'row' },
-  bar: { flex: 1, margin: CELL_INSET, borderRadius: radius.row, backgroundColor: colors.card },
-});
+  bar: { flex: 1, margin: CELL_INSET, borderRadius: CELL_RADIUS, backgroundColor: colors.card },
+}));

@@ -3,24 +3,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BookSheet } from '@/components/booking/BookSheet';
+import { ClubTimeNote } from '@/components/ui/ClubTimeNote';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAvailability, useNextDayPrefetch } from '@/lib/hooks/useAvailability';
 import { useClub } from '@/lib/hooks/useMe';
 import { serverNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
-import { proposedLength, type Wish, wishFor } from '@/lib/rules/bookingWish';
-import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
+import { type Wish, wishFor } from '@/lib/rules/bookingWish';
+import { freeGaps } from '@/lib/rules/freeGaps';
 import type { GridPiece } from '@/lib/rules/gridLayout';
 import { COLUMN_WIDTH } from '@/lib/theme';
-import { useLastLength } from '@/store/useLastLength';
-import type { Booking } from '@/types/bookings';
-import type { Court, FreeCourt } from '@/types/courts';
+import type { Availability, Court, FreeCourt } from '@/types/courts';
 
 import { BlockedSheet } from './BlockedSheet';
+import { DayClosureBanner } from './ClosureBanner';
 import { DateStrip } from './DateStrip';
 import { DayOverBanner } from './DayOverBanner';
 import { DayView } from './DayView';
-import { GridShortcuts } from './GridShortcuts';
+import { GridToolbar } from './GridToolbar';
 import { NextFreeCourts } from './NextFreeCourts';
 import { PurposeBanner } from './PurposeBanner';
 import { useCourtsLink } from './useCourtsLink';
@@ -30,35 +30,44 @@ type OpenSheet = { wish?: Wish; blockId?: string; nextFree?: true };
 export function CourtsView() {
   const { t } = useText();
   const club = useClub();
-  const lastLength = useLastLength(({ minutes }) => minutes);
-  const { date, setDate, openAt, purpose, dropPurpose } = useCourtsLink();
+  const { date, setDate, openAt, courtId, purpose, dropPurpose, dropSlot } = useCourtsLink();
   const query = useAvailability(date);
-  useNextDayPrefetch(date, query.data !== undefined);
+  const day = query.data;
+  useNextDayPrefetch(date, day !== undefined);
   const [sheet, setSheet] = useState<OpenSheet>({});
-  const close = () => setSheet({});
   const findFree = () => setSheet({ nextFree: true });
   // Its sheet goes when the block is lifted.
-  const block = query.data?.blocks.find(({ id }) => id === sheet.blockId);
+  const block = day?.blocks.find(({ id }) => id === sheet.blockId);
 
-  // A link from a match invitation opens the sheet, once, on a court that is free at the agreed time.
-  const [proposedFor, setProposedFor] = useState<string>();
-  if (query.data && proposedFor !== purpose.invitationId) {
-    setProposedFor(purpose.invitationId);
-    const gap = freeGaps(query.data, club.minSlots * club.slotMinutes, serverNow()).find(
-      ({ start }) => start === openAt,
-    );
-    if (purpose.invitationId && gap) setSheet({ wish: wishFor(gap) });
+  /** The slot that a link leads to: the one that it names, or for an agreed match any that is free at its time. */
+  function linkedWish({ courts }: Availability, start: string): Wish | undefined {
+    const court = courts.find(({ id }) => id === courtId);
+    if (court) return { courtId: court.id, courtName: court.name, start };
+    const gaps =
+      day && purpose.agreedMatchId ? freeGaps(day, club.minSlots * club.slotMinutes, serverNow()) : [];
+    const gap = gaps.find((free) => free.start === start);
+    return gap && { courtId: gap.courtId, courtName: gap.courtName, start };
   }
 
-  function wishAt({ id: courtId, name: courtName }: Court, start: string): Wish {
-    const durations = query.data ? durationsThatFit(club, query.data, courtId, start, serverNow()) : [];
-    return { courtId, courtName, start, minutes: proposedLength(durations, lastLength) };
+  // Each link opens its sheet once.
+  const link = openAt && `${openAt} ${courtId} ${purpose.agreedMatchId}`;
+  const [followedLink, setFollowedLink] = useState<string>();
+  if (day && followedLink !== link) {
+    setFollowedLink(link);
+    const wish = openAt && linkedWish(day, openAt);
+    if (wish) setSheet({ wish });
   }
 
-  function pickCell(court: Court, piece: GridPiece) {
+  function close() {
+    setSheet({});
+    if (courtId) dropSlot();
+  }
+
+  function pickCell({ id, name }: Court, piece: GridPiece) {
     if (piece.kind === 'booking') router.push(`/booking/${piece.booking.id}`);
-    else if (piece.kind === 'block') setSheet({ blockId: piece.block.id });
-    else setSheet({ wish: wishAt(court, piece.start) });
+    else if (piece.kind !== 'block') setSheet({ wish: { courtId: id, courtName: name, start: piece.start } });
+    else if (piece.block.eventId) router.push(`/event/${piece.block.eventId}`);
+    else setSheet({ blockId: piece.block.id });
   }
 
   function pickFree(free: FreeCourt) {
@@ -66,28 +75,35 @@ export function CourtsView() {
     setSheet({ wish: wishFor(free) });
   }
 
-  function fulfilPurpose({ id: bookingId }: Booking) {
-    const { invitationId, inviteUserId: userId } = purpose;
-    if (!invitationId && !userId) return;
-    close();
-    dropPurpose();
-    if (userId) router.push({ pathname: '/invite', params: { kind: 'session', bookingId, userId } });
-    else router.push(`/booking/${bookingId}`);
-  }
-
   return (
     <>
       <View style={styles.controls}>
+        <GridToolbar
+          date={date}
+          onPickDay={setDate}
+          onFindFree={day?.courts.length === 0 ? undefined : findFree}
+        />
         <DateStrip date={date} onChange={setDate} />
-        {query.data?.courts.length !== 0 && <GridShortcuts onFindFree={findFree} />}
-        {query.data && <DayOverBanner day={query.data} onPickDay={setDate} />}
+        {day?.slots[0] && (
+          <View style={styles.note}>
+            <ClubTimeNote at={day.slots[0].start} />
+          </View>
+        )}
+        {day && <DayClosureBanner day={day} />}
+        {day && <DayOverBanner day={day} onPickDay={setDate} />}
         <PurposeBanner purpose={purpose} onDrop={dropPurpose} />
       </View>
-      <DayView query={query} openAt={openAt} onPick={pickCell} onFindFree={findFree} />
+      <DayView
+        query={query}
+        openAt={openAt}
+        movingId={purpose.moveId}
+        onPick={pickCell}
+        onFindFree={findFree}
+      />
       {sheet.wish && (
-        <BookSheet wish={sheet.wish} purpose={purpose} onBooked={fulfilPurpose} onClose={close} />
+        <BookSheet wish={sheet.wish} purpose={purpose} onFulfilled={dropPurpose} onClose={close} />
       )}
-      {block && <BlockedSheet block={block} slots={query.data?.slots ?? []} onClose={close} />}
+      {block && <BlockedSheet block={block} slots={day?.slots ?? []} onClose={close} />}
       <Sheet
         visible={Boolean(sheet.nextFree)}
         scroll={false}
@@ -102,4 +118,5 @@ export function CourtsView() {
 
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  note: { alignItems: 'center' },
 });

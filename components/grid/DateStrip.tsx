@@ -1,27 +1,21 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
 
-import { Button } from '@/components/ui/Button';
-import { DaySheet } from '@/components/ui/DaySheet';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Fill, Row } from '@/components/ui/Layout';
+import { Fill } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { prefetchDay } from '@/lib/hooks/useAvailability';
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useClub } from '@/lib/hooks/useMe';
-import { useFromClock } from '@/lib/hooks/useNow';
 import { useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { lastBookableDay } from '@/lib/rules/booking';
 import { shiftDay } from '@/lib/rules/clubTime';
 import { daysOfEntry } from '@/lib/rules/schedule';
-import { colors, radius, space, TOUCH_TARGET, useAccent } from '@/lib/theme';
+import { radius, useAccent, useColors } from '@/lib/theme';
 
 import { MAX_TEXT_SCALE } from './gridMeasures';
+import { useLastDay } from './useLastDay';
 import { useSwipe } from './useSwipe';
 
 interface DayProps {
@@ -33,7 +27,8 @@ interface DayProps {
 function StripDay({ date, marking, onPress }: DayProps) {
   const { t } = useText();
   const time = useClubTime();
-  const { accent } = useAccent();
+  const colors = useColors();
+  const { accent, accentText } = useAccent();
   if (!date) return null;
   const day = date.dateString;
   const isChosen = Boolean(marking?.selected);
@@ -55,9 +50,10 @@ function StripDay({ date, marking, onPress }: DayProps) {
       <Text {...words} variant="heading" tone={tone} tabular>
         {date.day}
       </Text>
-      {marking?.marked && (
-        <View style={[styles.dot, { backgroundColor: isChosen ? colors.onAccent : accent }]} />
-      )}
+      {/* It keeps its room when there is none, so large text never reaches it. */}
+      <View
+        style={[styles.dot, marking?.marked && { backgroundColor: isChosen ? colors.onAccent : accentText }]}
+      />
     </Touchable>
   );
 }
@@ -66,9 +62,9 @@ function StripDay({ date, marking, onPress }: DayProps) {
 export function DateStrip({ date, onChange }: { date: string; onChange: (date: string) => void }) {
   const { t } = useText();
   const time = useClubTime();
-  const club = useClub();
-  const lastDay = useFromClock((now) => lastBookableDay(club, now));
-  const [isPicking, setPicking] = useState(false);
+  const lastDay = useLastDay();
+  // A phone turns the week with a swipe, and needs its width for the days.
+  const hasArrows = useWindowDimensions().width >= WIDTH_FOR_ARROWS;
 
   function turn(weeks: number) {
     const next = shiftDay(date, 7 * weeks);
@@ -86,73 +82,50 @@ export function DateStrip({ date, onChange }: { date: string; onChange: (date: s
   });
 
   return (
-    <View>
-      <Row gap="xs" style={styles.head}>
-        <Fill>
-          <Touchable
-            aria-label={`${t('grid.pickDay')}: ${time.month(date)}`}
-            onPress={() => setPicking(true)}
-            style={styles.month}
-          >
-            <Text variant="cardTitle">{time.month(date)}</Text>
-            <Icon name="chevron-down" size={16} tone="muted" />
-          </Touchable>
-        </Fill>
-        {date !== time.today && (
-          <Button compact variant="plain" label={t('common.today')} onPress={() => onChange(time.today)} />
-        )}
-        <IconButton icon="chevron-back" label={t('grid.previousWeek')} onPress={() => turn(-1)} />
+    <View style={styles.strip}>
+      {hasArrows && (
+        <IconButton repeats icon="chevron-back" label={t('grid.previousWeek')} onPress={() => turn(-1)} />
+      )}
+      <Fill>
+        <View role="radiogroup" aria-label={t('grid.pickDay')} {...swipe}>
+          <Week
+            current={date}
+            firstDay={new Date(time.today).getUTCDay()}
+            markedDates={Object.fromEntries(nearDays.map((day) => [day, markOf(day)]))}
+            dayComponent={StripDay}
+            onDayPress={({ dateString }) => onChange(dateString)}
+            theme={weekTheme}
+            style={styles.week}
+          />
+        </View>
+      </Fill>
+      {hasArrows && (
         <IconButton
+          repeats
           icon="chevron-forward"
           label={t('grid.nextWeek')}
           disabled={date >= lastDay}
           onPress={() => turn(1)}
         />
-      </Row>
-      <View role="radiogroup" aria-label={t('grid.pickDay')} {...swipe}>
-        <Week
-          current={date}
-          firstDay={new Date(time.today).getUTCDay()}
-          markedDates={Object.fromEntries(nearDays.map((day) => [day, markOf(day)]))}
-          dayComponent={StripDay}
-          onDayPress={({ dateString }) => onChange(dateString)}
-          theme={weekTheme}
-          style={styles.week}
-        />
-      </View>
-      <DaySheet
-        visible={isPicking}
-        title={t('grid.pickDay')}
-        value={date}
-        max={lastDay}
-        onChange={onChange}
-        onClose={() => setPicking(false)}
-      />
+      )}
     </View>
   );
 }
 
+const WIDTH_FOR_ARROWS = 480;
+
 const weekTheme = { calendarBackground: 'transparent' };
 
 const styles = StyleSheet.create({
-  head: { paddingLeft: space.lg, paddingRight: space.xs },
-  month: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-  },
+  strip: { flexDirection: 'row', alignItems: 'center' },
   week: { marginTop: 0, marginBottom: 0, paddingLeft: 6, paddingRight: 6 },
-  day: { alignSelf: 'stretch', minHeight: 50, justifyContent: 'center', borderRadius: radius.input },
-  dot: {
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: 3,
-    width: 5,
-    height: 5,
-    borderRadius: radius.pill,
+  day: {
+    alignSelf: 'stretch',
+    minHeight: 50,
+    justifyContent: 'center',
+    paddingVertical: 3,
+    borderRadius: radius.input,
   },
+  dot: { alignSelf: 'center', width: 5, height: 5, borderRadius: radius.pill },
   weekday: { textTransform: 'uppercase' },
 });

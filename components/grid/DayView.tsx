@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +8,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import type { GridPiece } from '@/lib/rules/gridLayout';
+import { drawnDay, type GridPiece } from '@/lib/rules/gridLayout';
 import { COLUMN_WIDTH, space } from '@/lib/theme';
 import type { Availability, Court } from '@/types/courts';
 
@@ -17,6 +17,8 @@ import { CourtGrid } from './CourtGrid';
 interface Props {
   query: ViewableQuery<Availability>;
   openAt?: string;
+  /** The booking that a new time is being picked for. Its own cells are free to it. */
+  movingId?: string;
   onPick: (court: Court, piece: GridPiece) => void;
   onFindFree: () => void;
 }
@@ -25,14 +27,15 @@ const hasCells = ({ courts, slots, closedSlots }: Availability) =>
   courts.length > 0 && slots.length + closedSlots.length > 0;
 
 /** The grid of a day, or the reason why there is none. */
-export function DayView({ query, openAt, onPick, onFindFree }: Props) {
+export function DayView({ query, openAt, movingId, onPick, onFindFree }: Props) {
   const { t } = useText();
   const isAdmin = useClub().role === 'admin';
   const refreshControl = useRefreshControl(query.refetch);
   const [lastDay, setLastDay] = useState(query.data);
   if (query.data && query.data.date !== lastDay?.date) setLastDay(query.data);
 
-  const shown = query.data ?? (query.error ? undefined : lastDay);
+  const day = query.data ?? (query.error ? undefined : lastDay);
+  const shown = useMemo(() => day && drawnDay(day, movingId), [day, movingId]);
   if (shown && hasCells(shown)) {
     return (
       <CourtGrid

@@ -1,52 +1,49 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Enter } from '@/components/ui/Enter';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
-import { cellLayout, type CellProps, IDLE_GROUND, TONES, useCellFills } from './cellLooks';
-import { CELL_INSET, MAX_TEXT_SCALE } from './gridMeasures';
+import { cellLayout, type CellProps, TONES, useCellFills } from './cellLooks';
+import { CELL_INSET, CELL_RADIUS, MAX_TEXT_SCALE } from './gridMeasures';
 import { Hatching } from './Hatching';
 
 export const GridCell = memo(function GridCell(props: CellProps) {
-  const { look, icon, title, detail, spoken, offset, width } = props;
-  const { box, labelCount, detailLines } = cellLayout(props);
-  const style = [styles.cell, useCellFills()[look], !icon && styles.centred, box];
+  const { look, icon, title, detail, spoken, offset, width, isNew } = props;
+  const { box, hasLabel, labelCount, titleLines, detailLines } = cellLayout(props);
+  const style = [styles.cell, useCellFills()[look], !hasLabel && styles.centred, box];
   const tone = TONES[look];
-  const words = { tone, numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
-
-  const content = icon ? (
-    Array.from({ length: labelCount }, (_, index) => (
-      <View key={index} style={styles.label}>
-        <View style={styles.line}>
-          <Icon name={icon} size={12} tone={tone} />
-          <Text {...words} variant="smallStrong" style={styles.title}>
-            {title}
-          </Text>
-        </View>
-        {detail ? (
-          <Text {...words} variant="caption" numberOfLines={detailLines} style={styles.detail}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-    ))
-  ) : (
-    <Text {...words} variant="caption" style={look === 'idle' && styles.idleWord}>
-      {title}
-    </Text>
-  );
+  const words = { tone, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
   if (look === 'idle') {
     return (
       <View accessible role="img" aria-label={spoken} style={style}>
-        {content}
+        <Text {...words} variant="tiny" center>
+          {title}
+        </Text>
       </View>
     );
   }
-  return (
+
+  const label = (_: unknown, index: number) => (
+    <View key={index} style={styles.label}>
+      <View style={styles.line}>
+        {icon && <Icon name={icon} size={12} tone={tone} />}
+        <Text {...words} variant="smallStrong" numberOfLines={titleLines} style={styles.words}>
+          {title}
+        </Text>
+      </View>
+      {detail ? (
+        <Text {...words} variant="caption" numberOfLines={detailLines} style={styles.words}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+  const cell = (
     <Touchable
       aria-label={spoken}
       onPress={() => props.onPress(offset)}
@@ -54,24 +51,23 @@ export const GridCell = memo(function GridCell(props: CellProps) {
       style={style}
     >
       {look === 'blocked' && <Hatching width={width} height={box.height} />}
-      {content}
+      {hasLabel ? Array.from({ length: labelCount }, label) : <Text {...words}>{title}</Text>}
     </Touchable>
   );
+  return isNew ? <Enter motion="grow">{cell}</Enter> : cell;
 });
 
 const styles = StyleSheet.create({
   cell: {
     margin: CELL_INSET,
     paddingHorizontal: 5,
-    borderRadius: radius.row,
+    borderRadius: CELL_RADIUS,
     borderWidth: 1,
     borderColor: 'transparent',
     overflow: 'hidden',
   },
-  centred: { alignItems: 'center', justifyContent: 'center' },
-  idleWord: { paddingHorizontal: space.xs, backgroundColor: IDLE_GROUND },
+  centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
   label: { flex: 1, paddingTop: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { fontSize: 13, lineHeight: 18 },
-  detail: { fontSize: 12, lineHeight: 15 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  words: { fontSize: 12, lineHeight: 15 },
 });

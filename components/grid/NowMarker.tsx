@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/lib/i18n';
-import { colors, radius } from '@/lib/theme';
+import { radius, themedStyles } from '@/lib/theme';
 
 import { MAX_TEXT_SCALE } from './gridMeasures';
 
@@ -12,16 +12,18 @@ const TAG_ROOM = 40;
 export const tagCovers = (top: number, rowTop: number) => top > rowTop - 4 && top < rowTop + 30;
 
 export function NowLine({ top }: { top: number }) {
+  const styles = useStyles();
   return <View style={[styles.line, { top: top - 1 }]} />;
 }
 
 /** The time, at the line's left end. */
 export function NowTag({ top, time }: { top: number; time: string }) {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <View style={[styles.room, { top: Math.max(top, TAG_ROOM / 4) - TAG_ROOM / 2 }]}>
       <View accessible role="img" aria-label={t('grid.now', { time })} style={styles.tag}>
-        <Text variant="tiny" tone="onAccent" tabular center maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="tiny" tone="onText" tabular center maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {time}
         </Text>
       </View>
@@ -29,7 +31,7 @@ export function NowTag({ top, time }: { top: number; time: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   line: {
     position: 'absolute',
     left: 0,
@@ -38,6 +40,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },
-  room: { position: 'absolute', left: 6, right: 0, height: TAG_ROOM, justifyContent: 'center' },
+  room: { position: 'absolute', left: 4, right: 0, height: TAG_ROOM, justifyContent: 'center' },
   tag: { paddingVertical: 2, borderRadius: radius.pill, backgroundColor: colors.text },
-});
+}));

@@ -1,6 +1,6 @@
 import { type CSSProperties, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
-import { colors, space } from '@/lib/theme';
+import { space, useColors } from '@/lib/theme';
 
 import { CellStyles } from './CellStyles';
 import { focusFirstCell, moveFocus } from './gridKeyboard';
@@ -9,6 +9,8 @@ import type { PinnedFrameProps } from './pinnedFrameProps';
 /** One scroller with sticky edges, which the browser's compositor keeps in place. It is a single tab stop. */
 export function PinnedFrame(props: PinnedFrameProps) {
   const { label, header, side, children, headerHeight, sideWidth, bodyWidth, top, anchor } = props;
+  const ground = { backgroundColor: useColors().page };
+  const pinned = { ...styles.pinned, ...ground };
   const scroller = useRef<HTMLDivElement>(null);
 
   const scrollToTop = useEffectEvent(() => {
@@ -28,7 +30,7 @@ export function PinnedFrame(props: PinnedFrameProps) {
         if (isTabbingIn && target.matches(':focus-visible')) focusFirstCell(currentTarget);
       }}
       onKeyDown={moveFocus}
-      style={{ ...styles.scroller, scrollPaddingTop: headerHeight, scrollPaddingLeft: sideWidth }}
+      style={{ ...styles.scroller, ...ground, scrollPaddingTop: headerHeight, scrollPaddingLeft: sideWidth }}
     >
       <CellStyles />
       <div
@@ -38,9 +40,9 @@ export function PinnedFrame(props: PinnedFrameProps) {
           gridTemplateRows: `${headerHeight}px auto`,
         }}
       >
-        <div style={{ ...styles.pinned, top: 0, left: 0, zIndex: 2 }} />
-        <div style={{ ...styles.pinned, top: 0, display: 'flex' }}>{header}</div>
-        <div style={{ ...styles.pinned, left: 0 }}>{side}</div>
+        <div style={{ ...pinned, top: 0, left: 0, zIndex: 2 }} />
+        <div style={{ ...pinned, top: 0, display: 'flex' }}>{header}</div>
+        <div style={{ ...pinned, left: 0 }}>{side}</div>
         <div style={styles.body}>{children}</div>
       </div>
     </div>
@@ -53,7 +55,6 @@ const styles = {
     overflow: 'auto',
     overscrollBehavior: 'contain',
     outlineOffset: -2,
-    backgroundColor: colors.page,
   },
   sheet: {
     display: 'grid',
@@ -62,6 +63,6 @@ const styles = {
     paddingRight: space.sm,
     paddingBottom: space.sm,
   },
-  pinned: { position: 'sticky', zIndex: 1, backgroundColor: colors.page },
+  pinned: { position: 'sticky', zIndex: 1 },
   body: { position: 'relative', zIndex: 0 },
 } satisfies Record<string, CSSProperties>;

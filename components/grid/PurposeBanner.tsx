@@ -1,20 +1,15 @@
+import { usePurposeText } from '@/components/booking/usePurposeText';
 import { IconButton } from '@/components/ui/IconButton';
-import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useInvitation } from '@/lib/hooks/useInvitations';
 import { useText } from '@/lib/i18n';
 import type { BookingPurpose } from '@/lib/rules/bookingWish';
 
 import { GridBanner } from './GridBanner';
 
-/** Says what the next booking is for, when the member came to the grid from an invitation. */
+/** Says what the next pick is for, when the member came to the grid to move a booking or for a game. */
 export function PurposeBanner({ purpose, onDrop }: { purpose: BookingPurpose; onDrop: () => void }) {
   const { t } = useText();
-  const time = useClubTime();
-  const start = useInvitation(purpose.invitationId).data?.start;
-  if (!purpose.invitationId && !purpose.inviteUserId) return null;
-  const message = purpose.invitationId
-    ? t('grid.forMatch', { when: start ? time.dayTime(start) : '…' })
-    : t('grid.forInvite');
+  const message = usePurposeText(purpose);
+  if (!message) return null;
   return (
     <GridBanner tone="partner" message={message}>
       <IconButton icon="close" label={t('common.cancel')} onPress={onDrop} />

@@ -1,4 +1,4 @@
-import { colors, tint, type Tone, useAccent } from '@/lib/theme';
+import { edge, tint, type Tone, useAccent, useColors } from '@/lib/theme';
 
 import type { CellFace, CellLook } from './cellFace';
 import { CELL_INSET } from './gridMeasures';
@@ -18,24 +18,26 @@ export interface CellProps extends CellFace {
 }
 
 export const TONES: Record<CellLook, Tone> = {
-  free: 'secondary',
+  free: 'muted',
+  peak: 'accent',
+  event: 'text',
   idle: 'muted',
   over: 'muted',
-  booked: 'secondary',
+  booked: 'text',
   mine: 'onAccent',
   session: 'onAccent',
   full: 'partner',
   blocked: 'secondary',
 };
 
-/** What an idle cell's fill comes to on the page. Behind its word, it keeps the line for now from striking it out. */
-export const IDLE_GROUND = '#202020';
-
 export function useCellFills(): Record<CellLook, { backgroundColor?: string; borderColor?: string }> {
-  const { accent, partner } = useAccent();
+  const colors = useColors();
+  const { accent, accentText, partner } = useAccent();
   return {
-    free: { borderColor: `${colors.inputEdge}99` },
-    idle: { backgroundColor: `${colors.card}55` },
+    free: { borderColor: colors.border },
+    peak: { borderColor: tint(accentText) },
+    idle: { backgroundColor: tint(colors.raised) },
+    event: { backgroundColor: tint(accent), borderColor: edge(accentText) },
     over: { backgroundColor: colors.card },
     booked: { backgroundColor: colors.raised },
     mine: { backgroundColor: accent },
@@ -45,17 +47,21 @@ export function useCellFills(): Record<CellLook, { backgroundColor?: string; bor
   };
 }
 
-/** From this height, a name or a reason has room for more than one line. */
-const TALL = 88;
+const LINE_HEIGHT = 15;
+const LINES_MAX = 3;
 
 /** A long block repeats its label this often, so that one is in view wherever the grid is scrolled to. */
 const LABEL_EVERY = 260;
 
-export function cellLayout({ height, elapsed }: CellProps) {
+export function cellLayout({ look, icon, detail, height, elapsed }: CellProps) {
   const room = height - elapsed;
+  const lines = Math.max(2, Math.floor((room - 2 * CELL_INSET - 6) / LINE_HEIGHT));
+  const titleLines = icon ? 1 : Math.min(LINES_MAX, detail ? lines - 1 : lines);
   return {
     box: { height: Math.max(0, height - 2 * CELL_INSET), paddingTop: elapsed },
+    hasLabel: look !== 'free' && look !== 'peak' && look !== 'idle',
     labelCount: Math.ceil(room / LABEL_EVERY),
-    detailLines: room < TALL ? 1 : 3,
+    titleLines,
+    detailLines: Math.min(LINES_MAX, Math.max(1, lines - titleLines)),
   };
 }

@@ -2,11 +2,14 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { instantAt } from '@/lib/rules/clubTime';
+import { type BookingPurpose, NO_PURPOSE, purposeIn } from '@/lib/rules/bookingWish';
+import { dayOf, instantAt } from '@/lib/rules/clubTime';
 import { clockTimeInput } from '@/types/clubs';
-import { daySchema } from '@/types/fields';
+import { daySchema, instantInput } from '@/types/fields';
 
-type Link = { date?: string; time?: string; invitationId?: string; inviteUserId?: string };
+type Link = Partial<Record<keyof BookingPurpose | 'date' | 'time' | 'courtId' | 'start', string>>;
+
+const NO_SLOT = { time: undefined, courtId: undefined, start: undefined };
 
 /** A new address renders every navigator, so a picked day is drawn first and written there after this long. */
 const ADDRESS_DELAY_MS = 300;
@@ -22,19 +25,23 @@ export function useCourtsLink() {
     if (!picked) return;
     const timer = setTimeout(() => {
       // Today is left out, so that a tab left open moves on at midnight.
-      navigation.setParams({ date: picked === today ? undefined : picked, time: undefined });
+      navigation.setParams({ date: picked === today ? undefined : picked, ...NO_SLOT });
       setPicked(undefined);
     }, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [picked, today, navigation]);
 
-  const date = picked ?? daySchema.safeParse(link.date).data ?? today;
-  const time = picked ? undefined : clockTimeInput.safeParse(link.time).data;
+  const start = instantInput.safeParse(link.start).data;
+  const date = picked ?? (start ? dayOf(start, timeZone) : daySchema.safeParse(link.date).data) ?? today;
+  const time = clockTimeInput.safeParse(link.time).data;
   return {
     date,
     setDate: (day: string) => setPicked(day),
-    openAt: time && instantAt(date, time, timeZone),
-    purpose: { invitationId: link.invitationId, inviteUserId: link.inviteUserId },
-    dropPurpose: () => navigation.setParams({ invitationId: undefined, inviteUserId: undefined }),
+    openAt: picked ? undefined : (start ?? (time && instantAt(date, time, timeZone))),
+    courtId: link.courtId,
+    /** Keeps the day of a linked slot, so that a reload does not open its sheet again. */
+    dropSlot: () => setPicked(date),
+    purpose: purposeIn(link),
+    dropPurpose: () => navigation.setParams(NO_PURPOSE),
   };
 }

@@ -1,15 +1,15 @@
 import { useEffect, useMemo } from 'react';
 
+import { onLiveEvent } from '@/lib/client/liveEvents';
+import { patchRead, prefetch } from '@/lib/client/reads';
 import { daysTouched, shiftDay } from '@/lib/rules/clubTime';
-import { isConfirmed, withSlotChange } from '@/lib/rules/slotChanges';
+import { standingOn, withSlotChange } from '@/lib/rules/slotChanges';
 import type { Booking } from '@/types/bookings';
 import { courtEndpoints } from '@/types/courts';
 import type { SlotChanged } from '@/types/slotEvents';
 
 import { useClubTime } from './useClubTime';
-import { patchRead, prefetch, useRead } from './useEndpoint';
-import { onLiveEvent } from './useLiveEvent';
-import { useRefreshOnSlotChange } from './useRefreshOnSlotChange';
+import { useRead } from './useEndpoint';
 
 function patchDay({ date, ...change }: Omit<SlotChanged, 'type'>) {
   patchRead(courtEndpoints.availability, { date }, (day) => withSlotChange(day, change));
@@ -27,15 +27,7 @@ export const prefetchDay = (date: string) => prefetch(courtEndpoints.availabilit
 /** One day of the grid, kept current by the live channel. */
 export function useAvailability(date: string) {
   const { data: cached, error, refetch } = useRead(courtEndpoints.availability, { date });
-  const data = useMemo(
-    () =>
-      cached && {
-        ...cached,
-        bookings: cached.bookings.filter(isConfirmed),
-        blocks: cached.blocks.filter(isConfirmed),
-      },
-    [cached],
-  );
+  const data = useMemo(() => cached && standingOn(cached), [cached]);
   return { data, error, refetch };
 }
 
@@ -59,13 +51,5 @@ export function useGridPrefetch(isReady: boolean) {
   }, [today, isReady]);
 }
 
-export function useNextFreeCourts(minutes: number) {
-  const query = useRead(courtEndpoints.nextFree, { minutes });
-  const lastListed = query.data?.items.at(-1)?.date;
-  useRefreshOnSlotChange(
-    courtEndpoints.nextFree,
-    { minutes },
-    ({ date }) => !lastListed || date <= lastListed,
-  );
-  return query;
-}
+export const useNextFreeCourts = (minutes: number, from?: string) =>
+  useRead(courtEndpoints.nextFree, { minutes, from });

@@ -12,9 +12,9 @@ export const useReopenCourts = () => useWrite(blockEndpoints.reopen);
 export function useNewBlock(onSaved: () => void) {
   const preview = useWrite(blockEndpoints.preview);
   const create = useWrite(blockEndpoints.create);
-  return usePreviewedChange<InputOf<typeof blockEndpoints.create>>(
-    preview.mutateAsync,
-    create.mutateAsync,
+  return usePreviewedChange(
+    (input: InputOf<typeof blockEndpoints.create>) => create.mutateAsync(input),
     onSaved,
+    preview.mutateAsync,
   );
 }

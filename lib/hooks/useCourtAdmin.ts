@@ -5,24 +5,20 @@ import { useRead, useWrite } from './useEndpoint';
 import { usePreviewedChange } from './usePreviewedChange';
 
 export const useCourtList = () => useRead(courtEndpoints.list, {});
-export const useAddCourt = () => useWrite(courtEndpoints.create);
+export const useAddCourts = () => useWrite(courtEndpoints.createSeveral);
 
 export function useCourtChange(onSaved: () => void) {
-  const preview = useWrite(courtEndpoints.preview);
   const update = useWrite(courtEndpoints.update);
-  return usePreviewedChange<InputOf<typeof courtEndpoints.update>>(
-    ({ courtId, active }) => (active === false ? preview.mutateAsync({ courtId }) : null),
-    update.mutateAsync,
+  return usePreviewedChange(
+    (input: InputOf<typeof courtEndpoints.update>) => update.mutateAsync(input),
     onSaved,
   );
 }
 
-export function useHoursChange(onSaved: () => void) {
-  const preview = useWrite(clubSettingsEndpoints.preview);
+export function useSettingsChange(onSaved: () => void) {
   const update = useWrite(clubSettingsEndpoints.update);
-  return usePreviewedChange<InputOf<typeof clubSettingsEndpoints.preview>>(
-    preview.mutateAsync,
-    update.mutateAsync,
+  return usePreviewedChange(
+    (input: InputOf<typeof clubSettingsEndpoints.update>) => update.mutateAsync(input),
     onSaved,
   );
 }

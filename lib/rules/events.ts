@@ -9,11 +9,10 @@ type Cutoff = Pick<Club, 'cancelCutoffHours'>;
 type Timing = Pick<EventSummary, 'status' | 'start' | 'end' | 'registrationDeadline'>;
 type Standing = Pick<MyRegistration, 'status' | 'promotedAt'>;
 
-/** An early deadline: a day before the start, or an hour before once that has passed. */
-export function suggestedDeadline(start: string, now: Date) {
-  const dayBefore = minutesAfter(start, -24 * 60);
-  return hasPassed(dayBefore, now) ? minutesAfter(start, -60) : dayBefore;
-}
+/** An early deadline: a day before the start, or an hour or a quarter before once that has passed. */
+export const suggestedDeadline = (start: string, now: Date) =>
+  [24 * 60, 60].map((minutes) => minutesAfter(start, -minutes)).find((time) => !hasPassed(time, now)) ??
+  minutesAfter(start, -15);
 
 /** Why not even an admin can change an event's list. */
 export function endedProblem(event: Timing, now: Date): Problem | null {

@@ -2,6 +2,9 @@ import type { Booking } from '@/types/bookings';
 import type { Availability } from '@/types/courts';
 import type { SlotChanged } from '@/types/slotEvents';
 
+import { dayRange } from './clubTime';
+import { overlaps } from './ranges';
+
 type Versioned = Pick<Booking, 'id' | 'version'>;
 
 export const isConfirmed = ({ status }: Pick<Booking, 'status'>) => status === 'confirmed';
@@ -21,4 +24,14 @@ export function withSlotChange(day: Availability, change: Pick<SlotChanged, 'boo
   const bookings = withNewest(day.bookings, change.booking);
   const blocks = withNewest(day.blocks, change.block);
   return bookings === day.bookings && blocks === day.blocks ? day : { ...day, bookings, blocks };
+}
+
+/** A patched day without what was cancelled, or has moved to another day. */
+export function standingOn(day: Availability): Availability {
+  const whole = dayRange(day.date, day.timeZone);
+  return {
+    ...day,
+    bookings: day.bookings.filter((booking) => isConfirmed(booking) && overlaps(booking, whole)),
+    blocks: day.blocks.filter(isConfirmed),
+  };
 }

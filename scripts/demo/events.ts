@@ -2,6 +2,8 @@ import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
+import { weekWith } from '@/types/clubs';
+import { clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 import type { InputOf } from '@/types/endpoint';
 import { eventEndpoints } from '@/types/events';
 import { teamEndpoints } from '@/types/teams';
@@ -25,6 +27,18 @@ export async function seedEvents(demo: Demo) {
   }
 
   travelTo(subDays(today, 20));
+  const courts = (await call(admin, courtEndpoints.list, {})).items;
+  await call(admin, courtEndpoints.create, {
+    name: 'Winter hall',
+    surface: 'Heated sand',
+    indoor: true,
+    hours: [{ from: '11-01', to: '03-31', openingHours: weekWith(() => ['16:00', '22:00']) }],
+  });
+  await call(admin, clubSettingsEndpoints.update, {
+    clubId: club.id,
+    peak: { days: ['mon', 'tue', 'wed', 'thu', 'fri'], from: '18:00', to: '21:00', maxPerWeek: 6 },
+  });
+
   const kingOfTheCourt = await publish({
     type: 'tournament',
     title: 'King of the court',
@@ -56,6 +70,19 @@ export async function seedEvents(demo: Demo) {
     capacity: 6,
   });
   await enter(clinic, [...others.slice(8, 11), member, ...others.slice(11, 15)]);
+
+  const beginners = await publish({
+    type: 'training',
+    title: 'Early birds',
+    description: 'Drills and games before work, for every level. Sign up for each week that suits you.',
+    start: at(2, '08:00'),
+    end: at(2, '10:00'),
+    weeklyUntil: dayOf(at(2 + 7 * 11, '08:00'), club.timeZone),
+    capacity: 12,
+    courtIds: courts.slice(2, 4).map(({ id }) => id),
+    cancelBookings: true,
+  });
+  await enter(beginners, others.slice(0, 7));
 
   const open = await publish({
     type: 'tournament',

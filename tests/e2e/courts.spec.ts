@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { on, openSession, TOMORROW } from '../support/courtClub';
+import { berlinTime, book, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
 
 const day = (page, name) => page.getByRole('radio', { name });
@@ -32,6 +32,30 @@ test('a swipe turns the date strip by a week, and a reload keeps the day', async
 
   await page.getByRole('button', { name: 'Today' }).click();
   await expect(page).toHaveURL('/courts');
+});
+
+test('four courts fit a phone, the cells have the room, and it opens at now', async ({ server, openApp }) => {
+  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 6 });
+  server.clock.set(berlinTime('11:20', TODAY));
+  const page = await openApp(admin, '/courts');
+  const cell = (name) => page.getByRole('button', { name });
+  await expect(cell('Court 4, 12:00–13:00, Free')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Court 1, 08:00–09:00, Past')).not.toBeInViewport({ ratio: 0.5 });
+  await expect(page.getByText('+2', { exact: true })).toBeVisible();
+  const grid = await page.getByRole('group', { name: /Court grid/ }).boundingBox();
+  const [header, courtNames] = [50, 36];
+  expect((grid.height - courtNames) / (grid.y + grid.height - header)).toBeGreaterThan(0.75);
+
+  const booking = await book(members[0], on(courts[0], 15, 16, TODAY));
+  await expect(cell('Court 1, 15:00–16:00, Booked by Ana')).toHaveAttribute('data-enter', 'grow');
+  await members[0].must('PATCH', `/bookings/${booking.id}`, on(courts[0], 13));
+  await expect(cell('Court 1, 15:00–16:00, Free')).toBeVisible();
+
+  const { courtId, start } = on(courts[1], 18);
+  await page.goto(`/courts?courtId=${courtId}&start=${start}`);
+  await expect(page.getByRole('dialog').getByText('Court 2')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL(`/courts?date=${TOMORROW}`);
 });
 
 test('an open sheet does not follow the browser back to another tab', async ({ server, openApp }) => {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { enter, publishEvent } from '../support/clubEvents';
+import { book, gridOf, on } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
 
 /** Stored lying on its side, as a phone held upright saves it. */
@@ -57,6 +58,61 @@ test('an admin publishes a team event, and a new team signs up', async ({ server
   await mate.getByRole('button', { name: 'Accept the invitation to Aces' }).click();
   await captain.getByRole('button', { name: /Aces.*Enter this team/ }).click();
   await expect(captain.getByText('Your team: Aces')).toBeVisible();
+});
+
+test('a weekly training holds two courts, opens from the grid, and ends from one date on', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 3 });
+  await book(members[0], on(courts[0], 11, 12, '2027-03-15'));
+  const page = await openApp(admin, '/admin/events/new');
+  const button = (name) => page.getByRole('button', { name, exact: true }).last();
+  await page.getByRole('radio', { name: 'Training' }).click();
+  await page.getByLabel('Title').fill('Juniors');
+  await page.getByRole('switch', { name: 'Repeat every week' }).click();
+  for (const name of ['Court 1', 'Court 2']) await page.getByRole('checkbox', { name }).click();
+  await button('Publish event').click();
+  await expect(page.getByText('Court 1 · Mon 15 Mar, 11:00–12:00')).toBeVisible();
+  await button('Cancel these and notify').click();
+  await expect(page.getByText('Court 1, Court 2')).toBeVisible();
+
+  const grid = await openApp(members[0], '/courts?date=2027-03-15');
+  const cell = grid.getByRole('button', { name: /^Court 2, 10:00–13:00, Event: Juniors/ });
+  await expect(cell).toHaveAccessibleName(/16/);
+  await page.getByRole('radio', { name: '15 Mar' }).click();
+  await expect(page.getByText('Mon 15 Mar', { exact: true })).toBeVisible();
+  await button('Add a member').click();
+  await page.getByRole('dialog').getByText('Ana').click();
+  await expect(page.getByText('Ana is on the list')).toBeVisible();
+  await expect(cell).toHaveAccessibleName(/You’re in/);
+  await cell.click();
+  await expect(grid.getByText('1 of 16 places taken')).toBeVisible();
+
+  await button('Edit event').click();
+  await page.getByRole('radio', { name: 'This and later' }).click();
+  await button('Cancel this and later dates').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel this and later dates' }).click();
+  await expect(
+    grid
+      .getByText('This event was cancelled')
+      .or(grid.getByText('Cancelled', { exact: true }))
+      .first(),
+  ).toBeVisible();
+  const held = async (day) => (await gridOf(admin, day)).blocks.length;
+  expect([await held('2027-03-08'), await held('2027-03-15'), await held('2027-05-31')]).toEqual([2, 0, 0]);
+});
+
+test('saving a fee leaves the day that another admin chose meanwhile', async ({ server, openApp }) => {
+  const { admin } = await server.foundClub();
+  const event = await publishEvent(admin);
+  const page = await openApp(admin, `/admin/events/${event.id}`);
+  await page.getByLabel('Fee note (optional)').fill('10 a player');
+  const sunday = { start: '2027-03-07T09:00:00.000Z', end: '2027-03-07T15:00:00.000Z' };
+  await admin.must('PATCH', `/events/${event.id}`, sunday);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await admin.must('GET', `/events/${event.id}`)).toMatchObject({ ...sunday, feeNote: '10 a player' });
 });
 
 test('news reaches an open phone with its picture upright, and goes when it is deleted', async ({

@@ -5,12 +5,11 @@ import { nextWeeklyStart } from '@/lib/rules/bookingWish';
 import { lengthOf, piecesOf, rowsOf } from '@/lib/rules/gridLayout';
 import { minutesAfter } from '@/lib/rules/ranges';
 import { isConfirmed, withSlotChange } from '@/lib/rules/slotChanges';
-import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
+import { closedSlotsUnder, openRange, slotsOfDay } from '@/lib/rules/slots';
 
 import { berlinTime } from '../support/courtClub';
 
 const SEEDED = { seed: 20270301 };
-const court = { id: 'court', name: 'Court', surface: null, active: true };
 
 test('a column fills its rows exactly and shows each booking once, whatever became of the hours', () => {
   const stretch = fc.record({
@@ -37,8 +36,13 @@ test('a column fills its rows exactly and shows each booking once, whatever beca
         const rows = rowsOf(
           slotsOfDay(club, day),
           closedSlotsUnder(bookings, slotsOfDay(club, day), club, day),
+          club,
         );
-        const pieces = piecesOf(court, rows, bookings, blocks);
+        const pieces = piecesOf({ open: [openRange(club, day) ?? []].flat() }, rows, {
+          bookings,
+          blocks,
+          minSlots: 2,
+        });
 
         let filled = 0;
         for (const { offset, minutes } of pieces) {
@@ -81,5 +85,21 @@ test.each([
 ])('the weekly repeat of %s keeps its weekday and clock time', (_, now, day) => {
   expect(nextWeeklyStart(berlinTime(18, '2027-03-22'), new Date(now), 'Europe/Berlin')).toBe(
     berlinTime(18, day),
+  );
+});
+
+test('blocks that lie over each other show the topmost, and too short a stretch is not free', () => {
+  const club = { timeZone: 'Europe/Berlin', slotMinutes: 60, openingHours: { tue: ['08:00', '16:00'] } };
+  const peak = { days: ['tue'], from: '15:00', to: '22:00' };
+  const during = (from, to) => ({ start: berlinTime(from), end: berlinTime(to) });
+  const rows = rowsOf(slotsOfDay(club, '2027-03-02'), [], { ...club, peak });
+  const blocks = [
+    { ...during(9, 14), reason: 'Works' },
+    { ...during(10, 13), reason: 'Juniors', eventId: 'juniors' },
+    { ...during(11, 12), reason: 'Rain', weather: true },
+  ];
+  const pieces = piecesOf({ open: [during(8, 16)] }, rows, { bookings: [], blocks, minSlots: 2 });
+  expect(pieces.map((piece) => piece.block?.reason ?? piece.kind).join(' ')).toBe(
+    'spare Works Juniors Rain Juniors Works slot peak',
   );
 });

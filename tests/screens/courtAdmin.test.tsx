@@ -11,7 +11,7 @@ test('rain closes all courts once the admin has seen the booking that it cancels
   await press('Close all courts');
   await screen.findByText('Court 1 · Today, 18:00–19:00');
   expect((await gridOf(admin, TODAY)).blocks).toEqual([]);
-  await press('Cancel these and block');
+  await press('Cancel these and close');
 
   await screen.findByText('All courts');
   expect((await gridOf(admin, TODAY)).blocks).toHaveLength(2);
@@ -20,7 +20,7 @@ test('rain closes all courts once the admin has seen the booking that it cancels
 
 test('half-hour slots keep the length of a booking, and a bad number keeps the form', async () => {
   const { club, admin } = await server.foundClub();
-  await openApp(admin, '/admin/hours');
+  await openApp(admin, '/admin/booking-rules');
 
   await press('30 min', 'radio');
   fireEvent.changeText(screen.getByLabelText('Book ahead (days)'), 'two weeks');

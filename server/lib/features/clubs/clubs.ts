@@ -1,5 +1,5 @@
 import { foldForSearch } from '@/lib/rules/search';
-import { type Club, type clubEndpoints, type ClubSettings, weekdaySchema } from '@/types/clubs';
+import { type Club, type clubEndpoints, type ClubSettings, USUAL_HOURS, weekWith } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
 
 import type { ClubChange, Moment, UserChange } from '../../platform/context';
@@ -20,7 +20,7 @@ const NEW_CLUB = {
   maxSlots: 2,
   cancelCutoffHours: 2,
   bookAheadDays: 365,
-  openingHours: Object.fromEntries(weekdaySchema.options.map((day) => [day, ['08:00', '22:00']])),
+  openingHours: weekWith(() => USUAL_HOURS),
   maxUpcomingBookings: null,
   peak: null,
   maxGuests: 3,

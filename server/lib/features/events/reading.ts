@@ -99,10 +99,10 @@ export function listEvents(
   }
   if (seriesId) events = events.where('events.seriesId', '=', seriesId);
   if (nextDateOnly && upcoming) {
-    // A cancelled date shows until it has passed if it is the next, and so does the one after it.
-    events = events.where(sql<boolean>`not exists (select from events as earlier
+    // A cancelled date does not hide the one after it.
+    events = events.where(sql<boolean>`(not exists (select from events as earlier
       where earlier.series_id = events.series_id and earlier.starts_at < events.starts_at
-        and earlier.ends_at > ${nowIso} and (earlier.status <> 'cancelled' or events.status = 'cancelled'))`);
+        and earlier.ends_at > ${nowIso} and (earlier.status <> 'cancelled' or events.status = 'cancelled')))`);
   }
   return paginate(events, page, {
     by: ['events.startsAt', 'events.id'],

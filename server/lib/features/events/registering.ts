@@ -105,7 +105,9 @@ export async function withdraw(change: MemberChange, input: EntryInput) {
 
   const withdrawn = { ...entry, start: event.start };
   await withdrawEntry(change, withdrawn, change.userId);
-  if (onBehalf && !entry.teamId)
-    await notifyEntry(change, withdrawn, 'event.removed', { actorId: change.userId });
+  if (onBehalf) {
+    if (!entry.teamId) await notifyEntry(change, withdrawn, 'event.removed', { actorId: change.userId });
+    await audit(change, 'event.withdrawn', { eventId: event.id, userId: input.userId });
+  }
   return { status: 'withdrawn' } as const;
 }

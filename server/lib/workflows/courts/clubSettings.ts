@@ -3,6 +3,7 @@ import type { clubSettingsEndpoints } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
 
 import { cancelAsAdmin } from '../bookings';
+import { changeTimeZone } from '../clubClock';
 import { bookingsOutOfPlace, describeHit, requireAgreed } from './bookingsHit';
 import { auditEdit } from '../../features/audit';
 import { tellWatchersOfFreeTime } from '../../features/booking';
@@ -28,15 +29,22 @@ export async function previewSettings(
 
 export async function updateSettings(
   change: MemberChange,
-  { clubId: _, cancelBookings, reason, ...changes }: ParsedInputOf<typeof clubSettingsEndpoints.update>,
+  {
+    clubId: _,
+    cancelBookings,
+    reason,
+    timeZone,
+    ...changes
+  }: ParsedInputOf<typeof clubSettingsEndpoints.update>,
 ) {
   checkSettings({ ...change.club, ...changes });
   const bookingIds = cancelBookings ? await bookingsHitBy(change, changes) : [];
   await requireAgreed(change, bookingIds, cancelBookings, 'more_bookings_hit');
   const cancelled = await cancelAsAdmin(change, bookingIds, { reason });
 
+  if (timeZone && timeZone !== change.club.timeZone) await changeTimeZone(change, timeZone);
   const club = await saveSettings(change, changes);
   await tellWatchersOfFreeTime({ ...change, club }, cancelled);
-  await auditEdit(change, 'club.changed', {}, change.club, changes);
+  await auditEdit(change, 'club.changed', {}, change.club, club);
   return club;
 }
