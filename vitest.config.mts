@@ -5,9 +5,10 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig(({ mode }) => {
   const isOps = mode === 'ops';
   const onPostgres = mode === 'postgres' || process.env.TEST_ENGINE === 'postgres';
-  const suites = isOps ? ['ops'] : onPostgres ? ['api', 'races'] : ['rules', 'api'];
+  const isSlow = isOps || mode === 'webkit';
+  const suites = isSlow ? [mode] : onPostgres ? ['api', 'races'] : ['rules', 'api'];
   // This only catches a hang. No test passes or fails on speed.
-  const timeout = isOps ? 600_000 : 120_000;
+  const timeout = isSlow ? 600_000 : 120_000;
   return {
     resolve: { alias: { '@': import.meta.dirname } },
     test: {

@@ -1,29 +1,26 @@
 import type { TimeRange } from '@/types/bookings';
 import type { Weekday } from '@/types/clubs';
 
-import { MINUTE_MS } from './ranges';
+import { DAY_MS, isoClock, isoDay, isoInstant, MINUTE_MS } from './isoTime';
 import { offsetsOf, whenClockShows } from './zoneOffsets';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const WEEKDAYS_FROM_SUNDAY = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 
 /** The minutes since midnight of an HH:mm time. */
 export const minutesIntoDay = (clock: string) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 
 function wallTime(instant: string | Date, timeZone: string) {
-  const time = new Date(instant).getTime();
-  return new Date(time + offsetsOf(timeZone)(time)).toISOString();
+  const time = typeof instant === 'string' ? Date.parse(instant) : instant.getTime();
+  return time + offsetsOf(timeZone)(time);
 }
 
 /** The club-local day of an instant, as YYYY-MM-DD. */
-export const dayOf = (instant: string | Date, timeZone: string) => wallTime(instant, timeZone).slice(0, 10);
+export const dayOf = (instant: string | Date, timeZone: string) => isoDay(wallTime(instant, timeZone));
 
 /** What the club's clock shows at an instant, as HH:mm. */
-export const clockOf = (instant: string | Date, timeZone: string) =>
-  wallTime(instant, timeZone).slice(11, 16);
+export const clockOf = (instant: string | Date, timeZone: string) => isoClock(wallTime(instant, timeZone));
 
-export const shiftDay = (day: string, days: number) =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+export const shiftDay = (day: string, days: number) => isoDay(Date.parse(day) + days * DAY_MS);
 
 export const daysBetween = (first: string, last: string) => (Date.parse(last) - Date.parse(first)) / DAY_MS;
 
@@ -32,7 +29,7 @@ export const weekdayOf = (day: string): Weekday => WEEKDAYS_FROM_SUNDAY[new Date
 /** When the club's clock first shows `clock` (00:00 to 24:00) on a day. */
 export function instantAt(day: string, clock: string, timeZone: string) {
   const wall = Date.parse(day) + minutesIntoDay(clock) * MINUTE_MS;
-  return new Date(whenClockShows(wall, offsetsOf(timeZone))).toISOString();
+  return isoInstant(whenClockShows(wall, offsetsOf(timeZone)));
 }
 
 /** Whether the clock shows this time for the second time, after it has gone back. */

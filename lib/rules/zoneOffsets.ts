@@ -2,7 +2,7 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 import type { ZoneOffsets } from '@/types/timeZones';
 
-import { MINUTE_MS } from './ranges';
+import { DAY_MS, MINUTE_MS } from './isoTime';
 
 /** How far a clock is ahead of UTC at a Unix time, both in milliseconds. */
 export type OffsetAt = (time: number) => number;
@@ -19,6 +19,17 @@ function platformMinutes(time: number, timeZone: string) {
   }
 }
 
+const ANSWERS_KEPT = 10_000;
+const platformAnswers = new Map<string, number | undefined>();
+
+// Callers ask for the same few offsets again and again, and each costs two Intl calls.
+function recallPlatformMinutes(time: number, timeZone: string) {
+  const key = `${timeZone} ${Math.floor(time / MINUTE_MS)}`;
+  if (platformAnswers.size >= ANSWERS_KEPT) platformAnswers.clear();
+  if (!platformAnswers.has(key)) platformAnswers.set(key, platformMinutes(time, timeZone));
+  return platformAnswers.get(key);
+}
+
 /** Reads a table of offsets. For a time before its first row, the platform's own rules answer if they can. */
 export const offsetsFrom =
   (offsets: ZoneOffsets, timeZone: string): OffsetAt =>
@@ -28,7 +39,7 @@ export const offsetsFrom =
       if (from > time) break;
       minutes = offset;
     }
-    return (minutes ?? platformMinutes(time, timeZone) ?? offsets[0]?.[1] ?? 0) * MINUTE_MS;
+    return (minutes ?? recallPlatformMinutes(time, timeZone) ?? offsets[0]?.[1] ?? 0) * MINUTE_MS;
   };
 
 const learned = new Map<string, OffsetAt>();
@@ -46,12 +57,10 @@ export function takeZoneRulesFrom(source: typeof rulesOf) {
 }
 
 export function offsetsOf(timeZone: string): OffsetAt {
-  const offsetAt = learned.get(timeZone) ?? rulesOf(timeZone);
-  learned.set(timeZone, offsetAt);
+  let offsetAt = learned.get(timeZone);
+  if (!offsetAt) learned.set(timeZone, (offsetAt = rulesOf(timeZone)));
   return offsetAt;
 }
-
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /**
  * When a clock shows `wall`, which is written as if it were UTC.
@@ -59,5 +68,6 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
  */
 export function whenClockShows(wall: number, offsetAt: OffsetAt) {
   const [before, after] = [offsetAt(wall - DAY_MS), offsetAt(wall + DAY_MS)];
+  if (before === after) return wall - before;
   return wall - ([before, after].find((guess) => offsetAt(wall - guess) === guess) ?? before);
 }

@@ -138,10 +138,10 @@ test('a day after a deletion, no file in the data folder holds a trace of the me
     .executeTakeFirst();
   await close();
   const traces = ['Quillfeather', 'quillfeather', 'quill.example', passwordHash, photo.subarray(900, 940)];
+  expect(filesHolding(storage.DATA_DIR, traces).join()).toMatch(/base\/.*pg_wal\/.*|pg_wal\/.*base\//);
   const again = await launch(storage);
   await again.as(zora).must('DELETE', '/me');
   await again.stop();
-  expect(filesHolding(storage.DATA_DIR, traces).join()).toMatch(/base\/.*pg_wal\/.*|pg_wal\/.*base\//);
 
   const outbox = path.join(storage.DATA_DIR, 'outbox');
   const yesterday = new Date(Date.now() - 23 * 3_600_000);

@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chmodSync, writeFileSync } from 'node:fs';
+import { accessSync, chmodSync, writeFileSync } from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 
@@ -55,5 +55,6 @@ export async function startCaddy(port: number, site: string) {
   }`;
   writeFileSync(path.join(cwd, 'Caddyfile'), `${local}\n${site}`);
   await runUntilTestEnds(port, 'caddy', ['run'], { cwd, env: { PATH: process.env.PATH, HOME: cwd } });
+  await eventually(() => accessSync(path.join(cwd, 'certificates/local/localhost/localhost.json')));
   return path.join(cwd, 'pki/authorities/local/root.crt');
 }

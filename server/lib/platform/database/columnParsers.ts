@@ -9,7 +9,11 @@ const ARRAY_OID = { text: 1009, int8: 1016, date: 1182, timestamptz: 1185 };
 const readDate: (text: string) => Date = pg.types.getTypeParser(OID.timestamptz);
 const splitArray: (text: string) => (string | null)[] = pg.types.getTypeParser(ARRAY_OID.text);
 
-const readInstant = (text: string) => readDate(text).toISOString();
+// Sessions are in UTC, so the usual instant, in whole seconds, needs no Date.
+const readInstant = (text: string) =>
+  text.length === 22 && text.endsWith('+00')
+    ? `${text.slice(0, 10)}T${text.slice(11, 19)}.000Z`
+    : readDate(text).toISOString();
 const arrayOf = (parse: Parser) => (text: string) => splitArray(text).map((item) => item && parse(item));
 
 const parsers: Record<number, Parser> = {

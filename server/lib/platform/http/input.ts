@@ -7,6 +7,7 @@ import { check } from '@/types/errors/fieldProblems';
 import { idSchema } from '@/types/fields';
 
 import { Refusal, refusal } from '../refusal';
+import { compiled } from './compiled';
 
 /** The endpoints whose body may be of any type. */
 export const takingAnyBody = new WeakSet<Endpoint>();
@@ -50,7 +51,7 @@ export function gatherInput({ method, params, query, body }: FastifyRequest): Re
 const FIELDS_REPORTED = 30;
 
 export function parseInput<Input extends z.ZodType>(schema: Input, input: unknown): z.output<Input> {
-  const checked = check(schema, input);
+  const checked = check(compiled(schema), input);
   if (checked.ok) return checked.value;
   const problems = Object.entries(checked.problems).slice(0, FIELDS_REPORTED);
   const sentences = problems.map(([field, problem]) =>

@@ -5,6 +5,8 @@ import { gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import type * as z from 'zod';
 
+import { compiled } from './compiled';
+
 const JSON_TYPE = 'application/json; charset=utf-8';
 const TEXT_TYPE = /^(text\/|application\/json)/;
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
@@ -42,4 +44,4 @@ export class RawReply {
 
 /** Passing through the schema drops every field that the contract does not name. */
 export const serialise = <Reply extends z.ZodType>({ reply }: { reply: Reply }, result: z.input<Reply>) =>
-  JSON.stringify(reply.parse(result));
+  JSON.stringify(compiled(reply).parse(result));

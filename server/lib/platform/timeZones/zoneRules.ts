@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { MINUTE_MS } from '@/lib/rules/ranges';
+import { MINUTE_MS } from '@/lib/rules/isoTime';
 import { type OffsetAt, offsetsFrom } from '@/lib/rules/zoneOffsets';
 import type { ZoneOffsets } from '@/types/timeZones';
 
