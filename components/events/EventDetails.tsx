@@ -1,4 +1,4 @@
-import { PlaySection } from '@/components/booking/PlaySection';
+import { PlaySection } from '@/components/play/PlaySection';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
