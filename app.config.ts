@@ -7,7 +7,7 @@ import { firebaseFiles, platformsWithoutFirebase } from './firebase.config';
 import { version } from './package.json';
 
 // Expo loads these from `.env`, also when Xcode or Android Studio starts the build.
-const { SERVER_URL, APPLE_TEAM_ID } = process.env;
+const SERVER_URL = process.env.SERVER_URL;
 const APP_ID = process.env.APP_ID || 'club.beachvolleyball.app';
 const PAGE_COLOR = '#1a1a1a';
 
@@ -67,7 +67,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
-    appleTeamId: APPLE_TEAM_ID || undefined,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     googleServicesFile: firebaseFiles.ios,
     config: { usesNonExemptEncryption: false },

@@ -18,8 +18,15 @@
       }
       body {
         overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
         background: #1a1a1a;
         color-scheme: dark;
+      }
+      * {
+        /* A double tap must not zoom the page in Safari. */
+        touch-action: manipulation;
       }
       #root {
         display: flex;
@@ -60,8 +67,6 @@
         translate: -50% -50%;
         border-radius: 50%;
         cursor: pointer;
-        -webkit-tap-highlight-color: transparent;
-        touch-action: manipulation;
       }
       [data-settling],
       [data-settling] * {

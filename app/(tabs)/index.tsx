@@ -3,12 +3,15 @@ import { useDeferredValue } from 'react';
 import { AdminEntry } from '@/components/admin/AdminEntry';
 import { useWordOfRemoval } from '@/components/clubs/useWordOfRemoval';
 import { TabScreen } from '@/components/frames/TabScreen';
+import { ClosureBanner } from '@/components/grid/ClosureBanner';
 import { AroundTheClub } from '@/components/home/AroundTheClub';
 import { ClubBanner } from '@/components/home/ClubBanner';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { PendingAnswers } from '@/components/invitations/PendingAnswers';
 import { MatchesToConfirm } from '@/components/matches/MatchesToConfirm';
 import { PinnedNews } from '@/components/news/PinnedNews';
+import { RatingMoment } from '@/components/rating/RatingMoment';
+import { RotationsUnderWay } from '@/components/rotations/RotationsUnderWay';
 import { NextUp } from '@/components/schedule/NextUp';
 import { TeamInvites } from '@/components/teams/TeamInvites';
 import { Shortcuts } from '@/components/ui/Shortcuts';
@@ -26,7 +29,9 @@ export default function HomeScreen() {
   return (
     <TabScreen title={t('common.tabs.home')} onRefresh={refreshEverything}>
       <ClubBanner />
+      <ClosureBanner />
       <PinnedNews />
+      <RatingMoment />
 
       {isAdmin && <AdminEntry />}
       {isAdmin && <FirstSteps />}
@@ -34,6 +39,7 @@ export default function HomeScreen() {
       <PendingAnswers />
       <TeamInvites />
 
+      <RotationsUnderWay />
       <NextUp />
       <Shortcuts
         links={[

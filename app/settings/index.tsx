@@ -9,8 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
-import { toastProblem } from '@/components/ui/Toast';
-import { useUpdateMe } from '@/lib/hooks/useAccount';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
@@ -19,7 +17,6 @@ export default function SettingsScreen() {
   const { t } = useText();
   const { user } = useMe();
   const club = useCurrentClub((current) => current.club);
-  const update = useUpdateMe();
 
   return (
     <Screen title={t('profile.settings')} backTo="/profile">
@@ -37,16 +34,14 @@ export default function SettingsScreen() {
       <MenuRow
         icon="key-outline"
         label={t(user.hasPassword ? 'profile.password.change' : 'profile.password.set')}
-        detail={user.email}
         onPress={() => router.push('/settings/password')}
       />
-      {!user.emailProven && (
-        <MenuRow
-          icon="mail-unread-outline"
-          label={t('profile.email.title')}
-          onPress={() => router.push('/settings/email')}
-        />
-      )}
+      <MenuRow
+        icon={user.emailProven ? 'mail-outline' : 'mail-unread-outline'}
+        label={t(user.emailProven ? 'profile.email.address' : 'profile.email.title')}
+        detail={user.email}
+        onPress={() => router.push('/settings/email')}
+      />
       <MenuRow
         icon="swap-horizontal"
         label={t('profile.switchClub')}
@@ -68,11 +63,7 @@ export default function SettingsScreen() {
       )}
 
       <SectionHead title={t('profile.appearance')} />
-      <LanguageChips
-        onChange={(language) =>
-          update.mutate({ language }, { onError: ({ problem }) => toastProblem(problem) })
-        }
-      />
+      <LanguageChips />
       <ThemePicker />
       <AccentPicker />
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { colors, edge, radius, space, themedStyles, useTones } from '@/lib/theme';
+import { edge, radius, space, themedStyles, useTones } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -61,9 +61,6 @@ export function Card(props: Props) {
     </View>
   );
 }
-
-const darkCard = cardSurface(colors);
-export { darkCard as cardSurface };
 
 const useStyles = themedStyles((colors) => ({
   card: cardSurface(colors),

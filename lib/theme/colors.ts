@@ -50,8 +50,6 @@ const light: Colors = {
 
 export const palettes: Record<Scheme, Colors> = { dark, light };
 
-export const colors = dark;
-
 export const avatarPastels = ['#fde68a', '#c7d2fe', '#a7f3d0', '#fbcfe8', '#bae6fd', '#fed7aa'] as const;
 
 /** `accent` and `partner` fill shapes. Text, icons, dots and thin lines take their `…Text` twins. */

@@ -52,3 +52,32 @@ test('a wide photo is saved square, and a file that is no image changes nothing'
   await expect(page.getByText(/That file is not an image/)).toBeVisible();
   expect(await photoUrl()).toBe(saved);
 });
+
+test('a see-through logo of 24 megapixels gets a light ground, with no large canvas, and shows on Home', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, club } = await server.foundClub();
+  const page = await openApp(admin, '/admin/club');
+  // As in Safari on an iPhone.
+  await page.evaluate(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (...options) {
+      return this.width * this.height > 4096 ** 2 ? null : getContext.apply(this, options);
+    };
+  });
+  await page.getByRole('button', { name: 'Change the club’s logo' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a photo' }).click();
+  const clear = sharp({ create: { width: 6000, height: 4000, channels: 4, background: '#0000' } });
+  await (
+    await chooser
+  ).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: await clear.png().toBuffer() });
+  await expect(page.getByText('Logo saved')).toBeVisible();
+
+  const { logoUrl } = await admin.must('GET', `/clubs/${club.id}`);
+  const stored = sharp(await admin.must('GET', logoUrl.replace('/api', '')));
+  expect((await stored.stats()).channels[0].min).toBeGreaterThan(250);
+  await page.goto('/');
+  await expect(page.locator(`img[src$="${logoUrl}"]`).first()).toHaveJSProperty('naturalWidth', 1280);
+});

@@ -11,7 +11,7 @@ export function useOutsideChanges(beforeChange: () => void, afterWrite: () => vo
   const client = useQueryClient();
   useEffect(() => {
     const stops = [
-      useConnection.subscribe(beforeChange),
+      useConnection.subscribe((now, before) => now.reachable !== before.reachable && beforeChange()),
       client.getQueryCache().subscribe((event) => {
         if (event.type === 'updated' && event.action.type === 'success') beforeChange();
       }),
