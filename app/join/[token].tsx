@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Logo } from '@/components/account/Logo';
 import { JoinChoices } from '@/components/inviteLinks/JoinChoices';
+import { ClubLogo } from '@/components/ui/ClubLogo';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { startOver } from '@/components/ui/navigation';
@@ -33,7 +33,9 @@ export default function JoinScreen() {
           <QueryView query={preview}>
             {(link) => (
               <>
-                <Logo />
+                <Column style={styles.logo}>
+                  <ClubLogo club={{ name: link.clubName, logoUrl: link.logoUrl }} size={96} />
+                </Column>
                 <Text variant="overline" tone="partner" center>
                   {t('social.join.invitedTo')}
                 </Text>
@@ -52,5 +54,6 @@ export default function JoinScreen() {
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, justifyContent: 'center' },
+  logo: { alignItems: 'center' },
   name: { marginBottom: space.md },
 });

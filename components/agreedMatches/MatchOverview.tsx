@@ -7,6 +7,7 @@ import { AskedCard } from '@/components/invitations/AskedCard';
 import { DropOutButton } from '@/components/invitations/DropOutButton';
 import { FillPlaces } from '@/components/invitations/FillPlaces';
 import { ReceivedCard } from '@/components/invitations/ReceivedCard';
+import { PlaySection } from '@/components/play/PlaySection';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useMe } from '@/lib/hooks/useMe';
@@ -83,7 +84,7 @@ function AsOnlooker({ match }: { match: AgreedMatch }) {
       {!isAsked && !mayJoin && placesLeft > 0 && (
         <Notice tone="muted" message={t('social.match.byInvitation')} />
       )}
-      <PlayersCard match={match} />
+      {match.offeredTimes.length === 0 && <PlayersCard match={match} />}
       <AskedCard invitations={invitations.filter(({ to }) => !isAsked || to.id !== myId)} isPlayer={false} />
     </>
   );
@@ -97,6 +98,7 @@ function Afterwards({ match }: { match: AgreedMatch }) {
   const played = othersIds.length > 0 && othersIds.length < players.length;
   return (
     <>
+      <PlaySection agreedMatchId={match.id} />
       <PlayersCard match={match} />
       {played && booking && !calledOff && <SameAgainRow booking={booking} />}
       {played && (!booking || calledOff) && (

@@ -29,6 +29,8 @@ import { screenOfGame } from './openGame';
 
 const KINDS = ['match', 'session'] as const;
 const USUAL_TIME = '18:00';
+/** A weekly series would fill the form. A later booking invites from its own screen. */
+const BOOKINGS_OFFERED = 4;
 
 interface Props {
   kind: Invitation['kind'];
@@ -52,11 +54,13 @@ export function InviteForm({ bookings, match, ...start }: Props) {
   const firstProposal = instantAt(shiftDay(today, 1), USUAL_TIME, timeZone);
 
   const choicesFor = (kind: Invitation['kind']) =>
-    bookings.filter(
-      (booking) =>
-        mayInviteTo(booking, myId, kind) &&
-        (kind === 'match' || booking.isOpenSession || booking.id === start.bookingId),
-    );
+    bookings
+      .filter(
+        (booking) =>
+          mayInviteTo(booking, myId, kind) &&
+          (kind === 'match' || booking.isOpenSession || booking.id === start.bookingId),
+      )
+      .filter(({ id }, place) => place < BOOKINGS_OFFERED || id === start.bookingId);
 
   function firstGame(kind: Invitation['kind']): Game {
     const choices = choicesFor(kind);

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { DayField } from '@/components/ui/DayField';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +10,7 @@ import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { clockOf, instantAt, sameTimeAfterDays, shiftDay } from '@/lib/rules/clubTime';
+import { space } from '@/lib/theme';
 import { OFFERED_TIMES_MAX } from '@/types/invitations';
 
 import { FreeCourtsHint } from './FreeCourtsHint';
@@ -25,12 +28,12 @@ export function ProposedTimes({ value, onChange }: Props) {
   const last = value.at(-1);
 
   return (
-    <>
+    <Column style={styles.times}>
       {value.map((start, place) => {
         const setStart = (next: string) => onChange(value.map((other, at) => (at === place ? next : other)));
         return (
           <Column key={place} gap="sm">
-            <Row style={{ alignItems: 'flex-end' }}>
+            <Row style={styles.fields}>
               <Fill>
                 <DayField
                   label={t('social.invite.day')}
@@ -74,6 +77,8 @@ export function ProposedTimes({ value, onChange }: Props) {
           {t('social.invite.timesHint')}
         </Text>
       )}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ times: { marginTop: space.sm }, fields: { alignItems: 'flex-end' } });

@@ -1,8 +1,11 @@
+import { printAsync } from 'expo-print';
 import { Share } from 'react-native';
 
 import { fireEvent, openApp, screen, server, waitFor } from './support';
 import { berlinTime, book, on, openSession } from '../support/courtClub';
 import { inviteTo, statusOf } from '../support/social';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressLast = async (name: string) =>
@@ -26,9 +29,9 @@ test('a profile connects, reports, blocks and unblocks', async () => {
   expect((await admin.must('GET', '/reports')).items).toMatchObject([{ reason: 'Rude at the net' }]);
 
   await press('More actions');
-  await press('Block');
+  await press('Block member');
   await screen.findByText('Block Ben?');
-  await pressLast('Block');
+  await pressLast('Block member');
   await screen.findByText('You blocked this member.');
   expect(screen.queryByText('Invite to match')).toBeNull();
 
@@ -70,7 +73,7 @@ test('a declined match takes another player, and a proposed time is checked agai
   await ben.must('POST', `/invitations/${first.id}/decline`);
   await screen.findByText('Declined');
 
-  await press('Invite more');
+  await press('Invite players');
   await press('Add Cleo to the invitation');
   await press('Send invitation');
   await screen.findByText('No answer yet');
@@ -93,7 +96,7 @@ test('notifications stand out while the inbox is open, and are read once it clos
   expect(await unread()).toBe(0);
 });
 
-test('a club link goes to the share sheet, and stops working once it is revoked', async () => {
+test('a club link goes to the share sheet and the printer, and stops working once it is revoked', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const [ana] = (await server.foundClub(['Ana'], { name: 'Playa Sur' })).members;
   await openApp(ana, '/invite-link');
@@ -104,6 +107,9 @@ test('a club link goes to the share sheet, and stops working once it is revoked'
   expect(share).toHaveBeenCalledWith({
     message: `Come and play beach volleyball with me at Playa Sur ${server.origin}/join/${token}`,
   });
+
+  await press('Print a poster');
+  expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(`Playa Sur[^]*/join/${token}`) });
 
   await press('Revoke the link made by Ana');
   await pressLast('Revoke');
