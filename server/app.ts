@@ -51,6 +51,8 @@ export async function buildApp(
   for (const clubId of await adoptZoneRules(services))
     app.log.warn({ clubId }, 'New time zone rules would make plans overlap, so they keep their instants.');
   const feed = await hearSignals(services.database);
+  // Each memory listens for as long as the app lives, so their number is no leak.
+  feed.setMaxListeners(0);
   const callers = new Callers(services, feed);
 
   app.setErrorHandler(replyWithError);

@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { seededRandom } from '@/scripts/bench/data/random';
+import { openDatabase } from '@/server/lib/platform/database/open';
+
+import { clientOf } from '../support/client';
+import { freePort, startCluster } from '../support/cluster';
+import { randomWriter } from '../support/randomWrites';
+import { recordRoutes } from '../support/routeTable';
+import { startServer } from '../support/server';
+import { CAPS, expectInvariants } from './support/invariants';
+import { eventually, launch, scratchFolder } from './support/program';
+import { mailServer, pushService } from './support/standIns';
+
+/** `npm run stress` runs it long. Each round sends every kind of write from each writer, and causes each fault once. */
+const [SEED, ROUNDS] = [Number(process.env.SEED ?? 1), Number(process.env.ROUNDS ?? 1)];
+const WRITERS = 3;
+const PEOPLE = 8;
+
+/** These need a password, a mail or an empty club, only answer a question, or would take away the watched devices. */
+const NOT_RANDOM =
+  /^\w+ \/(auth|unsubscribe|roster-|devices|me\/(password|email))|preview$|^POST \/clubs$|^DELETE \/clubs\/:clubId$/;
+/** What a server may log while its database, mail server or push service is away. */
+const OUTAGE =
+  /Not delivered|terminat|ECONN|EPIPE|not queryable|database system is|lock timeout|timeout exceeded/i;
+
+async function writeEndpoints(database) {
+  const routes = recordRoutes();
+  await (await startServer({ database })).close();
+  const endpoints = routes.flatMap(({ endpoint }) => endpoint ?? []);
+  return endpoints.filter(({ method, path }) => method !== 'GET' && !NOT_RANDOM.test(`${method} ${path}`));
+}
+
+test(
+  `random writes on two servers, through kills and outages, break no rule (seed ${SEED})`,
+  async () => {
+    const random = seededRandom(SEED);
+    const cluster = await startCluster();
+    onTestFinished(cluster.remove);
+    const database = await openDatabase({ url: cluster.url });
+    onTestFinished(database.close);
+    const rowsOf = async (query: string) => (await sql.raw<any>(query).execute(database.db)).rows;
+    const endpoints = await writeEndpoints(database);
+    const [push, mail] = [await pushService(), await mailServer()];
+    const ports = [await freePort(), await freePort()];
+    const everLaunched = [];
+    async function start(port: number) {
+      const server = await launch({
+        PORT: String(port),
+        DATA_DIR: scratchFolder(),
+        DATABASE_URL: cluster.url,
+        JWT_SECRET: 'one secret that both of the servers share',
+        SMTP_URL: mail.url,
+        MAIL_FROM: 'club@example.com',
+        WEB_PUSH_ALLOW: '127.0.0.1',
+      });
+      everLaunched.push(server);
+      return server;
+    }
+    const servers = await Promise.all(ports.map(start));
+
+    /** As the app does: a write that gets no answer is repeated under its key, here on either server. */
+    const persistent = (person) => ({
+      ...person,
+      async send(method, path, body?, headers = {}) {
+        const keyed = { ...headers, 'idempotency-key': randomUUID() };
+        for (; ; await sleep(200)) {
+          const client = clientOf(`http://127.0.0.1:${random.pick(ports)}`, person.token);
+          const reply = await client.send(method, path, body, keyed).catch(() => null);
+          if (reply && reply.status !== 503) return reply;
+        }
+      },
+    });
+
+    const founded = await servers[0].foundClub([], { courts: 3, timeZone: 'UTC', ...CAPS });
+    const everyone = [founded.admin];
+    for (let count = 0; count < PEOPLE + 3 * ROUNDS * WRITERS; count++)
+      everyone.push(await servers[0].signUp(`Player ${count}`));
+    await rowsOf('update users set email_proven_at = now()');
+    const withDevice = everyone.filter((_, index) => index % 3 !== 1);
+    for (const person of withDevice) await person.must('POST', '/devices', push.deviceOf(person));
+    const [admin, ...waiting] = everyone.map(persistent);
+    const people = [admin];
+
+    /** Replaces whoever has left, been removed or deleted their account. */
+    async function keepClubFull() {
+      const active = (await admin.send('GET', '/members')).body.items.map(({ user }) => user.id);
+      people.splice(0, people.length, ...people.filter(({ id }) => active.includes(id)));
+      for (const newcomer of waiting.splice(0, Math.max(0, PEOPLE - people.length))) {
+        await newcomer.send('POST', `/clubs/${founded.club.id}/join`);
+        await admin.send('PATCH', `/members/${newcomer.id}`, { status: 'active' });
+        people.push(newcomer);
+      }
+    }
+
+    const isSpared = ({ method, path }, actor, input) =>
+      Object.keys(CAPS).some((cap) => cap in input) ||
+      (path === '/members/:userId' && input.userId === admin.id) ||
+      (actor === admin && /^(DELETE \/me|POST \/clubs\/:clubId\/leave)$/.test(`${method} ${path}`));
+    const writers = Array.from({ length: WRITERS }, (_, index) =>
+      randomWriter({
+        db: database.db,
+        clubId: founded.club.id,
+        people,
+        now: () => new Date(),
+        seed: SEED * 10 + index,
+        isSpared,
+      }),
+    );
+    const makers = endpoints.filter(({ method, path }) => method !== 'DELETE' && !path.includes(':'));
+    const taken = [];
+    let tried = 0;
+    async function write(writer, chosen) {
+      for (const endpoint of chosen) {
+        // The writer reads the club's rows itself, which fails while the database is away.
+        await eventually(() => rowsOf('select'));
+        const done = await writer.write(endpoint).catch((error) => expect(error.message).toMatch(OUTAGE));
+        if (done?.name) taken.push(endpoint);
+        tried++;
+      }
+    }
+
+    let crashes = 0;
+    async function kill() {
+      const index = random.below(servers.length);
+      await servers[index].stop('SIGKILL');
+      crashes++;
+      servers[index] = await start(ports[index]);
+    }
+    async function restartDatabase() {
+      await cluster.stop(random.pick(['fast', 'immediate'] as const));
+      crashes++;
+      await cluster.start();
+    }
+    const toggle = (service) => async () => void (service.isUp = !service.isUp);
+    const faults = [toggle(push), kill, toggle(mail), toggle(push), restartDatabase, toggle(mail), kill];
+
+    for (let round = 0; round < ROUNDS; round++) {
+      await keepClubFull();
+      const [from, total] = [tried, WRITERS * (makers.length + endpoints.length)];
+      const causeFaults = async () => {
+        for (const [index, fault] of faults.entries()) {
+          while (tried - from < ((index + 1) * total) / (faults.length + 1)) await sleep(20);
+          await fault();
+        }
+      };
+      const writing = writers.map((writer) =>
+        write(writer, [...writer.shuffled(makers), ...writer.shuffled(endpoints)]),
+      );
+      await Promise.all([causeFaults(), ...writing]);
+    }
+
+    /** Brings every wait forward: for a retry, for a dead server's claim, and for an unread notice to be mailed. */
+    const deliverAll = () =>
+      eventually(async () => {
+        await rowsOf(`update deliveries set due_at = now() where due_at > now() + interval '21 seconds'`);
+        await rowsOf(`update queued_mails set due_at = now() where due_at > now() + interval '21 seconds'`);
+        expect(await rowsOf('select from deliveries union all select from unsent_notices')).toHaveLength(0);
+      });
+    await deliverAll();
+    const pushesInTheStorm = push.taken.length;
+    await keepClubFull();
+    await Promise.all(writers.map((writer) => write(writer, makers)));
+    await deliverAll();
+
+    await expectInvariants(database.db);
+    const copies = (pushes) =>
+      Object.values(
+        pushes.reduce(
+          (all, { userId, tag }) => ({ ...all, [userId + tag]: (all[userId + tag] ?? 0) + 1 }),
+          {},
+        ),
+      ) as number[];
+    // A push is sent again only if a crash came between sending it and noting that.
+    expect(Math.max(...copies(push.taken))).toBeLessThanOrEqual(1 + crashes);
+    expect(Math.max(...copies(push.taken.slice(pushesInTheStorm)))).toBe(1);
+    const unread = await rowsOf(`select notifications.id, user_id, email, urgent, type from notifications
+    join users on users.id = user_id where read_at is null and coalesce(past_at > now(), true)`);
+    const missed = unread.filter(({ id, userId, email, urgent }) =>
+      withDevice.some((person) => person.id === userId)
+        ? !push.taken.some((one) => one.userId === userId && one.tag === id)
+        : urgent && !mail.recipients.includes(email),
+    );
+    expect.soft(missed).toEqual([]);
+    const errors = everLaunched
+      .flatMap(({ output }) => output.stdout.split('\n'))
+      .filter((line) => line.includes('"level":50'));
+    expect.soft(errors.filter((line) => !OUTAGE.test(line))).toEqual([]);
+
+    const doubled = copies(push.taken).filter((count) => count > 1).length;
+    const kinds = new Set(taken).size;
+    console.log(
+      `${taken.length} writes of ${kinds} kinds out of ${endpoints.length}, ${crashes} crashes, ${push.taken.length} pushes with ${doubled} doubled, ${mail.recipients.length} mails`,
+    );
+    expect(kinds).toBeGreaterThan(endpoints.length * 0.7);
+    expect(mail.recipients).not.toHaveLength(0);
+  },
+  ROUNDS * 600_000,
+);
