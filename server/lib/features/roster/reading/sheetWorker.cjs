@@ -37,8 +37,11 @@ async function fromWorkbook(bytes) {
 function fromText(bytes) {
   const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
   if (text.includes('\0')) return { refusal: 'roster_unreadable' };
+  // The list itself, from the row above its first address, shows the delimiter. A title has none.
+  const rows = text.split(/[\r\n]+/);
+  const list = rows.slice(Math.max(0, rows.findIndex((row) => row.includes('@')) - 1)).join('\n');
+  const { delimiter } = Papa.parse(list, { skipEmptyLines: 'greedy', comments: 'sep=', preview: 1 }).meta;
   // Blank rows keep their place, so that a row's number is the one that a spreadsheet shows.
-  const { delimiter } = Papa.parse(text, { skipEmptyLines: 'greedy', comments: 'sep=', preview: 1 }).meta;
   const { data, errors } = Papa.parse(text, { delimiter, comments: 'sep=' });
   const openQuote = errors.find(({ code }) => code === 'MissingQuotes');
   return openQuote ? { refusal: 'roster_open_quote', row: (openQuote.row ?? 0) + 1 } : { table: data };
