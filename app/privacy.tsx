@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/lib/i18n';
 
-const SECTIONS = ['stored', 'seen', 'deletion', 'kept', 'backups', 'crashes'] as const;
+const SECTIONS = ['stored', 'seen', 'alerts', 'roster', 'deletion', 'kept', 'backups', 'crashes'] as const;
 
 export default function PrivacyScreen() {
   const { t } = useText();

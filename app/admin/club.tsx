@@ -1,3 +1,4 @@
+import { ClubLogoField } from '@/components/photos/ClubLogoField';
 import { Clashes } from '@/components/ui/Clashes';
 import { leaveSaved } from '@/components/ui/navigation';
 import { SaveFooter } from '@/components/ui/SaveFooter';
@@ -33,6 +34,7 @@ export default function EditClub() {
   const footer = <SaveFooter label={t('common.save')} form={form} long onPress={save} />;
   return (
     <Screen title={t('admin.pages.club')} backTo="/admin" unsaved={form.isDirty} footer={footer}>
+      <ClubLogoField />
       <TextField label={labels.name} {...form.field('name')} />
       <TextField label={labels.description} multiline {...form.field('description')} />
       <TextField label={labels.address} hint={t('club.fields.publicHint')} {...form.field('address')} />

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Logo } from '@/components/account/Logo';
 import { WelcomeChoices } from '@/components/clubs/WelcomeChoices';
+import { ClubLogo } from '@/components/ui/ClubLogo';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { startOver } from '@/components/ui/navigation';
@@ -33,7 +33,7 @@ export default function WelcomeScreen() {
           <QueryView query={welcome}>
             {(offer) => (
               <>
-                <Logo />
+                <View style={styles.logo}><ClubLogo club={{ name: offer.clubName, logoUrl: offer.logoUrl }} size={88} /></View>
                 <Text tone="secondary" center>
                   {t('account.welcome.waits')}
                 </Text>
@@ -50,4 +50,4 @@ export default function WelcomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center' }, logo: { alignSelf: 'center' } });

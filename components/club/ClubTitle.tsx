@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { ClubLogo } from '@/components/ui/ClubLogo';
 import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -8,12 +9,13 @@ import { useText } from '@/lib/i18n';
 
 export function ClubTitle() {
   const { t } = useText();
-  const { name } = useClub();
+  const club = useClub();
   return (
     <Row>
+      <ClubLogo club={club} size={40} />
       <Fill>
         <Text variant="title" typed role="heading">
-          {name}
+          {club.name}
         </Text>
       </Fill>
       <IconButton

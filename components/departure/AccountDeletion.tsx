@@ -6,11 +6,10 @@ import { FactRow } from '@/components/ui/FactRow';
 import { startOver } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { problemOf } from '@/lib/client/ApiError';
-import { successorIn, useDeleteAccount } from '@/lib/hooks/useDeparture';
-import { forgetEverything, useMe } from '@/lib/hooks/useMe';
+import { deleteAccount, successorIn } from '@/lib/hooks/useDeparture';
+import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { type Farewell, noteDeletion, useFarewell } from '@/store/useFarewell';
+import type { Farewell } from '@/store/useFarewell';
 import type { ClubDeparture } from '@/types/departure';
 
 import { DepartureCard } from './DepartureCard';
@@ -28,7 +27,6 @@ function farewellFrom(clubs: ClubDeparture[], handovers: Farewell['handovers']):
 export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
   const { t, nameOf } = useText();
   const { user, memberships } = useMe();
-  const deletion = useDeleteAccount();
   const [picked, setPicked] = useState<Record<string, string>>({});
   const [removePosts, setRemovePosts] = useState(false);
   const [understood, setUnderstood] = useState(false);
@@ -43,21 +41,11 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
   });
 
   // This outlasts the screen, since the server may end the sign-in before it replies.
-  async function deleteAccount() {
+  async function confirm() {
     const successors = Object.fromEntries(handovers.map(({ clubId, userId }) => [clubId, userId]));
-    useFarewell.setState({ farewell: 'deleting', expected: farewellFrom(clubs, handovers) });
-    try {
-      await deletion.mutateAsync({ successors, removePosts });
-    } catch (error) {
-      // After a lost reply, the repeat finds that the account is gone.
-      if (!problemOf(error).params?.deleted) {
-        useFarewell.setState({ farewell: null });
-        throw error;
-      }
-    }
-    await forgetEverything();
+    await deleteAccount({ successors, removePosts }, farewellFrom(clubs, handovers));
+    // When the live channel closed first, sign-in is already open and set to come back here.
     startOver('/sign-in');
-    noteDeletion();
   }
 
   return (
@@ -94,7 +82,7 @@ export function AccountDeletion({ clubs }: { clubs: ClubDeparture[] }) {
         title={t('deletion.question')}
         message={t('deletion.lastWarning', { email: user.email })}
         confirmLabel={t('deletion.confirm')}
-        onConfirm={deleteAccount}
+        onConfirm={confirm}
       >
         {handovers.map((handover) => (
           <Text key={handover.clubId}>{t('deletion.takesOver', handover)}</Text>

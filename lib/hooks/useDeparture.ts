@@ -1,12 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { call } from '@/lib/client/call';
+import { problemOf } from '@/lib/client/ApiError';
+import { call, send } from '@/lib/client/call';
+import { forgetEverything } from '@/lib/client/forgetEverything';
 import { write } from '@/lib/client/write';
 import { shareFile } from '@/lib/device/sharing';
+import { type Farewell, noteDeletion, useFarewell } from '@/store/useFarewell';
+import { useSession } from '@/store/useSession';
+import { accountEndpoints } from '@/types/account';
 import { clubEndpoints } from '@/types/clubs';
 import { type ClubDeparture, departureEndpoints } from '@/types/departure';
+import type { InputOf } from '@/types/endpoint';
 
-import { useRead, useWrite } from './useEndpoint';
+import { useRead } from './useEndpoint';
 import { reloadMemberships } from './useMemberships';
 
 export const useDeparturePreview = () => useRead(departureEndpoints.preview, {});
@@ -24,7 +30,38 @@ async function downloadMyData() {
 
 export const useDataDownload = () => useMutation({ mutationFn: downloadMyData });
 
-export const useDeleteAccount = () => useWrite(departureEndpoints.deleteAccount);
+/** The server tells the token of a deleted account from one that was only revoked. */
+const isDeleted = (token: string | null) =>
+  send({ url: accountEndpoints.me.path }, token).then(
+    () => false,
+    (error: unknown) => problemOf(error).params?.deleted === true,
+  );
+
+/** A deletion whose reply was lost may have gone through, which shows once the sign-in ends. */
+function askWhenSignedOut(token: string | null) {
+  const stop = useSession.subscribe(async (session) => {
+    if (session.token === token) return;
+    stop();
+    if (await isDeleted(token)) noteDeletion();
+  });
+}
+
+/** Resolves once the server has no such account any more, and the phone has forgotten it. */
+export async function deleteAccount(choices: InputOf<typeof departureEndpoints.deleteAccount>, expected: Farewell) {
+  const { token } = useSession.getState();
+  useFarewell.setState({ farewell: 'deleting', expected });
+  try {
+    await write(departureEndpoints.deleteAccount, choices);
+  } catch (error) {
+    if (!(await isDeleted(token))) {
+      useFarewell.setState({ farewell: null });
+      askWhenSignedOut(token);
+      throw error;
+    }
+  }
+  await forgetEverything();
+  noteDeletion();
+}
 
 export async function leaveClub({ clubId, outcome }: ClubDeparture, successorId?: string) {
   if (outcome === 'closes') await write(clubEndpoints.close, { clubId });

@@ -21,7 +21,10 @@ const OTHER_MEMBERS: Record<Level, string[]> = {
   ],
   beginner: ['Hannah Köhler', 'Omar Haddad', 'Núria Costa', 'Łukasz Wójcik', 'Maya Lindqvist'],
 };
-const APPLICANTS = ['Davide Moretti', 'Irene Soler'];
+const APPLICANTS = {
+'Davide Moretti': { note: 'I came to the open day with Pau.', shareEmail: true },
+'Irene Soler': {},
+};
 
 /** Founds the club, in this machine's time zone, with its members and two requests to join. */
 export async function seedPeople(call: Demo['call']) {
@@ -58,8 +61,8 @@ export async function seedPeople(call: Demo['call']) {
   }
 
   const seedApplicants = async () => {
-    for (const name of APPLICANTS)
-      await call(await signUp(name, 'beginner'), clubEndpoints.join, { clubId: club.id });
+    for (const [name, details] of Object.entries(APPLICANTS))
+      await call(await signUp(name, 'beginner'), clubEndpoints.join, { clubId: club.id, ...details });
   };
   return { club, admin, member, others, seedApplicants };
 }

@@ -37,6 +37,7 @@ describe('a list as people save it', () => {
     ['semicolons and a byte order mark', `\ufeff${csv(';')}`],
     ['Windows-1252', iconv.encode(csv(';'), 'win1252')],
     ['UTF-16 with tabs', iconv.encode(csv('\t'), 'utf16le', { addBOM: true })],
+    ['mixed line ends', csv(',').replace('\r\n', '\n')],
     ['a sep= line', `sep=;\r\n${csv(';')}`],
     ['a title and blank rows', `Members, summer 2027\r\n\r\n${csv(';').replaceAll('\r\n', '\r\n;;;\r\n')}`],
     ['stray spaces and capitals', csv(' , ').replace(/Email|\w+@example.com|Advanced/g, (word) => word.toUpperCase())],

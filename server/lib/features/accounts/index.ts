@@ -7,4 +7,4 @@ export { hashPassword } from './passwords';
 export { accountsData } from './personalData';
 export { fingerprint, type Requester, requesterOf } from './requester';
 export { endSession } from './sessions';
-export { announceProfile, findByEmail, loadMe, loadUser, markProven, updateUser } from './users';
+export { findByEmail, loadMe, loadUser, markProven, updateUser } from './users';

@@ -85,9 +85,6 @@ export async function markProven(change: Change, userId: string) {
   return numUpdatedRows > 0;
 }
 
-/** For images, until it no longer asks. */
-export const announceProfile = async (_change: Change, _userId: string) => {};
-
 export async function updateUser(
   change: UserChange,
   { notificationPrefs, ...fields }: ParsedInputOf<typeof accountEndpoints.updateMe>,

@@ -65,7 +65,7 @@ export function guessColumns(header: string[], body: Line[]): RosterColumns {
   if ((name ?? first ?? last) !== null) return { ...rest, name: name ?? first, lastName: last };
 
   const withWords = filled((cell = '') => /\p{L}/u.test(cell)).filter(
-    (index) => !withAddresses.includes(index),
+    (index) => ![...withAddresses, ...Object.values(rest)].includes(index),
   );
   const [unnamed = null, beside] = withWords;
   const isPair = header.length === 0 && unnamed !== null && beside === unnamed + 1;

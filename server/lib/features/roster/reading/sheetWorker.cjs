@@ -35,10 +35,10 @@ async function fromWorkbook(bytes) {
 
 /** @param {Buffer} bytes @returns {{ table: unknown[][] } | Sheet} */
 function fromText(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
   if (text.includes('\0')) return { refusal: 'roster_unreadable' };
   // The list itself, from the row above its first address, shows the delimiter. A title has none.
-  const rows = text.split(/[\r\n]+/);
+  const rows = text.split(/\n+/);
   const list = rows.slice(Math.max(0, rows.findIndex((row) => row.includes('@')) - 1)).join('\n');
   const { delimiter } = Papa.parse(list, { skipEmptyLines: 'greedy', comments: 'sep=', preview: 1 }).meta;
   // Blank rows keep their place, so that a row's number is the one that a spreadsheet shows.
