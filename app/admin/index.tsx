@@ -23,6 +23,7 @@ const SECTIONS = [
     pages: [
       { page: 'courts', icon: 'grid-outline' },
       { page: 'hours', icon: 'time-outline' },
+      { page: 'booking-rules', icon: 'options-outline' },
       { page: 'blocks', icon: 'rainy-outline' },
       { page: 'events', icon: 'trophy-outline' },
     ],

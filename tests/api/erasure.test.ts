@@ -5,7 +5,7 @@ import { seedDemoClub } from '@/scripts/demo';
 import { fates } from '@/server/lib/workflows/deletion/fates';
 
 import { clientOf } from '../support/client';
-import { serverForFile } from '../support/suite';
+import { NOW, serverForFile } from '../support/suite';
 
 const server = serverForFile();
 
@@ -57,7 +57,13 @@ test(
     const { slots } = await alex.must('GET', '/courts/availability?date=2027-09-01');
     const booking = await admin.must('POST', '/bookings', { courtId: court.id, ...slots[0] });
     await alex.must('DELETE', `/bookings/${booking.id}`, { reason: MARK });
-    await alex.must('POST', '/blocks', { courtId: court.id, ...slots[1], reason: MARK }, key('block'));
+    const weekly = { weeklyUntil: '2027-09-15', regulars: [admin.id], isOpenSession: true, note: MARK, guests: [MARK] };
+    await alex.must('POST', '/bookings', { courtId: court.id, ...slots[1], ...weekly }, key('series'));
+    const others = (await alex.must('GET', '/members')).items.map(({ user }) => user.id).filter((id) => id !== alex.id);
+    const rotation = await alex.must('POST', '/rotations', { players: [alex.id, ...others.slice(0, 2)], guests: [MARK] });
+    await alex.must('PUT', `/rotations/${rotation.id}/games/${rotation.games[0].id}`, { sets: [{ a: 21, b: 9 }] });
+    await alex.must('POST', '/me/calendar');
+    await server.nobody.send('POST', '/auth/login', { email: alex.email, password: MARK });
     const invitation = {
       kind: 'match',
       format: 'singles',
@@ -75,10 +81,15 @@ test(
     const match = await admin.must('POST', '/matches', played, key('names them'));
     await alex.must('POST', `/matches/${match.id}/dispute`, { reason: MARK });
 
+    const elsewhere = await server.foundClub();
+    await server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', elsewhere.admin.id).execute();
+    await alex.must('POST', `/clubs/${elsewhere.club.id}/join`, { note: MARK, shareEmail: true });
+    await elsewhere.admin.must('POST', '/roster', { rows: [{ name: MARK, email: alex.email }] });
+
     const exported = await alex.must('GET', '/me/export');
     expect(exported.matches.length).toBeGreaterThan(5);
     expect(JSON.stringify(exported).match(/[\w.]+@example\.com/g)).toEqual([alex.email]);
-    expect((await tablesHolding(MARK)).length).toBeGreaterThanOrEqual(9);
+    expect((await tablesHolding(MARK)).length).toBeGreaterThanOrEqual(12);
     const ladder = async () =>
       Object.values<any[]>(await admin.must('GET', '/ranking'))
         .flat()
@@ -89,6 +100,10 @@ test(
 
     expect(await tablesHolding(MARK)).toEqual([]);
     expect(await tablesHolding(alex.email)).toEqual([]);
+    // The bare id may stay only where a fate keeps it, or in what a notice or an audit entry refers to.
+    const keeping = Object.keys(fates).filter((column) => fates[column].fate === 'keep').map((column) => column.split('.')[0]);
+    const expected = new Set([...keeping, 'users', 'notifications']);
+    expect((await tablesHolding(alex.id)).map(camelCase).filter((table) => !expected.has(table))).toEqual([]);
     expect(server.logs.join()).not.toMatch(new RegExp(`${MARK}|${alex.email}`, 'i'));
     expect(await ladder()).toEqual(before.filter(([id]) => id !== alex.id));
     expect(

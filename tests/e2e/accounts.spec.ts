@@ -1,5 +1,5 @@
-import { PASSWORD } from '../support/client';
-import { expect, test } from './support/fixtures';
+import { clientOf, PASSWORD } from '../support/client';
+import { expect, NOW, test } from './support/fixtures';
 
 const field = (page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -140,4 +140,47 @@ test('a revoked sign-in returns to sign-in and then to the same screen; signing 
   await expect(page).toHaveURL('/sign-in');
   await signIn(page, ana.email);
   await expect(page.getByText('Hi, Ana')).toBeVisible();
+});
+
+test('a newcomer corrects a mistyped address, in the language that they chose, and is offered their club', async ({ server, openApp }) => {
+  const { club, admin } = await server.foundClub();
+  await server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', admin.id).execute();
+  await admin.must('POST', '/roster', { rows: [{ name: 'Ana', email: 'ana@example.com' }], mail: false });
+  await server.signUp('Ana', 'ana@exmaple.com');
+
+  const page = await openApp(null);
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await field(page, 'E-mail').fill('ana@exmaple.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Accedi').click();
+  await button(page, 'Conferma o correggi').click();
+  await field(page, 'E-mail').fill('ana@example.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Invia il codice').click();
+  await expect(field(page, 'Codice')).toBeVisible();
+  expect(server.mails.at(-1)).toMatchObject({ to: 'ana@example.com', text: expect.stringContaining('Il tuo codice') });
+  await field(page, 'Codice').fill(lastCode(server));
+
+  await button(page, `Entra in ${club.name}`).click();
+  await expect(page.getByRole('tab', { name: 'Campi' })).toBeVisible();
+});
+
+test('a forgotten password that the code removes is not dropped in silence, and a form keeps what changed elsewhere', async ({ server, openApp }) => {
+  const [ana] = (await server.foundClub(['Ana'])).members;
+  const page = await openApp(null, '/settings/profile');
+  await field(page, 'E-mail').fill(ana.email);
+  await button(page, 'Forgot your password?').click();
+  await button(page, 'Send the code').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  await field(page, 'Code').fill(lastCode(server));
+  await expect(page.getByText(/The password set before that was removed/)).toBeVisible();
+  await button(page, 'Go on without a password').click();
+
+  await field(page, 'Name').fill('Ana Ruiz');
+  await page.getByRole('radio', { name: 'Women’s' }).click();
+  const tablet = clientOf(server.origin, await page.evaluate(() => localStorage.getItem('token')));
+  await tablet.must('PATCH', '/me', { level: 'advanced' });
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/settings');
+  expect((await tablet.must('GET', '/me')).user).toMatchObject({ displayName: 'Ana Ruiz', level: 'advanced', division: 'women' });
 });

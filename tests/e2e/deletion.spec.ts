@@ -76,3 +76,39 @@ test('someone still waiting for approval can delete their account', async ({ ser
 
   expect((await applicant.send('GET', '/me')).status).toBe(401);
 });
+
+test('a deletion whose reply is lost still ends in the farewell', async ({ server, openApp }) => {
+  const { members, courts } = await server.foundClub(['Ana'], { courts: 1 });
+  await book(members[0], on(courts[0], 18));
+  const page = await openApp(members[0], '/delete-account');
+  await page.route('**/api/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+
+  await confirmDeletion(page);
+
+  await expect(page.getByText('1 booking is cancelled')).toBeVisible();
+});
+
+test('a last admin tells namesakes apart, and a failed leave promotes nobody', async ({ server, openApp }) => {
+  const { club, admin } = await server.foundClub(['Ana Ruiz']);
+  server.clock.advance({ days: 1 });
+  const newer = await server.addMember({ club, admin }, 'Ana Ruiz');
+  const roleOfNewer = async () => (await newer.must('GET', '/me')).memberships[0].role;
+  const page = await openApp(admin, '/leave-club');
+  await page.getByRole('button', { name: /^New admin/ }).click();
+  await page.getByRole('radio', { name: /since Tue 2 Mar/ }).click();
+  await button(page, 'Leave this club').click();
+
+  const refuse = (route) => route.fulfill({ status: 429, json: { error: { code: 'rate_limited', message: '', params: { seconds: 1 } } } });
+  await page.route('**/leave', refuse, { times: 1 });
+  await button(page, 'Leave').click();
+  await expect(page.getByRole('alert')).toContainText('Too many tries');
+  expect(await roleOfNewer()).toBe('member');
+
+  await button(page, 'Leave').click();
+  await expect(page).toHaveURL('/clubs');
+  expect(await roleOfNewer()).toBe('admin');
+});

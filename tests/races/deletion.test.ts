@@ -41,3 +41,22 @@ test('of two admins who go at once, one stays', async () => {
     expect(replies.map(({ code }) => code).filter(Boolean)).toEqual(['last_admin']);
   }
 });
+
+test('two members who asked each other can delete their accounts while both mark all as read', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const { members } = await server.foundClub(['Ana', 'Ben']);
+    for (const [from, to] of [members, members.toReversed()]) {
+      for (const day of [2, 3, 4]) {
+        const proposedAt = `2027-03-0${day}T1${members.indexOf(from)}:00:00Z`;
+        await from.must('POST', '/invitations', { kind: 'match', format: 'singles', userId: to.id, proposedAt });
+      }
+    }
+
+    const replies = await Promise.all(
+      members.flatMap((member) => [member.send('POST', '/notifications/read'), member.send('DELETE', '/me')]),
+    );
+
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect([replies[1].status, replies[3].status]).toEqual([200, 200]);
+  }
+});

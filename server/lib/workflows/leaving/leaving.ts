@@ -77,5 +77,3 @@ export async function closeClub(change: ClubChange & SignedIn) {
   await db.deleteFrom('clubs').where('id', '=', club.id).execute();
   return {};
 }
-
-export { closeClub as closeAsSoleMember };
