@@ -33,7 +33,9 @@ export default function WelcomeScreen() {
           <QueryView query={welcome}>
             {(offer) => (
               <>
-                <View style={styles.logo}><ClubLogo club={{ name: offer.clubName, logoUrl: offer.logoUrl }} size={88} /></View>
+                <View style={styles.logo}>
+                  <ClubLogo club={{ name: offer.clubName, logoUrl: offer.logoUrl }} size={88} />
+                </View>
                 <Text tone="secondary" center>
                   {t('account.welcome.waits')}
                 </Text>
@@ -50,4 +52,7 @@ export default function WelcomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, justifyContent: 'center' }, logo: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center' },
+  logo: { alignSelf: 'center' },
+});

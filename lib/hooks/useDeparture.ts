@@ -47,7 +47,10 @@ function askWhenSignedOut(token: string | null) {
 }
 
 /** Resolves once the server has no such account any more, and the phone has forgotten it. */
-export async function deleteAccount(choices: InputOf<typeof departureEndpoints.deleteAccount>, expected: Farewell) {
+export async function deleteAccount(
+  choices: InputOf<typeof departureEndpoints.deleteAccount>,
+  expected: Farewell,
+) {
   const { token } = useSession.getState();
   useFarewell.setState({ farewell: 'deleting', expected });
   try {

@@ -21,9 +21,10 @@ const OTHER_MEMBERS: Record<Level, string[]> = {
   ],
   beginner: ['Hannah Köhler', 'Omar Haddad', 'Núria Costa', 'Łukasz Wójcik', 'Maya Lindqvist'],
 };
+const WOMEN = /^(Marta|Lucía|Ingrid|Chiara|Amara|Zoë|Elena|Giulia|Hannah|Núria|Maya|Irene) /;
 const APPLICANTS = {
-'Davide Moretti': { note: 'I came to the open day with Pau.', shareEmail: true },
-'Irene Soler': {},
+  'Davide Moretti': { note: 'I came to the open day with Pau.', shareEmail: true },
+  'Irene Soler': {},
 };
 
 /** Founds the club, in this machine's time zone, with its members and two requests to join. */
@@ -36,6 +37,7 @@ export async function seedPeople(call: Demo['call']) {
     const email = `${mailbox}@example.com`;
     const details = { email, displayName, level, password: DEMO_PASSWORD };
     const { token, user } = await call(null, accountEndpoints.signUp, details);
+    await call({ token }, accountEndpoints.updateMe, { division: WOMEN.test(displayName) ? 'women' : 'men' });
     return { id: user.id, displayName, email, token } satisfies DemoPerson;
   }
 

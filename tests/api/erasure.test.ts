@@ -57,11 +57,24 @@ test(
     const { slots } = await alex.must('GET', '/courts/availability?date=2027-09-01');
     const booking = await admin.must('POST', '/bookings', { courtId: court.id, ...slots[0] });
     await alex.must('DELETE', `/bookings/${booking.id}`, { reason: MARK });
-    const weekly = { weeklyUntil: '2027-09-15', regulars: [admin.id], isOpenSession: true, note: MARK, guests: [MARK] };
+    const weekly = {
+      weeklyUntil: '2027-09-15',
+      regulars: [admin.id],
+      isOpenSession: true,
+      note: MARK,
+      guests: [MARK],
+    };
     await alex.must('POST', '/bookings', { courtId: court.id, ...slots[1], ...weekly }, key('series'));
-    const others = (await alex.must('GET', '/members')).items.map(({ user }) => user.id).filter((id) => id !== alex.id);
-    const rotation = await alex.must('POST', '/rotations', { players: [alex.id, ...others.slice(0, 2)], guests: [MARK] });
-    await alex.must('PUT', `/rotations/${rotation.id}/games/${rotation.games[0].id}`, { sets: [{ a: 21, b: 9 }] });
+    const others = (await alex.must('GET', '/members')).items
+      .map(({ user }) => user.id)
+      .filter((id) => id !== alex.id);
+    const rotation = await alex.must('POST', '/rotations', {
+      players: [alex.id, ...others.slice(0, 2)],
+      guests: [MARK],
+    });
+    await alex.must('PUT', `/rotations/${rotation.id}/games/${rotation.games[0].id}`, {
+      sets: [{ a: 21, b: 9 }],
+    });
     await alex.must('POST', '/me/calendar');
     await server.nobody.send('POST', '/auth/login', { email: alex.email, password: MARK });
     const invitation = {
@@ -82,7 +95,11 @@ test(
     await alex.must('POST', `/matches/${match.id}/dispute`, { reason: MARK });
 
     const elsewhere = await server.foundClub();
-    await server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', elsewhere.admin.id).execute();
+    await server.db
+      .updateTable('users')
+      .set({ emailProvenAt: NOW })
+      .where('id', '=', elsewhere.admin.id)
+      .execute();
     await alex.must('POST', `/clubs/${elsewhere.club.id}/join`, { note: MARK, shareEmail: true });
     await elsewhere.admin.must('POST', '/roster', { rows: [{ name: MARK, email: alex.email }] });
 
@@ -101,7 +118,9 @@ test(
     expect(await tablesHolding(MARK)).toEqual([]);
     expect(await tablesHolding(alex.email)).toEqual([]);
     // The bare id may stay only where a fate keeps it, or in what a notice or an audit entry refers to.
-    const keeping = Object.keys(fates).filter((column) => fates[column].fate === 'keep').map((column) => column.split('.')[0]);
+    const keeping = Object.keys(fates)
+      .filter((column) => fates[column].fate === 'keep')
+      .map((column) => column.split('.')[0]);
     const expected = new Set([...keeping, 'users', 'notifications']);
     expect((await tablesHolding(alex.id)).map(camelCase).filter((table) => !expected.has(table))).toEqual([]);
     expect(server.logs.join()).not.toMatch(new RegExp(`${MARK}|${alex.email}`, 'i'));

@@ -142,7 +142,10 @@ test('a revoked sign-in returns to sign-in and then to the same screen; signing 
   await expect(page.getByText('Hi, Ana')).toBeVisible();
 });
 
-test('a newcomer corrects a mistyped address, in the language that they chose, and is offered their club', async ({ server, openApp }) => {
+test('a newcomer corrects a mistyped address, in the language that they chose, and is offered their club', async ({
+  server,
+  openApp,
+}) => {
   const { club, admin } = await server.foundClub();
   await server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', admin.id).execute();
   await admin.must('POST', '/roster', { rows: [{ name: 'Ana', email: 'ana@example.com' }], mail: false });
@@ -158,14 +161,20 @@ test('a newcomer corrects a mistyped address, in the language that they chose, a
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Invia il codice').click();
   await expect(field(page, 'Codice')).toBeVisible();
-  expect(server.mails.at(-1)).toMatchObject({ to: 'ana@example.com', text: expect.stringContaining('Il tuo codice') });
+  expect(server.mails.at(-1)).toMatchObject({
+    to: 'ana@example.com',
+    text: expect.stringContaining('Il tuo codice'),
+  });
   await field(page, 'Codice').fill(lastCode(server));
 
   await button(page, `Entra in ${club.name}`).click();
   await expect(page.getByRole('tab', { name: 'Campi' })).toBeVisible();
 });
 
-test('a forgotten password that the code removes is not dropped in silence, and a form keeps what changed elsewhere', async ({ server, openApp }) => {
+test('a forgotten password that the code removes is not dropped in silence, and a form keeps what changed elsewhere', async ({
+  server,
+  openApp,
+}) => {
   const [ana] = (await server.foundClub(['Ana'])).members;
   const page = await openApp(null, '/settings/profile');
   await field(page, 'E-mail').fill(ana.email);
@@ -182,5 +191,9 @@ test('a forgotten password that the code removes is not dropped in silence, and 
   await tablet.must('PATCH', '/me', { level: 'advanced' });
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/settings');
-  expect((await tablet.must('GET', '/me')).user).toMatchObject({ displayName: 'Ana Ruiz', level: 'advanced', division: 'women' });
+  expect((await tablet.must('GET', '/me')).user).toMatchObject({
+    displayName: 'Ana Ruiz',
+    level: 'advanced',
+    division: 'women',
+  });
 });

@@ -92,7 +92,10 @@ test('a deletion whose reply is lost still ends in the farewell', async ({ serve
   await expect(page.getByText('1 booking is cancelled')).toBeVisible();
 });
 
-test('a last admin tells namesakes apart, and a failed leave promotes nobody', async ({ server, openApp }) => {
+test('a last admin tells namesakes apart, and a failed leave promotes nobody', async ({
+  server,
+  openApp,
+}) => {
   const { club, admin } = await server.foundClub(['Ana Ruiz']);
   server.clock.advance({ days: 1 });
   const newer = await server.addMember({ club, admin }, 'Ana Ruiz');
@@ -102,7 +105,11 @@ test('a last admin tells namesakes apart, and a failed leave promotes nobody', a
   await page.getByRole('radio', { name: /since Tue 2 Mar/ }).click();
   await button(page, 'Leave this club').click();
 
-  const refuse = (route) => route.fulfill({ status: 429, json: { error: { code: 'rate_limited', message: '', params: { seconds: 1 } } } });
+  const refuse = (route) =>
+    route.fulfill({
+      status: 429,
+      json: { error: { code: 'rate_limited', message: '', params: { seconds: 1 } } },
+    });
   await page.route('**/leave', refuse, { times: 1 });
   await button(page, 'Leave').click();
   await expect(page.getByRole('alert')).toContainText('Too many tries');

@@ -7,7 +7,8 @@ import { expect, NOW, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
 const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const shown = (page, text: string | RegExp) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const shown = (page, text: string | RegExp) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 const LIST = [
   'Socios 2027',
@@ -18,7 +19,10 @@ const LIST = [
   'Lu;Lucía;Ferrer;;;',
 ].join('\r\n');
 
-test('an admin imports a spreadsheet, and a member gets from the mail to Home with one press', async ({ server, openApp }) => {
+test('an admin imports a spreadsheet, and a member gets from the mail to Home with one press', async ({
+  server,
+  openApp,
+}) => {
   const { club, admin } = await server.foundClub([], { name: 'Playa Norte' });
   const page = await openApp(admin, '/admin/roster');
   await shown(page, 'Confirm your own address first');
@@ -57,7 +61,9 @@ test('an admin imports a spreadsheet, and a member gets from the mail to Home wi
   await shown(page, '1 of 2 are in');
 
   await button(page, 'Add people').click();
-  await page.getByLabel('Paste rows from a spreadsheet').fill('Šime O’Neil\tsime@example.com\nZoë Vermeer\tzoe@example.com');
+  await page
+    .getByLabel('Paste rows from a spreadsheet')
+    .fill('Šime O’Neil\tsime@example.com\nZoë Vermeer\tzoe@example.com');
   await button(page, 'Check these rows').click();
   await button(page, 'Add 1 person').click();
   await button(page, /José Muñoz/).click();
@@ -66,7 +72,10 @@ test('an admin imports a spreadsheet, and a member gets from the mail to Home wi
   await expect.poll(() => server.mails.filter(({ to }) => to === 'familia@example.com').length).toBe(2);
 });
 
-test('an admin approves several requests, filters the members, and takes the numbers out', async ({ server, openApp }) => {
+test('an admin approves several requests, filters the members, and takes the numbers out', async ({
+  server,
+  openApp,
+}) => {
   const { club, admin, members, courts } = await server.foundClub(['Dora'], { courts: 1 });
   await book(members[0], on(courts[0], 18));
   server.clock.advance({ days: 2 });
@@ -95,5 +104,7 @@ test('an admin approves several requests, filters the members, and takes the num
   await page.goto('/admin/exports');
   const download = page.waitForEvent('download');
   await button(page, 'Download bookings').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^\ufeffDate,.*\r\n2027-03-02,18:00,19:00,60,Court 1,Dora,/);
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /^\ufeffDate,.*\r\n2027-03-02,18:00,19:00,60,Court 1,Dora,/,
+  );
 });

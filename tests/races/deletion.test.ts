@@ -48,7 +48,12 @@ test('two members who asked each other can delete their accounts while both mark
     for (const [from, to] of [members, members.toReversed()]) {
       for (const day of [2, 3, 4]) {
         const proposedAt = `2027-03-0${day}T1${members.indexOf(from)}:00:00Z`;
-        await from.must('POST', '/invitations', { kind: 'match', format: 'singles', userId: to.id, proposedAt });
+        await from.must('POST', '/invitations', {
+          kind: 'match',
+          format: 'singles',
+          userId: to.id,
+          proposedAt,
+        });
       }
     }
 

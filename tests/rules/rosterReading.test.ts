@@ -27,7 +27,8 @@ const PEOPLE = [
   { name: 'José Muñoz', email: 'jose@example.com', level: 'beginner', rating: 950, problem: null },
   { name: 'Zoë Müller', email: 'zoe@example.com', level: null, rating: null, problem: null },
 ];
-const csv = (delimiter, table = [HEADER, ...TABLE]) => table.map((cells) => `${cells.join(delimiter)}\r\n`).join('');
+const csv = (delimiter, table = [HEADER, ...TABLE]) =>
+  table.map((cells) => `${cells.join(delimiter)}\r\n`).join('');
 const workbook = (...tables) =>
   writeWorkbook(tables.map((data, n) => ({ data, sheet: `Sheet ${n}` }))).toBuffer();
 
@@ -40,7 +41,10 @@ describe('a list as people save it', () => {
     ['mixed line ends', csv(',').replace('\r\n', '\n')],
     ['a sep= line', `sep=;\r\n${csv(';')}`],
     ['a title and blank rows', `Members, summer 2027\r\n\r\n${csv(';').replaceAll('\r\n', '\r\n;;;\r\n')}`],
-    ['stray spaces and capitals', csv(' , ').replace(/Email|\w+@example.com|Advanced/g, (word) => word.toUpperCase())],
+    [
+      'stray spaces and capitals',
+      csv(' , ').replace(/Email|\w+@example.com|Advanced/g, (word) => word.toUpperCase()),
+    ],
     ['a dot in the thousands', csv(';').replace('1180', '1.180')],
     ['a comma in the thousands', csv(',').replace('1180', '"1,180"')],
   ])('%s', async (_form, file) => expect(await read(file)).toMatchObject(PEOPLE));
@@ -105,20 +109,35 @@ describe('what is no list', () => {
 test('whatever the cells hold, no row is dropped, and each row without a problem can be added', () => {
   const cell = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 50 }),
-    fc.constantFrom(...HEADER, ...TABLE.flat(), 'Vorname', '1.180,5', '-', '\u200d', '<a@b.c>', 'a@b.c; d@e.f', '@'),
+    fc.constantFrom(
+      ...HEADER,
+      ...TABLE.flat(),
+      'Vorname',
+      '1.180,5',
+      '-',
+      '\u200d',
+      '<a@b.c>',
+      'a@b.c; d@e.f',
+      '@',
+    ),
     fc.emailAddress(),
   );
   const tables = fc.array(fc.array(cell, { minLength: 1, maxLength: 6 }), { maxLength: 12 });
   fc.assert(
     fc.property(tables, fc.boolean(), (table, hasHeader) => {
-      const lines = [...(hasHeader ? [HEADER] : []), ...table].map((cells, index) => ({ row: index + 1, cells }));
+      const lines = [...(hasHeader ? [HEADER] : []), ...table].map((cells, index) => ({
+        row: index + 1,
+        cells,
+      }));
       const rows = rowsIn(lines);
       const ready = rows.filter(({ problem }) => !problem);
 
       if (hasHeader) expect(rows.map(({ row }) => row)).toEqual(lines.slice(1).map(({ row }) => row));
       expect(new Set(ready.map(({ email }) => email)).size).toBe(ready.length);
       for (const { name, email, level, rating } of ready)
-        expect(rosterEndpoints.add.input.parse({ rows: [{ name, email, level, rating }] }).rows).toEqual([{ name, email, level, rating }]);
+        expect(rosterEndpoints.add.input.parse({ rows: [{ name, email, level, rating }] }).rows).toEqual([
+          { name, email, level, rating },
+        ]);
     }),
     { seed: 21, numRuns: 600 },
   );

@@ -11,14 +11,14 @@ export const legal = {
       title: 'Who sees it',
       text: 'Members of your club see your name, photo, level, division, rating, bookings and matches, and admins can download those as a spreadsheet. Admins see your e-mail only if you share it or they put it on the roster. Guests’ names are seen by the booking’s players and the admins, and are erased 30 days after play; in a rotation, the club sees them. Whoever runs this server can read its database.',
     },
-alerts: {
-title: 'Alerts, mail and calendars',
-text: 'If you turn on alerts, the address that your browser or phone gives for them is kept until you sign out there. Alerts are carried by the maker of your browser or phone (Apple, Google, Mozilla or Microsoft). A browser’s alerts are encrypted so that only your device can read them; a phone app’s alerts pass through Apple or Google, who can see their text. Urgent things that no alert brought you are mailed to your confirmed address, which you can switch off. If you make a calendar link, anyone who has it, your calendar provider too, can see when and where you play; it names nobody else.',
-},
-roster: {
-title: 'If a club has listed you',
-text: 'An admin can put your name, e-mail, level and rating on the club’s roster, to invite you. You get two mails at most. The entry is erased after 90 days unless you join, and otherwise when you leave or delete your account. A fingerprint of your address is kept for 90 days to count those mails, and for good if you refuse them.',
-},
+    alerts: {
+      title: 'Alerts, mail and calendars',
+      text: 'If you turn on alerts, the address that your browser or phone gives for them is kept until you sign out there. Alerts are carried by the maker of your browser or phone (Apple, Google, Mozilla or Microsoft). A browser’s alerts are encrypted so that only your device can read them; a phone app’s alerts pass through Apple or Google, who can see their text. Urgent things that no alert brought you are mailed to your confirmed address, which you can switch off. If you make a calendar link, anyone who has it, your calendar provider too, can see when and where you play; it names nobody else.',
+    },
+    roster: {
+      title: 'If a club has listed you',
+      text: 'An admin can put your name, e-mail, level and rating on the club’s roster, to invite you. You get two mails at most. The entry is erased after 90 days unless you join, and otherwise when you leave or delete your account. A fingerprint of your address is kept for 90 days to count those mails, and for good if you refuse them.',
+    },
     deletion: {
       title: 'Deleting your account',
       text: 'In Settings you can download your data and delete your account. Deletion erases your profile, sign-ins, inbox, connections, invitations and notes at once, and cancels your future bookings.',

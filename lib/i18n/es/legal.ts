@@ -14,14 +14,14 @@ export const legal: typeof english = {
       title: 'Quién lo ve',
       text: 'Los miembros de tu club ven tu nombre, foto, nivel, categoría, puntuación, reservas y partidos, y los admins pueden descargarlos como hoja de cálculo. Los admins solo ven tu correo si lo compartes o si ellos lo pusieron en la lista. Los nombres de los invitados los ven los jugadores de la reserva y los admins, y se borran 30 días después de jugar; en una rotación los ve el club. Quien gestiona este servidor puede leer su base de datos.',
     },
-alerts: {
-title: 'Avisos, correo y calendarios',
-text: 'Si activas los avisos, la dirección que da tu navegador o móvil para recibirlos se guarda hasta que cierras sesión en él. Los avisos los lleva el fabricante de tu navegador o móvil (Apple, Google, Mozilla o Microsoft). Los del navegador van cifrados y solo tu dispositivo puede leerlos; los de la app pasan por Apple o Google, que pueden ver su texto. Lo urgente que no te llegue como aviso se envía a tu correo confirmado, y puedes desactivarlo. Si creas un enlace de calendario, quien lo tenga, también tu proveedor de calendario, puede ver cuándo y dónde juegas; no nombra a nadie más.',
-},
-roster: {
-title: 'Si un club te ha puesto en su lista',
-text: 'Un admin puede poner tu nombre, correo, nivel y puntuación en la lista del club para invitarte. Recibes dos correos como máximo. La entrada se borra a los 90 días si no te unes y, si te unes, cuando dejas el club o eliminas tu cuenta. Se guarda una huella de tu dirección 90 días para contar esos correos, y para siempre si los rechazas.',
-},
+    alerts: {
+      title: 'Avisos, correo y calendarios',
+      text: 'Si activas los avisos, la dirección que da tu navegador o móvil para recibirlos se guarda hasta que cierras sesión en él. Los avisos los lleva el fabricante de tu navegador o móvil (Apple, Google, Mozilla o Microsoft). Los del navegador van cifrados y solo tu dispositivo puede leerlos; los de la app pasan por Apple o Google, que pueden ver su texto. Lo urgente que no te llegue como aviso se envía a tu correo confirmado, y puedes desactivarlo. Si creas un enlace de calendario, quien lo tenga, también tu proveedor de calendario, puede ver cuándo y dónde juegas; no nombra a nadie más.',
+    },
+    roster: {
+      title: 'Si un club te ha puesto en su lista',
+      text: 'Un admin puede poner tu nombre, correo, nivel y puntuación en la lista del club para invitarte. Recibes dos correos como máximo. La entrada se borra a los 90 días si no te unes y, si te unes, cuando dejas el club o eliminas tu cuenta. Se guarda una huella de tu dirección 90 días para contar esos correos, y para siempre si los rechazas.',
+    },
     deletion: {
       title: 'Eliminar tu cuenta',
       text: 'En Ajustes puedes descargar tus datos y eliminar tu cuenta. Se borran al instante tu perfil, sesiones, avisos, contactos, invitaciones y notas, y se cancelan tus próximas reservas.',

@@ -13,14 +13,14 @@ export const legal: typeof english = {
       title: 'Chi lo vede',
       text: 'I membri del tuo club vedono nome, foto, livello, categoria, punteggio, prenotazioni e partite, e gli admin possono scaricarli come foglio di calcolo. Gli admin vedono la tua e-mail solo se la condividi o se l’hanno messa loro nell’elenco. I nomi degli ospiti sono visibili ai giocatori della prenotazione e agli admin, e vengono cancellati 30 giorni dopo il gioco; in una rotazione li vede il club. Chi gestisce questo server può leggerne il database.',
     },
-alerts: {
-title: 'Avvisi, e-mail e calendari',
-text: 'Se attivi gli avvisi, l’indirizzo che il browser o il telefono fornisce per riceverli resta salvato finché non esci da lì. Gli avvisi sono recapitati dal produttore del browser o del telefono (Apple, Google, Mozilla o Microsoft). Quelli del browser sono cifrati e solo il tuo dispositivo può leggerli; quelli dell’app passano da Apple o Google, che possono vederne il testo. Le cose urgenti che nessun avviso ti ha portato arrivano al tuo indirizzo confermato, e puoi disattivarle. Se crei un link per il calendario, chi lo ha, compreso il fornitore del calendario, vede quando e dove giochi; non nomina nessun altro.',
-},
-roster: {
-title: 'Se un club ti ha messo in elenco',
-text: 'Un admin può mettere nome, e-mail, livello e punteggio nell’elenco del club per invitarti. Ricevi al massimo due e-mail. La voce viene cancellata dopo 90 giorni se non entri, altrimenti quando lasci il club o elimini l’account. Un’impronta del tuo indirizzo resta per 90 giorni per contare quelle e-mail, e per sempre se le rifiuti.',
-},
+    alerts: {
+      title: 'Avvisi, e-mail e calendari',
+      text: 'Se attivi gli avvisi, l’indirizzo che il browser o il telefono fornisce per riceverli resta salvato finché non esci da lì. Gli avvisi sono recapitati dal produttore del browser o del telefono (Apple, Google, Mozilla o Microsoft). Quelli del browser sono cifrati e solo il tuo dispositivo può leggerli; quelli dell’app passano da Apple o Google, che possono vederne il testo. Le cose urgenti che nessun avviso ti ha portato arrivano al tuo indirizzo confermato, e puoi disattivarle. Se crei un link per il calendario, chi lo ha, compreso il fornitore del calendario, vede quando e dove giochi; non nomina nessun altro.',
+    },
+    roster: {
+      title: 'Se un club ti ha messo in elenco',
+      text: 'Un admin può mettere nome, e-mail, livello e punteggio nell’elenco del club per invitarti. Ricevi al massimo due e-mail. La voce viene cancellata dopo 90 giorni se non entri, altrimenti quando lasci il club o elimini l’account. Un’impronta del tuo indirizzo resta per 90 giorni per contare quelle e-mail, e per sempre se le rifiuti.',
+    },
     deletion: {
       title: 'Eliminare l’account',
       text: 'Nelle Impostazioni puoi scaricare i tuoi dati ed eliminare l’account. Profilo, accessi, notifiche, contatti, inviti e note vengono cancellati subito, e le prossime prenotazioni annullate.',

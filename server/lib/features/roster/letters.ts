@@ -1,6 +1,7 @@
+import { escapeHtml } from '@/lib/rules/html';
 import type { Language } from '@/types/people';
 
-import { BUTTON_STYLE, escapeHtml, htmlPage } from '../../platform/mail/html';
+import { BUTTON_STYLE, htmlPage } from '../../platform/mail/html';
 import { composeLetter } from '../../platform/mail/letter';
 
 // Fixed words: of what an admin typed, only the club's name is in the mail.
