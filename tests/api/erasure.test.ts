@@ -30,7 +30,9 @@ test('every column that refers to a user has a fate and a place in the export', 
     from pg_attribute join pg_class on pg_class.oid = attrelid
     where relkind = 'r' and relnamespace = 'public'::regnamespace and (
       exists (select from pg_constraint where conrelid = attrelid and attnum = any(conkey) and confrelid = 'users'::regclass)
-      or (atttypid in ('uuid'::regtype, 'uuid[]'::regtype) and attname ~ 'user|player|member|owner|actor|author|_by$'))`);
+      or (atttypid in ('uuid'::regtype, 'uuid[]'::regtype) and attname ~ 'user|player|member|owner|actor|author|_by$'
+        -- These are invitations.
+        and attname <> 'ticked_by'))`);
   const exported = await (await server.signUp('Ana')).must('GET', '/me/export');
 
   expect(Object.keys(fates).sort()).toEqual(columns.map(({ name }) => camelCase(name)).sort());
