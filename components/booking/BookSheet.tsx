@@ -15,7 +15,6 @@ interface Props {
   preset?: BookingPreset;
   /** The purpose has been served, so the next tap on the grid is a plain booking again. */
   onFulfilled?: () => void;
-  onBooked?: (booking: BookingWritten) => void;
   onClose: () => void;
 }
 

@@ -1,3 +1,4 @@
+import { ClubTimeNote } from '@/components/ui/ClubTimeNote';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
@@ -12,6 +13,7 @@ export function CourtTimeHead({ start, end, courtName }: TimeRange & { courtName
         {time.timeRange(start, end)}
       </Text>
       <Text variant="strong">{`${time.day(start)} · ${courtName}`}</Text>
+      <ClubTimeNote at={start} />
     </Column>
   );
 }

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { Column } from '@/components/ui/Layout';
 import { SectionHead } from '@/components/ui/SectionHead';
-import { useFreeTimesLike } from '@/lib/hooks/useBookings';
+import { useNextFreeCourts } from '@/lib/hooks/useAvailability';
 import { useText } from '@/lib/i18n';
 import { type Wish, wishFor } from '@/lib/rules/bookingWish';
+import { minutesOf } from '@/lib/rules/ranges';
 import type { BookingDetail } from '@/types/bookings';
 
 import { BookSheet } from './BookSheet';
@@ -17,7 +18,7 @@ const OFFERED = 3;
 export function OtherTimes({ booking }: { booking: BookingDetail }) {
   const { t } = useText();
   const [wish, setWish] = useState<Wish>();
-  const free = useFreeTimesLike(booking, OFFERED);
+  const free = useNextFreeCourts(minutesOf(booking), booking.start).data?.items.slice(0, OFFERED) ?? [];
   return (
     <>
       {free.length > 0 && (

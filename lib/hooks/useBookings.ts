@@ -1,8 +1,6 @@
 import type * as z from 'zod';
 
-import { minutesOf } from '@/lib/rules/ranges';
 import { type Booking, bookingEndpoints } from '@/types/bookings';
-import { courtEndpoints } from '@/types/courts';
 import type { Endpoint, InputOf } from '@/types/endpoint';
 
 import { showInGrid } from './useAvailability';
@@ -27,11 +25,6 @@ export function useHeldBookings() {
   const enabled = maxUpcomingBookings !== null || peak !== null;
   return useRead(bookingEndpoints.held, {}, { enabled }).data?.items ?? [];
 }
-
-/** The soonest free times of a booking's length, from its start on. */
-export const useFreeTimesLike = (booking: Booking, limit: number) =>
-  useRead(courtEndpoints.nextFree, { minutes: minutesOf(booking), from: booking.start, limit }).data?.items ??
-  [];
 
 /** Upcoming open sessions with a free place: all, one member's, or those of the member's connections. */
 export const useOpenSessions = (filter: InputOf<typeof bookingEndpoints.openSessions>) =>

@@ -12,13 +12,11 @@ export interface Wish {
   minutes?: number;
 }
 
-/** What a booking is made for: an agreed match that needs a court, or members to invite next. */
+/** What a tap on the grid is for: an agreed match that needs a court, a member to invite next, or a move. */
 export interface BookingPurpose {
   agreedMatchId?: string;
   inviteUserId?: string;
-  /** The booking that is to move there. */
   moveId?: string;
-  invitationId?: string;
 }
 
 /** The purpose among a link's parameters. */

@@ -1,6 +1,8 @@
 import type { CourtTime, TimeRange } from '@/types/bookings';
 
-export const MINUTE_MS = 60_000;
+import { isoInstant, MINUTE_MS } from './isoTime';
+
+export { MINUTE_MS };
 
 export const overlaps = (one: TimeRange, other: TimeRange) => one.start < other.end && other.start < one.end;
 
@@ -13,7 +15,7 @@ export const isSameCourtTime = (one: CourtTime, other: CourtTime) =>
 export const minutesOf = ({ start, end }: TimeRange) => (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
 
 export const minutesAfter = (instant: string, minutes: number) =>
-  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+  isoInstant(Date.parse(instant) + minutes * MINUTE_MS);
 
 export const hasPassed = (instant: string, now: Date) => Date.parse(instant) <= now.getTime();
 

@@ -224,7 +224,7 @@ describe('the Book sheet', () => {
     const proposal = { kind: 'match', format: 'singles', userId: ben.id, proposedAt: on(court, 18).start };
     const invitation = await ana.must('POST', '/invitations', proposal);
     await ben.must('POST', `/invitations/${invitation.id}/accept`);
-    const app = await openApp(ana, `${TOMORROWS_GRID}&time=18:00&invitationId=${invitation.id}`);
+    const app = await openApp(ana, `${TOMORROWS_GRID}&time=18:00&agreedMatchId=${invitation.agreedMatchId}`);
 
     await tap('Book');
 
