@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionAnswer } from '@/components/connections/ConnectionAnswer';
+import { DropOutButton } from '@/components/invitations/DropOutButton';
 import { InvitationAnswer } from '@/components/invitations/InvitationAnswer';
 import { Card } from '@/components/ui/Card';
 import { Fill, Row } from '@/components/ui/Layout';
@@ -17,9 +18,12 @@ import { lookOf, NoticeMark } from './NoticeMark';
 import { openInboxRow } from './openNotification';
 
 /** Keyed, because the list reuses a row for another notification. */
-function answerTo({ id, type, awaitsAnswer, params: { invitationId, actorId } }: Notification) {
+function answerTo({ id, type, awaitsAnswer, params }: Notification) {
+  const { invitationId, agreedMatchId, actorId, start } = params;
+  const isNewTime = type === 'agreedMatch.moved' || type === 'agreedMatch.timeFixed';
+  if (isNewTime && agreedMatchId) return <DropOutButton key={id} agreedMatchId={agreedMatchId} />;
   if (!awaitsAnswer) return null;
-  if (invitationId) return <InvitationAnswer key={id} invitationId={invitationId} />;
+  if (invitationId) return <InvitationAnswer key={id} invitationId={invitationId} shownStart={start} />;
   if (type === 'connection.requested' && actorId) return <ConnectionAnswer key={id} userId={actorId} />;
   return null;
 }

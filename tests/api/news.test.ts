@@ -63,3 +63,22 @@ test('a picture that never got its post is deleted after a day', async () => {
   await server.sweep();
   expect([await pictureStatus(admin, used.imageId), await pictureStatus(admin, spare)]).toEqual([200, 404]);
 });
+
+test('urgent news is pinned for three days, and a post that becomes urgent is told again in one row', async () => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const [ana] = members;
+  const pinned = async () => (await ana.must('GET', '/news?pinned=true')).items.map(({ id }) => id);
+  const post = await admin.must('POST', '/news', story);
+  await ana.must('POST', '/notifications/read');
+  expect(await pinned()).toEqual([]);
+
+  await admin.must('PATCH', `/news/${post.id}`, { urgent: true });
+  await admin.must('PATCH', `/news/${post.id}`, { body: 'Up now.' });
+  expect(await pinned()).toEqual([post.id]);
+  expect(await told(ana, 'news.published')).toMatchObject([{ readAt: null, params: { urgent: true } }]);
+
+  server.clock.advance({ days: 3 });
+  expect(await pinned()).toEqual([]);
+  await admin.must('DELETE', `/news/${post.id}`);
+  expect(await told(ana, 'news.published')).toEqual([]);
+});

@@ -102,3 +102,17 @@ test('a phone is given the reminders that the server will write, until they are 
   expect((await ana.inbox()).slice(0, 2).reverse()).toMatchObject(promised.map(({ dueAt, ...rest }) => rest));
   expect(await coming(ana)).toEqual([]);
 });
+
+test('an event that is postponed after its reminder gets a new one, once', async () => {
+  const { admin, members } = await server.foundClub(['Ana']);
+  const event = await admin.must('POST', '/events', training(4));
+  await members[0].must('POST', `/events/${event.id}/register`);
+  await sweepAt(18, TODAY);
+  const start = berlinTime(18, '2027-03-05');
+  await admin.must('PATCH', `/events/${event.id}`, { start, end: berlinTime(20, '2027-03-05') });
+  expect((await coming(members[0])).map(({ params }) => params.start)).toEqual([start]);
+
+  await sweepAt(18, '2027-03-04');
+  await sweepAt(19, '2027-03-04');
+  expect((await told(members[0], 'event.reminder')).map(({ params }) => params.start)).toEqual([start, event.start]);
+});

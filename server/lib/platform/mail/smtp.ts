@@ -12,6 +12,9 @@ const TIMEOUT_MS = 5000;
 /** With one of these in its query, the URL decides. nodemailer verifies a certificate unless it says otherwise too. */
 const TLS_CHOICES = ['requireTLS', 'ignoreTLS', 'opportunisticTLS'];
 
+export const mustUseTls = ({ hostname, searchParams }: URL) =>
+  !isLoopback(hostname) && !TLS_CHOICES.some((choice) => searchParams.has(choice));
+
 const smtpErrorSchema = z.object({
   message: z.string(),
   command: z.string().optional(),
@@ -27,11 +30,9 @@ function failureOf(error: unknown) {
 }
 
 export function smtpMailer(url: string, from: string): Mailer & { verify(): Promise<unknown> } {
-  const { hostname, searchParams } = new URL(url);
-  const isTlsChosenByUrl = TLS_CHOICES.some((choice) => searchParams.has(choice));
   const transport = createTransport({
     url,
-    ...(!isLoopback(hostname) && !isTlsChosenByUrl && { requireTLS: true }),
+    ...(mustUseTls(new URL(url)) && { requireTLS: true }),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
