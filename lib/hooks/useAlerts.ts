@@ -21,14 +21,19 @@ const PUSH_WAIT_MS = 15_000;
 
 onSignOut(pushService.clear);
 
-/** An app in the background is not told of a push, so it judges only a wait that it spent in front. */
+/** An app in the background is not told of a push, so it judges only a wait that it spent in front. Returns how to stop. */
 function afterWaitingForPush(judge: () => void) {
   let isInFront = AppState.currentState !== 'background';
   const subscription = AppState.addEventListener('change', () => (isInFront = false));
-  setTimeout(() => {
+  function endWait() {
     subscription.remove();
     if (isInFront) judge();
-  }, PUSH_WAIT_MS);
+  }
+  const timer = setTimeout(endWait, PUSH_WAIT_MS);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
 }
 
 /** Has a phone that pushes do not reach schedule its own reminders, which fire with the app closed. */
@@ -60,6 +65,8 @@ export function useAlerts(onOpen: (about: AlertData) => void) {
   const canAlertItself = permission === 'granted' && !pushService.isBrowser;
   const trustsPushes = isPushed && !missedPush;
   const [alertedIds] = useState(() => new Set<string | undefined>());
+  const [waits] = useState(() => new Set<() => void>());
+  useEffect(() => () => waits.forEach((stop) => stop()), [waits]);
 
   useEffect(
     () =>
@@ -76,12 +83,12 @@ export function useAlerts(onOpen: (about: AlertData) => void) {
   useLiveEvent('notification.created', ({ notification }) => {
     if (!canAlertItself || notification.type.endsWith('.reminder')) return;
     const showUnlessPushed = () => {
-      if (alertedIds.has(notification.id) || usePushStatus.getState().permission !== 'granted') return;
+      if (alertedIds.has(notification.id)) return;
       alertedIds.add(notification.id);
       pushService.show(alertOf(notification, language)).catch(reportError);
       if (isPushed) usePushStatus.setState({ missedPush: true });
     };
-    if (isPushed) afterWaitingForPush(showUnlessPushed);
+    if (isPushed) waits.add(afterWaitingForPush(showUnlessPushed));
     else showUnlessPushed();
   });
 
