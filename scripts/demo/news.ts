@@ -46,4 +46,11 @@ export async function seedNews({ app, call, admin, today, travelTo }: Demo) {
     body: 'Eight teams, one long day and a final under the floodlights. Captains can register from the Events tab.\n\nNo partner yet? Look through the members, and invite someone of your level to a team.',
     imageId: upload.json<{ id: string }>().id,
   });
+
+  travelTo(subHours(today, 2));
+  await call(admin, newsEndpoints.post, {
+    title: 'The car park is closed',
+    body: 'It is being resurfaced for three days. Park by the harbour, five minutes away on foot.',
+    urgent: true,
+  });
 }

@@ -20,12 +20,18 @@ const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
   allowInsecureAuth: true,
-  onAuth: (_auth, _session, done) => (post.refusesSignIn ? done(new Error('Wrong password')) : done(null, { user: 'club' })),
+  onAuth: (_auth, _session, done) =>
+    post.refusesSignIn ? done(new Error('Wrong password')) : done(null, { user: 'club' }),
   onRcptTo({ address }, _session, done) {
     post.tries += 1;
-    done(post.refusesWith ? Object.assign(new Error(`Not for ${address}`), { responseCode: post.refusesWith }) : null);
+    done(
+      post.refusesWith
+        ? Object.assign(new Error(`Not for ${address}`), { responseCode: post.refusesWith })
+        : null,
+    );
   },
-  onData: (stream, _session, done) => void simpleParser(stream).then((mail) => done(void post.mails.push(mail))),
+  onData: (stream, _session, done) =>
+    void simpleParser(stream).then((mail) => done(void post.mails.push(mail))),
 });
 await once(smtp.listen(0, '127.0.0.1'), 'listening');
 const smtpUrl = `smtp://club:secret@127.0.0.1:${smtp.server.address().port}`;
@@ -61,7 +67,8 @@ async function subscribe(member, origin?: string) {
   return browser;
 }
 
-const prove = ({ id }) => server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', id).execute();
+const prove = ({ id }) =>
+  server.db.updateTable('users').set({ emailProvenAt: NOW }).where('id', '=', id).execute();
 const mailsTo = ({ email }) => post.mails.filter(({ to }) => to.text === email);
 
 describe('browser push', () => {
@@ -85,7 +92,9 @@ describe('browser push', () => {
 
     const { publicKey } = await server.nobody.must('GET', '/push/key');
     const [, signature, signedWith] = /^vapid t=(.+), k=(.+)$/.exec(browser.pushes[0].headers.authorization)!;
-    const [x, y] = [1, 33].map((at) => Buffer.from(publicKey, 'base64url').toString('base64url', at, at + 32));
+    const [x, y] = [1, 33].map((at) =>
+      Buffer.from(publicKey, 'base64url').toString('base64url', at, at + 32),
+    );
     const key = createPublicKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y } });
     expect(signedWith).toBe(publicKey);
     expect(jwt.verify(signature, key)).toMatchObject({ aud: new URL(browser.device.token).origin });
@@ -94,21 +103,32 @@ describe('browser push', () => {
   test.each([
     { answer: { status: 410 }, tries: [1, 1], devices: [] },
     { answer: { status: 403 }, tries: [1, 1], devices: [{ isFailing: true }] },
-    { answer: { status: 307, headers: { location: '/elsewhere' } }, tries: [1, 1], devices: [{ isFailing: true }] },
+    {
+      answer: { status: 307, headers: { location: '/elsewhere' } },
+      tries: [1, 1],
+      devices: [{ isFailing: true }],
+    },
     { answer: { status: 503 }, tries: [2, 3], devices: [{ isFailing: true }] },
-    { answer: { status: 429, headers: { 'retry-after': '90' } }, tries: [1, 2], devices: [{ isFailing: true }] },
-  ])('answered with $answer.status is tried $tries times in two minutes', async ({ answer, tries, devices }) => {
-    const [ana, ben] = (await clubOf(['Ana', 'Ben'])).members;
-    const browser = Object.assign(await subscribe(ben), { answer: async () => answer });
-    await propose(ana, ben);
-    await deliver();
+    {
+      answer: { status: 429, headers: { 'retry-after': '90' } },
+      tries: [1, 2],
+      devices: [{ isFailing: true }],
+    },
+  ])(
+    'answered with $answer.status is tried $tries times in two minutes',
+    async ({ answer, tries, devices }) => {
+      const [ana, ben] = (await clubOf(['Ana', 'Ben'])).members;
+      const browser = Object.assign(await subscribe(ben), { answer: async () => answer });
+      await propose(ana, ben);
+      await deliver();
 
-    for (const count of tries) {
-      await deliver(1);
-      expect(browser.pushes).toHaveLength(count);
-    }
-    expect((await ben.must('GET', '/me/reach')).devices).toMatchObject(devices);
-  });
+      for (const count of tries) {
+        await deliver(1);
+        expect(browser.pushes).toHaveLength(count);
+      }
+      expect((await ben.must('GET', '/me/reach')).devices).toMatchObject(devices);
+    },
+  );
 
   test('that hangs holds up no request and no other member', async () => {
     const [ana, ben, cleo] = (await clubOf(['Ana', 'Ben', 'Cleo'])).members;
@@ -123,7 +143,10 @@ describe('browser push', () => {
 
     release();
     await deliver();
-    expect([slow.pushes.length, (await ben.must('GET', '/me/reach')).devices[0].isFailing]).toEqual([1, false]);
+    expect([slow.pushes.length, (await ben.must('GET', '/me/reach')).devices[0].isFailing]).toEqual([
+      1,
+      false,
+    ]);
   });
 
   test('never reaches a private address, by number or by name, unless the operator allows it', async () => {
@@ -137,7 +160,9 @@ describe('browser push', () => {
 
     for (const host of ['127.0.0.1', 'localhost']) {
       const token = `https://${host}:${ownService.port}/push`;
-      expect((await register({ ...device, token, keys: { ...device.keys, p256dh: 'B'.repeat(87) } })).status).toBe(422);
+      expect(
+        (await register({ ...device, token, keys: { ...device.keys, p256dh: 'B'.repeat(87) } })).status,
+      ).toBe(422);
       expect((await register({ ...device, token })).status).toBe(200);
       await admin.must('POST', '/notifications/test');
       await deliver(0, guarded);
@@ -154,7 +179,12 @@ describe('mail', () => {
     for (const member of [unreached, pushed, reader, muted]) await prove(member);
     await muted.must('PATCH', '/me', { notificationPrefs: { email: false } });
     await subscribe(pushed);
-    expect(await admin.must('GET', '/admin/reach')).toEqual({ push: 1, mail: 2, unreached: 4, canMail: true });
+    expect(await admin.must('GET', '/admin/reach')).toEqual({
+      push: 1,
+      mail: 2,
+      unreached: 4,
+      canMail: true,
+    });
 
     await admin.must('POST', '/news', { title: 'New nets', body: 'Up on Friday.' });
     await admin.must('POST', '/news', { title: 'Storm', body: 'Stay at home.', urgent: true });
@@ -192,9 +222,14 @@ describe('mail', () => {
     await deliver(5);
 
     const [{ html, text, headers, headerLines, subject }] = mailsTo(ana);
-    expect([subject, text]).toEqual([expect.stringMatching(/^Dune <b>& "Sea": .*cancelado/), expect.stringContaining('<a href="x">')]);
+    expect([subject, text]).toEqual([
+      expect.stringMatching(/^Dune <b>& "Sea": .*cancelado/),
+      expect.stringContaining('<a href="x">'),
+    ]);
     expect([/<b>|<a href="x"/.test(html), headers.has('bcc'), post.tries]).toEqual([false, false, 1]);
-    expect(headerLines.map(({ line }) => line)).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+    expect(headerLines.map(({ line }) => line)).toContain(
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    );
 
     const { url } = headers.get('list').unsubscribe;
     const isMailed = async () => (await ana.must('GET', '/me')).user.notificationPrefs.email;
@@ -213,27 +248,41 @@ describe('mail', () => {
     [{ refusesWith: 451 }, 'SMTP 451', 1],
     [{ refusesWith: 550 }, 'SMTP 550', 0],
     [{ refusesSignIn: true }, '535', 1],
-  ])('that meets %o is logged as "%s" and then sent %i times, a notice as a queued one', async (fault, logged, count) => {
-    const [ana] = (await clubOf(['Ana'])).members;
-    await prove(ana);
-    Object.assign(post, fault);
-    const mail = { to: `${randomUUID()}@example.com`, subject: 'Join us', text: 'Hello' };
-    await queueMails(server.db, [{ mail, dueAt: NOW, expiresAt: berlinTime(10) }]);
-    await ana.must('POST', '/notifications/test');
-    await deliver();
-    expect(server.logs.slice(-2)).toEqual([expect.stringContaining(logged), expect.stringContaining(logged)]);
-    expect(server.logs.join()).not.toContain(ana.email);
+  ])(
+    'that meets %o is logged as "%s" and then sent %i times, a notice as a queued one',
+    async (fault, logged, count) => {
+      const [ana] = (await clubOf(['Ana'])).members;
+      await prove(ana);
+      Object.assign(post, fault);
+      const mail = { to: `${randomUUID()}@example.com`, subject: 'Join us', text: 'Hello' };
+      await queueMails(server.db, [{ mail, dueAt: NOW, expiresAt: berlinTime(10) }]);
+      await ana.must('POST', '/notifications/test');
+      await deliver();
+      expect(server.logs.slice(-2)).toEqual([
+        expect.stringContaining(logged),
+        expect.stringContaining(logged),
+      ]);
+      expect(server.logs.join()).not.toContain(ana.email);
 
-    Object.assign(post, { refusesWith: 0, refusesSignIn: false });
-    await deliver(1);
-    await deliver(10);
-    expect([mailsTo(ana).length, mailsTo({ email: mail.to }).length]).toEqual([count, count]);
-  });
+      Object.assign(post, { refusesWith: 0, refusesSignIn: false });
+      await deliver(1);
+      await deliver(10);
+      expect([mailsTo(ana).length, mailsTo({ email: mail.to }).length]).toEqual([count, count]);
+    },
+  );
 
   test('needs TLS off loopback unless the URL says otherwise, and then nothing goes in the clear', async () => {
-    const urls = ['smtp://mail.example.com', 'smtp://mail.example.com?requireTLS=false', 'smtp://localhost:25'];
+    const urls = [
+      'smtp://mail.example.com',
+      'smtp://mail.example.com?requireTLS=false',
+      'smtp://localhost:25',
+    ];
     expect(urls.map((url) => mustUseTls(new URL(url)))).toEqual([true, false, false]);
-    const sending = smtpMailer(`${smtpUrl}?requireTLS=true`, 'club@example.com').send({ to: 'ana@example.com', subject: '', text: '' });
+    const sending = smtpMailer(`${smtpUrl}?requireTLS=true`, 'club@example.com').send({
+      to: 'ana@example.com',
+      subject: '',
+      text: '',
+    });
     await expect(sending).rejects.toMatchObject({ kind: 'server' });
     expect(post.tries).toBe(0);
   });
@@ -255,7 +304,13 @@ describe('the calendar feed', () => {
     const other = await server.foundClub();
     await server.addMember(other, ana);
     const times = { start: berlinTime(20), end: berlinTime(21), registrationDeadline: berlinTime(19) };
-    const training = { type: 'training', title: 'Serve; spike', description: '', capacity: 4, format: 'individual' };
+    const training = {
+      type: 'training',
+      title: 'Serve; spike',
+      description: '',
+      capacity: 4,
+      format: 'individual',
+    };
     const event = await other.admin.must('POST', '/events', { ...training, ...times });
     await ana.must('POST', `/events/${event.id}/register`);
 
@@ -265,7 +320,11 @@ describe('the calendar feed', () => {
       [invitation.agreedMatchId, '20270302T170000Z'],
       [event.id, '20270302T190000Z'],
     ];
-    expect(entriesIn(feed)).toEqual([[own.id, '20270302T090000Z'], [joined.id, '20270302T110000Z'], ...later]);
+    expect(entriesIn(feed)).toEqual([
+      [own.id, '20270302T090000Z'],
+      [joined.id, '20270302T110000Z'],
+      ...later,
+    ]);
     expect(feed).toContain(`SUMMARY:Court 1 · ${club.name}\r\n`);
     expect(feed).toContain('SUMMARY:Serve\\; spike');
     expect(feed).not.toMatch(/Annabel|Benedetta|Club Admin/);

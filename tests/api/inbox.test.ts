@@ -38,15 +38,33 @@ test('a deleted team is known by its captain, since its name is gone', async () 
   expect(notificationText((await ben.inbox())[0], 'en')).toBe('Your team with Ana was deleted');
 });
 
-test.each(['en', 'es', 'it'] as const)('every type of notification has its own sentence in %s', (language) => {
-  const [ana, ben] = ['Ana', 'Ben'].map((displayName) => ({ id: displayName, displayName, photoUrl: null }));
-  const match = { teamA: [ana], teamB: [ben], sets: [{ a: 21, b: 9 }], playedAt: NOW, mySide: 'B' };
-  const names: any = { actor: ana, user: ben, club: 'C', court: 'K', event: 'E', team: 'T', news: 'N', match };
-  const params = { start: NOW, end: berlinTime(20), formerStart: berlinTime(9) };
-  const sentences = notificationTypes.map((type) => notificationText({ type, names, params, timeZone: 'UTC' }, language));
-  expect(sentences.filter((sentence) => /missing|%\{| {2}| [,.]/.test(sentence))).toEqual([]);
-  expect(sentences.filter((sentence, index) => sentences.indexOf(sentence) !== index)).toEqual([]);
-});
+test.each(['en', 'es', 'it'] as const)(
+  'every type of notification has its own sentence in %s',
+  (language) => {
+    const [ana, ben] = ['Ana', 'Ben'].map((displayName) => ({
+      id: displayName,
+      displayName,
+      photoUrl: null,
+    }));
+    const match = { teamA: [ana], teamB: [ben], sets: [{ a: 21, b: 9 }], playedAt: NOW, mySide: 'B' };
+    const names: any = {
+      actor: ana,
+      user: ben,
+      club: 'C',
+      court: 'K',
+      event: 'E',
+      team: 'T',
+      news: 'N',
+      match,
+    };
+    const params = { start: NOW, end: berlinTime(20), formerStart: berlinTime(9) };
+    const sentences = notificationTypes.map((type) =>
+      notificationText({ type, names, params, timeZone: 'UTC' }, language),
+    );
+    expect(sentences.filter((sentence) => /missing|%\{| {2}| [,.]/.test(sentence))).toEqual([]);
+    expect(sentences.filter((sentence, index) => sentences.indexOf(sentence) !== index)).toEqual([]);
+  },
+);
 
 test('a result names the opponents, and the score from the side of its reader', async () => {
   const [ana, ben, cleo, dani] = (await server.foundClub(['Ana', 'Ben', 'Cleo', 'Dani'])).members;
@@ -58,9 +76,17 @@ test('a result names the opponents, and the score from the side of its reader', 
   const match = await ana.must('POST', '/matches', { format: 'doubles', ...sides, sets });
   await cleo.must('POST', `/matches/${match.id}/confirm`);
 
-  const [forBen, forDani] = [(await ben.inbox())[0], (await dani.inbox())[0]].map((row) => notificationText(row, 'en'));
-  expect([forBen, forDani]).toEqual([expect.stringContaining('Cleo & Dani'), expect.stringContaining('Ana & Ben')]);
-  expect([forBen, forDani]).toEqual([expect.stringContaining('21–15, 21–19'), expect.stringContaining('15–21, 19–21')]);
+  const [forBen, forDani] = [(await ben.inbox())[0], (await dani.inbox())[0]].map((row) =>
+    notificationText(row, 'en'),
+  );
+  expect([forBen, forDani]).toEqual([
+    expect.stringContaining('Cleo & Dani'),
+    expect.stringContaining('Ana & Ben'),
+  ]);
+  expect([forBen, forDani]).toEqual([
+    expect.stringContaining('21–15, 21–19'),
+    expect.stringContaining('15–21, 19–21'),
+  ]);
 });
 
 test('one action gives a person one row, and one live event, however much of theirs it hit', async () => {

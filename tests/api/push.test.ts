@@ -140,7 +140,10 @@ test('a push that a server claimed and died with is sent by the next', async () 
   server.clock.advance({ minutes: 1 });
 
   const { database, clock } = server.services;
-  const dying = await startServer({ database, services: { clock, pushSender: { send: () => Promise.reject(new Error('killed')) } } });
+  const dying = await startServer({
+    database,
+    services: { clock, pushSender: { send: () => Promise.reject(new Error('killed')) } },
+  });
   await expect(dying.sweep()).rejects.toThrow('killed');
   await dying.close();
 
@@ -165,7 +168,10 @@ test.each([
   await askToJoin();
   await deliver();
   expect(server.logs.at(-1)).toContain(logged);
-  expect([await isPushed(), await isPushed(await server.signUp('Ben'), randomUUID())]).toEqual([false, false]);
+  expect([await isPushed(), await isPushed(await server.signUp('Ben'), randomUUID())]).toEqual([
+    false,
+    false,
+  ]);
 
   Object.assign(gateway, WELL);
   server.clock.advance({ minutes: 1 });

@@ -114,5 +114,8 @@ test('an event that is postponed after its reminder gets a new one, once', async
 
   await sweepAt(18, '2027-03-04');
   await sweepAt(19, '2027-03-04');
-  expect((await told(members[0], 'event.reminder')).map(({ params }) => params.start)).toEqual([start, event.start]);
+  expect((await told(members[0], 'event.reminder')).map(({ params }) => params.start)).toEqual([
+    start,
+    event.start,
+  ]);
 });

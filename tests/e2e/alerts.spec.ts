@@ -13,7 +13,8 @@ const subscribeAtStandIn = (context: BrowserContext, device) =>
     const bytesOf = (text: string) =>
       Uint8Array.from(atob(text.replace(/-/g, '+').replace(/_/g, '/')), (byte) => byte.charCodeAt(0)).buffer;
     if (!globalThis.PushManager) return;
-    PushManager.prototype.subscribe = async () => ({ endpoint: token, getKey: (name) => bytesOf(keys[name]) }) as any;
+    PushManager.prototype.subscribe = async () =>
+      ({ endpoint: token, getKey: (name) => bytesOf(keys[name]) }) as any;
   }, device);
 
 /** Hands a payload to the service worker as Chromium's own push service would, from a blank tab. */
@@ -21,7 +22,10 @@ async function deliverPush(context: BrowserContext, origin: string, payload: unk
   const blank = await context.newPage();
   const session = await context.newCDPSession(blank);
   const registered = new Promise<string>((resolve) =>
-    session.on('ServiceWorker.workerRegistrationUpdated', ({ registrations: [one] }) => one && resolve(one.registrationId)),
+    session.on(
+      'ServiceWorker.workerRegistrationUpdated',
+      ({ registrations: [one] }) => one && resolve(one.registrationId),
+    ),
   );
   await session.send('ServiceWorker.enable');
   const message = { origin, registrationId: await registered, data: JSON.stringify(payload) };
@@ -29,7 +33,9 @@ async function deliverPush(context: BrowserContext, origin: string, payload: unk
 }
 
 const shownBy = (worker: Worker) =>
-  worker.evaluate(async () => (await (self as any).registration.getNotifications()).map(({ title, body }) => ({ title, body })));
+  worker.evaluate(async () =>
+    (await (self as any).registration.getNotifications()).map(({ title, body }) => ({ title, body })),
+  );
 
 /** Taps the newest notification, and gives the address of the window that the worker opens, if it opens one. */
 const tapNotification = (worker: Worker) =>
@@ -45,7 +51,10 @@ const tapNotification = (worker: Worker) =>
     return opened;
   });
 
-test('an alert reaches a closed browser, and its tap opens the screen in the right club', async ({ server, openApp }) => {
+test('an alert reaches a closed browser, and its tap opens the screen in the right club', async ({
+  server,
+  openApp,
+}) => {
   server.services.settings.webPushAllow = ['127.0.0.1'];
   const pushService = await startPushService();
   const browser = pushService.subscribe();
@@ -86,7 +95,9 @@ test('an alert reaches a closed browser, and its tap opens the screen in the rig
   const post = await home.admin.must('POST', '/news', news);
   await expect.poll(() => browser.pushes).toHaveLength(2);
   await deliverPush(context, origin, browser.pushes[1].payload);
-  await expect.poll(() => shownBy(worker)).toEqual([{ title: 'Alpha Beach', body: 'Urgent: Courts flooded' }]);
+  await expect
+    .poll(() => shownBy(worker))
+    .toEqual([{ title: 'Alpha Beach', body: 'Urgent: Courts flooded' }]);
   expect(await tapNotification(worker)).toBeUndefined();
   await opened.bringToFront();
   await expect(opened).toHaveURL(`/news/${post.id}`);
@@ -103,7 +114,10 @@ test('an alert reaches a closed browser, and its tap opens the screen in the rig
   pushService.close();
 });
 
-test('a first booking offers alerts, a refusal registers nothing, and an iPhone is shown the way', async ({ server, openApp }) => {
+test('a first booking offers alerts, a refusal registers nothing, and an iPhone is shown the way', async ({
+  server,
+  openApp,
+}) => {
   const { members, courts } = await server.foundClub(['Ana'], { courts: 1 });
   const page = await openApp(members[0], `/courts?courtId=${courts[0].id}&start=${berlinTime(18)}`);
   await page.evaluate(() => {
@@ -131,20 +145,24 @@ test('a first booking offers alerts, a refusal registers nothing, and an iPhone 
   await expect(button(page, 'Turn on alerts')).toHaveCount(0);
 });
 
-test('the inbox puts a question first, and counts as read only what was on screen', async ({ server, openApp }) => {
+test('the inbox puts a question first, and counts as read only what was on screen', async ({
+  server,
+  openApp,
+}) => {
   const { admin, members } = await server.foundClub(['Ana', 'Ben']);
   const [ana, ben] = members;
   await ana.must('POST', '/notifications/read');
   await ask(ben, ana);
-  for (let post = 1; post <= 20; post++) await admin.must('POST', '/news', { title: `Post ${post}`, body: 'Text' });
+  for (let post = 1; post <= 20; post++)
+    await admin.must('POST', '/news', { title: `Post ${post}`, body: 'Text' });
   const unread = async () => (await ana.must('GET', '/notifications/unread')).count;
 
   const page = await openApp(ana, '/inbox');
   await expect(page.getByText('Ben wants to connect with you')).toBeInViewport();
   await expect(page.getByText('Club news: Post 20')).toBeInViewport();
-  const onScreen = await page.getByRole('img', { name: 'Unread' }).evaluateAll(
-    (dots) => dots.filter((dot) => dot.getBoundingClientRect().top + 5 < innerHeight).length,
-  );
+  const onScreen = await page
+    .getByRole('img', { name: 'Unread' })
+    .evaluateAll((dots) => dots.filter((dot) => dot.getBoundingClientRect().top + 5 < innerHeight).length);
   // The app is still open, so closing it here would lose nothing. The row on the edge may count either way.
   await expect.poll(unread).toBeLessThanOrEqual(21 - onScreen + 1);
   expect(await unread()).toBeGreaterThanOrEqual(21 - onScreen - 1);
@@ -165,5 +183,7 @@ test("an admin's edit of a post keeps what another admin changed meanwhile", asy
   await page.getByRole('switch', { name: 'Urgent' }).click();
   await admin.must('PATCH', `/news/${post.id}`, { title: 'Party on Saturday' });
   await button(page, 'Save').click();
-  await expect.poll(() => admin.must('GET', `/news/${post.id}`)).toMatchObject({ title: 'Party on Saturday', urgent: true });
+  await expect
+    .poll(() => admin.must('GET', `/news/${post.id}`))
+    .toMatchObject({ title: 'Party on Saturday', urgent: true });
 });

@@ -54,7 +54,10 @@ beforeEach(() => {
 const pushed = (data) => ({
   request: {
     content: { data: null },
-    trigger: { type: 'push', ...(Platform.OS === 'ios' ? { payload: { aps: {}, ...data } } : { remoteMessage: { data } }) },
+    trigger: {
+      type: 'push',
+      ...(Platform.OS === 'ios' ? { payload: { aps: {}, ...data } } : { remoteMessage: { data } }),
+    },
   },
 });
 
@@ -66,7 +69,11 @@ test("Android's channel exists before the permission is asked for", async () => 
 });
 
 test('a phone with no push token carries on without one', async () => {
-  expect(await pushService.register(jest.fn())).toEqual({ platform: Platform.OS, token: 'abc', sandbox: true });
+  expect(await pushService.register(jest.fn())).toEqual({
+    platform: Platform.OS,
+    token: 'abc',
+    sandbox: true,
+  });
   system.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('Default FirebaseApp is not initialized'));
   expect(await pushService.register(jest.fn())).toBeNull();
 });
@@ -124,7 +131,9 @@ test('a phone whose pushes do not arrive alerts and reminds by itself, until one
   await book(members[0], on(courts[0], 18));
   const shown = () => system.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body);
   await openApp(members[0], '/inbox');
-  await waitFor(() => expect([shown().length, network.requests.includes('POST /devices')]).toEqual([1, true]));
+  await waitFor(() =>
+    expect([shown().length, network.requests.includes('POST /devices')]).toEqual([1, true]),
+  );
   await waitFor(async () => expect(await server.devices()).toHaveLength(1));
   system.scheduleNotificationAsync.mockClear();
   // What a server with a gateway would have answered.

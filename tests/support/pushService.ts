@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-import ece from 'http_ece';
+import { decrypt } from 'http_ece';
 
 type Answer = { status: number; headers?: Record<string, string> };
 
@@ -22,7 +22,10 @@ export async function startPushService() {
   /** A browser's subscription. `device` is what the app registers, and `answer` may be replaced. */
   function subscribe(origin = `http://127.0.0.1:${port}`) {
     const privateKey = createECDH('prime256v1');
-    const keys = { p256dh: privateKey.generateKeys('base64url'), auth: randomBytes(16).toString('base64url') };
+    const keys = {
+      p256dh: privateKey.generateKeys('base64url'),
+      auth: randomBytes(16).toString('base64url'),
+    };
     const path = `/${randomUUID()}`;
     const browser = {
       device: { platform: 'web', token: origin + path, keys },
@@ -30,7 +33,7 @@ export async function startPushService() {
       answer: async (): Promise<Answer> => ({ status: 201 }),
     };
     handlers.set(path, ({ headers }, body) => {
-      const text = ece.decrypt(body, { version: 'aes128gcm', privateKey, authSecret: keys.auth });
+      const text = decrypt(body, { version: 'aes128gcm', privateKey, authSecret: keys.auth });
       browser.pushes.push({ headers, payload: JSON.parse(text) });
       return browser.answer();
     });

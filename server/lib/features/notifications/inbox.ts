@@ -7,7 +7,6 @@ import type { Moment, SignedIn } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { paginate } from '../../platform/paging';
 import { namesOf } from '../references';
-import type { InboxKey } from './notify';
 
 const selectNotifications = (db: Db) =>
   db
@@ -15,15 +14,6 @@ const selectNotifications = (db: Db) =>
     .innerJoin('clubs', 'clubs.id', 'notifications.clubId')
     .select(['notifications.id', 'userId', 'clubId', 'timeZone', 'type', 'params', 'readAt', 'awaitsAnswer'])
     .select(['notifications.createdAt', namesOf('notifications').as('names')]);
-
-export async function notificationsAt(db: Db, keys: readonly Required<InboxKey>[]) {
-  if (keys.length === 0) return [];
-  const wanted = sql`(select * from unnest(${keys.map(({ id }) => id)}::uuid[], ${keys.map(({ userId }) => userId)}::uuid[]))`;
-  return selectNotifications(db)
-    .where(sql<boolean>`(notifications.id, user_id) in ${wanted}`)
-    .orderBy('seq')
-    .execute();
-}
 
 /** The rows of one notice, for those of its readers who are listening. */
 export async function notificationsFor(db: Db, id: string, isListening: (userId: string) => boolean) {

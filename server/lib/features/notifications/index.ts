@@ -5,6 +5,6 @@ export {
   dropNoticesOf,
   markAnswered,
 } from './answers';
-export { countUnread, listInbox, markRead, notificationsAt, notificationsFor } from './inbox';
-export { type InboxKey, notify, notifyEach } from './notify';
+export { countUnread, listInbox, markRead, notificationsFor } from './inbox';
+export { notify, notifyEach } from './notify';
 export { notificationsData } from './personalData';

@@ -11,12 +11,6 @@ import type { Db } from '../../platform/database/tables';
 
 type Recipients = readonly string[] | 'everyone' | 'admins';
 
-/** One notification's rows share its id. Without `userId`, it stands for all of them. */
-export interface InboxKey {
-  id: string;
-  userId?: string;
-}
-
 const AUDIENCES = {
   everyone: sql`true`,
   admins: sql`role = 'admin'`,

@@ -1,1 +1,0 @@
-export { PushBanner } from '@/components/alerts/PushBanner';
