@@ -3,9 +3,10 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { translators } from '@/lib/i18n/translator';
+import { escapeHtml } from '@/lib/rules/html';
 import type { Language } from '@/types/people';
 
-import { BUTTON_STYLE, escapeHtml, htmlPage } from '../../platform/mail/html';
+import { BUTTON_STYLE, htmlPage } from '../../platform/mail/html';
 import { notFound } from '../../platform/refusal';
 import type { Services, Settings } from '../../platform/services';
 import { transact } from '../../platform/transactions';

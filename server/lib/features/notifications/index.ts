@@ -8,3 +8,4 @@ export {
 export { countUnread, listInbox, markRead, notificationsFor } from './inbox';
 export { notify, notifyEach } from './notify';
 export { notificationsData } from './personalData';
+export type InboxKey = { id: string };

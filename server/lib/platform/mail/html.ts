@@ -1,5 +1,4 @@
-/** Makes text safe between tags and inside a quoted attribute. */
-export const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+import { escapeHtml } from '@/lib/rules/html';
 
 /** One narrow column that reads well in a mail program and on a phone. `body` is HTML already. */
 export const htmlPage = (language: string, title: string, body: string) =>

@@ -1,5 +1,7 @@
+import { escapeHtml } from '@/lib/rules/html';
+
 import type { Mail } from '../services';
-import { BUTTON_STYLE, escapeHtml, htmlPage } from './html';
+import { BUTTON_STYLE, htmlPage } from './html';
 
 interface Passage {
   text: string;
