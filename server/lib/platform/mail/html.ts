@@ -1,5 +1,7 @@
 import { escapeHtml } from '@/lib/rules/html';
 
+export { escapeHtml };
+
 /** One narrow column that reads well in a mail program and on a phone. `body` is HTML already. */
 export const htmlPage = (language: string, title: string, body: string) =>
   `<!doctype html>
