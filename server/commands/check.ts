@@ -50,7 +50,7 @@ async function database(config: Config): Promise<Finding> {
     if (holder) return { works: `A running server has it open in ${DATA_DIR}.` };
   }
   await withStorage(config, async ({ database }) => {
-    await requireSignals(database);
+    await requireSignals(database).catch(explain(`Cannot use ${databaseName(config)}`));
     const { rows } = await sql<{ problem: string | null }>`select case
         when current_setting('server_version_num')::int < ${OLDEST_POSTGRES * 10_000}
           then ${`It must be PostgreSQL ${OLDEST_POSTGRES} or later.`}

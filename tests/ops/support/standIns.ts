@@ -1,32 +1,27 @@
-import { createECDH, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import http from 'node:http';
-import { buffer } from 'node:stream/consumers';
 
-import ece from 'http_ece';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** A push service on loopback that decrypts what it takes. While `isUp` is false it answers 503. */
+import { startPushService } from '../../support/pushService';
+
+/** A push service on loopback that notes what it takes for whom. While `isUp` is false it answers 503. */
 export async function pushService() {
-  const [privateKey, authSecret] = [createECDH('prime256v1'), randomBytes(16).toString('base64url')];
-  const keys = { p256dh: privateKey.generateKeys('base64url'), auth: authSecret };
-  const service = { isUp: true, taken: [] as { userId: string; tag: string }[] };
-  const server = http.createServer(async (request, response) => {
-    const body = await buffer(request).catch(() => null);
-    if (!body || !service.isUp) return response.writeHead(503).end();
-    const { tag } = JSON.parse(ece.decrypt(body, { version: 'aes128gcm', privateKey, authSecret }));
-    service.taken.push({ userId: request.url.slice(1), tag });
-    response.writeHead(201).end();
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  const deviceOf = ({ id }) => ({
-    platform: 'web',
-    token: `http://127.0.0.1:${(server.address() as any).port}/${id}`,
-    keys,
-  });
-  return Object.assign(service, { deviceOf });
+  const { subscribe, close } = await startPushService();
+  onTestFinished(close);
+  const service = {
+    isUp: true,
+    taken: [] as { userId: string; tag: string }[],
+    deviceOf({ id }) {
+      const browser = subscribe();
+      browser.answer = async () => {
+        if (service.isUp) service.taken.push({ userId: id, tag: browser.pushes.at(-1).payload.tag });
+        return { status: service.isUp ? 201 : 503 };
+      };
+      return browser.device;
+    },
+  };
+  return service;
 }
 
 /** A mail server on loopback that notes each recipient. While `isUp` is false it turns every connection away. */

@@ -19,7 +19,7 @@ export async function addPicture(change: MemberChange, bytes: Uint8Array) {
     .where('role', '=', 'admin')
     .where('images.createdAt', '>', subDays(now, 1).toISOString())
     .executeTakeFirstOrThrow();
-  if (added >= PICTURES_PER_DAY) throw refusal('rate_limited', { seconds: 3600 });
+  if (added >= PICTURES_PER_DAY) throw refusal('picture_limit', { max: PICTURES_PER_DAY });
   return storeImage(change, { clubId: club.id }, bytes);
 }
 

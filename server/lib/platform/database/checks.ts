@@ -17,15 +17,24 @@ export async function isAnswering(database: Database) {
     .finally(() => waiting.abort());
 }
 
+function explainTls(error: Error): never {
+  if (!/SSL|certificate/.test(error.message)) throw error;
+  throw new OperatorError(
+    `A database on another machine needs TLS with a valid certificate, unless DATABASE_URL ends in ?sslmode=disable: ${error.message}`,
+  );
+}
+
 /** A pooler in transaction mode drops NOTIFY, and a server would then go on showing what has changed. */
 export async function requireSignals(database: Database) {
   const channel = `probe_${randomUUID()}`;
   let isHeard = false;
-  await database.listen(
-    channel,
-    () => (isHeard = true),
-    () => {},
-  );
+  await database
+    .listen(
+      channel,
+      () => (isHeard = true),
+      () => {},
+    )
+    .catch(explainTls);
   await sql`notify ${sql.id(channel)}`.execute(database.db);
   await database.caughtUp();
   if (!isHeard) {
