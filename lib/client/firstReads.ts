@@ -26,8 +26,10 @@ const readHome = (scope: { userId: string; clubId: string }) =>
   Promise.allSettled([
     queryClient.infiniteQuery(pagedOptions(scheduleEndpoints.list, { when: 'upcoming' }, scope)),
     queryClient.query(readOptions(rankingEndpoints.progress, { userId: scope.userId }, scope)),
-    queryClient.infiniteQuery(pagedOptions(matchEndpoints.toConfirm, { limit: 3 }, scope)),
-    queryClient.infiniteQuery(pagedOptions(eventEndpoints.list, { when: 'upcoming' }, scope)),
+    queryClient.infiniteQuery(pagedOptions(matchEndpoints.toConfirm, { limit: 20 }, scope)),
+    queryClient.infiniteQuery(
+      pagedOptions(eventEndpoints.list, { when: 'upcoming', nextDateOnly: true }, scope),
+    ),
     queryClient.infiniteQuery(pagedOptions(newsEndpoints.list, { limit: 10 }, scope)),
     queryClient.infiniteQuery(pagedOptions(invitationEndpoints.list, { view: 'waiting' }, scope)),
     queryClient.infiniteQuery(pagedOptions(connectionEndpoints.list, { status: 'received' }, scope)),

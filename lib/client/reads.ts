@@ -1,4 +1,4 @@
-import { hashKey, infiniteQueryOptions, type Query, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, type Query, queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
@@ -7,7 +7,7 @@ import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 import type { Page } from '@/types/fields';
 
 import { call } from './call';
-import { patchQuery, queryClient, refreshWhere } from './queryClient';
+import { patchQuery, queryClient } from './queryClient';
 import { checkSavedReply } from './savedReplies';
 
 /** Whose data a read is. */
@@ -23,10 +23,8 @@ export const currentScope = (): Scope => ({
 
 export const needsClub = ({ access }: Endpoint) => access === 'member' || access === 'admin';
 
-const SHAPES = ['whole', 'paged'] as const;
-
 /** The one key factory: no reply can be shown to another user or in another club. */
-function keyOf(shape: (typeof SHAPES)[number], endpoint: Endpoint, input: unknown, scope: Scope) {
+function keyOf(shape: 'whole' | 'paged', endpoint: Endpoint, input: unknown, scope: Scope) {
   const key = [scope.userId, needsClub(endpoint) ? scope.clubId : null, endpoint.path, shape, input];
   checkSavedReply(key, endpoint.reply, shape === 'paged');
   return key;
@@ -58,12 +56,6 @@ export const pagedOptions = <Input extends z.ZodType, Item>(
 /** Loads a read ahead of its screen. A failure shows there, if it is still one by then. */
 export function prefetch<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
   queryClient.query(readOptions(endpoint, input)).catch(() => {});
-}
-
-/** Refetches one read, whole or paged. */
-export function refreshRead<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
-  const hashes = SHAPES.map((shape) => hashKey(keyOf(shape, endpoint, input, currentScope())));
-  return refreshWhere(({ queryHash }) => hashes.includes(queryHash));
 }
 
 /**

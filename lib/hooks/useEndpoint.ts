@@ -12,7 +12,7 @@ import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
 import { useClearWhenOnline } from './useOnline';
 
 export { refreshEverything } from '@/lib/client/queryClient';
-export { patchRead, prefetch, refreshRead } from '@/lib/client/reads';
+export { patchRead, prefetch } from '@/lib/client/reads';
 
 interface ReadOptions {
   enabled?: boolean;

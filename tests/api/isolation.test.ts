@@ -53,11 +53,20 @@ test('every route declares its access, and few are public', () => {
     'GET /health',
   ]);
   expect(names(endpointsFor('public'))).toEqual([
+    'GET /api/calendar/:token/plans.ics',
     'GET /api/join/:token',
+    'GET /api/logos/:imageId',
     'GET /api/operator',
+    'GET /api/push/key',
+    'GET /api/roster-links/:token',
+    'GET /api/roster-refusals/:token',
+    'GET /api/unsubscribe/:token',
     'POST /api/auth/code',
     'POST /api/auth/login',
     'POST /api/auth/signup',
+    'POST /api/roster-links/:token/accept',
+    'POST /api/roster-refusals/:token',
+    'POST /api/unsubscribe/:token',
   ]);
 });
 
@@ -97,11 +106,12 @@ test("another club's admin cannot reach these rows from inside their own club", 
     );
   // Undoing a tie that does not exist succeeds, and changes nothing.
   const mayDoNothing = ({ method, path }) =>
-    method === 'DELETE' && /^\/(connections|blocked-members)/.test(path);
+    method === 'DELETE' && /^\/(connections|blocked-members|closures)/.test(path);
   const all = endpointsFor('member', 'admin');
 
   const refused = (reply, endpoint) => tellsNothing(reply) && (reply.status >= 400 || mayDoNothing(endpoint));
   expect(await wrongAnswers(away.admin, all.filter(namesHomeRow), refused, away.club.id)).toEqual([]);
+  expect((await home.ana.must('GET', '/closures')).items).toHaveLength(1);
   const lists = all.filter((route) => route.endpoint.method === 'GET' && !namesHomeRow(route));
   const ownOnly = (reply) => reply.status === 200 && tellsNothing(reply);
   expect(await wrongAnswers(away.admin, lists, ownOnly, away.club.id)).toEqual([]);

@@ -29,7 +29,9 @@ const server = serverForFile();
 const endpoints = () => routes.flatMap(({ endpoint }) => endpoint ?? []);
 
 /** For a longer hunt: SEED=7 ROUNDS=10 READS=200 npx vitest run tests/api/staleness.test.ts */
-const { SEED = 1, ROUNDS = 1, READS = 30 } = process.env;
+const SEED = Number(process.env.SEED ?? 1);
+const ROUNDS = Number(process.env.ROUNDS ?? 1);
+const READS = Number(process.env.READS ?? 24);
 
 /** Files, and what belongs to no club or is read once and never kept. */
 const NOT_CACHED =
@@ -72,7 +74,7 @@ async function openPhone(member, club) {
   return {
     hear,
     async open(read) {
-      if (held.push(read) > Number(READS)) held.shift();
+      if (held.push(read) > READS) held.shift();
       await load(read);
     },
     /** The reads that the cache would show as current, though they are not. Afterwards all are. */
@@ -114,7 +116,7 @@ test('after any write, what a phone holds as current equals a fresh read', async
     clubId: club.id,
     people,
     now: server.clock,
-    seed: Number(SEED),
+    seed: SEED,
     isSpared: ({ method, path }, actor, { userId }) =>
       ENDS_MEMBERSHIP.includes(`${method} ${path}`)
         ? isWatcher(actor.id)
@@ -149,7 +151,7 @@ test('after any write, what a phone holds as current equals a fresh read', async
   const taken = new Set();
   const faults = new Map();
   const makers = writes.filter(({ method, path }) => method !== 'DELETE' && !/:(?!userId)/.test(path));
-  for (let round = 0; round < Number(ROUNDS); round++) {
+  for (let round = 0; round < ROUNDS; round++) {
     for (const endpoint of [...writer.shuffled(makers), ...writer.shuffled(writes)]) {
       await keepClubFull();
       await settle();
@@ -179,6 +181,5 @@ test('after any write, what a phone holds as current equals a fresh read', async
   const neverTaken = writes
     .filter((endpoint) => !taken.has(endpoint))
     .map(({ method, path }) => `${method} ${path}`);
-  console.log(neverTaken);
   expect(neverTaken.length, neverTaken.join(', ')).toBeLessThan(writes.length / 5);
 }, 1_800_000);

@@ -29,21 +29,19 @@ test('all that Home reads is asked for before it is drawn, and its icons are in 
   const { members } = await server.foundClub(['Ana']);
   const page = await openApp(members[0], '/robots.txt');
   const asked = new Set<string>();
-  // Suggestions follow only for a member who turns out to have no connections.
+  // Suggestions follow only for a member who turns out to have no connections, and grids once Home is drawn.
   page.on(
     'request',
-    (request) => /\/api\/(?!connections\/suggestions)/.test(request.url()) && asked.add(request.url()),
+    (request) =>
+      /\/api\/(?!connections\/suggestions|courts\/availability)/.test(request.url()) &&
+      asked.add(request.url()),
   );
 
-  const noDrawing = {
-    contentType: 'text/javascript',
-    body: 'document.addEventListener("DOMContentLoaded", (event) => event.stopImmediatePropagation(), true)',
-  };
-  await page.route('**/renderWeb-*.js', (route) => route.fulfill(noDrawing), { times: 1 });
+  await page.route('**/renderWeb-*.js', (route) => route.abort(), { times: 1 });
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(page.locator('#root')).toBeEmpty();
   const beforeDrawing = [...asked].sort();
-  await page.reload({ waitUntil: 'networkidle' });
+  await page.reload();
   await expect(page.getByText('Your rating')).toBeVisible();
   expect([...asked].sort()).toEqual(beforeDrawing);
 
@@ -99,4 +97,34 @@ test("the browser's back returns to Home from the first tab opened after a slow 
   await page.goBack();
   await expect(page).toHaveURL('/');
   await expect(page.getByText('Your rating')).toBeVisible();
+});
+
+test("a second visit shows this member's last screen before the app runs, and none after sign-out", async ({
+  server,
+  openApp,
+}) => {
+  const { members } = await server.foundClub(['Ana']);
+  const page = await openApp(members[0]);
+  const savedScreens = () =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('screen')));
+  await expect.poll(savedScreens).toHaveLength(1);
+  await page.addInitScript(() => {
+    const { attachShadow } = Element.prototype;
+    Element.prototype.attachShadow = function () {
+      return attachShadow.call(this, { mode: 'open' });
+    };
+  });
+
+  await page.route('**/index-*.js', (route) => route.abort(), { times: 1 });
+  await page.reload();
+  await expect(page.locator('#cover').getByText('Your rating')).toBeVisible();
+  await expect(page.locator('#cover').getByTestId('updating')).toHaveCSS('opacity', '1');
+  await expect(page.locator('#root')).toBeEmpty();
+  await page.screenshot({ path: '/tmp/team/scratch/lead/cover.png' });
+
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL('/sign-in');
+  await expect(page.locator('#cover')).toHaveCount(0);
+  await expect.poll(savedScreens).toEqual([]);
 });

@@ -93,6 +93,7 @@ export async function furnishClub(server, mark: string) {
     courts: [{ name: 'Plain text' }],
     rows: [{ name: 'Plain text', email: 'someone@example.com' }],
     key: 'some-key',
+    shareEmail: true,
     q: 'plain',
     from: '2027-03-01',
     to: '2027-03-31',
@@ -118,7 +119,7 @@ export const inputSchemaOf = (endpoint): any =>
 /** What some routes need beyond their required fields. */
 const extrasOf = ({ method, path }, { courtId, bookingId }) =>
   ({
-    'POST /blocks': { courtId },
+    'POST /blocks': { courtId, reason: 'Plain text' },
     'POST /blocks/preview': { courtId },
     'POST /invitations': { proposedAt: tomorrowAt(17) },
     'POST /invitations/batch': { proposedAt: tomorrowAt(17) },
