@@ -5,15 +5,18 @@ import { learnOffsets } from '@/lib/rules/zoneOffsets';
 import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
+import { blockEndpoints } from '@/types/blocks';
 import { bookingEndpoints } from '@/types/bookings';
 import { connectionEndpoints } from '@/types/connections';
 import { courtEndpoints } from '@/types/courts';
+import { deviceEndpoints } from '@/types/devices';
 import { eventEndpoints } from '@/types/events';
 import { invitationEndpoints } from '@/types/invitations';
 import { matchEndpoints } from '@/types/matches';
 import { newsEndpoints } from '@/types/news';
 import { notificationEndpoints } from '@/types/notifications';
 import { rankingEndpoints } from '@/types/ranking';
+import { rotationEndpoints } from '@/types/rotations';
 import { scheduleEndpoints } from '@/types/schedule';
 import { teamEndpoints } from '@/types/teams';
 
@@ -37,6 +40,10 @@ const readHome = (scope: { userId: string; clubId: string }) =>
     queryClient.infiniteQuery(
       pagedOptions(bookingEndpoints.openSessions, { connections: true, limit: 2 }, scope),
     ),
+    queryClient.query(readOptions(blockEndpoints.closures, {}, scope)),
+    queryClient.query(readOptions(rotationEndpoints.underWay, {}, scope)),
+    queryClient.query(readOptions(newsEndpoints.list, { pinned: true, limit: 3 }, scope)),
+    queryClient.query(readOptions(deviceEndpoints.reach, {}, scope)),
     queryClient.query(readOptions(connectionEndpoints.ids, {}, scope)),
     queryClient.query(readOptions(notificationEndpoints.unread, {}, scope)),
   ]);

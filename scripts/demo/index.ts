@@ -9,6 +9,7 @@ import { seedEvents } from './events';
 import { seedMatches } from './matches';
 import { DEMO_PASSWORD, seedPeople } from './people';
 import { seedPhotos } from './photos';
+import { seedRoster } from './roster';
 import { seedSocial } from './social';
 
 const CLUB_AGE_DAYS = 150;
@@ -36,6 +37,7 @@ export async function seedDemoClub(services: Services) {
     await seed(demo);
   }
 
+  await seedRoster(demo, services.database.db);
   // Members would have read their older notifications at the time.
   await services.database.db
     .updateTable('notifications')
