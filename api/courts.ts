@@ -1,24 +1,23 @@
 import { addCourt, addCourts, listCourts } from '@/server/lib/features/courts';
-import { availabilityOf, nextFreeCourts } from '@/server/lib/features/grid';
-import { findClub } from '@/server/lib/platform/access/clubRows';
+import { availabilityOf, type Grounds, groundsOf, nextFreeCourts } from '@/server/lib/features/grid';
 import type { ClubReading } from '@/server/lib/platform/context';
 import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/routes';
 import { clubMemory } from '@/server/lib/platform/live/memory';
-import { notFound } from '@/server/lib/platform/refusal';
 import { previewSettings, updateSettings } from '@/server/lib/workflows/courts/clubSettings';
 import { previewCourt, updateCourt } from '@/server/lib/workflows/courts/courtChanges';
 import { type Availability, clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 
 const REMEMBERED_DAYS = 500;
+const REMEMBERED_CLUBS = 2000;
 
 export function courtRoutes(routes: Routes) {
   const remembered = clubMemory<{ day: Availability; reply: RawReply }>(routes.feed, 'grid', REMEMBERED_DAYS);
+  const rememberedGrounds = clubMemory<Grounds>(routes.feed, 'club', REMEMBERED_CLUBS);
   const recallDay = ({ db, club: { id } }: ClubReading, date: string) =>
     remembered(id, date, async () => {
       // The request's own copy of the club may be from before the change that made the day stale.
-      const club = await findClub(db, id);
-      if (!club) throw notFound();
-      const day = await availabilityOf(db, club, date);
+      const grounds = await rememberedGrounds(id, '', () => groundsOf(db, id));
+      const day = await availabilityOf(db, grounds, date);
       return { day, reply: new RawReply(Buffer.from(serialise(courtEndpoints.availability, day))) };
     });
 

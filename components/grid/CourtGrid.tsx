@@ -139,6 +139,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   return (
     <View style={styles.grid}>
       {frame}
+      <View style={[styles.rule, { top: measures.headerHeight - 1 }]} />
       <MoreCourts side="left" count={courtsToTheLeft} height={measures.headerHeight} />
       <MoreCourts side="right" count={courtsToTheRight} height={measures.headerHeight} />
     </View>
@@ -147,6 +148,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flex: 1 },
+  rule: { position: 'absolute', left: 0, right: 0, zIndex: 4, height: 1, backgroundColor: colors.border, pointerEvents: 'none' },
   skeleton: { flex: 1, flexDirection: 'row' },
   bar: { flex: 1, margin: CELL_INSET, borderRadius: CELL_RADIUS, backgroundColor: colors.card },
 }));

@@ -16,8 +16,8 @@ const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
 export const CourtNames = memo(function CourtNames({ courts, width }: { courts: Court[]; width: number }) {
   const { t } = useText();
-  return courts.map(({ id, name, surface, active, indoor }) => {
-    const note = !active ? t('grid.outOfUse') : indoor ? t('courtAdmin.courts.indoor') : surface;
+  return courts.map(({ id, name, active, indoor }) => {
+    const note = !active ? t('grid.outOfUse') : indoor && t('courtAdmin.courts.indoor');
     return (
       <View key={id} aria-hidden style={[styles.court, { width }]}>
         <Text {...oneLine} numberOfLines={note ? 1 : 2} variant="smallStrong" center style={styles.name}>

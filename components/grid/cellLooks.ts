@@ -36,10 +36,10 @@ export function useCellFills(): Record<CellLook, { backgroundColor?: string; bor
   return {
     free: { borderColor: colors.border },
     peak: { borderColor: tint(accentText) },
-    idle: { backgroundColor: tint(colors.raised) },
+    idle: { backgroundColor: tint(colors.border) },
     event: { backgroundColor: tint(accent), borderColor: edge(accentText) },
-    over: { backgroundColor: colors.card },
-    booked: { backgroundColor: colors.raised },
+    over: { backgroundColor: edge(colors.border) },
+    booked: { backgroundColor: colors.border, borderColor: tint(colors.inputEdge) },
     mine: { backgroundColor: accent },
     session: { backgroundColor: partner },
     full: { backgroundColor: tint(partner) },

@@ -14,10 +14,8 @@ function periodHolds({ from, to }: Period, day: string) {
   return from <= to ? from <= monthDay && monthDay <= to : from <= monthDay || monthDay <= to;
 }
 
-/** When a court is open on a day: inside the club's hours, and inside any of its periods if it has some. */
-export function openRangesOf(club: SlotSettings, court: CourtHours, day: string): TimeRange[] {
-  const clubOpen = court.active ? openRange(club, day) : null;
-  if (!clubOpen) return [];
+function openWithin(clubOpen: TimeRange | null, club: SlotSettings, court: CourtHours, day: string) {
+  if (!clubOpen || !court.active) return [];
   if (court.hours.length === 0) return [clubOpen];
   const ownHours = court.hours
     .filter((period) => periodHolds(period, day))
@@ -26,8 +24,14 @@ export function openRangesOf(club: SlotSettings, court: CourtHours, day: string)
   return uncoveredParts(clubOpen, closed);
 }
 
-export const courtsOnDay = (club: SlotSettings, courts: Court[], day: string) =>
-  courts.map((court) => ({ ...court, open: openRangesOf(club, court, day) }));
+/** When a court is open on a day: inside the club's hours, and inside any of its periods if it has some. */
+export const openRangesOf = (club: SlotSettings, court: CourtHours, day: string): TimeRange[] =>
+  openWithin(openRange(club, day), club, court, day);
+
+export function courtsOnDay(club: SlotSettings, courts: Court[], day: string) {
+  const clubOpen = openRange(club, day);
+  return courts.map((court) => ({ ...court, open: openWithin(clubOpen, club, court, day) }));
+}
 
 /** Why a court cannot be booked at a time that the club's own hours allow. */
 export function courtProblem(club: SlotSettings, court: CourtHours, range: TimeRange): Problem | null {

@@ -22,14 +22,21 @@ export const courtTimesOf = (times: (TimeRange & { courtIds: string[] })[]): Cou
   times.flatMap(({ start, end, courtIds }) => courtIds.map((courtId) => ({ courtId, start, end })));
 
 /** The first blocks of these times: all that a phone is sent one by one, and one more if there are more. */
-const firstBlocks = (change: ClubChange, times: { blockIds: string[] }[]) =>
-  blocksIn(change)
+function firstBlocks(change: ClubChange, times: (TimeRange & { blockIds: string[] })[]) {
+  const first = times
+    .slice(0, SLOT_EVENTS_MAX + 1)
+    .flatMap(({ start, blockIds }) => blockIds.map((id) => ({ id, start })))
+    .slice(0, SLOT_EVENTS_MAX + 1);
+  return blocksIn(change)
     .where(
-      sql<boolean>`blocks.id = any(${times.flatMap(({ blockIds }) => blockIds).slice(0, SLOT_EVENTS_MAX + 1)}::uuid[])`,
+      // The starts spare the view from unpacking every other time.
+      sql<boolean>`starts_at = any(${first.map(({ start }) => start)}::text[]::timestamptz[])
+        and blocks.id = any(${first.map(({ id }) => id)}::uuid[])`,
     )
     .orderBy('startsAt')
     .orderBy('courts.seq')
     .execute();
+}
 
 const publishBlocks = (change: ClubChange, blocks: Block[]) =>
   publishSlots(

@@ -4,22 +4,34 @@ import { courtsOnDay } from '@/lib/rules/courtHours';
 import { freeGaps } from '@/lib/rules/freeGaps';
 import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
 import type { Club } from '@/types/clubs';
-import type { Availability, courtEndpoints, FreeCourt } from '@/types/courts';
+import type { Availability, Court, courtEndpoints, FreeCourt } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
 
+import { findClub } from '../../platform/access/clubRows';
 import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
-import { Refusal } from '../../platform/refusal';
+import { notFound, Refusal } from '../../platform/refusal';
 import { bookingsIn, confirmedDuring } from '../booking';
 import { blocksDuring, courtsOf } from '../courts';
 
 const DAYS_SEARCHED = 14;
 
+/** What all the days of a club's grid have in common. */
+export interface Grounds {
+  club: Club;
+  courts: Court[];
+}
+
+export async function groundsOf(db: Db, clubId: string): Promise<Grounds> {
+  const [club, courts] = await Promise.all([findClub(db, clubId), courtsOf(db, clubId)]);
+  if (!club) throw notFound();
+  return { club, courts };
+}
+
 /** One day of the grid. */
-export async function availabilityOf(db: Db, club: Club, date: string): Promise<Availability> {
+export async function availabilityOf(db: Db, { club, courts }: Grounds, date: string): Promise<Availability> {
   const day = dayRange(date, club.timeZone);
-  const [courts, bookings, blocks] = await Promise.all([
-    courtsOf(db, club.id),
+  const [bookings, blocks] = await Promise.all([
     bookingsIn({ db, club }).where(confirmedDuring(day)).orderBy('startsAt').orderBy('courts.seq').execute(),
     blocksDuring({ db, club }, day),
   ]);

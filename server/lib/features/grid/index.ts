@@ -1,1 +1,1 @@
-export { availabilityOf, nextFreeCourts } from './availability';
+export { availabilityOf, type Grounds, groundsOf, nextFreeCourts } from './availability';
