@@ -21,12 +21,12 @@ export function NewCourtsSheet({ others, onClose }: { others: Court[]; onClose: 
   const unusedNames = Array.from({ length: 2 * COURTS_MAX }, (_, index) =>
     t('courtAdmin.courts.nameExample', { number: others.length + index + 1 }),
   ).filter((name) => !others.some((other) => other.name === name));
-  const last = others.at(-1);
+  const last = others.findLast(({ indoor }) => !indoor);
   const form = useForm(newCourtsForm, {
     count: 1,
     name: unusedNames[0] ?? '',
     surface: last?.surface ?? '',
-    indoor: last?.indoor ?? false,
+    indoor: false,
   });
   const { count } = form.values;
 

@@ -148,7 +148,15 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flex: 1 },
-  rule: { position: 'absolute', left: 0, right: 0, zIndex: 4, height: 1, backgroundColor: colors.border, pointerEvents: 'none' },
+  rule: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 4,
+    height: 1,
+    backgroundColor: colors.border,
+    pointerEvents: 'none',
+  },
   skeleton: { flex: 1, flexDirection: 'row' },
   bar: { flex: 1, margin: CELL_INSET, borderRadius: CELL_RADIUS, backgroundColor: colors.card },
 }));

@@ -16,10 +16,11 @@ export interface Setup {
 type BookedTime = TimeRange & { byAdmin: boolean };
 
 /** Each rule that a booking breaks, with the values that it breaks it by. */
-function causesOf({ club, court = { active: true, hours: [] } }: Setup, range: BookedTime, now: Date) {
+function causesOf({ club, court }: Setup, range: BookedTime, now: Date) {
   const day = dayOf(range.start, club.timeZone);
-  const open = openRangesOf(club, court, day);
-  const opening = openRange(club, day)?.start ?? range.start;
+  const clubOpen = openRange(club, day);
+  const open = court ? openRangesOf(club, court, day) : [clubOpen ?? []].flat();
+  const opening = clubOpen?.start ?? range.start;
   const offSlot = minutesOf({ start: opening, end: range.start }) % club.slotMinutes;
   return [
     !liesWithin(range, open) && { open },
@@ -31,6 +32,5 @@ function causesOf({ club, court = { active: true, hours: [] } }: Setup, range: B
 
 /** Whether a change gives a booking a new cause not to fit. One that was kept for the same cause stays kept. */
 export function stopsFitting(before: Setup, after: Setup, range: BookedTime, now: Date) {
-  const causes = causesOf(after, range, now);
-  return causes.length > 0 && causes.some((cause) => !causesOf(before, range, now).includes(cause));
+  return causesOf(after, range, now).some((cause) => !causesOf(before, range, now).includes(cause));
 }

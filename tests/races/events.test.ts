@@ -30,7 +30,14 @@ test('an event that takes the courts while members book them leaves no overlap, 
   const names = Array.from({ length: 6 }, (_, n) => `Player ${n}`);
   const { admin, members, courts } = await server.foundClub(names, { courts: 6 });
   const { start, end } = on(courts[0], 18, 20);
-  const event = { type: 'camp', title: 'Camp', capacity: 8, start, end, courtIds: courts.map(({ id }) => id) };
+  const event = {
+    type: 'camp',
+    title: 'Camp',
+    capacity: 8,
+    start,
+    end,
+    courtIds: courts.map(({ id }) => id),
+  };
   const [published, ...booked] = await Promise.all([
     admin.send('POST', '/events', { ...event, cancelBookings: [] }),
     ...members.map((member, n) => member.send('POST', '/bookings', on(courts[n], 19))),

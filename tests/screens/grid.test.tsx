@@ -14,11 +14,18 @@ test('the phone’s grid follows the club live, draws far courts on a scroll, an
 
   await book(members[1], on(courts[0], 12, 13, TODAY));
   await cell('Court 1, 12:00–13:00, Booked by Ben');
-  await admin.must('POST', '/blocks', { weather: true, start: berlinTime(14, TODAY), end: berlinTime(16, TODAY), reason: 'Storm' });
+  await admin.must('POST', '/blocks', {
+    weather: true,
+    start: berlinTime(14, TODAY),
+    end: berlinTime(16, TODAY),
+    reason: 'Storm',
+  });
   await cell('Court 1, 14:00–16:00, Closed: Storm');
   await screen.findByText('Outdoor courts closed (Storm): Today, 14:00–16:00');
 
-  fireEvent.scroll(screen.getByLabelText('Court 1, 13:00–14:00, Free'), { nativeEvent: { contentOffset: { x: 1000, y: 0 } } });
+  fireEvent.scroll(screen.getByLabelText('Court 1, 13:00–14:00, Free'), {
+    nativeEvent: { contentOffset: { x: 1000, y: 0 } },
+  });
   await cell('Court 14, 12:00–13:00, Free');
 
   fireEvent.press(await cell('Court 2, 18:00–20:00, Event: Juniors, 8 places'));

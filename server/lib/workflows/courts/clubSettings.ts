@@ -10,9 +10,12 @@ import { tellWatchersOfFreeTime } from '../../features/booking';
 import { checkSettings, saveSettings } from '../../features/clubs';
 import type { ClubReading, MemberChange } from '../../platform/context';
 
+const DECIDES_FIT = ['openingHours', 'slotMinutes', 'minSlots', 'maxSlots', 'bookAheadDays'] as const;
+
 /** Bookings keep their wall-clock time in a new zone, so they are judged on today's clock. */
-function bookingsHitBy(reading: ClubReading, changes: Partial<ClubSettings>) {
+async function bookingsHitBy(reading: ClubReading, changes: Partial<ClubSettings>) {
   const { club } = reading;
+  if (!DECIDES_FIT.some((setting) => setting in changes)) return [];
   return bookingsOutOfPlace(reading, {
     before: { club },
     after: { club: { ...club, ...changes, timeZone: club.timeZone } },

@@ -19,7 +19,7 @@ const withChanges = (court: Court, { hours = court.hours, ...changes }: Changes)
 function bookingsHitBy(reading: ClubReading, court: Court, changes: Changes) {
   const { club } = reading;
   // Taking a court out of use hits every booking left on it, also those that were kept before.
-  const before = changes.active === false ? { active: true, hours: [] } : court;
+  const before = changes.active === false ? undefined : court;
   return bookingsOutOfPlace(reading, {
     courtId: court.id,
     before: { club, court: before },
