@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { ClubTimeNote } from '@/components/ui/ClubTimeNote';
 import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -49,6 +50,7 @@ export function MatchHead({ match }: { match: AgreedMatch }) {
         </Fill>
         {booking && <Icon name="chevron-forward" tone="muted" size={18} />}
       </Row>
+      <ClubTimeNote at={start} />
     </Card>
   );
 }

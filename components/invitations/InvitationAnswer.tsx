@@ -11,7 +11,7 @@ import { InvitationBadge } from './InvitationBadge';
 interface Props {
   invitationId: string;
   /** The time that the words around it name. */
-  shownStart?: string;
+  shownStart: string | undefined;
 }
 
 /** For a received invitation that is described elsewhere: the buttons to answer it, or how it ended. */

@@ -1,55 +1,63 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { ConnectionButtons } from '@/components/connections/ConnectionButtons';
 import { MemberRow } from '@/components/people/MemberRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useConnections } from '@/lib/hooks/useConnections';
 import { useInvitations } from '@/lib/hooks/useInvitations';
+import { useMe } from '@/lib/hooks/useMe';
 import { useNextGame } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { byOccasion, type Occasion } from '@/lib/rules/invitations';
+import { byOccasion } from '@/lib/rules/invitations';
 
 import { OccasionCard } from './OccasionCard';
 
-const SHOWN = 3;
-
-/** Invitations that need an answer, a court or a result, and requests to connect. The next game has its own card. */
+/** The soonest invitation that needs an answer, or else a court or a result, and one request to connect. */
 export function PendingAnswers() {
   const { t } = useText();
+  const myId = useMe().user.id;
   const next = useNextGame().data?.next;
+  // The next game has a card of its own.
   const nextUpId = next?.kind === 'invitation' ? next.agreedMatchId : undefined;
-  const needsAnswer = ({ lead }: Occasion) => Number(lead.status === 'pending');
-  const occasions = byOccasion(useInvitations({ view: 'waiting' }).items)
-    .filter(({ key }) => key !== nextUpId)
-    .sort((one, other) => needsAnswer(other) - needsAnswer(one))
-    .slice(0, SHOWN);
-  const requests = useConnections('received').items.slice(0, SHOWN);
-  const seeAll = t('common.seeAll');
+  const occasions = byOccasion(useInvitations({ view: 'waiting' }).items).filter(
+    ({ key }) => key !== nextUpId,
+  );
+  const occasion = occasions.find(({ lead }) => lead.status === 'pending') ?? occasions[0];
+  const requests = useConnections('received').items;
+  const [request] = requests;
+
+  const seeAll = (count: number, href: Href) => ({
+    label: count > 1 ? t('social.invitations.seeAll', { count }) : t('common.seeAll'),
+    onPress: () => router.push(href),
+  });
 
   return (
     <>
-      {occasions.length > 0 && (
-        <SectionHead
-          title={t('social.invitations.title')}
-          action={{ label: seeAll, onPress: () => router.push('/invitations') }}
-        />
+      {occasion && (
+        <>
+          <SectionHead
+            title={t('social.invitations.title')}
+            action={seeAll(
+              occasions.length,
+              occasion.lead.from.id === myId ? '/invitations?box=sent' : '/invitations',
+            )}
+          />
+          <OccasionCard key={occasion.key} occasion={occasion} />
+        </>
       )}
-      {occasions.map((occasion) => (
-        <OccasionCard key={occasion.key} occasion={occasion} />
-      ))}
-      {requests.length > 0 && (
-        <SectionHead
-          title={t('social.connections.requests')}
-          action={{ label: seeAll, onPress: () => router.push('/connections?status=received') }}
-        />
+      {request && (
+        <>
+          <SectionHead
+            title={t('social.connections.requests')}
+            action={seeAll(requests.length, '/connections?status=received')}
+          />
+          <MemberRow
+            key={request.user.id}
+            member={request}
+            actions={<ConnectionButtons person={request.user} status="received" />}
+          />
+        </>
       )}
-      {requests.map((request) => (
-        <MemberRow
-          key={request.user.id}
-          member={request}
-          actions={<ConnectionButtons person={request.user} status="received" />}
-        />
-      ))}
     </>
   );
 }

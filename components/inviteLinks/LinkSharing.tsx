@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { copyText } from '@/lib/device/clipboard';
@@ -34,16 +34,16 @@ export function LinkSharing({ link: { token, expiresAt } }: { link: InviteLink }
       <Text variant="caption" tone="muted" center selectable numberOfLines={1}>
         {url}
       </Text>
-      <Row equal>
-        <Button compact variant="outline" icon="copy-outline" label={t('social.links.copy')} onPress={copy} />
+      <Column gap="sm">
         <Button
           compact
           icon="share-outline"
           label={t('social.links.share')}
           onPress={() => shareAddress(url, t('social.links.shareText', { club }))}
         />
-      </Row>
-      <PosterButton address={url} expiresAt={expiresAt} />
+        <Button compact variant="outline" icon="copy-outline" label={t('social.links.copy')} onPress={copy} />
+        <PosterButton address={url} expiresAt={expiresAt} />
+      </Column>
     </Column>
   );
 }

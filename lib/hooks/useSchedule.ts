@@ -20,20 +20,6 @@ export function useWeekSchedule(date: string) {
   return useScheduleBetween(from, shiftDay(from, 6)).data?.items ?? [];
 }
 
-/** More than one is loaded, so that the following one takes over when this one ends, also offline. */
-const BOOKINGS_AHEAD = 3;
-
-export function useNextBooking() {
-  const now = useNow();
-  const { data, error, refetch } = useRead(scheduleEndpoints.list, {
-    bookingsOnly: true,
-    limit: BOOKINGS_AHEAD,
-  });
-  const bookings = data?.items.flatMap((entry) => (entry.kind === 'booking' ? [entry.booking] : []));
-  const next = bookings?.find(({ end }) => !hasPassed(end, now));
-  return { data: data && { next }, error, refetch };
-}
-
 /** The next booking or agreed match. The one after takes over when it ends, also offline. */
 export function useNextGame() {
   const now = useNow();

@@ -19,7 +19,7 @@ const INVITATIONS = [
   ['Cleo', 'Dan', 'accepted', 10, 'open', 'session'],
 ];
 
-test('the invitations of 0.1.0 become one match for each game', async () => {
+test('the invitations of 0.1.0 become one match for each game, with its results', async () => {
   const { db, close } = await embeddedDatabase(await startPglite());
   onTestFinished(close);
   await migrate(db, '007_delivery');
@@ -40,7 +40,9 @@ test('the invitations of 0.1.0 become one match for each game', async () => {
       (${id('booked')}, ${id('club')}, ${id('court')}, 'booking', ${at(18)}, ${at(19)}, ${id('Cleo')}, now()),
       (${id('open')}, ${id('club')}, ${id('court')}, 'booking', ${at(10)}, ${at(11)}, ${id('Cleo')}, now());
     insert into invitations (club_id, kind, status, from_id, to_id, booking_id, format, starts_at, note, created_at)
-      values ${invitations}`,
+      values ${invitations};
+    insert into matches (club_id, format, sets, winner, status, played_at, recorded_by, recorded_at, confirms_at, invitation_id)
+      select club_id, 'singles', '[]', 'A', 'void', now(), from_id, now(), now(), id from invitations where seq in (2, 6)`,
     )
     .execute(db);
   await migrate(db);
@@ -57,4 +59,13 @@ test('the invitations of 0.1.0 become one match for each game', async () => {
     { hasCourt: false, invitations: [8], players: ['Ben'] },
   ]);
   expect(await db.selectFrom('invitations').select('id').execute()).toHaveLength(INVITATIONS.length);
+
+  const results = await sql`
+    select booking_id is not null as has_court,
+      agreed_match_id = (select agreed_match_id from invitations where id = invitation_id) as is_tied
+    from matches order by 1`.execute(db);
+  expect(results.rows).toEqual([
+    { hasCourt: false, isTied: true },
+    { hasCourt: true, isTied: true },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { PASSWORD } from '../support/client';
 import { formTeam } from '../support/clubEvents';
-import { berlinTime, gridOf, on, openSession, TOMORROW } from '../support/courtClub';
+import { berlinTime, book, gridOf, on, openSession, TOMORROW } from '../support/courtClub';
 import { accept, agree, proposeTo } from '../support/social';
 import { expect, test } from './support/fixtures';
 
@@ -147,6 +147,22 @@ test('several times are offered, the first to fill is fixed, and its court is on
     .first()
     .click();
   await expect(text(ben, 'In: 2 of 2')).toBeVisible();
+});
+
+test('a regular sees who is in and answers with one tap', async ({ server, openApp }) => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben', 'Cleo'], { courts: 1 });
+  const [ana, ben, cleo] = members;
+  await book(ana, on(courts[0], 18), {
+    weeklyUntil: '2027-03-16',
+    regulars: [ben.id, cleo.id],
+    guests: ['Tom'],
+  });
+  await accept(cleo, await pendingOf(cleo));
+
+  const page = await openApp(ben, '/');
+  await expect(text(page, 'Ana, Cleo')).toBeVisible();
+  await button(page, 'Accept the invitation from Ana').click();
+  await expect(button(page, /Court 1 · Weekly · 1 guest.*Ana, Cleo, You/)).toBeVisible();
 });
 
 test('a block says what it does, and leaves the other no way in', async ({ server, openApp }) => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { berlinTime, on, openSession } from '../support/courtClub';
-import { accept, ask, inviteTo, propose } from '../support/social';
+import { accept, ask, inviteTo, propose, proposeTo } from '../support/social';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
@@ -37,6 +37,7 @@ test('of several invitees who accept the last place at once, one joins and the r
       ...Array(5).fill('Session full'),
       'accepted',
     ]);
+    expect(replies.flatMap(({ body }) => body.error?.params.standby ?? []).sort()).toEqual([1, 2, 3, 4, 5]);
     expect((await admin.must('GET', `/bookings/${session.id}`)).players).toHaveLength(1);
   }
 });
@@ -58,5 +59,23 @@ test('when both players book a court for their match at once, it gets one', asyn
     );
 
     expect(replies.map(({ code }) => code ?? 'booked').sort()).toEqual(['booked', 'invitation_has_court']);
+  }
+});
+
+test('of invitees who each fill another offered time at once, one time is fixed', async () => {
+  const { admin, members } = await server.foundClub(['Ana', 'Ben', 'Cleo']);
+  for (const hour of ROUNDS) {
+    const proposedTimes = members.map((_, day) => berlinTime(hour, `2027-03-0${day + 2}`));
+    const { id, invitations } = await proposeTo(admin, members, { format: 'singles', proposedTimes });
+    const replies = await Promise.all(
+      members.map((member, place) => accept(member, invitations[place], [proposedTimes[place]])),
+    );
+    const winner = replies.findIndex(({ status }) => status === 200);
+
+    expect(replies.filter(({ code }) => code === 'time_changed')).toHaveLength(2);
+    expect(await admin.must('GET', `/agreed-matches/${id}`)).toMatchObject({
+      start: proposedTimes[winner],
+      players: [{ id: admin.id }, { id: members[winner].id }],
+    });
   }
 });

@@ -4,7 +4,6 @@ export const schedule = {
   upcoming: 'Upcoming',
   past: 'Past',
   calendar: 'Calendar',
-  nextBooking: 'Next booking',
   nothingUpcoming: 'Nothing planned',
   nothingUpcomingMessage: 'Your bookings, matches and events show here.',
   noBooking: 'No court booked',

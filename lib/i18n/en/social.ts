@@ -92,6 +92,7 @@ export const social = {
     new: 'New invitation',
     declined: 'You declined. %{name} is told',
     accepted: 'You are in for %{when}',
+    seeAll: 'See all %{count}',
     joinStandby: 'Join standby',
     standbyFrom: 'Join the standby for the game of %{name}',
     full: 'It is full. On standby, you are offered the next free place.',

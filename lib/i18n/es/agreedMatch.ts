@@ -9,7 +9,7 @@ export const agreedMatch: typeof english = {
   playersIn: 'Juegan: %{count} de %{total}',
   organiser: 'Organiza',
   bookedCourt: 'Reservó la pista',
-  guests: { one: '1 invitado', other: '%{count} invitados' },
+  guests: { one: '1 acompañante', other: '%{count} acompañantes' },
   byInvitation: 'Este partido es por invitación. Pide a alguien que juegue que te invite.',
   ofBooking: 'El partido que se juega en esta reserva',
   goneTitle: 'No se puede mostrar este partido',

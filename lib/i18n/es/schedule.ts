@@ -6,7 +6,6 @@ export const schedule: typeof english = {
   upcoming: 'Próximo',
   past: 'Pasado',
   calendar: 'Calendario',
-  nextBooking: 'Próxima reserva',
   nothingUpcoming: 'Nada previsto',
   nothingUpcomingMessage: 'Aquí aparecen tus reservas, partidos y eventos.',
   noBooking: 'No tienes pista reservada',

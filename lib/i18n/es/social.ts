@@ -95,6 +95,7 @@ export const social: typeof english = {
     new: 'Nueva invitación',
     declined: 'Has dicho que no. Avisamos a %{name}',
     accepted: 'Juegas: %{when}',
+    seeAll: 'Ver las %{count}',
     joinStandby: 'Ser suplente',
     standbyFrom: 'Quedar de suplente para el juego de %{name}',
     full: 'Está completo. Como suplente, se te ofrece la próxima plaza libre.',
@@ -212,7 +213,7 @@ export const social: typeof english = {
     sendReport: 'Enviar denuncia',
     reported: 'Denuncia enviada a los admins',
     unblocked: 'Has desbloqueado a %{name}',
-    block: 'Bloquear al socio',
+    block: 'Bloquear miembro',
     blockMessage:
       'Se terminan el contacto y las invitaciones abiertas, y sale de tus próximas reservas. No podréis invitaros ni uniros a un juego en el que esté la otra persona. No le avisamos del bloqueo.',
     blocked: 'Has bloqueado a %{name}',
@@ -221,7 +222,7 @@ export const social: typeof english = {
     bothStay: '%{when}: seguís en esta reserva, salvo que la dejes',
   },
   reports: {
-    title: 'Socios denunciados',
+    title: 'Miembros denunciados',
     open: 'Abiertas',
     closed: 'Cerradas',
     by: 'Denuncia de %{name} · %{when}',

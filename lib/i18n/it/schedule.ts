@@ -6,7 +6,6 @@ export const schedule: typeof english = {
   upcoming: 'In arrivo',
   past: 'Passato',
   calendar: 'Calendario',
-  nextBooking: 'Prossima prenotazione',
   nothingUpcoming: 'Niente in programma',
   nothingUpcomingMessage: 'Qui trovi prenotazioni, partite ed eventi.',
   noBooking: 'Nessun campo prenotato',

@@ -96,6 +96,7 @@ export const social: typeof english = {
     new: 'Nuovo invito',
     declined: 'Hai rifiutato. Avvisiamo %{name}',
     accepted: 'Ci sei: %{when}',
+    seeAll: 'Vedi tutto (%{count})',
     joinStandby: 'Resta in riserva',
     standbyFrom: 'Resta in riserva per la partita di %{name}',
     full: 'È al completo. In riserva, ti viene offerto il prossimo posto libero.',
@@ -213,7 +214,7 @@ export const social: typeof english = {
     sendReport: 'Invia segnalazione',
     reported: 'Segnalazione inviata agli admin',
     unblocked: 'Hai sbloccato %{name}',
-    block: 'Blocca il socio',
+    block: 'Blocca membro',
     blockMessage:
       'Finiscono il contatto e gli inviti aperti, ed esce dalle tue prossime prenotazioni. Non potrete invitarvi né unirvi a una partita in cui c’è l’altra persona. Non saprà del blocco.',
     blocked: 'Hai bloccato %{name}',
@@ -222,7 +223,7 @@ export const social: typeof english = {
     bothStay: '%{when}: restate entrambi in questa prenotazione, a meno che tu non la lasci',
   },
   reports: {
-    title: 'Soci segnalati',
+    title: 'Membri segnalati',
     open: 'Aperte',
     closed: 'Chiuse',
     by: 'Segnalazione di %{name} · %{when}',
