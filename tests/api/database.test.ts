@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { openTestDatabase } from '../support/database';
+import { startServer } from '../support/server';
 
 let database;
 beforeAll(async () => {
@@ -63,4 +64,17 @@ test('a query that comes after the close is refused, and does not end the proces
   const { db, close } = await openTestDatabase();
   await close();
   await expect(sql`select 1`.execute(db)).rejects.toThrow(/database is closed|after calling end/);
+});
+
+test('a value that the database cannot read is a logged fault, and health asks the database', async () => {
+  const own = await openTestDatabase();
+  const prepare = (app) => app.get('/api/bug', () => sql`select 'soon'::timestamptz`.execute(own.db));
+  const server = await startServer({ database: own, prepare });
+  onTestFinished(server.close);
+
+  expect(await server.nobody.send('GET', '/bug')).toMatchObject({ status: 500, code: 'server_fault' });
+  expect(server.logs.at(-1)).toContain('22007');
+  expect((await server.nobody.send('GET', '/health')).status).toBe(200);
+  await own.close();
+  expect((await server.nobody.send('GET', '/health')).status).toBe(503);
 });

@@ -50,3 +50,15 @@ test('the API alone answers a development app on this machine, and no other site
   expect(await allowedFor('http://localhost:8081')).toBe('http://localhost:8081');
   expect(await allowedFor('http://localhost.example.com')).toBeNull();
 });
+
+test('the grid is compressed for whoever takes gzip', async () => {
+  const server = await launch(await emptyStorage('postgres'), ['--api-only']);
+  const { admin } = await server.foundClub([], { courts: 4 });
+  const grid = (encoding: string) =>
+    admin.send('GET', '/courts/availability?date=2030-06-01', undefined, { 'accept-encoding': encoding });
+
+  const replies = [await grid('br, gzip'), await grid('identity'), await grid('gzip;q=0')];
+
+  expect(replies.map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null, null]);
+  expect(replies[0].body).toEqual(replies[1].body);
+});

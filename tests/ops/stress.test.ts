@@ -26,7 +26,7 @@ const NOT_RANDOM =
   /^\w+ \/(auth|unsubscribe|roster-|devices|me\/(password|email))|preview$|^POST \/clubs$|^DELETE \/clubs\/:clubId$/;
 /** What a server may log while its database, mail server or push service is away. */
 const OUTAGE =
-  /Not delivered|terminat|ECONN|EPIPE|not queryable|database system is|lock timeout|timeout exceeded/i;
+  /Not delivered|mail could not be sent|terminat|ECONN|EPIPE|not queryable|database system is|lock timeout|timeout exceeded/i;
 
 async function writeEndpoints(database) {
   const routes = recordRoutes();
