@@ -19,6 +19,11 @@ export const club = {
   cutoff: 'Cancel up to %{hours} h before the start',
   bookAhead: { one: 'Book up to 1 day ahead', other: 'Book up to %{count} days ahead' },
   dailyLimit: 'Hold up to %{max} bookings a day',
+upcomingLimit: { one: 'Hold 1 upcoming booking at a time', other: 'Hold up to %{count} upcoming bookings' },
+peakLimit: 'Peak hours (%{days}, %{from}–%{to}): up to %{maxPerWeek} a week',
+guestLimit: { one: 'Bring 1 guest', other: 'Bring up to %{count} guests' },
+indoor: 'Indoor',
+ownHours: 'Own hours',
   noCutoff: 'Cancel any time before the start',
   edit: 'Edit club',
   fields: {

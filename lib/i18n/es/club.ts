@@ -24,6 +24,11 @@ export const club: typeof english = {
     other: 'Reserva con hasta %{count} días de antelación',
   },
   dailyLimit: 'Hasta %{max} reservas pendientes por día',
+upcomingLimit: { one: '1 reserva próxima a la vez', other: 'Hasta %{count} reservas próximas' },
+peakLimit: 'Horas punta (%{days}, %{from}–%{to}): hasta %{maxPerWeek} por semana',
+guestLimit: { one: 'Puedes traer 1 invitado', other: 'Puedes traer hasta %{count} invitados' },
+indoor: 'Cubierta',
+ownHours: 'Horario propio',
   noCutoff: 'Cancela en cualquier momento antes del inicio',
   edit: 'Editar club',
   fields: {

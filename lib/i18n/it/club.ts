@@ -21,6 +21,11 @@ export const club: typeof english = {
   cutoff: 'Disdici fino a %{hours} h prima dell’inizio',
   bookAhead: { one: 'Prenota fino a 1 giorno prima', other: 'Prenota fino a %{count} giorni prima' },
   dailyLimit: 'Fino a %{max} prenotazioni in programma al giorno',
+upcomingLimit: { one: '1 prenotazione futura alla volta', other: 'Fino a %{count} prenotazioni future' },
+peakLimit: 'Ore di punta (%{days}, %{from}–%{to}): fino a %{maxPerWeek} a settimana',
+guestLimit: { one: 'Puoi portare 1 ospite', other: 'Puoi portare fino a %{count} ospiti' },
+indoor: 'Al coperto',
+ownHours: 'Orari propri',
   noCutoff: 'Disdici quando vuoi prima dell’inizio',
   edit: 'Modifica club',
   fields: {

@@ -6,7 +6,7 @@ import { clockOf, dayOf } from '@/lib/rules/clubTime';
 import { minutesOf } from '@/lib/rules/ranges';
 import type { TimeRange } from '@/types/bookings';
 import type { Role } from '@/types/clubs';
-import type { Division, Level } from '@/types/people';
+import { type Division, FORMER_MEMBER, type Level } from '@/types/people';
 
 import type { ClubReading } from '../../platform/context';
 import { isoText, manyRows } from '../../platform/database/manyRows';
@@ -39,8 +39,8 @@ async function* sheetOf<Row extends { key: string; id: string }>(
   }
 }
 
-const namesIn = ({ nameOf }: Translator, names: string[]) =>
-  names.map((displayName) => nameOf({ displayName })).join(' / ');
+const namesIn = ({ t }: Translator, names: string[]) =>
+  names.map((name) => (name === FORMER_MEMBER ? t('common.formerMember') : name)).join(' / ');
 
 interface MemberRow {
   key: string;

@@ -20,7 +20,7 @@ import type { ClubReading } from '../../platform/context';
 import { isoText, manyRows } from '../../platform/database/manyRows';
 import { refusal } from '../../platform/refusal';
 import { courtsOf } from '../courts';
-import { playersDuring } from '../members';
+import { playedDuring } from '../members';
 
 const WEEK_HOURS = 7 * 24;
 
@@ -50,22 +50,17 @@ async function countsDuring({ db, club, nowIso }: ClubReading, period: TimeRange
     .where('startsAt', '>=', period.start)
     .where('startsAt', '<', period.end)
     .executeTakeFirstOrThrow();
-  const players = playersDuring(club.id, { ...period, end: period.end < nowIso ? period.end : nowIso });
+  const played = playedDuring({ ...period, end: period.end < nowIso ? period.end : nowIso });
   const members = await db
-    .selectFrom('memberships')
-    .leftJoin(
-      sql<{ id: string }>`(select * from ${players} as players (id))`.as('played'),
-      'played.id',
-      'userId',
+    .with(
+      (query) => query('members').materialized(),
+      (all) => all.selectFrom('memberships').select(['joinedAt', played.as('played')]).where('clubId', '=', club.id).where('status', '=', 'active'),
     )
+    .selectFrom('members')
     .select([
-      sql<number>`count(played.id)::integer`.as('activeMembers'),
-      sql<number>`count(*) filter (where played.id is null and joined_at < ${period.end})::integer`.as(
-        'lapsedMembers',
-      ),
+      sql<number>`count(*) filter (where played)::integer`.as('activeMembers'),
+      sql<number>`count(*) filter (where not played and joined_at < ${period.end})::integer`.as('lapsedMembers'),
     ])
-    .where('clubId', '=', club.id)
-    .where('status', '=', 'active')
     .executeTakeFirstOrThrow();
   return { ...bookings, ...members };
 }

@@ -2,15 +2,18 @@ import { sql } from 'kysely';
 
 import type { TimeRange } from '@/types/bookings';
 
-/** A subquery of the users who were on a booking or in a match of the club that started in a period. */
-export const playersDuring = (clubId: string, { start, end }: TimeRange) => sql<string>`(
-  with played as (
-    select id, owner_id from reservations
-    where club_id = ${clubId} and status = 'confirmed' and starts_at >= ${start} and starts_at < ${end}
-  )
-  select owner_id from played where owner_id is not null
-  union select user_id from booking_players join played on played.id = booking_id
-  union select user_id from matches join match_players on match_id = matches.id
-    where matches.club_id = ${clubId} and status <> 'void'
-      and matches.played_at >= ${start} and matches.played_at < ${end}
-)`;
+/**
+ * Whether the member in a row of `memberships` was on a booking or in a match that started in a period.
+ * The first test that holds ends the search, so the cheapest come first.
+ */
+export function playedDuring({ start, end }: TimeRange) {
+  const booking = sql`reservations.club_id = memberships.club_id and reservations.status = 'confirmed'
+    and starts_at >= ${start} and starts_at < ${end}`;
+  return sql<boolean>`(
+    exists (select from reservations where owner_id = memberships.user_id and ${booking} offset 0)
+    or exists (select from match_players join matches on matches.id = match_id
+      where user_id = memberships.user_id and match_players.club_id = memberships.club_id
+        and match_players.played_at >= ${start} and match_players.played_at < ${end} and matches.status <> 'void' offset 0)
+    or exists (select from booking_players join reservations on reservations.id = booking_id
+      where user_id = memberships.user_id and ${booking}))`;
+}

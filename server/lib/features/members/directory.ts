@@ -10,7 +10,7 @@ import { paginate } from '../../platform/paging';
 import { nameContains, personOf } from '../../platform/people';
 import { refusal } from '../../platform/refusal';
 import { connectionsOf, fellowPlayersOf, invitableBy } from '../relations';
-import { playersDuring } from './activity';
+import { playedDuring } from './activity';
 
 export const BY_NAME = ['users.searchName', 'users.id'] as const;
 
@@ -40,10 +40,9 @@ export const membersIn = (reading: MemberReading) =>
 export const addressForAdmins = sql<string | null>`case when share_email then users.email else (
   select email from roster_entries where club_id = memberships.club_id and user_id = users.id limit 1) end`;
 
-function lastPlayed({ club, now, nowIso }: ClubReading, lastPlay: keyof typeof LAST_PLAY_DAYS) {
+function lastPlayed({ now, nowIso }: ClubReading, lastPlay: keyof typeof LAST_PLAY_DAYS) {
   const start = subDays(now, LAST_PLAY_DAYS[lastPlay]).toISOString();
-  const hasPlayed = sql<boolean>`users.id in ${playersDuring(club.id, { start, end: nowIso })}`;
-  return sql<boolean>`(${hasPlayed}) = ${lastPlay === 'recent'}`;
+  return sql<boolean>`${playedDuring({ start, end: nowIso })} = ${lastPlay === 'recent'}`;
 }
 
 export function listMembers(

@@ -1,4 +1,4 @@
-export { playersDuring } from './activity';
+export { playedDuring } from './activity';
 export { addressForAdmins, BY_NAME, listMembers, membersIn, peopleIn } from './directory';
 export {
   endMembership,

@@ -4,6 +4,7 @@ import type { Role } from '@/types/clubs';
 import type { ClubDeparture } from '@/types/departure';
 
 import type { ClubChange, ClubReading } from '../../platform/context';
+import { isoText, manyRows } from '../../platform/database/manyRows';
 import { imageUrlOf } from '../../platform/people';
 import { refusal } from '../../platform/refusal';
 import { audit } from '../audit';
@@ -26,13 +27,14 @@ export async function outcomeWithout(
 }
 
 /** Who could take over from a last admin, longest-standing first. */
-export const successorsOf = (reading: ClubReading, userId: string) =>
-  otherMembers(reading, userId)
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['id', 'displayName', imageUrlOf('photoId').as('photoUrl'), 'joinedAt', 'level', 'rating'])
-    .orderBy('joinedAt')
-    .orderBy('userId')
-    .execute();
+export const successorsOf = ({ db, club }: ClubReading, userId: string) =>
+  manyRows<ClubDeparture['successors'][number]>(
+    db,
+    sql`select id, display_name as "displayName", ${imageUrlOf('photoId')} as "photoUrl",
+        ${isoText('joinedAt')} as "joinedAt", level, rating
+      from memberships join users on users.id = user_id
+      where club_id = ${club.id} and status = 'active' and user_id <> ${userId} order by joined_at, user_id`,
+  );
 
 export async function requireOtherAdmin(reading: ClubReading, userId: string) {
   if ((await outcomeWithout(reading, userId)) !== 'carriesOn')

@@ -3,8 +3,9 @@ import { loadUser } from '../../features/accounts';
 import type { Moment, SignedIn } from '../../platform/context';
 
 export async function exportData({ db, userId, nowIso }: Moment & SignedIn) {
-  const data: Record<string, unknown> = { exportedAt: nowIso, user: await loadUser(db, userId) };
-  const sections = allPersonalData.flatMap((feature) => Object.entries(feature.sections(userId)));
-  for (const [name, query] of sections) data[name] = (await query.execute(db)).rows;
-  return data;
+  const sections = allPersonalData
+    .flatMap((feature) => Object.entries(feature.sections(userId)))
+    .map(async ([name, query]) => [name, (await query.execute(db)).rows] as const);
+  const [user, ...stored] = await Promise.all([loadUser(db, userId), ...sections]);
+  return { exportedAt: nowIso, user, ...Object.fromEntries(stored) };
 }
