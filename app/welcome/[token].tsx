@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useWelcome } from '@/lib/hooks/useRoster';
 import { useText } from '@/lib/i18n';
+import { space } from '@/lib/theme';
 
 /** Where the link in a roster's mail leads. */
 export default function WelcomeScreen() {
@@ -39,7 +40,7 @@ export default function WelcomeScreen() {
                 <Text tone="secondary" center>
                   {t('account.welcome.waits')}
                 </Text>
-                <Text variant="display" typed tone="accent" center role="heading">
+                <Text variant="display" typed tone="accent" center role="heading" style={styles.name}>
                   {offer.clubName}
                 </Text>
                 <WelcomeChoices token={token} welcome={offer} />
@@ -55,4 +56,5 @@ export default function WelcomeScreen() {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center' },
   logo: { alignSelf: 'center' },
+  name: { marginBottom: space.lg },
 });

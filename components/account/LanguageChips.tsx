@@ -1,7 +1,6 @@
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useText } from '@/lib/i18n';
 import { usePreferences } from '@/store/usePreferences';
-import type { Language } from '@/types/people';
 
 // Each language goes by its own name, so that a member can find theirs from any other.
 const LANGUAGES = [
@@ -10,12 +9,7 @@ const LANGUAGES = [
   { value: 'it', label: 'Italiano' },
 ] as const;
 
-interface Props {
-  hideLabel?: boolean;
-  onChange?: (language: Language) => void;
-}
-
-export function LanguageChips({ hideLabel, onChange }: Props) {
+export function LanguageChips({ hideLabel }: { hideLabel?: boolean }) {
   const { t, language } = useText();
   return (
     <ChipGroup
@@ -23,10 +17,7 @@ export function LanguageChips({ hideLabel, onChange }: Props) {
       hideLabel={hideLabel}
       options={LANGUAGES}
       value={language}
-      onChange={(chosen) => {
-        usePreferences.setState({ language: chosen });
-        onChange?.(chosen);
-      }}
+      onChange={(chosen) => usePreferences.setState({ language: chosen })}
     />
   );
 }

@@ -48,8 +48,13 @@ function Courts() {
           const courts = items.filter(({ active }) => active);
           if (courts.length === 0) return <Text tone="muted">{t('club.noCourts')}</Text>;
           return courts.map(({ id, name, surface, indoor, hours }) => (
-            <FactRow key={id} icon={indoor ? 'home-outline' : 'sunny-outline'}
-              text={[name, surface, indoor && t('club.indoor'), hours.length > 0 && t('club.ownHours')].filter(Boolean).join(' · ')} />
+            <FactRow
+              key={id}
+              icon={indoor ? 'home-outline' : 'sunny-outline'}
+              text={[name, surface, indoor && t('club.indoor'), hours.length > 0 && t('club.ownHours')]
+                .filter(Boolean)
+                .join(' · ')}
+            />
           ));
         }}
       </QueryView>
@@ -97,11 +102,21 @@ function Rules() {
       <FactRow icon="time-outline" text={t('club.bookingLength', { length })} />
       <FactRow icon="calendar-outline" text={t('club.bookAhead', { count: bookAheadDays })} />
       <FactRow icon="layers-outline" text={t('club.dailyLimit', { max: DAILY_LIMIT })} />
-      {maxUpcomingBookings !== null && <FactRow icon="albums-outline" text={t('club.upcomingLimit', { count: maxUpcomingBookings })} />}
-      {peak && (
-        <FactRow icon="flame-outline" text={t('club.peakLimit', { ...peak, days: peak.days.map((day) => t(`common.weekdays.${day}`).slice(0, 3)).join(', ') })} />
+      {maxUpcomingBookings !== null && (
+        <FactRow icon="albums-outline" text={t('club.upcomingLimit', { count: maxUpcomingBookings })} />
       )}
-      {maxGuests > 0 && <FactRow icon="person-add-outline" text={t('club.guestLimit', { count: maxGuests })} />}
+      {peak && (
+        <FactRow
+          icon="flame-outline"
+          text={t('club.peakLimit', {
+            ...peak,
+            days: peak.days.map((day) => t(`common.weekdays.${day}`).slice(0, 3)).join(', '),
+          })}
+        />
+      )}
+      {maxGuests > 0 && (
+        <FactRow icon="person-add-outline" text={t('club.guestLimit', { count: maxGuests })} />
+      )}
       <FactRow
         icon="close-circle-outline"
         text={hours > 0 ? t('club.cutoff', { hours }) : t('club.noCutoff')}

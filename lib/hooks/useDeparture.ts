@@ -62,8 +62,9 @@ export async function deleteAccount(
       throw error;
     }
   }
-  await forgetEverything();
-  noteDeletion();
+  if (useSession.getState().token === token) await forgetEverything();
+  // Another request may have heard of the deletion first.
+  if (useFarewell.getState().farewell === 'deleting') noteDeletion();
 }
 
 export async function leaveClub({ clubId, outcome }: ClubDeparture, successorId?: string) {

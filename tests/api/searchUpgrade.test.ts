@@ -16,7 +16,8 @@ test('the names that 0.1.0 stored are found by the new rule, and a deleted one b
 
   await migrate(db);
 
-  const found = (typed) => db.selectFrom('users').select('email').where(nameContains('searchName', typed)).execute();
+  const found = (typed) =>
+    db.selectFrom('users').select('email').where(nameContains('searchName', typed)).execute();
   expect(await found('محمد')).toEqual([{ email: 'a@x.example' }]);
   expect(await found('oneil')).toEqual([{ email: 'b@x.example' }]);
   expect(await found('former')).toEqual([]);

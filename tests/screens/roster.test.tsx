@@ -7,7 +7,8 @@ import { fireEvent, openApp, screen, server, waitFor } from './support';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name: string) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const press = async (name: string) =>
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 test('a picked file is previewed and added, and its copy does not stay on the phone', async () => {
   const { admin } = await server.foundClub();
@@ -31,6 +32,8 @@ test('a picked file is previewed and added, and its copy does not stay on the ph
 test('an export goes to the share sheet as a CSV file', async () => {
   await openApp((await server.foundClub(['Ana'])).admin, '/admin/exports');
   await press('Download members');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/members\.csv$/), { mimeType: 'text/csv' }));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/members\.csv$/), { mimeType: 'text/csv' }),
+  );
   expect(await new File((shareAsync as jest.Mock).mock.calls[0][0]).text()).toContain('Ana,,Member,Beginner');
 });

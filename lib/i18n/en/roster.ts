@@ -52,7 +52,7 @@ export const roster = {
     mailNow: 'Mail them the invitation now',
     confirm: { one: 'Add 1 person', other: 'Add %{count} people' },
     ratingsOnly: 'Save starting ratings',
-    added: { one: '1 person is on the roster', other: '%{count} people are on the roster' },
+    added: { one: '1 person added to the roster', other: '%{count} people added to the roster' },
   },
   fields: {
     name: 'Name, or first name',

@@ -54,12 +54,19 @@ async function countsDuring({ db, club, nowIso }: ClubReading, period: TimeRange
   const members = await db
     .with(
       (query) => query('members').materialized(),
-      (all) => all.selectFrom('memberships').select(['joinedAt', played.as('played')]).where('clubId', '=', club.id).where('status', '=', 'active'),
+      (all) =>
+        all
+          .selectFrom('memberships')
+          .select(['joinedAt', played.as('played')])
+          .where('clubId', '=', club.id)
+          .where('status', '=', 'active'),
     )
     .selectFrom('members')
     .select([
       sql<number>`count(*) filter (where played)::integer`.as('activeMembers'),
-      sql<number>`count(*) filter (where not played and joined_at < ${period.end})::integer`.as('lapsedMembers'),
+      sql<number>`count(*) filter (where not played and joined_at < ${period.end})::integer`.as(
+        'lapsedMembers',
+      ),
     ])
     .executeTakeFirstOrThrow();
   return { ...bookings, ...members };
