@@ -43,7 +43,7 @@ const readHome = (scope: { userId: string; clubId: string }) =>
     queryClient.query(readOptions(blockEndpoints.closures, {}, scope)),
     queryClient.query(readOptions(rotationEndpoints.underWay, {}, scope)),
     queryClient.query(readOptions(newsEndpoints.list, { pinned: true, limit: 3 }, scope)),
-    queryClient.query(readOptions(deviceEndpoints.reach, {}, scope)),
+    queryClient.query(readOptions(deviceEndpoints.myReach, {}, scope)),
     queryClient.query(readOptions(connectionEndpoints.ids, {}, scope)),
     queryClient.query(readOptions(notificationEndpoints.unread, {}, scope)),
   ]);

@@ -4,6 +4,7 @@ import { type LiveEvent, liveEventSchema } from '@/types/live';
 const PING_AFTER_MS = 3500;
 const ANSWER_WITHIN_MS = 3000;
 const OPEN_WITHIN_MS = 6500;
+const OPEN = 1;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -53,7 +54,7 @@ export function openLiveChannel({ url, token, onEvent, onDown }: LiveChannelOpti
   }
 
   function ping() {
-    socket?.send(JSON.stringify({ type: 'ping' }));
+    if (socket?.readyState === OPEN) socket.send(JSON.stringify({ type: 'ping' }));
     schedule(retryLater, ANSWER_WITHIN_MS);
   }
 

@@ -37,6 +37,10 @@ export class FakeSocket {
     this.onclose?.({ code });
   }
 
+  get readyState() {
+    return this.real?.readyState;
+  }
+
   send = (data: string) => this.real?.send(data);
   close = () => this.end(1000);
 }
