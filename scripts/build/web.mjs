@@ -63,8 +63,9 @@ async function arrangeScripts(webRoot) {
     links.push(`<link rel="preload" as="script" href="${address}">`);
   }
   const cover = await readFile(path.join(ROOT, 'scripts/build/cover.html'), 'utf8');
+  // Last, since it starts the scripts that the page has named by then.
   const starter = `<script src="${await writeCoverScript(webRoot)}"></script>`;
-  await fillIn(path.join(webRoot, 'index.html'), /<script .*<\/script>/s, cover + starter + links.join(''));
+  await fillIn(path.join(webRoot, 'index.html'), /<script .*<\/script>/s, cover + links.join('') + starter);
 }
 
 async function precompress(file) {
