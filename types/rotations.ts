@@ -141,6 +141,10 @@ export const rotationEndpoints = {
         .optional()
         .describe('The score that the caller was shown, which makes this a correction'),
       allowDuplicate: z.boolean().default(false),
+      isRecorded: z
+        .boolean()
+        .default(false)
+        .describe('The possible duplicate is this game, and becomes its match'),
     }),
     reply: rotationSchema,
   }),

@@ -13,27 +13,22 @@ import { MatchMoves } from './MatchMoves';
 import { OwnOutcome } from './Outcome';
 import { useTimeToAnswer } from './useTimeToAnswer';
 
-const CARDS_AT_A_TIME = 3;
-
 /** Home's cards for results that wait for this member, with one for all of a rotation's. With none, it takes no room. */
 export function MatchesToConfirm() {
   const { t } = useText();
   const timeToAnswer = useTimeToAnswer();
   const { items, hasMore, isLoadingMore, loadMore } = useMatchesToConfirm();
-  const [shown, setShown] = useState(CARDS_AT_A_TIME);
+  const [isUnfolded, setUnfolded] = useState(false);
   if (items.length === 0) return null;
   const gamesOf = (rotationId: string) => items.filter((match) => match.rotationId === rotationId);
   const cards = items.filter((match) => !match.rotationId || gamesOf(match.rotationId)[0] === match);
 
-  function showMore() {
-    setShown(shown + CARDS_AT_A_TIME);
-    if (shown + CARDS_AT_A_TIME > cards.length) loadMore();
-  }
+  const folded = isUnfolded ? 0 : cards.length - 1;
 
   return (
     <Column gap="sm">
       <SectionHead title={t('matches.toConfirm.title')} />
-      {cards.slice(0, shown).map((match) =>
+      {(isUnfolded ? cards : cards.slice(0, 1)).map((match) =>
         match.rotationId ? (
           <GamesToConfirm
             key={match.rotationId}
@@ -51,12 +46,17 @@ export function MatchesToConfirm() {
           </MatchCard>
         ),
       )}
-      {(hasMore || cards.length > shown) && (
+      {(folded > 0 || hasMore) && (
         <Button
-          label={t('matches.toConfirm.more')}
+          label={
+            folded > 0 && !hasMore
+              ? t('matches.toConfirm.others', { count: folded })
+              : t('matches.toConfirm.more')
+          }
           variant="plain"
+          compact
           loading={isLoadingMore}
-          onPress={showMore}
+          onPress={folded > 0 ? () => setUnfolded(true) : loadMore}
         />
       )}
     </Column>

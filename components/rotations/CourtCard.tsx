@@ -29,16 +29,19 @@ export function CourtCard({ board, game, onWinner }: Props) {
   const styles = useStyles();
   const { accent, partner } = useAccent();
   const isOwn = seatsOf(game).includes(useMe().user.id);
+  const isBright = isOwn && !game.sets;
   const names = board.namesIn(game);
   const size = [...names.A, ...names.B].some((name) => name.length > LONG_NAME) ? 'heading' : 'display';
 
   function half(side: Side) {
     const hasLost = game.sets !== null && winnerOf(game.sets) !== side;
-    const style = [styles.half, !hasLost && { backgroundColor: tint(side === 'A' ? accent : partner) }];
+    const fill = side === 'A' ? accent : partner;
+    const style = [styles.half, !hasLost && { backgroundColor: isBright ? fill : tint(fill) }];
+    const tone = isBright ? 'onAccent' : hasLost ? 'secondary' : 'text';
     const content = (
       <>
         {game.sets ? (
-          <Text variant="figure" tone={hasLost ? 'muted' : 'text'} style={styles.points}>
+          <Text variant="figure" tone={tone} style={styles.points}>
             {setsSeenFrom(side, game.sets)
               .map(({ a }) => a)
               .join(' ')}
@@ -51,14 +54,7 @@ export function CourtCard({ board, game, onWinner }: Props) {
           </Row>
         )}
         {names[side].map((name, seat) => (
-          <Text
-            key={seat}
-            variant={size}
-            typed
-            center
-            tone={hasLost ? 'secondary' : 'text'}
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text key={seat} variant={size} typed center tone={tone} maxFontSizeMultiplier={1.2}>
             {name}
           </Text>
         ))}
@@ -83,7 +79,7 @@ export function CourtCard({ board, game, onWinner }: Props) {
     <View style={styles.card}>
       <Row spread style={styles.head}>
         <Text variant="cardTitle">{t('matches.rotation.court', { court: game.court })}</Text>
-        {(game.isUnsent || (isOwn && !game.sets)) && (
+        {(game.isUnsent || isBright) && (
           <Text variant="overline" tone="accent">
             {t(game.isUnsent ? 'matches.rotation.notSent' : 'matches.rotation.youPlay')}
           </Text>
@@ -112,5 +108,5 @@ const useStyles = themedStyles((colors) => ({
   },
   faces: { marginBottom: space.sm },
   points: { fontSize: 36, lineHeight: 40 },
-  net: { width: 3, backgroundColor: colors.text },
+  net: { width: 3, backgroundColor: colors.card },
 }));

@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { goBack } from '@/components/ui/navigation';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { Stepper } from '@/components/ui/Stepper';
@@ -27,7 +26,6 @@ export function RotationPlayers({ rotation }: { rotation: Rotation }) {
   const userId = useMe().user.id;
   const isOnline = useOnline();
   const change = useRotationWrite('change');
-  const finish = useRotationWrite('finish');
   const { players, rounds, gamesOf, mayChange, unsent } = useBoard(rotation);
   const rotationId = rotation.id;
   const here = players.filter(({ presence }) => presence === 'in');
@@ -44,15 +42,24 @@ export function RotationPlayers({ rotation }: { rotation: Rotation }) {
         ? 'matches.rotation.stepOut'
         : `matches.rotation.${action}.label`,
     );
-    return (
-      <Button
-        label={label}
-        accessibilityLabel={`${label}: ${name}`}
-        variant="plain"
-        compact
-        disabled={disabled}
-        onPress={() => ask({ [action]: [player.id] }, t(`matches.rotation.${action}.done`, { name }))}
+    const button = {
+      label,
+      accessibilityLabel: `${label}: ${name}`,
+      variant: 'plain',
+      compact: true,
+      disabled,
+    } as const;
+    const wish = { [action]: [player.id] };
+    const done = t(`matches.rotation.${action}.done`, { name });
+    return action === 'leaving' && onCourt.includes(player.id) ? (
+      <ConfirmButton
+        {...button}
+        title={t('matches.rotation.leavingCourtTitle', { name })}
+        message={t('matches.rotation.leavingCourtMessage')}
+        onConfirm={() => change.mutateAsync({ rotationId, ...wish }).then(() => toast(done))}
       />
+    ) : (
+      <Button {...button} onPress={() => ask(wish, done)} />
     );
   }
 
@@ -113,17 +120,6 @@ export function RotationPlayers({ rotation }: { rotation: Rotation }) {
           min={1}
           max={mostCourtsFor(here.length)}
           onChange={(courts) => ask({ courts }, t('matches.rotation.redrawn'))}
-        />
-      )}
-      {mayChange && rotation.gamesLeft > 0 && (
-        <ConfirmButton
-          label={t('matches.rotation.finish')}
-          title={t('matches.rotation.finishTitle')}
-          message={t('matches.rotation.finishMessage')}
-          variant="outline"
-          danger={false}
-          disabled={disabled}
-          onConfirm={() => finish.mutateAsync({ rotationId }).then(() => goBack(`/rotation/${rotationId}`))}
         />
       )}
     </>

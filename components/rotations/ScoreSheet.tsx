@@ -14,7 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/Toast';
 import { haptics } from '@/lib/device/haptics';
 import { useOnline } from '@/lib/hooks/useOnline';
-import { useScoreSending } from '@/lib/hooks/useScoreSending';
+import { type DuplicateAnswer, useScoreSending } from '@/lib/hooks/useScoreSending';
 import { useText } from '@/lib/i18n';
 import { BLANK_SET, readScore, typedOf } from '@/lib/rules/matchDraft';
 import {
@@ -25,7 +25,7 @@ import {
   setsSeenFrom,
   winnerOf,
 } from '@/lib/rules/matchResult';
-import { dropKeptScore, keepScore } from '@/store/useKeptScores';
+import { keepScore } from '@/store/useKeptScores';
 import type { SetScore, Side } from '@/types/matches';
 
 import type { Board, BoardGame } from './useBoard';
@@ -76,22 +76,17 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
     onClose();
   }
 
-  function save(allowDuplicate = false) {
+  function save(duplicate?: DuplicateAnswer) {
     const score = { rotationId: board.rotation.id, gameId: game.id, sets, replaces };
     if (isOnline) {
       const done = t('matches.rotation.gameSaved', {
         side: sideNames[winnerOf(sets)],
         score: fromWinners(sets),
       });
-      return void send(score, allowDuplicate).then(() => finish(done), haptics.warning);
+      return void send(score, duplicate).then(() => finish(done), haptics.warning);
     }
     keepScore(score);
     finish(t('matches.rotation.kept'));
-  }
-
-  function leaveUnentered() {
-    dropKeptScore(game.id);
-    onClose();
   }
 
   function openMatch() {
@@ -173,8 +168,8 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
       {duplicateId && (
         <DuplicateSheet
           matchId={duplicateId}
-          onSame={leaveUnentered}
-          onAnother={() => save(true)}
+          onSame={() => save({ isRecorded: true })}
+          onAnother={() => save({ allowDuplicate: true })}
           onClose={reset}
         />
       )}

@@ -6,6 +6,8 @@ import type { ErrorCode } from '@/types/errors';
 
 import { useRotationWrite } from './useRotations';
 
+export type DuplicateAnswer = { allowDuplicate: true } | { isRecorded: true };
+
 /** After these the same score can still be sent. */
 const PASSING: ErrorCode[] = ['unreachable', 'outcome_unknown', 'server_fault', 'possible_duplicate'];
 
@@ -17,9 +19,9 @@ export function useUnsentScores(rotationId: string) {
 /** Sends a rotation's scores. One that does not get through is kept on the phone. */
 export function useScoreSending() {
   const write = useRotationWrite('enterScore');
-  async function send(score: KeptScore, allowDuplicate = false) {
+  async function send(score: KeptScore, duplicate?: DuplicateAnswer) {
     try {
-      await write.mutateAsync({ ...score, allowDuplicate });
+      await write.mutateAsync({ ...score, ...duplicate });
       dropKeptScore(score.gameId);
     } catch (error) {
       if (PASSING.includes(problemOf(error).code)) keepScore(score);

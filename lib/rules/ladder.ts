@@ -8,8 +8,9 @@ import { foldForSearch } from './search';
 
 export const ACTIVE_DAYS = 90;
 const LEADERS_SHOWN = 5;
+const BELOW_ANY_RATING = 1_000_000;
 
-const byText = (one: string, other: string) => Number(one > other) - Number(one < other);
+const byText = (one: string, other: string) => (one === other ? 0 : one < other ? -1 : 1);
 
 /** The places of items that come best first, where equals share one: 1, 2, 2, 4. */
 function placesOf<Item>(ordered: readonly Item[], scoreOf: (item: Item) => number) {
@@ -20,28 +21,36 @@ function placesOf<Item>(ordered: readonly Item[], scoreOf: (item: Item) => numbe
   });
 }
 
-type Player = Omit<LadderEntry, 'rank'>;
+const isRanked = (entry: LadderEntry) => matchesStillNeeded(entry.ratedMatches) === 0;
 
-const isRanked = (player: Player) => matchesStillNeeded(player.ratedMatches) === 0;
+/** An entry that keeps its rank stays the same object, so that its row is not drawn again. */
+const withRank = (entry: LadderEntry, rank: number | null) =>
+  entry.rank === rank ? entry : { ...entry, rank };
 
-const withRanks = (ordered: readonly Player[]) =>
-  placesOf(ordered, (player) => player.rating).map(({ item, place }) => ({ ...item, rank: place }));
+const withRanks = (ordered: readonly LadderEntry[]) =>
+  placesOf(ordered, (entry) => entry.rating).map(({ item, place }) => withRank(item, place));
+
+// Most names need no more than this, and folding thousands would take longer than ranking them.
+const sortingName = (name: string) => (/^[\w ]*$/.test(name) ? name.toLowerCase() : foldForSearch(name));
 
 /** Orders players by rating and gives equal ratings one rank. Those yet to play come last. */
-export function rankPlayers(players: readonly Player[]): Ladder {
-  const ordered = players
-    .map((player) => ({ player, name: foldForSearch(player.user.displayName) }))
+export function rankPlayers(entries: readonly LadderEntry[]): Ladder {
+  const ordered = entries
+    .map((entry) => ({
+      entry,
+      merit: entry.ratedMatches > 0 ? entry.rating : entry.rating - BELOW_ANY_RATING,
+      name: sortingName(entry.user.displayName),
+    }))
     .sort(
       (one, other) =>
-        Math.sign(other.player.ratedMatches) - Math.sign(one.player.ratedMatches) ||
-        other.player.rating - one.player.rating ||
+        other.merit - one.merit ||
         byText(one.name, other.name) ||
-        byText(one.player.user.id, other.player.user.id),
+        byText(one.entry.user.id, other.entry.user.id),
     )
-    .map(({ player }) => player);
+    .map(({ entry }) => entry);
   return {
     ranked: withRanks(ordered.filter(isRanked)),
-    provisional: ordered.filter((player) => !isRanked(player)).map((player) => ({ ...player, rank: null })),
+    provisional: ordered.filter((entry) => !isRanked(entry)).map((entry) => withRank(entry, null)),
   };
 }
 
@@ -106,19 +115,14 @@ export function leadersOf(ladder: Ladder, tallies: readonly PeriodTally[]) {
 
 export const everyoneOn = (ladder: Ladder) => [...ladder.ranked, ...ladder.provisional];
 
-/**
- * The ladder after a live event. Figures of someone who is not on it are ignored.
- * An entry that stays as it was is the same object, so that its row is not drawn again.
- */
+/** The ladder after a live event. Figures of someone who is not on it are ignored. */
 export function withChangedRows(ladder: Ladder, rows: NonNullable<RankingChanged['rows']>) {
   const changed = new Map(rows.map(({ userId, ...figures }) => [userId, figures]));
-  const before = new Map(everyoneOn(ladder).map((entry) => [entry.user.id, entry]));
-  const after = rankPlayers(everyoneOn(ladder).map((entry) => ({ ...entry, ...changed.get(entry.user.id) })));
-  const reuse = (entry: LadderEntry) => {
-    const old = before.get(entry.user.id);
-    return old?.rank === entry.rank && !changed.has(entry.user.id) ? old : entry;
-  };
-  return { ranked: after.ranked.map(reuse), provisional: after.provisional.map(reuse) };
+  return rankPlayers(
+    everyoneOn(ladder).map((entry) =>
+      changed.has(entry.user.id) ? { ...entry, ...changed.get(entry.user.id) } : entry,
+    ),
+  );
 }
 
 /** The share of matches won, from 0 to 1; null with no matches. */

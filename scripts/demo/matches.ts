@@ -83,12 +83,15 @@ async function playRotation(
   }
 }
 
-/** A season of results, then a dispute, results that wait for an answer, and two rotations, one still under way. */
+/** A season of results, then a dispute, results that wait for an answer, and three rotations, one still under way. */
 export async function seedMatches(demo: Demo) {
   const { admin, member, others, today, travelTo, call } = demo;
   const other = (index: number) => cycle(others, index);
   const score = (...sets: [number, number][]) => sets.map(([a, b]) => ({ a, b }));
   await playSeason(demo);
+  await playRotation(demo, subHours(today, 50), [other(3), other(4), other(6), other(8), admin], {
+    games: 5,
+  });
 
   travelTo(subHours(today, 30));
   const disputed = await record(demo, [other(4), other(9), other(6), other(7)], score([21, 17], [21, 19]));

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { narrowed, rankMoves } from '@/lib/rules/ladder';
+import { setStartingRating } from '@/server/lib/features/ranking';
+import { changeClub } from '@/server/lib/platform/transactions';
+
 import { ladderRows, playMatch, ratingsOf, recordMatch } from '../support/matches';
 import { serverForFile } from '../support/suite';
 
@@ -206,3 +210,62 @@ test('any mix of record, confirm, dispute, void and waiting equals a replay from
   );
   expect(voidsWithReplay).toBeGreaterThan(5);
 }, 120_000);
+
+test('a division has its own ranks, and the week and the month follow the club’s calendar', async () => {
+  const { members } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di']);
+  const [ana, bo, cy, di] = members;
+  server.clock.set('2027-02-20T12:00:00Z');
+  for (let played = 0; played < 5; played++) await playMatch(members);
+  for (const member of [bo, cy]) await member.must('PATCH', '/me', { division: 'women' });
+  const ladder = (query = '') => ana.must('GET', `/ranking${query}`);
+  const namesAnd = (figure) => (row) => `${row.user.displayName} ${row[figure]}`;
+  expect((await ladder('?division=women')).ranked.map(namesAnd('rank'))).toEqual(['Bo 1', 'Cy 2']);
+  expect(await ladder('?division=men')).toEqual({ ranked: [], provisional: [] });
+
+  // Half past midnight on 1 March, in Berlin.
+  server.clock.set('2027-02-28T23:30:00Z');
+  await ladder();
+  const upsets = [];
+  for (let played = 0; played < 6; played++) upsets.push(await playMatch([cy, ana]));
+  const climbsOn = (shown) => members.map(({ id }) => rankMoves(shown).get(id));
+  let latest = await ladder();
+  expect(climbsOn(latest)).toEqual([-2, 0, 1, -1]);
+  expect(await progressOf(cy)).toMatchObject({ ...latest.ranked[1], form: [true, true, true, true, true] });
+
+  const leaders = (query) => di.must('GET', `/ranking/leaders?${query}`);
+  const gained = upsets.reduce((sum, { ratingDeltas }) => sum + ratingDeltas[cy.id], 0);
+  expect(await leaders('period=month')).toMatchObject({
+    mostWins: [{ user: { id: cy.id }, wins: 6, losses: 0 }],
+    mostClimbed: [{ user: { id: cy.id }, change: gained }],
+  });
+  expect((await leaders('period=year')).mostWins.map(namesAnd('place'))).toEqual(['Cy 1', 'Bo 2', 'Ana 2']);
+  expect((await leaders('period=year&division=women')).mostWins.map(namesAnd('wins'))).toEqual([
+    'Cy 6',
+    'Bo 5',
+  ]);
+
+  server.clock.advance({ days: 8 });
+  latest = await ladder();
+  expect(climbsOn(latest)).toEqual([0, 0, 0, 0]);
+  expect(narrowed(latest, { since: '2027-02-25T00:00:00.000Z' }).ranked.map(namesAnd('rank'))).toEqual([
+    'Cy 1',
+    'Ana 2',
+  ]);
+});
+
+test('a starting rating is where the history begins, and where a void goes back to', async () => {
+  const { club, admin, members } = await server.foundClub(['Ana', 'Bo']);
+  const [ana] = members;
+  const startAt = (rating) =>
+    changeClub(server.services, club.id, (change) => setStartingRating(change, ana.id, rating));
+  expect(await startAt(1200)).toBe(true);
+  const [first] = [await playMatch(members), await playMatch(members)];
+  expect(await startAt(1500)).toBe(false);
+
+  await admin.must('POST', `/matches/${first.id}/void`, { reason: 'Never played' });
+  expect(await progressOf(ana)).toMatchObject({
+    startingRating: 1200,
+    rating: 1210,
+    chart: [{ rating: 1200 }, { rating: 1210 }],
+  });
+});

@@ -122,12 +122,20 @@ describe('scores', () => {
     const { members } = await clubOf(4);
     const rotation = await startRotation(members);
     const [game] = rotation.games;
-    await recordMatch(
+    const recorded = await recordMatch(
       playersOf(game).map((id) => members.find((member) => member.id === id)),
       '21-15',
     );
     expect((await sendScore(members[0], rotation, game, '21-15')).code).toBe('possible_duplicate');
-    expect((await sendScore(members[0], rotation, game, '21-15', { allowDuplicate: true })).status).toBe(200);
+    const matchIdAfter = async (answer) =>
+      (await sendScore(members[0], rotation, game, '21-15', answer)).body.games[0].matchId;
+    expect(await matchIdAfter({ allowDuplicate: true })).not.toBe(recorded.id);
+
+    await sendScore(members[0], rotation, game, '21-16');
+    expect(await matchIdAfter({ isRecorded: true })).toBe(recorded.id);
+    expect((await members[0].must('GET', '/matches?status=pending')).items).toMatchObject([
+      { rotationId: rotation.id },
+    ]);
   });
 
   test('a guest or an unrated rotation makes no match, and onlookers only watch', async () => {

@@ -30,9 +30,10 @@ test('acceptance 6: a confirmed win shows live on a third member’s ladder and 
   await expect(recorder.getByText(/Waiting for an opponent/)).toBeVisible();
 
   await button(opponent, 'Confirm').click();
-  await expect(opponent.getByText('980')).toBeVisible();
+  await expect(opponent.getByRole('status').filter({ hasText: 'Your new rating' })).toContainText('980');
   await expect(opponent.getByText('Results to confirm')).toBeHidden();
   await expect(recorder.getByText('Confirmed by Bo')).toBeVisible();
+  await button(recorder, 'How was this worked out?').click();
   await expect(recorder.getByText('K 40 × (1 − 0.5) ≈ +20')).toBeVisible();
   await expect(ladder.getByRole('button', { name: /Ana, Rating 1020, Up 20/ })).toBeVisible();
   await expect(ladder.getByRole('button', { name: /Bo, Rating 980, Down 20/ })).toBeVisible();

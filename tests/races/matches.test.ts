@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { ladderRows, playMatch, ratingsOf, recordMatch, resultOf } from '../support/matches';
+import { playersOf, playGames, sendScore, startRotation } from '../support/rotations';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
@@ -76,4 +77,64 @@ test('all four players record the same result at once: it is saved once', async 
     members.map((member) => member.send('POST', '/matches', resultOf(members))),
   );
   expect(replies.map(({ code }) => code).filter(Boolean)).toEqual(Array(3).fill('possible_duplicate'));
+});
+
+test('four enter one game at once: it is one result, and a different score stays on show', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const { members } = await server.foundClub(NAMES);
+    const rotation = await startRotation(members);
+    const scoreOf = (index) => (round % 2 === 1 && index === 0 ? '21-17' : '21-15');
+    const replies = await Promise.all(
+      members.map((member, index) => sendScore(member, rotation, rotation.games[0], scoreOf(index))),
+    );
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+
+    const [game] = (await members[0].must('GET', `/rotations/${rotation.id}`)).games;
+    expect((await members[0].must('GET', '/matches?status=pending')).items).toMatchObject([
+      { id: game.matchId, sets: game.sets },
+    ]);
+    const shown = [game.sets, game.otherScore?.sets].flatMap((sets) => sets?.[0].b ?? []);
+    expect(shown.sort()).toEqual(round % 2 === 1 ? [15, 17] : [15]);
+  }
+});
+
+test('everyone confirms an evening while a score is corrected: each game is rated once, as it stands', async () => {
+  for (let round = 0; round < ROUNDS; round++) {
+    const { members } = await server.foundClub(NAMES);
+    const rotation = await playGames(members[0], await startRotation(members));
+    const confirm = (member, { games }) =>
+      member.must('POST', `/rotations/${rotation.id}/confirm`, {
+        matchIds: games.map(({ matchId }) => matchId),
+      });
+    const [correction] = await Promise.all([
+      sendScore(members[0], rotation, rotation.games[0], '3-21'),
+      ...members.map((member) => confirm(member, rotation)),
+    ]);
+
+    const after = await members[0].must('GET', `/rotations/${rotation.id}`);
+    const first = correction.status === 200 ? 'pending' : 'confirmed';
+    expect(after.games.map(({ matchStatus }) => matchStatus)).toEqual([first, 'confirmed', 'confirmed']);
+    await Promise.all(members.map((member) => confirm(member, after)));
+    await expectUnbrokenLedger(members[0], 3);
+  }
+});
+
+test('two arrivals and a departure at once all count, and two taps on Play on add one pass', async () => {
+  const { members } = await server.foundClub([...NAMES, 'Eve', 'Flo']);
+  const [ana, bo, cy, di, eve, flo] = members;
+  const rotation = await startRotation([ana, bo, cy, di]);
+  const path = `/rotations/${rotation.id}`;
+  await Promise.all([
+    ana.must('PATCH', path, { arriving: [eve.id] }),
+    bo.must('PATCH', path, { arriving: [flo.id] }),
+    cy.must('PATCH', path, { leaving: [cy.id] }),
+  ]);
+  const planned = await ana.must('GET', path);
+  expect(new Set(planned.games.flatMap(playersOf))).toEqual(
+    new Set([ana, bo, di, eve, flo].map(({ id }) => id)),
+  );
+
+  await playGames(ana, planned);
+  const replies = await Promise.all([ana, bo].map((member) => member.must('POST', `${path}/play-on`)));
+  expect(replies.map(({ gamesLeft }) => gamesLeft)).toEqual([5, 5]);
 });

@@ -1,4 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+
 import { queryClient } from '@/lib/client/queryClient';
+import { useMatchDrafts } from '@/store/useMatchDrafts';
 
 import { fireEvent, network, openApp, restartApp, screen, server, waitFor } from './support';
 import { playMatch, recordMatch } from '../support/matches';
@@ -42,7 +47,7 @@ test('a draft outlives going offline and a restart, and a duplicate asks before 
   expect((await ana.must('GET', '/matches')).items).toHaveLength(2);
 });
 
-test('a booking fills in its players and time, and Fair teams splits the two strongest', async () => {
+test('a booking fills in its players and time, also after Start over, and Fair teams splits the two strongest', async () => {
   const { members, courts } = await server.foundClub(['Ana', 'Bo', 'Cy', 'Di'], { courts: 1 });
   const [ana, bo, cy, di] = members;
   await playMatch(members);
@@ -51,6 +56,11 @@ test('a booking fills in its players and time, and Fair teams splits the two str
   for (const player of [bo, cy, di]) await player.must('POST', `/bookings/${booking.id}/join`);
   await server.clock.advance({ hours: 4 });
   await openApp(ana, `/match/new?bookingId=${booking.id}`);
+
+  await typeSet(1, '3', '21');
+  await restartApp(`/match/new?bookingId=${booking.id}`);
+  await press('Start over');
+  await waitFor(() => expect(screen.getByLabelText('Set 1, Opponents')).toHaveDisplayValue(''));
 
   await screen.findByText(/Your chance: 56%/);
   await press('Fair teams');
@@ -141,4 +151,56 @@ test('saving a rematch leaves another unsaved result as it was', async () => {
 
   await restartApp('/match/new');
   expect(await screen.findByLabelText('Set 1, Your side')).toHaveDisplayValue('25');
+});
+
+test('the keypad is numeric, and follows 21-3, 21-18 from box to box', async () => {
+  const { admin } = await server.foundClub();
+  await openApp(admin, '/match/new');
+  const names = ['Set 1, Your side', 'Set 1, Opponents', 'Set 2, Your side', 'Set 2, Opponents'];
+  const box = (index) => screen.getByLabelText(names[index]);
+  expect((await screen.findByLabelText(names[0])).props.inputMode).toBe('numeric');
+
+  // The preset's text inputs share one native `focus`, which notes the input that it was called on.
+  const { focus } = TextInput.prototype;
+  let focused = 0;
+  for (const key of '2132118') {
+    focus.mockClear();
+    const typed = box(focused).props.value + key;
+    fireEvent.changeText(box(focused), typed);
+    await waitFor(() => expect(box(focused)).toHaveDisplayValue(typed));
+    const next = focus.mock.contexts.at(-1)?.props['aria-label'];
+    if (next) focused = names.indexOf(next);
+  }
+  expect(names.map((_, index) => box(index).props.value)).toEqual(['21', '3', '21', '18']);
+});
+
+test('a draft of 0.1.0 from two weeks ago is only offered, and opens without a member who has left', async () => {
+  const { club, members } = await server.foundClub(['Ana', 'Bo', 'Cy']);
+  const [ana, bo, cy] = members;
+  await cy.must('POST', `/clubs/${club.id}/leave`);
+  await openApp(ana, '/ranking');
+  await screen.findByLabelText(/^Provisional, Bo/);
+  const person = ({ id, displayName }) => ({ id, displayName, photoUrl: null });
+  const draft = {
+    format: 'doubles',
+    seats: { partner: person(bo), opponent: person(cy), secondOpponent: null },
+    sets: [
+      { a: '21', b: '17' },
+      { a: '', b: '' },
+    ],
+    played: null,
+  };
+  const byClub = { [club.id]: [{ draft, source: {}, editedAt: '2027-02-15T17:00:00.000Z' }] };
+  await AsyncStorage.setItem('personal.matchDrafts', JSON.stringify({ state: { byClub }, version: 0 }));
+  await act(() => useMatchDrafts.persist.rehydrate());
+
+  await press('Record match');
+  await screen.findByText(/unsaved result from Mon.*15/);
+  expect(screen.getByLabelText('Set 1, Opponents')).toHaveDisplayValue('');
+  expect(screen.getByRole('radio', { name: 'Just now' })).toBeChecked();
+
+  await press('Open it');
+  await screen.findByText(/^Played: Mon.*15/);
+  expect(screen.getByLabelText('Set 1, Opponents')).toHaveDisplayValue('17');
+  expect(screen.getAllByLabelText(/^Change player/)).toHaveLength(1);
 });

@@ -15,7 +15,7 @@ export interface Entrant {
 export type Pair = readonly [Entrant, Entrant];
 
 /** Meeting an opponent a second time weighs as much as this gap between the sides' total ratings. */
-const RATING_GAP_PER_MEETING = 400;
+const RATING_GAP_PER_MEETING = 200;
 
 function repeatCost(player: Entrant, opponent: Entrant) {
   const times = player.timesOpposed[opponent.index] ?? 0;

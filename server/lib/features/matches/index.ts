@@ -8,5 +8,5 @@ export { ratingChangesIn } from './ratingChanges';
 export { recordMatch } from './recording';
 export { referResultsOf } from './referring';
 export { closeResultQuestion } from './resultQuestions';
-export { lookUpMembers, saveMatch } from './saving';
+export { findDuplicate, lookUpMembers, saveMatch } from './saving';
 export { settledReads } from './settledReads';

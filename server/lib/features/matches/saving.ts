@@ -40,7 +40,8 @@ export async function lookUpMembers({ db, club }: MemberChange, userIds: readonl
   return (userId: string) => members.find((member) => member.userId === userId);
 }
 
-async function refuseDuplicate({ db, club }: MemberChange, match: NewMatch) {
+/** The id of a match that stands with the same sides and sets, around the same time or in the same booking. */
+export async function findDuplicate({ db, club }: MemberChange, match: NewMatch) {
   const { playedAt, bookingId, rotationId, teamA } = match;
   const aroundThen = sql`select match_id from match_players
     where user_id = ${teamA[0]} and club_id = ${club.id}
@@ -57,8 +58,7 @@ async function refuseDuplicate({ db, club }: MemberChange, match: NewMatch) {
     .$if(rotationId !== undefined, (query) => query.where('rotationId', 'is', null))
     .orderBy('seq', 'desc')
     .execute();
-  const same = withLineups(nearby).find((other) => isSameResult(match, other));
-  if (same) throw refusal('possible_duplicate', { matchId: same.id });
+  return withLineups(nearby).find((other) => isSameResult(match, other))?.id;
 }
 
 async function refusePileUp({ db, club, userId }: MemberChange, match: NewMatch) {
@@ -87,7 +87,8 @@ export async function saveMatch(change: MemberChange, match: NewMatch) {
     scoreProblem(sets) ??
     playedAtProblem(playedAt, now);
   if (problem) throw new Refusal(problem);
-  if (!match.allowDuplicate) await refuseDuplicate(change, match);
+  const duplicateId = !match.allowDuplicate && (await findDuplicate(change, match));
+  if (duplicateId) throw refusal('possible_duplicate', { matchId: duplicateId });
   await refusePileUp(change, match);
 
   const { id: matchId, seq: matchSeq } = await db

@@ -40,10 +40,18 @@ export const ENTRY_COLUMNS = sql`
 
 export type EntryRow = Omit<LadderEntry, 'rank' | 'user'> & LadderEntry['user'];
 
-/** Nesting the person here costs a fraction of what it does in SQL. */
-export const entryOf = ({ id, displayName, photoUrl, ...figures }: EntryRow) => ({
-  ...figures,
-  user: { id, displayName, photoUrl },
+/** Naming each field is several times as fast as spreading the row, or as nesting the person in SQL. */
+export const entryOf = (row: EntryRow): LadderEntry => ({
+  user: { id: row.id, displayName: row.displayName, photoUrl: row.photoUrl },
+  rank: null,
+  rating: row.rating,
+  ratedMatches: row.ratedMatches,
+  wins: row.wins,
+  losses: row.losses,
+  lastChange: row.lastChange,
+  lastRatedAt: row.lastRatedAt,
+  division: row.division,
+  weekAgoRating: row.weekAgoRating,
 });
 
 /** The same for every member all day, so it can be kept until a rating or a member changes. */

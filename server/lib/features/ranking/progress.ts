@@ -52,17 +52,17 @@ export async function readProgress(
       where user_id = ${userId} and joined_at is not null and deletion_requested_at is null`,
   );
   if (!row) throw notFound();
-  const { results, rank, startingRating, ...player } = row;
+  const { results, rank, startingRating } = row;
   const chart = thinned(ratingHistory(results));
   return {
-    ...entryOf(player),
+    ...entryOf(row),
     rank,
     startingRating,
     form: recentForm(results),
     chart,
     change30Days: changeSince(results, minutesAfter(nowIso, -THIRTY_DAYS_IN_MINUTES)),
     streak: streakOf(results),
-    peak: Math.max(player.rating, ...chart.map((point) => point.rating)),
+    peak: Math.max(row.rating, ...chart.map((point) => point.rating)),
     partners: await withPeople(db, bestPartners(results)),
     headToHead: userId === reading.userId ? null : headToHead(results, reading.userId),
   };

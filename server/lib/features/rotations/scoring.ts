@@ -12,7 +12,7 @@ import { readRotation } from './reading';
 import { expiryOf, findOwnRotation, findRotation, gamesIn, type StoredRotation } from './rotationRows';
 import type { MemberChange } from '../../platform/context';
 import { Refusal, refusal } from '../../platform/refusal';
-import { confirmOverdue, confirmWaiting, saveMatch, withdrawForCorrection } from '../matches';
+import { confirmOverdue, confirmWaiting, findDuplicate, saveMatch, withdrawForCorrection } from '../matches';
 import { notify } from '../notifications';
 
 type Entry = ParsedInputOf<typeof rotationEndpoints.enterScore>;
@@ -31,7 +31,7 @@ async function matchFor(change: MemberChange, rotation: StoredRotation, game: St
   if (!rotation.rated || hasGuest) return null;
   if (game.matchId && game.matchStatus === 'pending') await withdrawForCorrection(change, game.matchId);
   const { bookingId, agreedMatchId, eventId } = rotation;
-  return saveMatch(change, {
+  const match = {
     ...entry,
     ...lineupOf(game.playerIds),
     format: 'doubles',
@@ -39,7 +39,15 @@ async function matchFor(change: MemberChange, rotation: StoredRotation, game: St
     bookingId,
     agreedMatchId,
     eventId,
-  });
+  } as const;
+  const recordedId = entry.isRecorded && (await findDuplicate(change, match));
+  if (!recordedId) return saveMatch(change, match);
+  await change.db
+    .updateTable('matches')
+    .set({ rotationId: rotation.id })
+    .where('id', '=', recordedId)
+    .execute();
+  return recordedId;
 }
 
 /** A player hears of a rotation once: when someone else first enters one of their games. */
