@@ -1,9 +1,11 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
-import { MAX_TEXT_SCALE, Text } from './Text';
+import { Text, useTextScale } from './Text';
+
+const LINE_HEIGHT = 20;
 
 interface Props {
   icon: IconName;
@@ -15,7 +17,7 @@ interface Props {
 export function FactRow({ icon, text, tone, numberOfLines }: Props) {
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: LINE_HEIGHT * useTextScale() }]}>
         <Icon name={icon} size={16} tone={tone ?? 'muted'} />
       </View>
       <Text variant="small" tone={tone ?? 'secondary'} numberOfLines={numberOfLines}>
@@ -28,5 +30,5 @@ export function FactRow({ icon, text, tone, numberOfLines }: Props) {
 const styles = StyleSheet.create({
   row: { maxWidth: '100%', flexDirection: 'row', gap: space.sm },
   // As tall as the first line, so that the icon stays beside it with large text.
-  icon: { height: 20 * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE), justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
 });

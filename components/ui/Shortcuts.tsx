@@ -52,6 +52,8 @@ const useStyles = themedStyles((colors) => ({
   tile: {
     ...cardSurface(colors),
     flexGrow: 1,
+    // In a browser, which reports no text scale, this keeps the longest word whole.
+    minWidth: 'auto',
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,

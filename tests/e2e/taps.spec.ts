@@ -12,8 +12,8 @@ test('a member’s double tap does one thing, and a live event puts nothing unde
   const { members, courts } = await server.foundClub(['Ana', 'Ben', 'Cleo', 'Dora', 'Eva'], { courts: 1 });
   const [ana, ben, cleo, dora, eva] = members;
   await openSession(ben, on(courts[0], 10));
-  const second = await openSession(cleo, on(courts[0], 12));
-  await openSession(dora, on(courts[0], 14));
+  await openSession(cleo, on(courts[0], 12));
+  const third = await openSession(dora, on(courts[0], 14));
   await openSession(eva, on(courts[0], 16));
   const taken = await book(ben, on(courts[0], 18));
   const page = await openApp(ana, '/sessions');
@@ -23,10 +23,10 @@ test('a member’s double tap does one thing, and a live event puts nothing unde
   check(await tapTwice(join('10:00'), 300), 'Join').toHaveLength(1);
   await page.reload();
   const cancel = async () => {
-    await cleo.must('DELETE', `/bookings/${second.id}`);
+    await dora.must('DELETE', `/bookings/${third.id}`);
     await page.waitForTimeout(300);
   };
-  check(await tapAfter(join('12:00'), 450, cancel), 'a session that is cancelled').toEqual([]);
+  check(await tapAfter(join('14:00'), 450, cancel), 'a session that is cancelled').toEqual([]);
 
   await page.goto('/connections');
   check(await tapTwice(button(page, /^Connect with/).first(), 240), 'Players for you').toHaveLength(1);

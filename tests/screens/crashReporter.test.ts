@@ -1,12 +1,10 @@
-import { waitFor } from './support';
-
 const mockRecord = jest.fn();
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: () => 'reports',
   recordError: mockRecord,
 }));
 
-test('a release build reports a rejection that nothing handled', async () => {
+test('a release build reports a rejection that nothing handled', () => {
   const enablePromiseRejectionTracker = jest.fn();
   Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
   require('@/lib/device/buildSettings').buildSettings.hasFirebase = true;
@@ -15,5 +13,5 @@ test('a release build reports a rejection that nothing handled', async () => {
 
   const error = new Error('A bug');
   enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, error);
-  await waitFor(() => expect(mockRecord).toHaveBeenCalledWith('reports', error));
+  expect(mockRecord).toHaveBeenCalledWith('reports', error);
 });

@@ -71,7 +71,7 @@ if (Platform.OS === 'ios') {
 test('a form keeps its focused input clear of the keyboard and of its footer', async () => {
   await openApp((await server.foundClub()).admin, '/admin/club');
   await screen.findByLabelText('Rules');
-  const footer = screen.UNSAFE_getByProps({ offset: { opened: 0 } });
+  const footer = screen.UNSAFE_root.find(({ props }) => props.offset?.opened === 0);
   fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 72 } } });
   await waitFor(() => expect(screen.UNSAFE_getByType(KeyboardAwareScrollView).props.bottomOffset).toBe(104));
 });

@@ -165,34 +165,34 @@ test('a second tap on one spot, and a tap on a row that a live event has just mo
   const hasRows = (count) => waitFor(() => expect(rows()).toHaveLength(count));
   await hasRows(4);
 
-  // Nothing is laid out here, so each Join button is given a line of its own, and time stands until it is moved.
-  const ROW = 100;
+  // Nothing is laid out here, so each Join button is given a line of its own.
+  const lastSeenWith = {};
   jest.spyOn(View.prototype as any, 'measureInWindow').mockImplementation(function (this: any, done: any) {
     if (!/^Join: /.test(this.props.accessibilityLabel)) return;
-    const line = rows().findIndex(({ props }) => props.accessibilityLabel === this.props.accessibilityLabel);
-    done(0, line * ROW, 100, 44);
+    const labels = rows().map(({ props }) => props.accessibilityLabel);
+    done(0, 100 * labels.indexOf(this.props.accessibilityLabel), 100, 44);
+    lastSeenWith[labels.length] = performance.now();
   });
-  let now = performance.now() + SETTLE_MS;
-  const clock = jest.spyOn(performance, 'now').mockImplementation(() => now);
-  function tapFirstRowAfter(milliseconds: number) {
-    now += milliseconds;
+  function tapFirstRowAt(time: number) {
     const [root] = screen.UNSAFE_root.findAll(({ props }) => props.onStartShouldSetResponderCapture);
+    const [row] = rows();
+    const clock = jest.spyOn(performance, 'now').mockReturnValue(time);
     const isTaken = root.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 50, pageY: 20 } });
-    if (!isTaken) fireEvent.press(rows()[0]);
+    if (!isTaken) fireEvent.press(row);
+    clock.mockRestore();
   }
 
   await ben.must('DELETE', `/bookings/${sessions[0].id}`);
   await hasRows(3);
-  tapFirstRowAfter(300);
-  tapFirstRowAfter(SETTLE_MS);
-  tapFirstRowAfter(120);
-  await hasRows(2);
-  tapFirstRowAfter(330);
-  clock.mockRestore();
-
+  tapFirstRowAt(lastSeenWith[4] + 300);
   await ben.must('DELETE', `/bookings/${sessions[3].id}`);
+  await hasRows(2);
+  const joins = () => network.requests.filter((request) => request.endsWith('/join'));
+  expect(joins()).toEqual([]);
+
+  const settled = performance.now() + SETTLE_MS;
+  tapFirstRowAt(settled);
+  tapFirstRowAt(settled + 120);
   await hasRows(1);
-  expect(network.requests.filter((request) => request.endsWith('/join'))).toEqual([
-    `POST /bookings/${sessions[1].id}/join`,
-  ]);
+  expect(joins()).toEqual([`POST /bookings/${sessions[1].id}/join`]);
 });

@@ -64,7 +64,7 @@ test('a member signs in, books, records and confirms, adds a photo, and reloads 
   await browser.shows(/Waiting for an opponent/);
 
   server.clock.advance({ hours: 4 });
-  await recordMatch([benedetta, ana], { sets: [{ a: 21, b: 9 }] });
+  await recordMatch([benedetta, ana], '21-9');
   await browser.open(line.origin);
   await browser.click('Confirm$');
   await browser.shows(/980/);

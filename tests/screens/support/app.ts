@@ -1,6 +1,8 @@
+// First, since it installs the mocks that the router needs.
+import 'expo-router/testing-library';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, render, waitFor } from '@testing-library/react-native';
-// First, since it installs the mocks that the router needs.
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
@@ -47,6 +49,9 @@ function launch(location: string) {
   });
 }
 
+/** A file's first start also compiles the app. */
+const FIRST_START = { timeout: 90_000 };
+
 /** Starts the real app at `url`, signed in as `actor` or as nobody. With a club, it waits for the live channel. */
 export async function openApp(actor: Actor | null, url = '/') {
   if (actor) await startSession({ token: actor.token, user: { id: actor.id } } as any);
@@ -55,7 +60,7 @@ export async function openApp(actor: Actor | null, url = '/') {
     const { me, clubId } = useCurrentClub.getState();
     const isReady = actor ? me && (!clubId || network.isLive()) : useSession.getState().restored;
     if (!isReady) throw new Error(`The app has not started. Its requests: ${network.requests.join(', ')}`);
-  });
+  }, FIRST_START);
   return app;
 }
 
