@@ -53,9 +53,17 @@ export async function startWebKit() {
 
   const text = (): Promise<string> => run(() => document.body.innerText);
 
+  // Unlike Playwright, WebDriver clicks wherever a control was, also while the screen is still changing.
+  const isBusy = () =>
+    run(() => {
+      const signs = '#cover, [role=progressbar], [data-settling], .tap-shield';
+      return document.querySelector(signs) !== null || document.getAnimations().length > 0;
+    });
+
   /** Waits for the last control in view whose label or text starts with `name`, and for it to take the action. */
   const withControl = (name: string, action: (path: string) => Promise<unknown>) =>
     vi.waitFor(async () => {
+      if (await isBusy()) throw new Error(`Still loading before "${name}":\n${await text()}`);
       const control = await run(
         (start) =>
           [...document.querySelectorAll<HTMLElement>('button, a, input, [role=radio], [role=checkbox]')]
