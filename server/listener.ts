@@ -8,6 +8,8 @@ import type { Config } from './config';
 import { errorCode, explain, OperatorError } from './lib/platform/operatorError';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+/** After a restart every phone comes back at once, and Node's default would turn away all but 511. */
+const WAITING_CONNECTIONS = 4096;
 const DRAIN_TIMEOUT_MS = 8000;
 
 async function readCertificate({ TLS_CERT, TLS_KEY }: Config) {
@@ -38,7 +40,7 @@ export async function serverOptions(config: Config): Promise<FastifyServerOption
 
 /** Starts listening, and returns the address. */
 export function listen(app: FastifyInstance, { HOST, PORT }: Config): Promise<string> {
-  return app.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+  return app.listen({ host: HOST, port: PORT, backlog: WAITING_CONNECTIONS }).catch((error: unknown) => {
     if (errorCode(error) === 'EADDRINUSE')
       throw new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
     return explain(`Cannot listen on HOST ${HOST} and PORT ${PORT}`)(error);
