@@ -5,7 +5,6 @@ import { auditData } from '../../features/audit';
 import { bookingData } from '../../features/booking';
 import { calendarData } from '../../features/calendar';
 import { connectionsData } from '../../features/connections';
-import { courtsData } from '../../features/courts';
 import { deliveryData } from '../../features/delivery';
 import { eventsData } from '../../features/events';
 import { imagesData } from '../../features/images';
@@ -30,7 +29,6 @@ export const allPersonalData = [
   membersData,
   auditData,
   bookingData,
-  courtsData,
   matchesData,
   rotationsData,
   connectionsData,
