@@ -1,5 +1,5 @@
 import { useClubTime } from '@/lib/hooks/useClubTime';
-import { useWeekSchedule } from '@/lib/hooks/useSchedule';
+import { useSchedule, useWeekSchedule } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
 import { clashOf } from '@/lib/rules/bookingWish';
 import type { TimeRange } from '@/types/bookings';
@@ -9,7 +9,9 @@ import type { ScheduleEntry } from '@/types/schedule';
 export function useClash(range: TimeRange, aboutId?: string) {
   const { t } = useText();
   const time = useClubTime();
-  const clash = clashOf(useWeekSchedule(time.dayOf(range.start)), range, aboutId);
+  // The first of these is always loaded, so a quick tap is warned too. The second reaches any date.
+  const plans = [...useSchedule('upcoming').items, ...useWeekSchedule(time.dayOf(range.start))];
+  const clash = clashOf(plans, range, aboutId);
 
   function nameOf(entry: ScheduleEntry) {
     if (entry.kind === 'booking') return entry.booking.courtName;
