@@ -47,23 +47,28 @@ function repeatAfterReply(query: { state: { fetchStatus: FetchStatus } }, change
 
 type Predicate = (query: Query) => boolean;
 
-/**
- * Marks reads as stale, and refetches those on screen, after `delay` if one is given.
- * A request in flight is left to finish and then judged by its reply, so a stream of changes cannot starve a slow phone.
- */
-export async function refreshWhere(predicate: Predicate, delay = 0) {
-  const cache = queryClient.getQueryCache();
-  const stale = new Set(cache.findAll({ predicate }));
-  for (const query of cache.findAll({ fetchStatus: 'fetching' })) {
-    const isAgain: Predicate = (other) => other === query && (stale.has(query) || predicate(query));
-    repeatAfterReply(query, () => void refreshWhere(isAgain, delay));
-  }
+async function refresh(stale: Set<Query>, delay: number) {
   for (const query of stale) query.invalidate();
   if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
   await queryClient.refetchQueries(
     { type: 'active', stale: true, predicate: (query) => stale.has(query) },
     { cancelRefetch: false },
   );
+}
+
+/**
+ * Marks reads as stale, and refetches those on screen, after `delay` if one is given.
+ * A request in flight is left to finish and then judged by its reply, so a stream of changes cannot starve a slow phone.
+ */
+export function refreshWhere(predicate: Predicate, delay = 0) {
+  const cache = queryClient.getQueryCache();
+  const stale = new Set(cache.findAll({ predicate }));
+  for (const query of cache.findAll({ fetchStatus: 'fetching' })) {
+    repeatAfterReply(query, () => {
+      if (stale.has(query) || predicate(query)) void refresh(new Set([query]), delay);
+    });
+  }
+  return refresh(stale, delay);
 }
 
 export const refreshEverything = () => refreshWhere(() => true);

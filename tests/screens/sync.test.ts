@@ -87,10 +87,10 @@ test('signing out elsewhere ends the session here', async () => {
 });
 
 describe('a reply that was in flight during a change', () => {
-  function slowRead() {
+  function slowRead(key = 'slow') {
     const replies: ((data: string[]) => void)[] = [];
     const queryFn = () => new Promise((resolve) => replies.push(resolve));
-    return { replies, shown: watch({ queryKey: ['slow'], queryFn }) };
+    return { replies, shown: watch({ queryKey: [key], queryFn }) };
   }
 
   test('is asked for again, once however many changes came', async () => {
@@ -101,6 +101,16 @@ describe('a reply that was in flight during a change', () => {
     replies[1](['new']);
     await until(() => shown()[0] === 'new');
     expect(replies).toHaveLength(2);
+  });
+
+  test('is judged once, however many others were in flight', async () => {
+    const reads = Array.from({ length: 12 }, (_, place) => slowRead(`slow ${place}`));
+    const isStale = jest.fn(() => false);
+    void refreshWhere(isStale);
+    isStale.mockClear();
+    for (const { replies } of reads) replies[0](['reply']);
+    await until(() => reads.every(({ shown }) => shown()));
+    expect(isStale).toHaveBeenCalledTimes(reads.length);
   });
 
   test('does not undo the newer event', async () => {
