@@ -47,7 +47,7 @@ async function deletionsSince(db: Db, erased: number, now: Date) {
       sql<string | null>`(select deletion_requested_at from users order by 1 offset ${erased} limit 1)`.as(
         'oldest',
       ),
-      sql<number>`pg_database_size(current_database())`.as('bytes'),
+      sql<number>`(select sum(relpages) * 8192 from pg_class)::bigint`.as('bytes'),
     ])
     .executeTakeFirstOrThrow();
   const mayPause = bytes < SMALL_BYTES || now.getHours() === NIGHT_HOUR;
