@@ -90,7 +90,7 @@ export const clubSchema = clubSettingsInput.extend({
 });
 export type Club = z.infer<typeof clubSchema>;
 
-export const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
+const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
 export type ClubListing = z.infer<typeof clubListingSchema>;
 
 export const clubIdInput = z.object({ clubId: idSchema });

@@ -8,7 +8,7 @@ import { byStart, hasPassed, minutesOf, overlaps, uncoveredParts } from './range
 import { liesWithin } from './slots';
 
 /** A stretch of a column, in minutes from the top of the grid. */
-export interface Extent {
+interface Extent {
   offset: number;
   minutes: number;
 }

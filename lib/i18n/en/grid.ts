@@ -3,7 +3,6 @@ export const grid = {
   free: 'Free',
   past: 'Past',
   closed: 'Unavailable',
-  booked: 'Booked',
   bookedBy: 'Booked by %{name}',
   yours: 'Your booking',
   playingWith: 'You play with %{name}',

@@ -5,7 +5,6 @@ export const grid: typeof english = {
   free: 'Libre',
   past: 'Pasado',
   closed: 'No disponible',
-  booked: 'Reservada',
   bookedBy: 'Reservada por %{name}',
   yours: 'Tu reserva',
   playingWith: 'Juegas con %{name}',

@@ -5,7 +5,6 @@ export const grid: typeof english = {
   free: 'Libero',
   past: 'Passato',
   closed: 'Non disponibile',
-  booked: 'Prenotato',
   bookedBy: 'Prenotato da %{name}',
   yours: 'La tua prenotazione',
   playingWith: 'Giochi con %{name}',

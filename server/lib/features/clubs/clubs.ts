@@ -27,7 +27,7 @@ const NEW_CLUB = {
 } satisfies Partial<Club>;
 
 /** Gives settings as the columns to store. */
-export function clubColumns<Settings extends Partial<ClubSettings> & Pick<Club, 'name' | 'openingHours'>>({
+function clubColumns<Settings extends Partial<ClubSettings> & Pick<Club, 'name' | 'openingHours'>>({
   peak,
   ...settings
 }: Settings) {

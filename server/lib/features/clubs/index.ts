@@ -1,1 +1,1 @@
-export { checkSettings, clubColumns, createClub, saveSettings, searchClubs } from './clubs';
+export { checkSettings, createClub, saveSettings, searchClubs } from './clubs';

@@ -11,7 +11,7 @@ import { publishSlots, SLOT_EVENTS_MAX } from './publishing';
 import type { ClubChange } from '../../platform/context';
 
 /** A time on some courts, for a series or for an event. */
-export type BlockTime = TimeRange & {
+type BlockTime = TimeRange & {
   courtIds: string[];
   reason: string;
   seriesId?: string | null;

@@ -1,6 +1,5 @@
-export { comingEntries, comingEntriesOf, dropFromLineUps, withdrawEntriesOf, withdrawTeam } from './lineUps';
+export { comingEntriesOf, dropFromLineUps, withdrawEntriesOf, withdrawTeam } from './lineUps';
 export { changeEvents, createEvents, type PlannedEvent } from './organising';
 export { eventsData } from './personalData';
-export { withdrawEntry } from './places';
 export { eventsOnCourts, listEvents, playersByEvent, readEvent, registeredEvents } from './reading';
 export { register, withdraw } from './registering';

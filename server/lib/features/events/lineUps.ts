@@ -6,7 +6,7 @@ import { teamNoticeFor, withdrawEntry } from './places';
 import { liveEntries, liveEntriesOf } from './reading';
 
 /** The club's live entries in events that are still to be played. */
-export const comingEntries = (change: ClubReading) =>
+const comingEntries = (change: ClubReading) =>
   liveEntries(change)
     .innerJoin('events', 'events.id', 'registrations.eventId')
     .where('events.clubId', '=', change.club.id)

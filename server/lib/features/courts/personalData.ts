@@ -1,6 +1,0 @@
-import { personalData } from '../../platform/personalData';
-
-export const courtsData = personalData({
-  sections: () => ({}),
-  fates: {},
-});
