@@ -121,7 +121,7 @@ test('Settings confirms the address with a code and changes the password', async
   const vera = await server.signUp('Vera');
   await openApp(vera, '/settings');
 
-  await press('Confirm your e-mail');
+  await press(/^Confirm your e-mail/);
   await press('Send the code');
   await screen.findByLabelText('Code');
   await type('Code', await lastCode());
