@@ -104,7 +104,7 @@ export async function editNews(change: MemberChange, input: ParsedInputOf<typeof
     .where('id', '=', newsId)
     .execute();
   if (isNewlyUrgent) {
-    await dropNewsNotices(change, [newsId]);
+    await dropNewsNotices(change, [before]);
     await tellMembers(change, newsId, pinnedUntil);
   }
   const after = await readNews(change, input);
@@ -117,13 +117,10 @@ async function deletePosts(change: ClubChange, column: 'id' | 'authorId', value:
     .deleteFrom('news')
     .where('clubId', '=', change.club.id)
     .where(column, '=', value)
-    .returning(['id', 'imageId'])
+    .returning(['id', 'imageId', 'publishedAt'])
     .execute();
   await deletePictures(change, deleted);
-  await dropNewsNotices(
-    change,
-    deleted.map(({ id }) => id),
-  );
+  await dropNewsNotices(change, deleted);
 }
 
 export async function deleteNews(change: MemberChange, { newsId }: { newsId: string }) {

@@ -65,12 +65,17 @@ export async function dropAdminNotices({ db, club }: ClubChange, userId: string)
     .execute();
 }
 
-/** Removes the rows that announce these posts. Going by the club's members lets the search use an index. */
-export async function dropNewsNotices({ db, club }: ClubChange, newsIds: string[]) {
-  if (newsIds.length === 0) return;
+/** Removes the rows that announce these posts. None is older than its post, which narrows each member's search. */
+export async function dropNewsNotices(
+  { db, club }: ClubChange,
+  posts: { id: string; publishedAt: string }[],
+) {
+  const [since] = posts.map(({ publishedAt }) => publishedAt).sort();
+  if (!since) return;
   await db
     .deleteFrom('notifications')
     .where('userId', 'in', db.selectFrom('memberships').select('userId').where('clubId', '=', club.id))
-    .where(sql<boolean>`type = 'news.published' and params ->> 'newsId' = any(${newsIds})`)
+    .where('createdAt', '>=', since)
+    .where(sql<boolean>`type = 'news.published' and params ->> 'newsId' = any(${posts.map(({ id }) => id)})`)
     .execute();
 }

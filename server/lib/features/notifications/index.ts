@@ -8,4 +8,3 @@ export {
 export { countUnread, listInbox, markRead, notificationsFor } from './inbox';
 export { notify, notifyEach } from './notify';
 export { notificationsData } from './personalData';
-export type InboxKey = { id: string };

@@ -19,6 +19,9 @@ const AUDIENCES = {
 
 const actionIds = new WeakMap<Db, Map<string, string>>();
 
+/** The transactions that have written a notice. Folding costs news a quarter of its time, and a first needs none. */
+const havingNotices = new WeakSet<Db>();
+
 /** An action is what one member, or the clock, does to one club in one transaction. Its notices share an id. */
 function actionIdOf({ db, club, userId }: ClubChange & { userId?: string }) {
   const ids = actionIds.get(db) ?? new Map<string, string>();
@@ -61,6 +64,8 @@ async function writeInbox(
   const { db, club, nowIso } = change;
   const { toggle, asks = false, reachesOutsiders = false } = noticeKinds[type];
   const rows = notices.map((notice) => ({ ...notice, urgent: isUrgent(type, notice.references) }));
+  const onConflict = havingNotices.has(db) ? foldIntoRow : sql``;
+  havingNotices.add(db);
   await sql`with written as (
     insert into notifications (id, user_id, club_id, type, params, urgent, awaits_answer, past_at, created_at)
     select notice.id, user_id, ${club.id}, ${type}, notice.references, urgent, ${asks}, notice."pastAt", ${nowIso}
@@ -74,7 +79,7 @@ async function writeInbox(
         and ${toggle ?? ''} <> all(muted_notifications)
       offset 0
     ) as recipients
-    ${foldIntoRow}
+    ${onConflict}
     returning id)
     insert into unsent_notices select distinct id from written on conflict do nothing`.execute(db);
   // PostgreSQL delivers a transaction's equal signals once, so a row that several notices share is announced once.

@@ -1,7 +1,5 @@
 import { escapeHtml } from '@/lib/rules/html';
 
-export { escapeHtml };
-
 /** One narrow column that reads well in a mail program and on a phone. `body` is HTML already. */
 export const htmlPage = (language: string, title: string, body: string) =>
   `<!doctype html>
