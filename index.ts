@@ -1,1 +1,1 @@
-import '@/components/app/start';
+import '@/components/start/start';

@@ -10,6 +10,7 @@ import { call, type CallOptions } from './call';
 import { dispatchLiveEvent } from './liveEvents';
 import { refreshEverything } from './queryClient';
 import { isStillSo } from './readBack';
+import { needsClub } from './reads';
 
 const REPEAT_AFTER_MS = 500;
 
@@ -73,7 +74,7 @@ export async function write<E extends Endpoint>(
   input: InputOf<E>,
   { clubId = useCurrentClub.getState().clubId, file }: Omit<CallOptions, 'idempotencyKey'> = {},
 ): Promise<ReplyOf<E>> {
-  const request = JSON.stringify([endpoint.method, endpoint.path, clubId, input, file?.bytes.byteLength]);
+  const request = JSON.stringify([endpoint.method, endpoint.path, needsClub(endpoint) && clubId, input, file?.bytes.byteLength]);
   try {
     const reply = await deliver(request, endpoint, input, { clubId, file });
     lost.delete(request);

@@ -2,8 +2,6 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { type AppEvent, type LiveEventOf, onLiveEvent } from '@/lib/client/liveEvents';
 
-export { onLiveEvent };
-
 /** Hears one type of live event while the component is mounted. */
 export function useLiveEvent<Type extends AppEvent['type']>(
   type: Type,

@@ -7,7 +7,6 @@ import type { Standing } from '@/lib/rules/routeAccess';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
 
-export { forgetEverything } from '@/lib/client/forgetEverything';
 export { signOut, startSession, switchClub } from '@/lib/client/session';
 
 /** A guarded screen renders once more on its way out, after sign-out or leaving; it keeps what it had. */

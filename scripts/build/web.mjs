@@ -45,7 +45,7 @@ async function fillIn(file, placeholder, text) {
 }
 
 async function writeCoverScript(webRoot) {
-  const entryPoints = [path.join(ROOT, 'components/app/cover.ts')];
+  const entryPoints = [path.join(ROOT, 'components/start/cover.ts')];
   const [{ contents }] = (await build({ entryPoints, bundle: true, minify: true, write: false })).outputFiles;
   const address = `${SCRIPTS}/cover-${createHash('sha256').update(contents).digest('hex').slice(0, 32)}.js`;
   await writeFile(path.join(webRoot, address), contents);

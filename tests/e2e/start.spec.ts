@@ -120,10 +120,10 @@ test("a second visit shows this member's last screen before the app runs, and no
   await expect(page.locator('#cover').getByText('Your rating')).toBeVisible();
   await expect(page.locator('#cover').getByTestId('updating')).toHaveCSS('opacity', '1');
   await expect(page.locator('#root')).toBeEmpty();
-  await page.screenshot({ path: '/tmp/team/scratch/lead/cover.png' });
 
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/sign-in');
   await expect(page.locator('#cover')).toHaveCount(0);
   await expect.poll(savedScreens).toEqual([]);

@@ -6,12 +6,12 @@ const button = (page, name) => page.getByRole('button', { name, exact: typeof na
 const sheetButton = (page, name) => button(page.getByRole('dialog'), name);
 
 /** The server carries out the next write to `url`, and the network fails before its reply. */
-const loseReply = (page, url) =>
+const loseReply = (server, page, url) =>
   page.route(
     url,
     async (route) => {
-      await route.fetch();
       page.loseServer();
+      await route.fetch({ url: server.origin + new URL(route.request().url()).pathname });
       await route.abort();
     },
     { times: 1 },
@@ -27,7 +27,7 @@ test('after a lost reply the app says what happened, and never repeats an outdat
   const page = await openApp(ana, '/courts');
   const atNoon = async () => (await gridOf(admin, TODAY)).bookings.filter(({ id }) => id !== session.id);
 
-  await loseReply(page, '**/api/bookings');
+  await loseReply(server, page, '**/api/bookings');
   await button(page, 'Court 1, 12:00–13:00, Free').click();
   await sheetButton(page, 'Book').click();
   await expect(page.getByText(/lost before the answer came/)).toBeVisible();
@@ -40,7 +40,7 @@ test('after a lost reply the app says what happened, and never repeats an outdat
   expect(await atNoon()).toHaveLength(1);
 
   await page.goto(`/booking/${session.id}`);
-  await loseReply(page, '**/join');
+  await loseReply(server, page, '**/join');
   await button(page, /^Join/).click();
   await expect(page.getByText(/lost before the answer came/)).toBeVisible();
   await ben.must('DELETE', `/bookings/${session.id}/players/${ana.id}`);
@@ -54,7 +54,7 @@ test('a club whose reply was lost is made once', async ({ server, openApp }) => 
   const page = await openApp(ana, '/clubs/new');
   await page.getByLabel('Club name').fill('Dune Diggers');
 
-  await loseReply(page, '**/api/clubs');
+  await loseReply(server, page, '**/api/clubs');
   await button(page, 'Create club').click();
   await expect(page.getByText(/lost before the answer came/)).toBeVisible();
   await page.goOnline();
