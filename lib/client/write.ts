@@ -74,7 +74,13 @@ export async function write<E extends Endpoint>(
   input: InputOf<E>,
   { clubId = useCurrentClub.getState().clubId, file }: Omit<CallOptions, 'idempotencyKey'> = {},
 ): Promise<ReplyOf<E>> {
-  const request = JSON.stringify([endpoint.method, endpoint.path, needsClub(endpoint) && clubId, input, file?.bytes.byteLength]);
+  const request = JSON.stringify([
+    endpoint.method,
+    endpoint.path,
+    needsClub(endpoint) && clubId,
+    input,
+    file?.bytes.byteLength,
+  ]);
   try {
     const reply = await deliver(request, endpoint, input, { clubId, file });
     lost.delete(request);

@@ -35,7 +35,7 @@ const inRotation = (id: string) => `select started_by from rotations where id = 
   union all select user_id from rotation_players where rotation_id = ${id}`;
 const inTeam = (id: string) => `select user_id from team_members where team_id = ${id}`;
 
-/** What a write to each table announces. An empty list says that no screen shows the table. */
+/** What a write to each table announces. */
 export const announcements = {
   users: [
     {
@@ -94,6 +94,7 @@ export const announcements = {
 
   matches: [{ topics: ['matches'], concerns: inMatch('it.id'), on: ['update', 'delete'] }],
   matchPlayers: [{ topics: ['matches'], id: 'it.match_id', concerns: 'select it.user_id' }],
+  matchSteps: [partOf('matches', 'match_id', ['matches'])],
   matchRatings: [{ topics: ['matches'], id: 'it.match_id', concerns: 'select unnest(it.player_ids)' }],
 
   rotations: [{ topics: ['rotations'], concerns: inRotation('it.id') }],
@@ -161,4 +162,23 @@ export const announcements = {
     },
   ],
   news: [{ topics: ['news'] }],
-} satisfies Partial<Record<keyof Tables, Announcement[]>>;
+
+  // Views, and tables that no screen shows but through the rows above.
+  blocks: [],
+  bookingRemovals: [],
+  countedTries: [],
+  dailySends: [],
+  deliveries: [],
+  idempotentReplies: [],
+  images: [],
+  pushKeys: [],
+  queuedMails: [],
+  ratingChanges: [],
+  ratingReplays: [],
+  resultQuestions: [],
+  rosterMails: [],
+  rosterRefusals: [],
+  sentReminders: [],
+  signInCodes: [],
+  unsentNotices: [],
+} satisfies Record<keyof Tables, Announcement[]>;
