@@ -21,12 +21,14 @@ test('a member’s double tap does one thing, and a live event puts nothing unde
 
   const join = (time) => button(page, new RegExp(`^Join: .*${time}`));
   check(await tapTwice(join('10:00'), 300), 'Join').toHaveLength(1);
-  await page.reload();
+  check(page.url(), 'Join').toMatch(/sessions$/);
+  await page.goto('/sessions');
   const cancel = async () => {
     await dora.must('DELETE', `/bookings/${third.id}`);
     await page.waitForTimeout(300);
   };
   check(await tapAfter(join('14:00'), 450, cancel), 'a session that is cancelled').toEqual([]);
+  check(page.url(), 'a session that is cancelled').toMatch(/sessions$/);
 
   await page.goto('/connections');
   check(await tapTwice(button(page, /^Connect with/).first(), 240), 'Players for you').toHaveLength(1);
