@@ -161,7 +161,7 @@ test('a second tap on one spot, and a tap on a row that a live event has just mo
   ] as const)
     sessions.push(await openSession(ben, on(courts[0], hour, hour + 1, `2027-03-${day}`)));
   await openApp(ana, '/sessions');
-  const rows = () => screen.queryAllByRole('button', { name: /^Join: / });
+  const rows = () => screen.queryAllByLabelText(/^Join: /);
   const hasRows = (count) => waitFor(() => expect(rows()).toHaveLength(count));
   await hasRows(4);
 
@@ -176,10 +176,11 @@ test('a second tap on one spot, and a tap on a row that a live event has just mo
   function tapFirstRowAt(time: number) {
     const [root] = screen.UNSAFE_root.findAll(({ props }) => props.onStartShouldSetResponderCapture);
     const [row] = rows();
-    const clock = jest.spyOn(performance, 'now').mockReturnValue(time);
+    const { now } = performance;
+    performance.now = () => time;
     const isTaken = root.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 50, pageY: 20 } });
     if (!isTaken) fireEvent.press(row);
-    clock.mockRestore();
+    performance.now = now;
   }
 
   await ben.must('DELETE', `/bookings/${sessions[0].id}`);
