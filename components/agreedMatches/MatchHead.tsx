@@ -40,12 +40,12 @@ export function MatchHead({ match }: { match: AgreedMatch }) {
               ? booking
                 ? timeRange(start, booking.end)
                 : time(start)
-              : t('social.match.findingTime')}
+              : t(isOpen ? 'social.match.findingTime' : 'social.match.noTimeFixed')}
           </Text>
           <Text variant="strong">
             {hasTime
               ? `${day(start)} · ${booking?.courtName ?? t('social.invitations.noCourt')}`
-              : t('social.match.firstToFill')}
+              : isOpen && t('social.match.firstToFill')}
           </Text>
         </Fill>
         {booking && <Icon name="chevron-forward" tone="muted" size={18} />}

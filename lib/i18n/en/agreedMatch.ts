@@ -3,6 +3,7 @@ export const agreedMatch = {
   calledOff: 'Called off',
   openToClub: 'Open to the club',
   findingTime: 'Finding a time',
+  noTimeFixed: 'No time was fixed',
   firstToFill: 'The first time that fills is fixed',
   playersIn: 'In: %{count} of %{total}',
   organiser: 'Organiser',

@@ -5,6 +5,7 @@ export const agreedMatch: typeof english = {
   calledOff: 'Cancelado',
   openToClub: 'Abierto al club',
   findingTime: 'Buscando hora',
+  noTimeFixed: 'No se fijó ninguna hora',
   firstToFill: 'Se fija la primera hora que se complete',
   playersIn: 'Juegan: %{count} de %{total}',
   organiser: 'Organiza',

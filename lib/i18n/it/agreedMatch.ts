@@ -5,6 +5,7 @@ export const agreedMatch: typeof english = {
   calledOff: 'Annullata',
   openToClub: 'Aperta al club',
   findingTime: 'Si cerca un orario',
+  noTimeFixed: 'Nessun orario fissato',
   firstToFill: 'Si fissa il primo orario che si riempie',
   playersIn: 'Giocano: %{count} su %{total}',
   organiser: 'Organizza',
