@@ -49,6 +49,7 @@ test('a match stays one thing through a decline, a new time, standby and its inv
   await button(dan, 'Accept the invitation from Ana').click();
   await expect(text(dan, 'You are in for Fri 5 Mar, 20:00')).toBeVisible();
 
+  await expect(text(ana, 'In: 3 of 4')).toBeVisible();
   await button(ana, 'Share').click();
   await expect(text(ana, 'Link copied')).toBeVisible();
   expect(await ana.evaluate(() => navigator.clipboard.readText())).toContain(
