@@ -115,6 +115,7 @@ test('a tap on a push starts the app on its screen, read, and a later tap leads 
 
   const [hearTap] = system.addNotificationResponseReceivedListener.mock.lastCall;
   hearTap({ notification: pushed({ clubId: second.club.id, screen: `/booking/${booking.id}` }) });
+  await waitFor(() => expect(app.getPathname()).toBe(`/booking/${booking.id}`));
   fireEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
   await waitFor(() =>
     expect(Calendar.createEventInCalendarAsync).toHaveBeenCalledWith({
@@ -139,12 +140,18 @@ test('a phone whose pushes do not arrive alerts and reminds by itself, until one
   // What a server with a gateway would have answered.
   usePushStatus.setState({ isPushed: true });
 
-  const later = jest.spyOn(globalThis, 'setTimeout');
+  // The wait for the push is ended by hand. A spy would make the testing library take the timers for fake.
+  const { setTimeout } = globalThis;
+  let endWait;
+  globalThis.setTimeout = ((work, ...rest) => {
+    if (work.name === 'endWait') endWait = work;
+    return setTimeout(work, ...rest);
+  }) as any;
   await admin.must('POST', '/news', { title: 'New nets', body: 'Up on Friday.' });
   await screen.findByText('Club news: New nets');
   expect(shown()).toEqual([]);
-  later.mock.calls.find(([work]) => work.name === 'endWait')[0]();
-  later.mockRestore();
+  globalThis.setTimeout = setTimeout;
+  endWait();
   await waitFor(() => expect(shown()).toEqual(['Club news: New nets', expect.stringMatching(/^Reminder/)]));
 
   system.cancelAllScheduledNotificationsAsync.mockClear();
