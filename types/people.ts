@@ -16,7 +16,7 @@ export const displayNameInput = line(2, 40).refine(
 );
 
 const ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@([^@]+\.[^@]+)$/;
-const DOMAIN_PART = /^(?!-)[\p{L}\p{M}\d-]{1,63}(?<!-)$/u;
+const DOMAIN_PART = /^(?!-|.*-$)[\p{L}\p{M}\d-]{1,63}$/u;
 
 const isAddress = (text: string) =>
   ADDRESS.exec(text)?.[1]

@@ -8,12 +8,12 @@ import { weekdaySchema } from '@/types/clubs';
 
 import { percentOf } from './fullness';
 
-/** From this percentage up, a cell has that much of the accent. Steps keep its figure readable in both themes. */
+/** A cell's share of the busiest hour gives its shade. Steps keep its figure readable in both themes. */
 const SHADES = [
-  { from: 75, opacity: 1 },
-  { from: 50, opacity: 0.75 },
-  { from: 25, opacity: 0.3 },
-  { from: 1, opacity: 0.12 },
+  { above: 0.8, opacity: 1 },
+  { above: 0.55, opacity: 0.75 },
+  { above: 0.3, opacity: 0.3 },
+  { above: 0, opacity: 0.12 },
 ];
 
 const clockAt = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
@@ -21,6 +21,7 @@ const clockAt = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 export function HeatMap({ week }: Pick<Usage, 'week'>) {
   const { t } = useText();
   const styles = useStyles();
+  const busiest = Math.max(1, ...week.map(percentOf));
   const hours = [...new Set(week.map(({ hour }) => hour))].sort((a, b) => a - b);
   return (
     <View style={styles.map}>
@@ -39,7 +40,11 @@ export function HeatMap({ week }: Pick<Usage, 'week'>) {
           </Text>
           {weekdaySchema.options.map((weekday) => {
             const cell = week.find((other) => other.hour === hour && other.weekday === weekday);
-            return cell ? <Cell key={weekday} {...cell} /> : <View key={weekday} style={styles.column} />;
+            return cell ? (
+              <Cell key={weekday} {...cell} busiest={busiest} />
+            ) : (
+              <View key={weekday} style={styles.column} />
+            );
           })}
         </View>
       ))}
@@ -47,12 +52,12 @@ export function HeatMap({ week }: Pick<Usage, 'week'>) {
   );
 }
 
-function Cell({ weekday, hour, ...fullness }: Usage['week'][number]) {
+function Cell({ weekday, hour, busiest, ...fullness }: Usage['week'][number] & { busiest: number }) {
   const { t } = useText();
   const styles = useStyles();
   const { accent } = useAccent();
   const percent = percentOf(fullness);
-  const opacity = SHADES.find(({ from }) => percent >= from)?.opacity ?? 0;
+  const opacity = SHADES.find(({ above }) => percent / busiest > above)?.opacity ?? 0;
   const label = t('admin.data.usage.cell', {
     weekday: t(`common.weekdays.${weekday}`),
     time: clockAt(hour),

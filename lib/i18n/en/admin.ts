@@ -90,7 +90,7 @@ export const admin = {
     no: 'no',
     none: 'none',
     moved: 'Moved from %{time}',
-    count: 'Number: %{count}',
+    count: '%{count} in all',
     rating: 'Rating: %{count}',
     fields: {
       name: 'Name',

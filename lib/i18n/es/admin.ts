@@ -91,7 +91,7 @@ export const admin: typeof english = {
     no: 'no',
     none: 'nada',
     moved: 'Antes: %{time}',
-    count: 'Cantidad: %{count}',
+    count: '%{count} en total',
     rating: 'Puntuación: %{count}',
     fields: {
       name: 'Nombre',

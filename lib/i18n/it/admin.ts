@@ -91,7 +91,7 @@ export const admin: typeof english = {
     no: 'no',
     none: 'niente',
     moved: 'Prima: %{time}',
-    count: 'Quantità: %{count}',
+    count: '%{count} in tutto',
     rating: 'Punteggio: %{count}',
     fields: {
       name: 'Nome',
