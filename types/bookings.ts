@@ -100,12 +100,12 @@ export const endsAfterStart = z.refine<TimeRange>(
   failsWith('end_before_start', {}, 'end'),
 );
 
-export const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
+const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
 export const bookingIdInput = z.object({ bookingId: idSchema });
 const memberIdsInput = z.array(idSchema).max(REGULARS_MAX);
 
 /** Which dates of a series: this one, or this and the later ones. */
-export const scopeInput = z.enum(['one', 'later']).default('one');
+const scopeInput = z.enum(['one', 'later']).default('one');
 export type Scope = z.output<typeof scopeInput>;
 
 export const sessionInput = z

@@ -17,7 +17,7 @@ interface Limit {
 }
 
 /** Where a member stands under one limit. */
-export interface Allowance<Held> {
+interface Allowance<Held> {
   code: Limit['code'];
   max: number;
   used: Held[];

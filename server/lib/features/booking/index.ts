@@ -19,7 +19,6 @@ export {
   requireUnstarted,
   seatPlayers,
   takePlayerOff,
-  unseatPlayer,
 } from './players';
 export { previewDates } from './previews';
 export { listHeld, listOpenSessions, readBooking, upcomingBookingsOf } from './reading';

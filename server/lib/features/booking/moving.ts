@@ -15,7 +15,7 @@ import { occupancyOf } from './occupancy';
 import { publishBookings } from './publishing';
 import type { DateInScope } from './series';
 
-export interface Moved {
+interface Moved {
   before: Booking;
   after: Booking;
 }

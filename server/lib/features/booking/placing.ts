@@ -11,7 +11,7 @@ import { publishBookings } from './publishing';
 import type { ClubChange } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
 
-export interface Draft extends Wanted {
+interface Draft extends Wanted {
   session: SessionChanges;
   series?: { id: string; week: number };
 }

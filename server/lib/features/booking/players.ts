@@ -48,7 +48,7 @@ export async function seatPlayers(
 }
 
 /** Takes a player off a booking without a notice. */
-export async function unseatPlayer(change: ClubChange, booking: Booking, userId: string) {
+async function unseatPlayer(change: ClubChange, booking: Booking, userId: string) {
   await change.db
     .deleteFrom('bookingPlayers')
     .where((where) => where.and({ bookingId: booking.id, userId }))
