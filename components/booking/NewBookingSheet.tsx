@@ -31,7 +31,7 @@ interface Props extends SheetExits {
 export function NewBookingSheet({ wish, purpose, preset, onBooked, onLeave, onClose }: Props) {
   const { t, nameOf } = useText();
   const isAdmin = useClub().role === 'admin';
-  const draft = useBookingDraft(wish, purpose, preset);
+  const draft = useBookingDraft(wish, purpose, onBooked, preset);
   const [showsMore, setShowsMore] = useState(false);
   const { choice, form, extras, setExtras, isOwn, isPossible } = draft;
   const { courtId, start } = choice.time;
@@ -50,7 +50,7 @@ export function NewBookingSheet({ wish, purpose, preset, onBooked, onLeave, onCl
       }
       form={{ ...form, problem: draft.refusal, problems: form.problem ? {} : form.problems }}
       disabled={!isPossible}
-      onPress={() => draft.save(onBooked)}
+      onPress={draft.save}
     />
   );
 

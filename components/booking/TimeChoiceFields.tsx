@@ -45,6 +45,7 @@ interface Props {
 export function TimeChoiceFields({ choice, quiet, onOpenBooking }: Props) {
   const { t } = useText();
   const { day, time, minutes, durations, fits } = choice;
+  const isTheirs = choice.problem?.params?.ownBookingId !== undefined;
   const usedUp = quiet ? undefined : choice.allowances.find(isUsedUp);
   return (
     <>
@@ -63,7 +64,9 @@ export function TimeChoiceFields({ choice, quiet, onOpenBooking }: Props) {
       {durations.length > 0 && (!usedUp || usedUp.code === 'peak_limit') && (
         <DurationChips durations={durations} value={minutes} onChange={choice.setMinutes} />
       )}
-      {day && !quiet && !usedUp && !fits && <NearestFree day={day} wanted={time} onPick={choice.moveTo} />}
+      {day && !quiet && !usedUp && !fits && !isTheirs && (
+        <NearestFree day={day} wanted={time} onPick={choice.moveTo} />
+      )}
     </>
   );
 }

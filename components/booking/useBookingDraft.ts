@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { haptics } from '@/lib/device/haptics';
 import { useBookCourt } from '@/lib/hooks/useBookings';
@@ -54,7 +54,12 @@ interface Extras {
 const idsOf = (people: Person[]) => people.map(({ id }) => id);
 
 /** A booking in the making. */
-export function useBookingDraft(wish: Wish, purpose: BookingPurpose, preset: BookingPreset = {}) {
+export function useBookingDraft(
+  wish: Wish,
+  purpose: BookingPurpose,
+  onBooked: (booking: BookingWritten) => void,
+  preset: BookingPreset = {},
+) {
   const { t } = useText();
   const { span } = useClubTime();
   const me = useMe().user;
@@ -93,7 +98,22 @@ export function useBookingDraft(wish: Wish, purpose: BookingPurpose, preset: Boo
   const preview = useSeriesPreview(dates);
   const freeDates = preview.data?.items.filter(({ problem }) => !problem).length ?? 0;
 
-  function save(onBooked: (booking: BookingWritten) => void) {
+  function finish(booking: BookingWritten) {
+    haptics.success();
+    useLastLength.setState({ minutes: choice.minutes });
+    onBooked(booking);
+  }
+
+  // When the reply is lost, the live grid may still show that the time which was free is now the member's.
+  const isTried = tried !== undefined && isSameCourtTime(tried, choice.time);
+  const isUnanswered = isTried && choice.wasFree && !form.isSubmitting && !book.isSuccess;
+  const granted = isUnanswered
+    ? choice.day?.bookings.find(({ id }) => id === choice.problem?.params?.ownBookingId)
+    : undefined;
+  const finishGranted = useEffectEvent(() => granted && finish(granted));
+  useEffect(() => finishGranted(), [granted?.id]);
+
+  function save() {
     setTried(choice.time);
     return form.submit(async (session) => {
       const request = book.mutateAsync({
@@ -109,13 +129,10 @@ export function useBookingDraft(wish: Wish, purpose: BookingPurpose, preset: Boo
         request,
         t('booking.book.bookedAt', { court: courtName, when: span(start, end) }),
       );
-      haptics.success();
-      useLastLength.setState({ minutes: choice.minutes });
-      onBooked(booking);
+      finish(booking);
     });
   }
 
-  const isRefusalCurrent = tried !== undefined && isSameCourtTime(tried, choice.time) && !choice.problem;
   return {
     choice,
     form,
@@ -126,7 +143,7 @@ export function useBookingDraft(wish: Wish, purpose: BookingPurpose, preset: Boo
     freeDates,
     isPossible: weeklyUntil ? freeDates > 0 : choice.day !== undefined && !choice.problem,
     /** The server's answer, unless the sheet already says the same or the member has moved on. */
-    refusal: weeklyUntil || isRefusalCurrent ? form.problem : undefined,
+    refusal: weeklyUntil || (isTried && !choice.problem) ? form.problem : undefined,
     hasTypedText:
       !form.isSubmitting &&
       (form.values.note !== (preset.session?.note ?? '') || form.values.guests.length > 0),

@@ -175,6 +175,13 @@ test('the app says so when a race is lost, a time is taken, plans clash or the c
   await held[0].continue();
   await expect(text(page, 'Slot just taken')).toBeVisible();
 
+  // The booking is stored and heard of live, but no reply gets through.
+  await page.route('**/api/bookings', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Court 1, 14:00–15:00, Free').click();
+  await tap(page, 'Book');
+  await expect(page.getByRole('dialog', { name: 'Court booked' })).toBeVisible();
+  await page.unroute('**/api/bookings');
+
   const session = await openSession(ben, on(courts[1], 12, 13, TODAY));
   await page.goto(`/booking/${session.id}`);
   await page.waitForLoadState('networkidle');
