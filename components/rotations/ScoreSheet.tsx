@@ -40,14 +40,18 @@ interface Props {
 
 const isOrdinary = (sets: readonly SetScore[]) => sets.length === 1 && sets.every(isUsualSet);
 
+/** The same score, turned around if need be so that this side won. */
+const wonBy = (side: Side, sets: SetScore[]) => (winnerOf(sets) === side ? sets : setsSeenFrom('B', sets));
+
+const winnersScore = (sets: SetScore[]) => scoreText(wonBy('A', sets));
+
 /** Enters or corrects a game: its winners, the losers' points, and Save. */
 export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
   const { t, nameOf } = useText();
   const isOnline = useOnline();
   const { send, isSending, problem, reset } = useScoreSending();
-  const seenBy = (side: Side, sets: SetScore[]) => (winnerOf(sets) === side ? sets : setsSeenFrom('B', sets));
   const [winner, setWinner] = useState(tapped ?? (game.sets ? winnerOf(game.sets) : 'A'));
-  const [typed, setTyped] = useState(game.sets ? seenBy(winner, game.sets).map(typedOf) : [BLANK_SET]);
+  const [typed, setTyped] = useState(game.sets ? wonBy(winner, game.sets).map(typedOf) : [BLANK_SET]);
   const [isTyping, setTyping] = useState(game.sets !== null && !isOrdinary(game.sets));
   const [replaces] = useState(
     game.isUnsent
@@ -58,7 +62,6 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
   const names = board.namesIn(game);
   const sideNames = { A: pairName(names.A), B: pairName(names.B) };
   const { sets, problem: incomplete } = readScore(typed);
-  const fromWinners = (score: SetScore[]) => scoreText(setsSeenFrom(winnerOf(score), score));
   const stored = board.rotation.games.find(({ id }) => id === game.id);
   const meanwhile =
     stored?.sets && !isSending && !isSameScore(stored.sets, replaces) ? stored.sets : undefined;
@@ -67,7 +70,7 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
 
   function changeWinner(side: Side) {
     setWinner(side);
-    if (!incomplete) setTyped(seenBy(side, sets).map(typedOf));
+    if (!incomplete) setTyped(wonBy(side, sets).map(typedOf));
   }
 
   function finish(message: string) {
@@ -81,7 +84,7 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
     if (isOnline) {
       const done = t('matches.rotation.gameSaved', {
         side: sideNames[winnerOf(sets)],
-        score: fromWinners(sets),
+        score: winnersScore(sets),
       });
       return void send(score, duplicate).then(() => finish(done), haptics.warning);
     }
@@ -102,7 +105,7 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
           message={t('matches.rotation.meanwhile', {
             name: nameOf(stored?.enteredBy),
             side: sideNames[winnerOf(meanwhile)],
-            score: fromWinners(meanwhile),
+            score: winnersScore(meanwhile),
           })}
         />
       )}
@@ -111,7 +114,7 @@ export function ScoreSheet({ board, game, winner: tapped, onClose }: Props) {
         label={
           incomplete
             ? t('common.save')
-            : t(isOnline ? 'matches.rotation.save' : 'matches.rotation.keep', { score: fromWinners(sets) })
+            : t(isOnline ? 'matches.rotation.save' : 'matches.rotation.keep', { score: winnersScore(sets) })
         }
         disabled={incomplete !== null}
         loading={isSending}

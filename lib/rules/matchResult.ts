@@ -29,7 +29,7 @@ export function sideOf({ teamA, teamB }: Lineup, userId: string): Side | null {
 export const teamOf = (lineup: Lineup, side: Side) => (side === 'A' ? lineup.teamA : lineup.teamB);
 
 /** What the club knows of a player; undefined for a stranger. */
-export type MemberLookup = (userId: string) => { name: string; active: boolean } | undefined;
+type MemberLookup = (userId: string) => { name: string; active: boolean } | undefined;
 
 export function lineupProblem(
   lineup: Lineup & { format: MatchFormat },

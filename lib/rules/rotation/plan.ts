@@ -4,7 +4,7 @@ import { type Entrant, newPartnersOf, oppose, pairUp } from './entrants';
 import { type DrawnGame, type Room, type Search, searchGames } from './search';
 import { whistGames } from './whist';
 
-export interface PlannedGame {
+interface PlannedGame {
   pass: number;
   round: number;
   /** Counted from 1. */
@@ -13,7 +13,7 @@ export interface PlannedGame {
   playerIds: string[];
 }
 
-export interface Situation {
+interface Situation {
   /** Those who are here now. */
   players: readonly { id: string; rating: number }[];
   courts: number;
