@@ -89,7 +89,7 @@ test("on a network that hangs the banner comes, and the member's plans still ope
   await expect(page).toHaveURL(`/booking/${booking.id}`);
   await expect(button(page, 'Cancel booking')).toBeDisabled();
   await page.goBack();
-  await page.getByText('My schedule').click();
+  await button(page, 'My schedule').first().click();
   await expect(page).toHaveURL('/schedule');
   await expect(button(page, /Court 1/).first()).toBeVisible();
 });
@@ -106,7 +106,7 @@ test('open screens follow what others do, and the clock', async ({ server, openA
   await expect(page.getByText('Rating 1000')).toHaveCount(0);
 
   await page.goto('/admin/disputes');
-  await page.getByRole('tab', { name: 'All results' }).click();
+  await page.getByRole('radio', { name: 'All results' }).click();
   await expect(button(page, /Ana/)).toHaveCount(1);
   await recordMatch([ana, ben], '21-9');
   await expect(button(page, /Ana/)).toHaveCount(2);
