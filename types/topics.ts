@@ -11,6 +11,7 @@ export const topicSchema = z.enum([
   'grid',
   'blocks',
   'bookings',
+  'sessions',
   'watches',
   'matches',
   'rotations',

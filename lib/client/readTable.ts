@@ -31,7 +31,8 @@ export const readTable: Record<string, ReadRule> = {
   '/me': { any: ['me'], ignores: NO_RATINGS },
   '/me/departure': { any: ['me', 'members', 'connections', 'teams', 'news'], own: PLANS },
   '/me/export': {},
-  '/me/reminders': { any: ['me'], own: PLANS, ignores: NO_RATINGS },
+  // Of a change in another club, a phone hears only the notice.
+  '/me/reminders': { any: ['me', 'notifications'], own: PLANS, ignores: NO_RATINGS },
   '/me/writes/:key': {},
   '/me/reach': { any: ['me'] },
   '/me/calendar': { any: ['me'] },
@@ -74,7 +75,7 @@ export const readTable: Record<string, ReadRule> = {
   '/bookings/preview': { any: ['bookings', 'blocks', 'grid'] },
   '/bookings/:bookingId/preview': { any: ['bookings', 'blocks', 'grid'] },
   '/bookings/:bookingId/calendar': {},
-  '/open-sessions': { any: ['bookings', 'connections'] },
+  '/open-sessions': { any: ['sessions', 'connections'] },
   '/watches': { any: ['watches'], ignores: NO_RATINGS },
   '/schedule': { own: PLANS, ignores: NO_RATINGS },
 

@@ -51,8 +51,12 @@ function applyToCache(event: LiveEvent) {
   if (event.type === 'notification.created') applyChange({ topics: ['notifications'], ids: [] });
   if (event.type === 'ranking.changed' && !event.rows) applyChange({ topics: ['ranking'], ids: [] });
   if (event.type === 'slot.changed' && event.booking) {
-    const { id, owner, players } = event.booking;
-    applyChange({ topics: ['bookings'], ids: [id], userIds: [owner, ...players].map((person) => person.id) });
+    const { id, owner, players, isOpenSession } = event.booking;
+    applyChange({
+      topics: isOpenSession ? ['bookings', 'sessions'] : ['bookings'],
+      ids: [id],
+      userIds: [owner, ...players].map((person) => person.id),
+    });
   }
 }
 
