@@ -59,9 +59,9 @@ async function servicesFor(config: Config, database: Database): Promise<Services
   };
 }
 
-async function keepUp({ DATA_DIR }: Config, { database, clock }: Services, isEmbedded: boolean) {
+async function keepUp({ DATA_DIR }: Config, { database, clock }: Services, hasDatabaseFiles: boolean) {
   await emptyOldOutbox(DATA_DIR, clock());
-  if (isEmbedded) await tidyEmbedded(database.db, DATA_DIR, clock());
+  if (hasDatabaseFiles) await tidyEmbedded(database.db, DATA_DIR, clock());
 }
 
 /** Ctrl-C under npm arrives twice, from the terminal and from npm, so repeats are ignored. */
@@ -99,7 +99,10 @@ export async function serve(
         const timing = { signal, onError: (err: unknown) => app.log.error({ err }, 'timed work failed') };
         await Promise.all([
           repeat(() => app.sweep(), { ...timing, pauseMs: SWEEP_PAUSE_MS }),
-          repeat(() => keepUp(config, services, Boolean(claim)), { ...timing, pauseMs: UPKEEP_PAUSE_MS }),
+          repeat(() => keepUp(config, services, Boolean(claim) && !inMemory), {
+            ...timing,
+            pauseMs: UPKEEP_PAUSE_MS,
+          }),
           claim && watchEmbedded(database.db, signal),
         ]);
       } finally {
