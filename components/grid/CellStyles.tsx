@@ -11,7 +11,7 @@ const shapesIn = (colors: Colors) => `
   display: flex;
   flex-direction: column;
   margin: ${CELL_INSET}px;
-  padding: 0 5px;
+  padding: 0 ${space.xs}px;
   border: 1px solid transparent;
   border-radius: ${CELL_RADIUS}px;
   font: 12px/15px ${fonts.regular};
@@ -31,7 +31,8 @@ button.cell:focus-visible { outline: 2px solid ${colors.text} }
   -webkit-box-orient: vertical;
   overflow: hidden;
   overflow-wrap: anywhere;
-}`;
+}
+.cell .title.line { display: block; white-space: nowrap; text-overflow: ellipsis }`;
 
 /** The style sheet of the browser's cells. */
 export function CellStyles() {

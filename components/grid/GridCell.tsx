@@ -60,7 +60,7 @@ export const GridCell = memo(function GridCell(props: CellProps) {
 const styles = StyleSheet.create({
   cell: {
     margin: CELL_INSET,
-    paddingHorizontal: 5,
+    paddingHorizontal: space.xs,
     borderRadius: CELL_RADIUS,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -31,7 +31,10 @@ export const GridCell = memo(function GridCell(props: CellProps) {
       {hasLabel
         ? Array.from({ length: labelCount }, (_, index) => (
             <span key={index} className="label">
-              <span className="title" style={{ WebkitLineClamp: titleLines }}>
+              <span
+                className={titleLines === 1 ? 'title line' : 'title'}
+                style={{ WebkitLineClamp: titleLines }}
+              >
                 {icon && <Icon name={icon} size={12} tone={TONES[look]} />} {title}
               </span>
               <span className="detail" style={{ WebkitLineClamp: detailLines }}>

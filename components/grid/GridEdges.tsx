@@ -20,7 +20,13 @@ export const CourtNames = memo(function CourtNames({ courts, width }: { courts: 
     const note = !active ? t('grid.outOfUse') : indoor && t('courtAdmin.courts.indoor');
     return (
       <View key={id} aria-hidden style={[styles.court, { width }]}>
-        <Text {...oneLine} numberOfLines={note ? 1 : 2} variant="smallStrong" center style={styles.name}>
+        <Text
+          {...oneLine}
+          numberOfLines={note || !name.includes(' ') ? 1 : 2}
+          variant="smallStrong"
+          center
+          style={styles.name}
+        >
           {name}
         </Text>
         {note ? (
