@@ -23,7 +23,7 @@ export interface Game {
   offeredTimes: OfferedTime[];
 }
 
-export interface OfferedTime {
+interface OfferedTime {
   start: string;
   /** Ids of pending invitations, in the order of their answers. */
   tickedBy: string[];
