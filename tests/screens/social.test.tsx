@@ -82,18 +82,18 @@ test('a declined match takes another player, and a proposed time is checked agai
   ]);
 });
 
-test('notifications stand out while the inbox is open, and are read once it closes', async () => {
+test('notifications are read once seen, and stand out while the inbox is open', async () => {
   const [ana] = (await server.foundClub(['Ana'])).members;
   const unread = async () => (await ana.must('GET', '/notifications/unread')).count;
   await openApp(ana, '/');
 
   await press('Notifications, 1 unread');
   await screen.findByLabelText('Unread');
-  expect(await unread()).toBe(1);
+  await waitFor(async () => expect(await unread()).toBe(0));
+  expect(screen.getByLabelText('Unread')).toBeTruthy();
   await press('Back');
 
   await screen.findByRole('button', { name: 'Notifications' });
-  expect(await unread()).toBe(0);
 });
 
 test('a club link goes to the share sheet and the printer, and stops working once it is revoked', async () => {
