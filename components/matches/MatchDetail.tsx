@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { RatingMoment } from '@/components/rating/RatingMoment';
 import { Button } from '@/components/ui/Button';
@@ -72,13 +73,14 @@ function FollowUps({ match }: { match: Match }) {
   const hasNextGame = match.format === 'doubles' && isRecent(match.recordedAt, now);
   const leading = match.moves.includes('confirm') ? 'outline' : 'partner';
   return (
-    <Row equal>
+    <Row wrap>
       {sideOf(match, userId) && (
         <Button
           label={t('matches.detail.rematch')}
           icon="repeat"
           variant={hasNextGame ? 'outline' : leading}
           onPress={recordFrom({ rematchOf: match.id })}
+          style={styles.action}
         />
       )}
       {hasNextGame && (
@@ -87,8 +89,11 @@ function FollowUps({ match }: { match: Match }) {
           icon="swap-horizontal"
           variant={leading}
           onPress={recordFrom({ nextGameOf: match.id })}
+          style={styles.action}
         />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

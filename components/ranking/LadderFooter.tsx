@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Place } from '@/components/rating/Place';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
 import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
@@ -12,10 +14,16 @@ import type { LadderEntry } from '@/types/ranking';
 
 import { spokenRank } from './LadderRow';
 
+/** Below this width, in points of unscaled text, the rotation's button keeps only its icon. */
+const ROOM_FOR_THREE = 380;
+
+const startRotation = () => router.push('/rotation/new');
+
 /** The member's own place and the tab's main actions, pinned under the ladder so that they cover no row. */
 export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: () => void }) {
   const styles = useStyles();
   const { t } = useText();
+  const { width, fontScale } = useWindowDimensions();
   const { accentText } = useAccent();
   return (
     <Row wrap style={styles.bar}>
@@ -36,15 +44,21 @@ export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: (
           </Fill>
         </Touchable>
       )}
-      <Button
-        compact
-        variant="outline"
-        label={t('matches.rotation.title')}
-        accessibilityLabel={t('matches.rotation.start')}
-        icon="sync"
-        onPress={() => router.push('/rotation/new')}
-        style={styles.action}
-      />
+      {width / fontScale < ROOM_FOR_THREE ? (
+        <View style={styles.icon}>
+          <IconButton icon="sync" label={t('matches.rotation.start')} onPress={startRotation} />
+        </View>
+      ) : (
+        <Button
+          compact
+          variant="outline"
+          label={t('matches.rotation.title')}
+          accessibilityLabel={t('matches.rotation.start')}
+          icon="sync"
+          onPress={startRotation}
+          style={styles.action}
+        />
+      )}
       <Button
         compact
         label={t('matches.record.title')}
@@ -60,12 +74,13 @@ const useStyles = themedStyles((colors) => ({
   own: {
     ...cardSurface(colors),
     flexGrow: 1,
-    flexBasis: 92,
+    flexBasis: 88,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
   },
+  icon: { ...cardSurface(colors), borderColor: colors.inputEdge, justifyContent: 'center' },
   action: { flexGrow: 1, minHeight: 48 },
 }));

@@ -50,6 +50,7 @@ export function Winners({ board }: { board: Board }) {
       variant="outline"
       disabled={!isOnline}
       loading={playOn.isPending}
+      style={first[0] && styles.action}
       onPress={() => quickAction(playOn.mutateAsync({ rotationId }))}
     />
   );
@@ -67,13 +68,14 @@ export function Winners({ board }: { board: Board }) {
       <Card
         highlight="accent"
         actions={
-          <Row equal>
+          <Row wrap>
             {playOnButton}
             <Button
               label={t('matches.rotation.share')}
               icon="share-outline"
               variant="partner"
               onPress={share}
+              style={styles.action}
             />
           </Row>
         }
@@ -103,6 +105,7 @@ export function Winners({ board }: { board: Board }) {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
   podium: { alignItems: 'center' },
   faces: { justifyContent: 'center' },
 });
