@@ -7,6 +7,7 @@ export const schema = sql`
     add level text check (level in ('beginner', 'intermediate', 'advanced')),
     add note text,
     add by_admin boolean not null default false,
+    add moved_at timestamptz,
     add series_week integer,
     add awaits_regulars boolean not null default false,
     add opens_day_before boolean not null default false;

@@ -51,7 +51,8 @@ export async function moveBookings(change: MemberChange, moves: WantedMove[]) {
 
   await sql`
     update reservations
-    set court_id = "courtId", starts_at = start, ends_at = "end", by_admin = "byAdmin", version = version + 1
+    set court_id = "courtId", starts_at = start, ends_at = "end", by_admin = "byAdmin", version = version + 1,
+      moved_at = case when starts_at = start then moved_at else ${change.nowIso}::timestamptz end
     from json_to_recordset(${JSON.stringify(granted)})
       as move (id uuid, "courtId" uuid, start timestamptz, "end" timestamptz, "byAdmin" boolean)
     where reservations.id = move.id`.execute(change.db);

@@ -25,6 +25,8 @@ declare module '../../platform/database/tables' {
       level: Level | null;
       note: string | null;
       byAdmin: Generated<boolean>;
+      /** When its start last changed. */
+      movedAt: Instant | null;
       opensDayBefore: Generated<boolean>;
       seriesId: string | null;
       /** Which week of its series it was made for, from 0. A move doesn't change it. */
