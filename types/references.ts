@@ -18,7 +18,6 @@ export const referencesSchema = z
     teamId: z.string(),
     newsId: z.string(),
     seriesId: z.string(),
-    blockId: z.string(),
     agreedMatchId: z.string(),
     rotationId: z.string(),
     start: instantSchema,

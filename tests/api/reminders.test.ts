@@ -119,3 +119,14 @@ test('an event that is postponed after its reminder gets a new one, once', async
     event.start,
   ]);
 });
+
+test('a moved booking is reminded for its new start, unless that is less than 24 hours away', async () => {
+  const { members, courts } = await server.foundClub(['Ana', 'Ben'], { courts: 1 });
+  const [ana, ben] = members;
+  const [soon, later] = [await book(ana, on(courts[0], 10)), await book(ben, on(courts[0], 11))];
+  await sweepAt(14, TODAY);
+  await ana.must('PATCH', `/bookings/${soon.id}`, on(courts[0], 12));
+  await ben.must('PATCH', `/bookings/${later.id}`, on(courts[0], 18));
+  await sweepAt(18, TODAY);
+  expect(await reminded(members)).toEqual([1, 2]);
+});

@@ -18,17 +18,17 @@ const SCHEDULED_ON_A_PHONE = 60;
 const PHONE_HORIZON_MINUTES = 60 * 24 * 60;
 
 /**
- * Everyone's unsent reminders of what starts in (after, until]. Whoever took their place with less than
- * the notice to go needs none.
+ * Everyone's unsent reminders of what starts in (after, until]. Whoever took their place, or saw it moved,
+ * with less than the notice to go needs none.
  */
 const unsentReminders = (after: string, until: string) => sql`(
   select * from (
     select 'booking.reminder' as type, 'bookings' as toggle, club_id, owner_id as user_id, id as subject_id,
-      starts_at, created_at as since, jsonb_build_object('bookingId', id, 'courtId', court_id) as params
+      starts_at, greatest(created_at, moved_at) as since, jsonb_build_object('bookingId', id, 'courtId', court_id) as params
     from reservations where kind = 'booking' and status = 'confirmed'
     union all
     select 'booking.reminder', 'bookings', club_id, user_id, id,
-      starts_at, joined_at, jsonb_build_object('bookingId', id, 'courtId', court_id)
+      starts_at, greatest(joined_at, moved_at), jsonb_build_object('bookingId', id, 'courtId', court_id)
     from reservations join booking_players on booking_id = id where kind = 'booking' and status = 'confirmed'
     union all
     select 'event.reminder', 'events', club_id, user_id, events.id,
