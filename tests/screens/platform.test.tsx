@@ -45,7 +45,9 @@ describe('the connection', () => {
     await screen.findByText(/^Offline – last updated/);
     network.goOnline();
     tell(true);
-    await waitFor(() => expect([screen.queryByText(/^Offline/), network.isLive()]).toEqual([null, true]));
+    await waitFor(() =>
+      expect([screen.queryAllByText(/^Offline/).length, network.isLive()]).toEqual([0, true]),
+    );
 
     setAppState('background');
     network.silenceSocket();
@@ -162,7 +164,7 @@ test('a second tap on one spot, and a tap on a row that a live event has just mo
     sessions.push(await openSession(ben, on(courts[0], hour, hour + 1, `2027-03-${day}`)));
   await openApp(ana, '/sessions');
   const rows = () => screen.queryAllByLabelText(/^Join: /);
-  const hasRows = (count) => waitFor(() => expect(rows()).toHaveLength(count));
+  const hasRows = (count) => waitFor(() => expect(rows().length).toBe(count));
   await hasRows(4);
 
   // Nothing is laid out here, so each Join button is given a line of its own.
