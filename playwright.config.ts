@@ -1,11 +1,18 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './tests/e2e/support/chromium';
+import { findChromium, findHeadlessShell } from './tests/e2e/support/chromium';
+
+const NEEDS_NOTIFICATIONS = 'alerts.spec.ts';
+const launching = (executablePath?: string) => ({
+  launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
+});
 
 export default defineConfig({
   testDir: 'tests/e2e',
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   // These only catch a hang. No test passes or fails on speed.
   timeout: 180_000,
@@ -20,6 +27,9 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
+  projects: [
+    { name: 'shell', testIgnore: NEEDS_NOTIFICATIONS, use: launching(findHeadlessShell()) },
+    { name: 'browser', testMatch: NEEDS_NOTIFICATIONS, use: launching(findChromium()) },
+  ],
 });

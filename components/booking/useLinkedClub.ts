@@ -17,7 +17,8 @@ export function useLinkedClub(linkedClubId: string | undefined) {
     // A change of club starts every open screen afresh.
     if (clubId !== currentClubId && hasUnsavedForm()) {
       toast(t('notifications.finishFormFirst'), 'accent');
-      return goBack();
+      // The link's screen is not in the router's state yet.
+      return void setTimeout(() => goBack());
     }
     // Without a connection the current club stays, and the read shows that failure.
     switchClub(clubId).catch(() => {});
