@@ -66,7 +66,7 @@ describe('passwords', () => {
     expect((await change(undefined)).code).toBe('required');
     expect((await change('not this one')).code).toBe('wrong_current_password');
     expect(await isSignedIn(tablet)).toBe(true);
-    expect((await change(PASSWORD)).status).toBe(200);
+    for (let repeat = 0; repeat < 2; repeat++) expect((await change(PASSWORD)).status).toBe(200);
     expect([await isSignedIn(ana), await isSignedIn(tablet)]).toEqual([true, false]);
     expect((await signIn(ana.email)).code).toBe('wrong_password');
     expect((await signIn(ana.email, 'a new one')).status).toBe(200);

@@ -51,7 +51,7 @@ export async function requireOwner(
   services: Services,
   { sessionId }: SignedIn,
   requester: Requester,
-  { password, field }: { password?: string; field: string },
+  { password, field, replacement }: { password?: string; field: string; replacement?: string },
 ) {
   const { database, clock, settings } = services;
   const { email, passwordHash, method, createdAt } = await database.db
@@ -66,7 +66,10 @@ export async function requireOwner(
 
   if (!password) throw refusal('required', { field });
   await countTryAt(services, 'password', email, requester);
-  if (!(await passwordMatches(password, passwordHash))) throw refusal('wrong_current_password', { field });
+  // A change whose reply was lost is repeated with a current password that is no longer current.
+  const isRepeat = async () => replacement !== undefined && passwordMatches(replacement, passwordHash);
+  if (!(await passwordMatches(password, passwordHash)) && !(await isRepeat()))
+    throw refusal('wrong_current_password', { field });
   await forgiveWrongPasswords(database.db, settings, email);
 }
 
@@ -76,7 +79,11 @@ export async function setPassword(
   requester: Requester,
   { currentPassword, password }: Inputs['setPassword'],
 ) {
-  await requireOwner(services, caller, requester, { password: currentPassword, field: 'currentPassword' });
+  await requireOwner(services, caller, requester, {
+    password: currentPassword,
+    field: 'currentPassword',
+    replacement: password,
+  });
   const passwordHash = await hashPassword(password);
   return changeUser(services, caller, async (change) => {
     const { db, userId, sessionId } = change;
