@@ -123,7 +123,7 @@ test('the keyboard alone books the far court of twenty, under headers that stay 
   };
   await expect(cell(page, 'Court 1, 08:00–09:00, Free')).toBeVisible();
 
-  await page.getByRole('button', { name: 'My schedule' }).focus();
+  await page.getByRole('radio', { name: 'Sun 7 Mar' }).focus();
   await press('Tab');
   await expect(cell(page, 'Court 1, 08:00–09:00, Free')).toBeFocused();
   await press('ArrowRight');
