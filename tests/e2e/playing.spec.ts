@@ -91,7 +91,7 @@ test('connections stand out on Home, in the grid and on the ladder', async ({ se
 
   await page.goto('/ranking');
   await expect(button(page, /Cleo, Rating/)).toBeVisible();
-  await page.getByRole('radio', { name: 'My connections' }).click();
+  await page.getByRole('checkbox', { name: 'My connections' }).click();
   await expect(button(page, /Cleo, Rating/)).toBeHidden();
   await expect(button(page, /Ben, Rating/)).toBeVisible();
 });
@@ -136,7 +136,7 @@ test('a captain renames their team and leaves it, then changes their name and le
   expect(await ben.must('GET', `/teams/${team.id}`)).toMatchObject({ name: 'Diggers', captainId: ben.id });
 
   await page.goto('/settings');
-  await button(page, /^Name and level/).click();
+  await button(page, /^Name, level and division/).click();
   await page.getByLabel('Name', { exact: true }).fill('Ana María');
   await page.getByRole('radio', { name: 'Advanced' }).click();
   await button(page, 'Save').click();
