@@ -22,6 +22,8 @@ const SLIMMER_IMPORTS = [
   ['zod', /locales\/index\.c?js$/, EMPTY],
   // Its compiler, which needs `eval`, and its ways to store a schema or to make one from JSON.
   ['zod', /\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.c?js$/, EMPTY],
+  // Its number and date formats, with a big-number library. The app has formats of its own.
+  ['i18n-js', /\/(\w*[nN]umber\w*|expandRoundMode|parseDate|strftime|timeAgoInWords)$/, EMPTY],
   // It takes one function from the index of all of them.
   ['date-fns-tz', /^date-fns$/, 'date-fns/getDefaultOptions'],
   // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.

@@ -35,12 +35,12 @@ function whileInForeground(step: () => void, every: number) {
 }
 
 function followClock() {
-  const surelyPassed = () => Date.now() + useConnection.getState().clockOffset - CLOCK_STEP_MS;
-  let seenUntil: number | undefined;
+  let checkedAt = Date.now();
   return whileInForeground(() => {
-    const from = seenUntil ?? surelyPassed() - CLOCK_STEP_MS;
-    seenUntil = Math.max(from, surelyPassed());
-    void applyPassedTime(from, seenUntil);
+    const surelyPassed = (time: number) => time + useConnection.getState().clockOffset - CLOCK_STEP_MS;
+    const from = surelyPassed(checkedAt);
+    checkedAt = Date.now();
+    void applyPassedTime(from, surelyPassed(checkedAt));
   }, CLOCK_STEP_MS);
 }
 
