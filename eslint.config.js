@@ -61,5 +61,8 @@ module.exports = defineConfig([
     files: ['tests/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
+  // The SDK is in a build only with its Firebase file, and must hook errors before the app runs.
+  { files: ['lib/device/crashReporter.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['tests/screens/support/app.ts'], rules: { 'import/order': 'off' } },
   { files: ['scripts/start.mjs'], rules: { 'import/no-unresolved': 'off' } },
 ]);

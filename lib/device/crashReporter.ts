@@ -11,7 +11,6 @@ declare const HermesInternal: Hermes | undefined;
 
 function startCrashlytics() {
   // Without this platform's Firebase file the SDK's native half is not in the build, so it cannot be imported at the top.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   const sdk: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
   // This also hooks uncaught errors.
   const reports = sdk.getCrashlytics();

@@ -1,11 +1,10 @@
 // First, since it installs the mocks that the router needs.
-import 'expo-router/testing-library';
+import { getMockContext } from 'expo-router/testing-library';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
-import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
 import { AppState } from 'react-native';
 
