@@ -43,11 +43,9 @@ test('a club’s first week, from an empty server and through the app alone', as
     await field(marta, 'Club name').fill('Playa Norte');
     await tap(marta, 'Create club');
     await tap(marta, /^Add your courts/);
-    for (const court of ['Court 1', 'Court 2']) {
-      await tap(marta, 'Add a court');
-      await confirm(marta, 'Save');
-      await expect(button(marta, new RegExp(court))).toBeVisible();
-    }
+    await tap(marta, 'Increase: How many');
+    await confirm(marta, 'Save');
+    for (const court of [/^Court 1/, /^Court 2/]) await expect(button(marta, court)).toBeVisible();
     await tap(marta, 'Back');
     await tap(marta, /^Bring in your players/);
     await tap(marta, 'Make a link');
@@ -83,13 +81,15 @@ test('a club’s first week, from an empty server and through the app alone', as
     await tap(diego, 'See booking');
 
     await tap(marta, /^Admin area/);
-    await tap(marta, /^Blocked/);
+    await tap(marta, /^Close courts/);
     await tap(marta, 'Close all courts');
     await expect(text(marta, '2 bookings are affected')).toBeVisible();
-    await confirm(marta, 'Cancel these and block');
+    await confirm(marta, 'Cancel these and close');
     await expect(text(diego, 'Cancelled by an admin: Rain')).toBeVisible();
-    await expect(button(ben, /^Court 1, .*Blocked.*Rain/)).toBeVisible();
+    await expect(button(diego, /08:00–10:00/)).toBeVisible();
+    await expect(button(ben, /^Court 1, .*Closed: Rain/)).toBeVisible();
     await tap(chiara, 'Back');
+    await expect(text(chiara, /^Outdoor courts closed \(Rain\)/)).toBeVisible();
     await tap(chiara, /^Notifications/);
     await expect(text(chiara, /Court 1.*cancelled/)).toBeVisible();
   });
