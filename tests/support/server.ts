@@ -6,7 +6,7 @@ import { actorsOf } from './actors';
 import { openTestDatabase } from './database';
 
 /** A clock that stands still at `start` until it is moved. Without `start` it runs, from the real time. */
-export function movableClock(start?: string) {
+function movableClock(start?: string) {
   const base = () => (start ? 0 : Date.now());
   let offset = start ? Date.parse(start) : 0;
   return Object.assign(() => new Date(base() + offset), {
