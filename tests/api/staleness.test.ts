@@ -33,9 +33,9 @@ const SEED = Number(process.env.SEED ?? 1);
 const ROUNDS = Number(process.env.ROUNDS ?? 1);
 const READS = Number(process.env.READS ?? 24);
 
-/** Files, and what belongs to no club or is read once and never kept. */
+/** Files, and what outsiders read, who hear nothing from a club, or what is read once and never kept. */
 const NOT_CACHED =
-  /^\/(images|logos|exports|calendar|unsubscribe|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
+  /^\/(images|logos|exports|calendar|unsubscribe|join|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
 /** Head counts, which move with what members do in private and are loaded when their screen opens. */
 const COUNTS = ['/admin/reach'];
 /** These need a password, a mail or an empty club, or only answer a question. */
