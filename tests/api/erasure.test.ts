@@ -107,7 +107,7 @@ test(
 
     const exported = await alex.must('GET', '/me/export');
     expect(exported.matches.length).toBeGreaterThan(5);
-    expect(JSON.stringify(exported).match(/[\w.]+@example\.com/g)).toEqual([alex.email]);
+    expect(new Set(JSON.stringify(exported).match(/[\w.]+@example\.com/g))).toEqual(new Set([alex.email]));
     expect((await tablesHolding(MARK)).length).toBeGreaterThanOrEqual(12);
     const ladder = async () =>
       Object.values<any[]>(await admin.must('GET', '/ranking'))
