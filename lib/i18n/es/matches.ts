@@ -180,7 +180,7 @@ export const matches: typeof english = {
   },
   ladder: {
     search: 'Buscar por nombre',
-    views: { ladder: 'Ranking', month: 'Este mes', year: 'Este año' },
+    views: { ladder: 'Total', month: 'Mes', year: 'Año' },
     view: 'Qué mostrar',
     divisions: { women: 'Femenino', men: 'Masculino' },
     active: 'Últimos %{days} días',

@@ -179,7 +179,7 @@ export const matches: typeof english = {
   },
   ladder: {
     search: 'Cerca per nome',
-    views: { ladder: 'Classifica', month: 'Questo mese', year: 'Quest’anno' },
+    views: { ladder: 'Totale', month: 'Mese', year: 'Anno' },
     view: 'Cosa mostrare',
     divisions: { women: 'Femminile', men: 'Maschile' },
     active: 'Ultimi %{days} giorni',
