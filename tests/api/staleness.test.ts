@@ -169,6 +169,8 @@ test.runIf(process.env.TEST_ENGINE === 'postgres')(
           }
         }
 
+        // Rows made in one instant have no order of their own.
+        server.clock.advance({ ms: 1 });
         const write = await writer.write(endpoint);
         if (!write) continue;
         taken.add(endpoint);

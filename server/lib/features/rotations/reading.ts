@@ -68,6 +68,7 @@ const summariesIn = (reading: MemberReading) =>
       sql<number>`(select count(*)::int from ${gamesOfRotation} and sets is null)`.as('gamesLeft'),
     ])
     .orderBy('startedAt', 'desc')
+    .orderBy('id')
     .limit(LISTED_MAX);
 
 const present = (reading: MemberReading, rotations: InferResult<ReturnType<typeof summariesIn>>) =>
