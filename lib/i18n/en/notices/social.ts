@@ -23,6 +23,7 @@ export const socialNotices = {
     courtBooked: '%{actor} booked a court for your match, %{when}',
   },
   agreedMatch: {
+    reminder: 'Reminder: your match on %{when} has no court yet',
     joined: '%{actor} is in for your match, %{when}',
     left: '%{user} dropped out of your match, %{when}. Ask someone else',
     timeFixed: 'Your match is set for %{when}',

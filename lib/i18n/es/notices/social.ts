@@ -25,6 +25,7 @@ export const socialNotices: typeof english = {
     courtBooked: '%{actor} ha reservado pista para vuestro partido del %{when}',
   },
   agreedMatch: {
+    reminder: 'Recuerda: vuestro partido del %{when} aún no tiene pista',
     joined: '%{actor} se apunta a vuestro partido del %{when}',
     left: '%{user} se ha dado de baja de vuestro partido del %{when}. Invita a otra persona',
     timeFixed: 'Vuestro partido se jugará el %{when}',

@@ -25,6 +25,7 @@ export const socialNotices: typeof english = {
     courtBooked: '%{actor} ha prenotato il campo per la vostra partita, %{when}',
   },
   agreedMatch: {
+    reminder: 'Promemoria: la vostra partita di %{when} non ha ancora un campo',
     joined: '%{actor} gioca nella vostra partita, %{when}',
     left: '%{user} ha lasciato la vostra partita di %{when}. Invita qualcun altro',
     timeFixed: 'La vostra partita è fissata per %{when}',
