@@ -152,6 +152,23 @@ test('arrivals and departures keep what was played, repeat no partner, and favou
   );
 });
 
+test('whoever loses a game to a departure makes it up, so that the pass ends within one game', () => {
+  for (const [size, courts] of [
+    [9, 2],
+    [10, 2],
+    [13, 3],
+  ]) {
+    const plan = freshPlan(playersOf(size), courts);
+    for (const round of [1, 2, 3, 4, 5]) {
+      const dropped = plan.find((game) => game.round === round);
+      const players = playersOf(size).filter(({ id }) => id !== dropped.playerIds[0]);
+      const kept = plan.filter((game) => game.round <= round && game !== dropped);
+      const planned = planGames({ players, courts, pass: 1, kept, underWay: { round, skipping: [] } });
+      expect(spreadOf([...kept, ...planned], players), `${size} in round ${round}`).toBeLessThanOrEqual(1);
+    }
+  }
+});
+
 test('standings go by share of wins, then point difference and points per game, and equals share a place', () => {
   const game = (teamA, teamB, score, matchStatus = null) => ({
     teamA: [...teamA],

@@ -31,7 +31,7 @@ const STEPS_FOR_A_WHOLE_PASS = 8000;
 const SEATINGS_TRIED = 40;
 const SEED = 2119;
 
-function entrantsOf({ players, pass, kept }: Situation) {
+function entrantsOf({ players, pass, kept, underWay }: Situation) {
   const entrants = players.map(({ id, rating }, index): Entrant => ({
     id,
     rating,
@@ -44,7 +44,7 @@ function entrantsOf({ players, pass, kept }: Situation) {
 
   const byId = new Map(entrants.map((entrant) => [entrant.id, entrant]));
   const present = (ids: string[]) => ids.flatMap((id) => byId.get(id) ?? []);
-  for (const game of kept) {
+  function count(game: PlannedGame) {
     const { A, B } = sidesOf(game.playerIds);
     const sides = [present(A), present(B)] as const;
     for (const side of sides) {
@@ -57,9 +57,13 @@ function entrantsOf({ players, pass, kept }: Situation) {
     if (game.pass === pass) oppose(...sides, 1);
   }
 
-  // Whoever came late plays next, but does not make up the games that they missed.
+  // Whoever came late plays next, but does not make up the rounds that they missed.
+  // Whoever loses their game in the round under way does.
+  const isOver = ({ round }: PlannedGame) => round < (underWay?.round ?? Infinity);
+  kept.filter(isOver).forEach(count);
   const mostTurns = Math.max(...entrants.map((entrant) => entrant.turns));
   for (const entrant of entrants) entrant.turns = Math.max(entrant.turns, mostTurns - 1);
+  kept.filter((game) => !isOver(game)).forEach(count);
   return entrants;
 }
 
@@ -126,8 +130,9 @@ function searchedPlan(situation: Situation, entrants: readonly Entrant[], random
   if (!underWay || !drawFrom(roomIn(underWay))) drawFrom(nextRoom());
 
   // After comings and goings, those who are a game behind may all have partnered each other already.
-  // While everyone still has a new partner, that game is written off rather than the evening ended.
+  // They then catch up over two rounds. Where not even that can be, the game is written off rather than the evening ended.
   while (entrants.every((entrant) => newPartnersOf(entrant) > 1)) {
+    if (drawFrom({ ...nextRoom(), isLenient: true })) continue;
     for (const entrant of entrants) entrant.turns = 0;
     if (!drawFrom(nextRoom())) break;
   }

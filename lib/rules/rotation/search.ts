@@ -19,6 +19,8 @@ export interface DrawnGame {
 export interface Room {
   round: number;
   games: number;
+  /** It may take players who are a game ahead, though enough are behind to fill it. */
+  isLenient?: boolean;
 }
 
 export interface Search {
@@ -57,16 +59,16 @@ function hasOneChoice(player: Entrant, others: readonly Entrant[]) {
 }
 
 /** Who may take the next of a round's seats: those with the fewest turns, and others only if they leave one over. */
-function eligibleFor(seats: number, free: readonly Entrant[]) {
+function eligibleFor({ isLenient }: Room, seats: number, free: readonly Entrant[]) {
   const fewest = fewestTurns(free);
   const behind = free.filter((player) => player.turns === fewest);
-  return behind.length >= seats ? behind : free.filter((player) => player.turns <= fewest + 1);
+  return behind.length >= seats && !isLenient ? behind : free.filter((player) => player.turns <= fewest + 1);
 }
 
 /** The pairs that may come next, best first. They all hold the player who is most due. */
-function* nextPairs({ entrants, random }: Search, round: number, seats: number, opponents?: Pair) {
-  const free = entrants.filter((player) => player.lastRound < round);
-  const eligible = eligibleFor(seats, free);
+function* nextPairs({ entrants, random }: Search, room: Room, seats: number, opponents?: Pair) {
+  const free = entrants.filter((player) => player.lastRound < room.round);
+  const eligible = eligibleFor(room, seats, free);
   const first = lightest(
     eligible,
     (player) =>
@@ -78,7 +80,7 @@ function* nextPairs({ entrants, random }: Search, round: number, seats: number, 
   if (!first) return;
 
   const others = free.filter((player) => player !== first);
-  const partners = eligibleFor(seats - 1, others).filter((partner) => first.canPartner[partner.index]);
+  const partners = eligibleFor(room, seats - 1, others).filter((partner) => first.canPartner[partner.index]);
   const weigh = (partner: Entrant) =>
     partner.turns * TURN_WEIGHT +
     partner.lastRound +
@@ -91,7 +93,7 @@ function* nextPairs({ entrants, random }: Search, round: number, seats: number, 
 
 /**
  * Draws pair after pair, and backs out of dead ends, until the new partners or the steps run out.
- * Returns the longest run of games that it met, after each round of which it is fair to stop.
+ * Returns the longest run of games that it met, among those that end with everyone within a game.
  * The entrants are left as they were.
  */
 export function searchGames(search: Search) {
@@ -110,25 +112,24 @@ export function searchGames(search: Search) {
     return games.length > retreatTo || steps >= search.steps || longest.length === search.wanted;
   }
 
-  function tryPairs(round: number, seats: number, opponents: Pair | undefined, goOn: (pair: Pair) => void) {
-    for (const pair of nextPairs(search, round, seats, opponents)) {
+  function tryPairs(room: Room, opponents: Pair | undefined, goOn: (pair: Pair) => void) {
+    for (const pair of nextPairs(search, room, room.games * 4 - (opponents ? 2 : 0), opponents)) {
       if (shouldBackOut()) return;
       steps += 1;
-      const undo = pairUp(pair, round);
+      const undo = pairUp(pair, room.round);
       goOn(pair);
       undo();
     }
   }
 
-  function fill({ round, games: room }: Room) {
-    tryPairs(round, room * 4, undefined, (pair) =>
-      tryPairs(round, room * 4 - 2, pair, (opponents) => {
-        const endsRound = room === 1;
-        games.push({ round, sides: [pair, opponents], cost: costOf(pair, opponents) });
+  function fill(room: Room) {
+    tryPairs(room, undefined, (pair) =>
+      tryPairs(room, pair, (opponents) => {
+        games.push({ round: room.round, sides: [pair, opponents], cost: costOf(pair, opponents) });
         oppose(pair, opponents, 1);
         if (games.length > progress.games) progress = { games: games.length, steps };
-        if (games.length > longest.length && (endsRound || isLevel(search.entrants))) longest = [...games];
-        fill(endsRound ? search.roomAfter(round) : { round, games: room - 1 });
+        if (games.length > longest.length && isLevel(search.entrants)) longest = [...games];
+        fill(room.games === 1 ? search.roomAfter(room.round) : { ...room, games: room.games - 1 });
         oppose(pair, opponents, -1);
         games.pop();
       }),
