@@ -48,9 +48,11 @@ export type BlockHit = z.infer<typeof blockHitSchema>;
 export const BOOKINGS_LISTED_MAX = 1000;
 
 export const cancelBookingsInput = z
-  .union([z.boolean(), z.array(idSchema).max(BOOKINGS_LISTED_MAX)])
+  .union([z.boolean(), z.array(idSchema).max(BOOKINGS_LISTED_MAX), z.string().length(64)])
   .default(false)
-  .describe('True for every booking in the way, or the ids that the admin saw: one more refuses the change');
+  .describe(
+    'True for every booking in the way; or the ids or the digest that the admin saw, so that one more refuses the change',
+  );
 export type CancelChoice = z.output<typeof cancelBookingsInput>;
 
 const blockPlanInput = z

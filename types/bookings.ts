@@ -90,7 +90,11 @@ const bookingWrittenSchema = bookingSchema.extend({ skipped: z.array(skippedDate
 export type BookingWritten = z.infer<typeof bookingWrittenSchema>;
 
 /** The bookings in the way of an admin's change: how many, and the soonest of them. */
-export const bookingsHitSchema = z.object({ total: z.number(), bookings: z.array(bookingSchema) });
+export const bookingsHitSchema = z.object({
+  total: z.number(),
+  bookings: z.array(bookingSchema),
+  digest: z.string().optional().describe('Stands for all of them, when they are too many to list'),
+});
 export type BookingsHit = z.infer<typeof bookingsHitSchema>;
 
 export const reasonInput = line(0, REASON_MAX);

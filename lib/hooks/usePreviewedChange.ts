@@ -20,8 +20,9 @@ export interface WaitingChange {
   dismiss: () => void;
 }
 
-/** A list too long for one request is agreed to as a whole. */
-const agreedTo = ({ total, bookings }: Hit) => total > bookings.length || bookings.map(({ id }) => id);
+/** A list too long for one request is agreed to by its digest. */
+const agreedTo = ({ total, bookings, digest }: Hit) =>
+  digest && total > bookings.length ? digest : bookings.map(({ id }) => id);
 
 /**
  * `start` saves at once when no booking is in the way, and otherwise leaves the change `waiting`.

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { daily } from '../support/clubTimes';
@@ -303,6 +304,25 @@ describe('a block', () => {
     expect(await gridOf(ana)).toMatchObject({ bookings: [seen, late], blocks: [] });
     await admin.must('POST', '/blocks', { ...plan, cancelBookings: [late.id, seen.id] });
     expect((await gridOf(ana)).bookings).toEqual([]);
+  });
+
+  it('cancels more bookings than it can list by their digest, and asks again if one is added', async () => {
+    const { club, admin, ana, ben, court } = await setUp();
+    await sql`insert into reservations (club_id, court_id, owner_id, starts_at, ends_at, created_at)
+      select ${club.id}, ${court.id}, ${ana.id}, start, start + interval '1 hour', ${berlinTime(8, TODAY)}
+      from generate_series(0, 1000) as hours,
+        lateral (select ${berlinTime(20)}::timestamptz + hours * interval '1 hour') as slot (start)`.execute(
+      server.db,
+    );
+    const plan = { ...on(court, 17), end: berlinTime(0, '2027-05-01'), reason: 'New sand' };
+    const seen = await admin.must('POST', '/blocks/preview', plan);
+    expect([seen.total, seen.bookings.length]).toEqual([1001, 1000]);
+    await book(ben, on(court, 19));
+
+    const { error } = (await admin.send('POST', '/blocks', { ...plan, cancelBookings: seen.digest })).body;
+    expect([error.code, error.params.total]).toEqual(['slot_taken', 1002]);
+    const block = await admin.must('POST', '/blocks', { ...plan, cancelBookings: error.params.digest });
+    expect(block.cancelledBookings).toBe(1002);
   });
 
   it('and a booking are kept apart by the database itself', async () => {

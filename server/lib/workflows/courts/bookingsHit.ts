@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import { type Setup, stopsFitting } from '@/lib/rules/misfits';
@@ -12,9 +14,15 @@ import { refusal } from '../../platform/refusal';
 
 type OnCourts = TimeRange & { courtIds: string[] };
 
+const digestOf = (ids: string[]) =>
+  createHash('sha256')
+    .update([...ids].sort().join())
+    .digest('hex');
+
 /** `ids` come soonest first. */
 export const describeHit = async (reading: ClubReading, ids: string[]) => ({
   total: ids.length,
+  ...(ids.length > BOOKINGS_LISTED_MAX && { digest: digestOf(ids) }),
   bookings: await bookingsById(reading, ids.slice(0, BOOKINGS_LISTED_MAX)).execute(),
 });
 
@@ -25,8 +33,8 @@ export async function requireAgreed(
   choice: CancelChoice,
   code: 'slot_taken' | 'more_bookings_hit',
 ) {
-  if (choice === true) return;
-  const agreed = new Set(choice || []);
+  if (choice === true || choice === digestOf(ids)) return;
+  const agreed = new Set(Array.isArray(choice) ? choice : []);
   if (ids.some((id) => !agreed.has(id))) throw refusal(code, await describeHit(reading, ids));
 }
 
@@ -66,12 +74,19 @@ export async function bookingsOutOfPlace(
 ) {
   const times = await db
     .selectFrom('reservations')
-    .select(['startsAt as start', 'endsAt as end', 'byAdmin', sql<string[]>`json_agg(id)`.as('ids')])
+    .select([
+      'startsAt as start',
+      'endsAt as end',
+      'byAdmin',
+      sql<string[]>`json_agg(id order by id)`.as('ids'),
+    ])
     .where((where) => where.and({ clubId: club.id, status: 'confirmed', ...(courtId && { courtId }) }))
     .where('startsAt', '>', earliestStartFor(nowIso))
     .where('endsAt', '>', nowIso)
     .groupBy(['startsAt', 'endsAt', 'byAdmin'])
     .orderBy('startsAt')
+    .orderBy('endsAt')
+    .orderBy('byAdmin')
     .execute();
   return times.filter((time) => stopsFitting(before, after, time, now)).flatMap(({ ids }) => ids);
 }
