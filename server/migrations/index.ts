@@ -13,6 +13,7 @@ import { schema as agreedMatches } from './012_agreed_matches';
 import { schema as alerts } from './013_alerts';
 import { schema as rotations } from './014_rotations';
 import { schema as roster } from './015_roster';
+import { schema as matchReminders } from './016_match_reminders';
 
 /** Run in order of name, once each. A released migration is never edited. */
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '013_alerts': alerts,
   '014_rotations': rotations,
   '015_roster': roster,
+  '016_match_reminders': matchReminders,
 };

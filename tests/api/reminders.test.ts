@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { berlinTime, book, on, openSession, TODAY, told, TOMORROW } from '../support/courtClub';
 import { startServer } from '../support/server';
+import { accept, agree, proposeTo } from '../support/social';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
@@ -79,6 +80,21 @@ test('there is none for a cancelled booking, a late one, a late joiner or a mute
   await joiner.must('POST', `/bookings/${session.id}/join`);
   await server.sweep();
   expect(await reminded(members)).toEqual([0, 0, 0, 0, 1]);
+});
+
+test('a match with no court reminds those who were in a day ahead, unless they were alone', async () => {
+  const { members } = await server.foundClub(['Ana', 'Ben', 'Cleo', 'Dani', 'Eli']);
+  const [ana, ben, late, alone, slow] = members;
+  const { id } = await agree(ana, [ben]);
+  const lateOnes = [await proposeTo(ana, [late]), await proposeTo(alone, [slow])];
+  expect(await coming(ben)).toMatchObject([{ params: { agreedMatchId: id, start: berlinTime(18) } }]);
+
+  server.clock.set(berlinTime(19, TODAY));
+  await accept(late, lateOnes[0].invitations[0]);
+  await accept(slow, lateOnes[1].invitations[0]);
+  await sweepAt(19, TODAY);
+  await sweepAt(20, TODAY);
+  expect(await reminded(members, 'agreedMatch.reminder')).toEqual([1, 1, 0, 0, 0]);
 });
 
 test('an event reminds those with a place, and not the waitlist', async () => {

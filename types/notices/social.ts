@@ -31,6 +31,7 @@ export const socialNotices = {
   'invitation.ticked': { toggle: 'social' },
   // To a match's players.
   'invitation.courtBooked': { toggle: 'social' },
+  'agreedMatch.reminder': { toggle: 'bookings', apart: true },
   'agreedMatch.joined': { toggle: 'social' },
   'agreedMatch.left': { toggle: 'social', urgent: true },
   'agreedMatch.timeFixed': { toggle: 'social', urgent: true },

@@ -19,7 +19,7 @@ const PHONE_HORIZON_MINUTES = 60 * 24 * 60;
 
 /**
  * Everyone's unsent reminders of what starts in (after, until]. Whoever took their place, or saw it moved,
- * with less than the notice to go needs none.
+ * with less than the notice to go needs none. A match with no court counts from when a second player was in.
  */
 const unsentReminders = (after: string, until: string) => sql`(
   select * from (
@@ -30,6 +30,13 @@ const unsentReminders = (after: string, until: string) => sql`(
     select 'booking.reminder', 'bookings', club_id, user_id, id,
       starts_at, greatest(joined_at, moved_at), jsonb_build_object('bookingId', id, 'courtId', court_id)
     from reservations join booking_players on booking_id = id where kind = 'booking' and status = 'confirmed'
+    union all
+    select 'agreedMatch.reminder', 'bookings', mine.club_id, user_id, id,
+      starts_at, greatest(joined_at, first_other), jsonb_build_object('agreedMatchId', id)
+    from agreed_matches join agreed_match_players as mine on agreed_match_id = id, lateral (
+      select min(joined_at) as first_other from agreed_match_players
+      where agreed_match_id = agreed_matches.id and user_id <> mine.user_id) as others
+    where booking_id is null and first_other is not null
     union all
     select 'event.reminder', 'events', club_id, user_id, events.id,
       starts_at, registered_at, jsonb_build_object('eventId', events.id)
@@ -60,7 +67,7 @@ async function remindClub(change: ClubChange) {
       insert into sent_reminders (user_id, subject_id, club_id, starts_at)
       select user_id, subject_id, club_id, starts_at from due on conflict do nothing)
     select type, params, starts_at, json_agg(user_id) as user_ids
-    from due group by type, params, starts_at order by starts_at`.execute(change.db);
+    from due group by type, params, starts_at order by starts_at, type, params`.execute(change.db);
   for (const { type, params, startsAt, userIds } of rows) {
     await notify(change, userIds, type, { ...params, start: startsAt });
   }

@@ -30,11 +30,11 @@ export async function settleGame(change: ClubChange, key: GameKey) {
 }
 
 /** For a match that has no court yet. */
-export async function addPlayers({ db, club }: ClubChange, agreedMatchId: string, userIds: string[]) {
+export async function addPlayers({ db, club, nowIso }: ClubChange, agreedMatchId: string, userIds: string[]) {
   if (userIds.length === 0) return;
   await db
     .insertInto('agreedMatchPlayers')
-    .values(userIds.map((userId) => ({ agreedMatchId, userId, clubId: club.id })))
+    .values(userIds.map((userId) => ({ agreedMatchId, userId, clubId: club.id, joinedAt: nowIso })))
     .execute();
 }
 

@@ -22,6 +22,7 @@ declare module '../../platform/database/tables' {
       clubId: string;
       userId: string;
       seq: Generated<number>;
+      joinedAt: Instant;
     };
     /** A match has these until its time is fixed. */
     offeredTimes: {
