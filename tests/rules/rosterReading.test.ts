@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -104,6 +104,31 @@ describe('what is no list', () => {
     ['roster_open_quote', 'Name,Email\n"Ana,ana@x.example\nBen,ben@x.example'],
     ['roster_too_long', 'Ana,ana@x.example\n'.repeat(6000)],
   ])('is refused as %s', async (code, file) => expect(await refusalOf(file)).toMatchObject({ code }));
+
+  test("a stray value in a sheet's last cell is too heavy, and a mere format there is not", async () => {
+    const parts = unzipSync(await workbook([HEADER, ...TABLE]));
+    const SHEET = 'xl/worksheets/sheet1.xml';
+    const endingIn = (cell) => {
+      const xml = strFromU8(parts[SHEET]).replace('</sheetData>', `<row r="4000">${cell}</row></sheetData>`);
+      return zipSync({ ...parts, [SHEET]: strToU8(xml) });
+    };
+    expect((await refusalOf(endingIn('<c r="XFD4000"><v>1</v></c>'))).code).toBe('roster_too_heavy');
+    expect(await read(endingIn('<c r="XFD4000" s="0"/>'))).toMatchObject(PEOPLE);
+  });
+
+  test('a damaged file is read, or refused with its cause', async () => {
+    const files = fc.constantFrom(Buffer.from(csv(';')), await workbook([HEADER, ...TABLE]));
+    const damage = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 6 });
+    await fc.assert(
+      fc.asyncProperty(files, damage, async (whole, changes) => {
+        const file = Buffer.from(whole);
+        for (const [place, byte] of changes) file[place % file.length] = byte;
+        const outcome = await refusalOf(file);
+        if (!Array.isArray(outcome)) expect(outcome.code).toMatch(/^roster_/);
+      }),
+      { seed: 24, numRuns: 100 },
+    );
+  });
 });
 
 test('whatever the cells hold, no row is dropped, and each row without a problem can be added', () => {

@@ -1,4 +1,6 @@
 // Runs in a worker thread with a bounded heap, which loads it without the TypeScript loader.
+const { buffer } = require('node:stream/consumers');
+
 const chardet = require('chardet');
 const iconv = require('iconv-lite');
 const Papa = require('papaparse');
@@ -8,25 +10,41 @@ const yauzl = require('yauzl');
 const ZIP = Buffer.from('PK\x03\x04', 'latin1');
 const OLD_OFFICE = Buffer.from('d0cf11e0', 'hex');
 const UNPACKED_MAX = 40_000_000;
+const CELLS_MAX = 5_000_000;
+/** A cell that has only a format closes itself, and costs nothing. */
+const FILLED_CELL = /<c r="([A-Z]{1,3})(\d{1,7})"[^<>/]*>/g;
 const COLUMNS_MAX = 200;
 const CELL_MAX = 300;
 
 /** @typedef {import('./sheet').Sheet} Sheet */
 
-/** Counts what a workbook really unpacks to, whatever its index says, and stops at the limit. @param {Buffer} bytes */
-async function unpacksTooFar(bytes) {
+/** The cells from A1 to a sheet's furthest values, each of which the reader will make. @param {string} xml */
+function cellsSpannedBy(xml) {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    [rows, columns] = [Math.max(rows, Number(row)), Math.max(columns, column)];
+  }
+  return rows * columns;
+}
+
+/** Counts what a workbook really unpacks to, whatever its index says, and stops at a limit. @param {Buffer} bytes */
+async function isTooHeavy(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
-  let size = 0;
+  let [size, cells] = [0, 0];
   for await (const entry of zip.eachEntry()) {
     if (size + entry.uncompressedSize > UNPACKED_MAX) return true;
-    for await (const chunk of await zip.openReadStreamPromise(entry)) size += chunk.length;
+    const part = await buffer(await zip.openReadStreamPromise(entry));
+    size += part.length;
+    cells += cellsSpannedBy(part.toString('latin1'));
+    if (cells > CELLS_MAX) return true;
   }
   return false;
 }
 
 /** @param {Buffer} bytes @returns {Promise<{ table: unknown[][] } | Sheet>} */
 async function fromWorkbook(bytes) {
-  if (await unpacksTooFar(bytes)) return { refusal: 'roster_too_heavy' };
+  if (await isTooHeavy(bytes)) return { refusal: 'roster_too_heavy' };
   const tables = (await readWorkbook(bytes)).map(({ data }) => data);
   const addressesIn = (/** @type {unknown[][]} */ table) =>
     table.filter((cells) => cells.some((cell) => String(cell).includes('@'))).length;
