@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { Server as HttpsServer } from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createSecureContext } from 'node:tls';
 
@@ -36,6 +37,12 @@ export async function serverOptions(config: Config): Promise<FastifyServerOption
     trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
     ...(https && { https }),
   };
+}
+
+/** Reads the certificate again, so that a renewed one needs no restart. One that is half written throws, and the last stays. */
+export async function renewCertificate({ server }: FastifyInstance, config: Config) {
+  const pair = await readCertificate(config);
+  if (pair && server instanceof HttpsServer) server.setSecureContext(pair);
 }
 
 /** Starts listening, and returns the address. */

@@ -16,7 +16,7 @@ import { explain } from '../lib/platform/operatorError';
 import { pushGateway } from '../lib/platform/push/gateway';
 import { repeat } from '../lib/platform/repeat';
 import type { Database, Mailer, Services } from '../lib/platform/services';
-import { drain, listen, serverOptions } from '../listener';
+import { drain, listen, renewCertificate, serverOptions } from '../listener';
 import { addSite } from '../site';
 import { databaseName, withStorage } from '../storage';
 
@@ -103,6 +103,7 @@ export async function serve(
             ...timing,
             pauseMs: UPKEEP_PAUSE_MS,
           }),
+          repeat(() => renewCertificate(app, config), { ...timing, pauseMs: UPKEEP_PAUSE_MS }),
           claim && watchEmbedded(database.db, signal),
         ]);
       } finally {

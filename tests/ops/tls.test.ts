@@ -1,19 +1,26 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { chownSync, cpSync, readFileSync, statSync } from 'node:fs';
 import https from 'node:https';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 
-import { expect, test } from 'vitest';
+import fastify from 'fastify';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 
+import { readConfig } from '@/server/config';
+import { connectDatabase } from '@/server/lib/platform/database/open';
+import { renewCertificate, serverOptions } from '@/server/listener';
+
 import { newEmail, PASSWORD } from '../support/client';
+import { startCluster } from '../support/cluster';
 import { emptyStorage, launch, scratchFolder } from './support/program';
 
 function localCertificate() {
   const cwd = scratchFolder();
-  const request = `req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out cert.pem -subj /CN=club -addext subjectAltName=IP:127.0.0.1`;
+  const request = `req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out cert.pem -subj /CN=club -addext subjectAltName=IP:127.0.0.1,DNS:127.1`;
   execFileSync('openssl', request.split(' '), { cwd, stdio: 'pipe' });
   return { TLS_CERT: path.join(cwd, 'cert.pem'), TLS_KEY: path.join(cwd, 'key.pem') };
 }
@@ -38,6 +45,54 @@ test('with a certificate, the API and the live channel are encrypted and nothing
 
   expect(JSON.parse((await once(socket, 'message'))[0])).toMatchObject({ type: 'ready' });
   await expect(fetch(`http://127.0.0.1:${port}/health`)).rejects.toThrow();
+});
+
+test('a renewed certificate is served without a restart, once its key is there too', async () => {
+  const [files, renewed] = [localCertificate(), localCertificate()];
+  const [oldCa, newCa] = [readFileSync(files.TLS_CERT), readFileSync(renewed.TLS_CERT)];
+  const config = readConfig(files);
+  const app = fastify({ ...(await serverOptions(config)), forceCloseConnections: true });
+  onTestFinished(() => app.close());
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  const visit = (ca) => once(https.get(origin, { ca, agent: false }), 'response');
+
+  cpSync(renewed.TLS_CERT, files.TLS_CERT);
+  await expect(renewCertificate(app, config)).rejects.toThrow('its own key');
+  await visit(oldCa);
+  cpSync(renewed.TLS_KEY, files.TLS_KEY);
+  await renewCertificate(app, config);
+  await visit(newCa);
+});
+
+test('PostgreSQL on another host needs a certificate that is trusted for that host, unless the URL says otherwise', async () => {
+  const cluster = await startCluster();
+  onTestFinished(cluster.remove);
+  // A short spelling of 127.0.0.1, which the server does not know for its own machine.
+  const elsewhere = cluster.url.replace('127.0.0.1', '127.1');
+  async function firstRow(url: string, query = 'select ssl from pg_stat_ssl where pid = pg_backend_pid()') {
+    const { db, close } = await connectDatabase({ url });
+    return (await sql.raw<any>(query).execute(db).finally(close)).rows[0];
+  }
+
+  await expect(firstRow(elsewhere)).rejects.toThrow('does not support SSL');
+  expect(await firstRow(`${elsewhere}?sslmode=disable`)).toEqual({ ssl: false });
+
+  const { TLS_CERT, TLS_KEY } = localCertificate();
+  const { dataDirectory } = await firstRow(cluster.url, 'show data_directory');
+  const { uid, gid } = statSync(dataDirectory);
+  for (const [name, file] of Object.entries({ 'server.crt': TLS_CERT, 'server.key': TLS_KEY })) {
+    cpSync(file, path.join(dataDirectory, name));
+    chownSync(path.join(dataDirectory, name), uid, gid);
+  }
+  await firstRow(cluster.url, 'alter system set ssl = on');
+  await cluster.stop('fast');
+  await cluster.start();
+
+  const trusted = `${elsewhere}?sslrootcert=${TLS_CERT}`;
+  await expect(firstRow(elsewhere)).rejects.toThrow('self-signed');
+  await expect(firstRow(trusted.replace('127.1', '127.0.1'))).rejects.toThrow('does not match');
+  expect(await firstRow(trusted)).toEqual({ ssl: true });
+  expect(await firstRow(`${elsewhere}?sslmode=no-verify`)).toEqual({ ssl: true });
 });
 
 /** Asks twice for something that one address may have once, and returns the second status. */
