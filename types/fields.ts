@@ -32,8 +32,8 @@ export const tidyLine = (text: string) =>
   SHOWS_NOTHING.test(text)
     ? ''
     : text
-        .normalize()
         .replace(DIRECTION_CONTROLS, '')
+        .normalize()
         .replace(/[\s\u200b]+/g, ' ')
         .trim();
 

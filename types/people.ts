@@ -28,8 +28,8 @@ export const emailInput = z
   .string()
   .overwrite((typed) =>
     typed
-      .normalize('NFKC')
       .replace(/\p{Cf}/gu, '')
+      .normalize('NFKC')
       .trim()
       .toLowerCase(),
   )

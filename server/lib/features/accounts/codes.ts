@@ -7,8 +7,9 @@ import type { Language } from '@/types/people';
 
 import { codeLetter } from './letters';
 import { mailPromptly } from './mailing';
-import { fingerprint, type Requester } from './requester';
+import type { Requester } from './requester';
 import { countTry, countTryAt, isFamiliar } from './tries';
+import { fingerprint } from '../../platform/access/seals';
 import type { Change } from '../../platform/context';
 import { refusal } from '../../platform/refusal';
 import type { Services, Settings } from '../../platform/services';

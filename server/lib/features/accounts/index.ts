@@ -5,6 +5,6 @@ export { eraseAccount, sendReceipt } from './erasing';
 export { setPassword, signIn, signUp } from './passwordSignIn';
 export { hashPassword } from './passwords';
 export { accountsData } from './personalData';
-export { fingerprint, type Requester, requesterOf } from './requester';
+export { type Requester, requesterOf } from './requester';
 export { endSession } from './sessions';
 export { findByEmail, loadMe, loadUser, markProven, updateUser } from './users';

@@ -1,13 +1,8 @@
-import { createHmac } from 'node:crypto';
-
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 
+import { fingerprint } from '../../platform/access/seals';
 import { networkOf } from '../../platform/http/rateLimits';
 import type { Settings } from '../../platform/services';
-
-/** Stands for a text in the database without giving it away. */
-export const fingerprint = ({ signingKey }: Settings, text: string) =>
-  createHmac('sha256', signingKey).update(text).digest('base64url');
 
 /** Whoever is trying to get in. */
 export interface Requester {

@@ -1,8 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 
-import { fingerprint, type Requester } from './requester';
+import type { Requester } from './requester';
 import { findByEmail } from './users';
+import { fingerprint } from '../../platform/access/seals';
 import type { Db } from '../../platform/database/tables';
 import { refusal } from '../../platform/refusal';
 import type { Services, Settings } from '../../platform/services';

@@ -51,6 +51,7 @@ export async function loadMe({ db, userId }: Moment & { userId: string }): Promi
     ])
     .where('userId', '=', userId)
     .orderBy('searchName')
+    .orderBy('clubId')
     .execute();
   return { user: await loadUser(db, userId), memberships };
 }

@@ -1,40 +1,24 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import { sql } from 'kysely';
 
 import { translators } from '@/lib/i18n/translator';
 import { escapeHtml } from '@/lib/rules/html';
 import type { Language } from '@/types/people';
 
+import { seal, unseal } from '../../platform/access/seals';
 import { BUTTON_STYLE, htmlPage } from '../../platform/mail/html';
 import { notFound } from '../../platform/refusal';
 import type { Services, Settings } from '../../platform/services';
 import { transact } from '../../platform/transactions';
 
-const ID_LENGTH = 36;
-const SIGNATURE_LENGTH = 22;
-
-/** The member's id with a signature, so nothing is stored and a link in an old mail still works. */
-const tokenOf = ({ signingKey }: Settings, userId: string) =>
-  userId +
-  createHmac('sha256', signingKey)
-    .update(`unsubscribe ${userId}`)
-    .digest('base64url')
-    .slice(0, SIGNATURE_LENGTH);
-
 export const unsubscribePathOf = (settings: Settings, userId: string) =>
-  `/api/unsubscribe/${tokenOf(settings, userId)}`;
+  `/api/unsubscribe/${seal(settings, 'unsubscribe', userId)}`;
 
-function readerOf({ settings, database }: Services, token: string) {
-  const userId = token.slice(0, ID_LENGTH);
-  const [given, expected] = [Buffer.from(token), Buffer.from(tokenOf(settings, userId))];
-  if (given.length !== expected.length || !timingSafeEqual(given, expected)) throw notFound();
-  return database.db
+const readerOf = ({ settings, database }: Services, token: string) =>
+  database.db
     .selectFrom('users')
     .select(['id', 'language'])
-    .where('id', '=', userId)
+    .where('id', '=', unseal(settings, 'unsubscribe', token))
     .executeTakeFirstOrThrow(notFound);
-}
 
 function page(language: Language, step: 'offer' | 'done') {
   const { t } = translators[language];

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Welcome } from '@/types/roster';
 
-import { subjectOf } from './tokens';
+import { unseal } from '../../platform/access/seals';
 import type { ClubChange, Moment, SignedIn } from '../../platform/context';
 import { withdrawMails } from '../../platform/mail/queue';
 import { notFound } from '../../platform/refusal';
@@ -29,6 +29,7 @@ export async function offersFor(caller: Moment & SignedIn) {
     .where('users.id', '=', caller.userId)
     .where((where) => where.not(holderIsMember))
     .orderBy('clubs.searchName')
+    .orderBy('clubs.id')
     .execute();
   return { clubs };
 }
@@ -56,7 +57,7 @@ export async function readWelcome({ db, nowIso }: Moment, settings: Settings, to
     .selectFrom('rosterEntries')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['clubId', 'clubs.name as clubName', 'logoUrl', 'rosterEntries.name', 'email', 'level', 'userId'])
-    .where('rosterEntries.id', '=', subjectOf(settings, 'welcome', token))
+    .where('rosterEntries.id', '=', unseal(settings, 'roster welcome', token))
     .where('expiresAt', '>', nowIso)
     .executeTakeFirstOrThrow(notFound);
   const holder = await findByEmail(db, entry.email);

@@ -5,8 +5,8 @@ import { foldForSearch } from '@/lib/rules/search';
 import type { ParsedInputOf } from '@/types/endpoint';
 import { ROSTER, type rosterEndpoints, type RosterEntry } from '@/types/roster';
 
+import { digestOf } from './addressDigest';
 import { mayBeMailed, queueAskedMails } from './mailing';
-import { digestOf } from './tokens';
 import type { Change, ClubChange, ClubReading, MemberChange } from '../../platform/context';
 import { withdrawMails } from '../../platform/mail/queue';
 import { paginate } from '../../platform/paging';

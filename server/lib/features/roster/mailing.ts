@@ -5,7 +5,7 @@ import { languageSchema } from '@/types/people';
 import { ROSTER } from '@/types/roster';
 
 import { invitationLetter, refusalPage } from './letters';
-import { subjectOf, tokenFor } from './tokens';
+import { seal, unseal } from '../../platform/access/seals';
 import type { ClubChange, Moment } from '../../platform/context';
 import { queueMails, withdrawMails } from '../../platform/mail/queue';
 import type { Settings } from '../../platform/services';
@@ -40,6 +40,7 @@ export async function queueAskedMails(change: ClubChange, settings: Settings, se
     .where('clubId', '=', club.id)
     .where('mailAskedBy', '=', senderId)
     .orderBy('searchName')
+    .orderBy('id')
     .limit(await roomForMails(change, club.id, senderId));
   const entries = await db
     .updateTable('rosterEntries')
@@ -64,8 +65,8 @@ export async function queueAskedMails(change: ClubChange, settings: Settings, se
       const letter = invitationLetter(language, {
         club: club.name,
         isReminder: mails > 1,
-        welcomeUrl: `${settings.publicUrl}/welcome/${tokenFor(settings, 'welcome', id)}`,
-        unsubscribeUrl: `${settings.publicUrl}/api/roster-refusals/${tokenFor(settings, 'refusal', language + addressDigest)}`,
+        welcomeUrl: `${settings.publicUrl}/welcome/${seal(settings, 'roster welcome', id)}`,
+        unsubscribeUrl: `${settings.publicUrl}/api/roster-refusals/${seal(settings, 'roster refusal', language + addressDigest)}`,
       });
       return { mail: { to: email, ...letter }, subjectId: id, dueAt: nowIso, expiresAt };
     }),
@@ -73,7 +74,7 @@ export async function queueAskedMails(change: ClubChange, settings: Settings, se
 }
 
 function readRefusal(settings: Settings, token: string) {
-  const subject = subjectOf(settings, 'refusal', token);
+  const subject = unseal(settings, 'roster refusal', token);
   return { language: languageSchema.parse(subject.slice(0, 2)), addressDigest: subject.slice(2) };
 }
 
