@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createSecretKey, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
@@ -15,15 +15,17 @@ import { startServer } from '../support/server';
 import { CAPS, expectInvariants } from './support/invariants';
 import { eventually, launch, scratchFolder } from './support/program';
 import { mailServer, pushService } from './support/standIns';
+import { visit } from './support/visitor';
 
 /** `npm run stress` runs it long. Each round sends every kind of write from each writer, and causes each fault once. */
 const [SEED, ROUNDS] = [Number(process.env.SEED ?? 1), Number(process.env.ROUNDS ?? 1)];
 const WRITERS = 3;
 const PEOPLE = 8;
+const JWT_SECRET = 'one secret that both of the servers share';
 
-/** These need a password, a mail or an empty club, only answer a question, or would take away the watched devices. */
+/** These are the visitor's: they need a password, a mail or an empty club, or would take away the watched devices. */
 const NOT_RANDOM =
-  /^\w+ \/(auth|unsubscribe|roster-|devices|me\/(password|email))|preview$|^POST \/clubs$|^DELETE \/clubs\/:clubId$/;
+  /^\w+ \/(auth|unsubscribe|roster-|devices|me\/(password|email))|^POST \/clubs$|^DELETE \/clubs\/:clubId$/;
 /** What a server may log while its database, mail server or push service is away. */
 const OUTAGE =
   /Not delivered|mail could not be sent|terminat|ECONN|EPIPE|not queryable|database system is|lock timeout|timeout exceeded/i;
@@ -32,8 +34,15 @@ async function writeEndpoints(database) {
   const routes = recordRoutes();
   await (await startServer({ database })).close();
   const endpoints = routes.flatMap(({ endpoint }) => endpoint ?? []);
-  return endpoints.filter(({ method, path }) => method !== 'GET' && !NOT_RANDOM.test(`${method} ${path}`));
+  return endpoints.filter(({ method, path }) => method !== 'GET' && !path.endsWith('preview'));
 }
+
+const nameOf = ({ method, path }) => `${method} ${path}`;
+
+/** How often each key occurs. */
+const copies = (keys: string[]) => [
+  ...keys.reduce((all, key) => all.set(key, (all.get(key) ?? 0) + 1), new Map()).values(),
+];
 
 test(
   `random writes on two servers, through kills and outages, break no rule (seed ${SEED})`,
@@ -44,7 +53,8 @@ test(
     const database = await openDatabase({ url: cluster.url });
     onTestFinished(database.close);
     const rowsOf = async (query: string) => (await sql.raw<any>(query).execute(database.db)).rows;
-    const endpoints = await writeEndpoints(database);
+    const allWrites = await writeEndpoints(database);
+    const endpoints = allWrites.filter((endpoint) => !NOT_RANDOM.test(nameOf(endpoint)));
     const [push, mail] = [await pushService(), await mailServer()];
     const ports = [await freePort(), await freePort()];
     const everLaunched = [];
@@ -53,7 +63,7 @@ test(
         PORT: String(port),
         DATA_DIR: scratchFolder(),
         DATABASE_URL: cluster.url,
-        JWT_SECRET: 'one secret that both of the servers share',
+        JWT_SECRET,
         SMTP_URL: mail.url,
         MAIL_FROM: 'club@example.com',
         WEB_PUSH_ALLOW: '127.0.0.1',
@@ -63,18 +73,31 @@ test(
     }
     const servers = await Promise.all(ports.map(start));
 
+    const taken: string[] = [];
+    const failed: string[] = [];
     /** As the app does: a write that gets no answer is repeated under its key, here on either server. */
-    const persistent = (person) => ({
-      ...person,
-      async send(method, path, body?, headers = {}) {
+    function clientFor(token?: string) {
+      async function send(method, path, body?, headers = {}) {
         const keyed = { ...headers, 'idempotency-key': randomUUID() };
         for (; ; await sleep(200)) {
-          const client = clientOf(`http://127.0.0.1:${random.pick(ports)}`, person.token);
+          const client = clientOf(`http://127.0.0.1:${random.pick(ports)}`, token);
           const reply = await client.send(method, path, body, keyed).catch(() => null);
-          if (reply && reply.status !== 503) return reply;
+          if (!reply || reply.status === 503) continue;
+          if (reply.status >= 500) failed.push(nameOf({ method, path }));
+          if (reply.status < 300 && method !== 'GET') taken.push(nameOf({ method, path }));
+          return reply;
         }
-      },
-    });
+      }
+      async function must(method, path, body?) {
+        const reply = await send(method, path, body);
+        if (reply.status >= 300) throw new Error(`${method} ${path} was refused: ${reply.code}`);
+        return reply.body;
+      }
+      return { send, must };
+    }
+    const persistent = (person) => ({ ...person, ...clientFor(person.token) });
+    const settings = { signingKey: createSecretKey(JWT_SECRET, 'utf8') };
+    const visitOnce = () => visit({ clientFor, mail, push, settings });
 
     const founded = await servers[0].foundClub([], { courts: 3, timeZone: 'UTC', ...CAPS });
     const everyone = [founded.admin];
@@ -112,16 +135,12 @@ test(
       }),
     );
     const makers = endpoints.filter(({ method, path }) => method !== 'DELETE' && !path.includes(':'));
-    const taken = [];
     let tried = 0;
     async function write(writer, chosen) {
       for (const endpoint of chosen) {
         // The writer reads the club's rows itself, which fails while the database is away.
         await eventually(() => rowsOf('select'));
-        const done = await writer
-          .write(endpoint)
-          .catch((error) => void expect(error.message).toMatch(OUTAGE));
-        if (done) taken.push(endpoint);
+        await writer.write(endpoint).catch((error) => expect(error.message).toMatch(OUTAGE));
         tried++;
       }
     }
@@ -153,7 +172,8 @@ test(
       const writing = writers.map((writer) =>
         write(writer, [...writer.shuffled(makers), ...writer.shuffled(endpoints)]),
       );
-      await Promise.all([causeFaults(), ...writing]);
+      const visiting = visitOnce().catch((error) => expect(error.message).toContain('was refused'));
+      await Promise.all([causeFaults(), visiting, ...writing]);
     }
 
     /** Brings every wait forward: for a retry, for a dead server's claim, and for an unread notice to be mailed. */
@@ -161,45 +181,52 @@ test(
       eventually(async () => {
         await rowsOf(`update deliveries set due_at = now() where due_at > now() + interval '21 seconds'`);
         await rowsOf(`update queued_mails set due_at = now() where due_at > now() + interval '21 seconds'`);
-        expect(await rowsOf('select from deliveries union all select from unsent_notices')).toHaveLength(0);
+        const waiting = ['deliveries', 'unsent_notices', 'queued_mails'].map(
+          (table) => `select from ${table}`,
+        );
+        expect(await rowsOf(waiting.join(' union all '))).toHaveLength(0);
       });
     await deliverAll();
-    const pushesInTheStorm = push.taken.length;
+    const inTheStorm = { pushes: push.taken.length, mails: mail.taken.length };
     await keepClubFull();
-    await Promise.all(writers.map((writer) => write(writer, makers)));
+    await Promise.all([visitOnce(), ...writers.map((writer) => write(writer, makers))]);
     await deliverAll();
 
     await expectInvariants(database.db);
-    const copies = (pushes) =>
-      Object.values(
-        pushes.reduce(
-          (all, { userId, tag }) => ({ ...all, [userId + tag]: (all[userId + tag] ?? 0) + 1 }),
-          {},
-        ),
-      ) as number[];
-    // A push is sent again only if a crash came between sending it and noting that.
-    expect(Math.max(...copies(push.taken))).toBeLessThanOrEqual(1 + crashes);
-    expect(Math.max(...copies(push.taken.slice(pushesInTheStorm)))).toBe(1);
+    const pushed = (from = 0) => push.taken.slice(from).map(({ userId, tag }) => userId + tag);
+    const mailed = (from = 0) =>
+      mail.taken
+        .slice(from)
+        .flatMap(({ to, text }) => [...text.matchAll(/notice=([\w-]+)/g)].map(([, id]) => to + id));
+    // A notice is sent again only if a crash came between sending it and noting that.
+    const sent = copies([...pushed(), ...mailed()]);
+    expect(Math.max(...sent)).toBeLessThanOrEqual(1 + crashes);
+    expect(Math.max(...copies([...pushed(inTheStorm.pushes), ...mailed(inTheStorm.mails)]))).toBe(1);
     const unread = await rowsOf(`select notifications.id, user_id, email, urgent, type from notifications
-    join users on users.id = user_id where read_at is null and coalesce(past_at > now(), true)`);
+      join users on users.id = user_id where read_at is null and coalesce(past_at > now(), true)`);
+    const arrived = new Set([...pushed(), ...mailed()]);
     const missed = unread.filter(({ id, userId, email, urgent }) =>
       withDevice.some((person) => person.id === userId)
-        ? !push.taken.some((one) => one.userId === userId && one.tag === id)
-        : urgent && !mail.recipients.includes(email),
+        ? !arrived.has(userId + id)
+        : urgent && !arrived.has(email + id),
     );
     expect.soft(missed).toEqual([]);
+    expect.soft(failed, 'answered with a 500').toEqual([]);
     const errors = everLaunched
       .flatMap(({ output }) => output.stdout.split('\n'))
       .filter((line) => line.includes('"level":50'));
     expect.soft(errors.filter((line) => !OUTAGE.test(line))).toEqual([]);
 
-    const doubled = copies(push.taken).filter((count) => count > 1).length;
-    const kinds = new Set(taken).size;
+    const neverTaken = allWrites.map(nameOf).filter((name) => {
+      const pattern = new RegExp(`^${name.replace(/:\w+/g, '[^/]+')}$`);
+      return !taken.some((request) => pattern.test(request));
+    });
     console.log(
-      `${taken.length} writes of ${kinds} kinds out of ${endpoints.length}, ${crashes} crashes, ${push.taken.length} pushes with ${doubled} doubled, ${mail.recipients.length} mails`,
+      `${taken.length} writes and ${crashes} crashes. ${pushed().length} notices pushed and ${mailed().length} mailed, ` +
+        `${sent.filter((count) => count > 1).length} of them again. Of ${allWrites.length} kinds of write, never taken: ${neverTaken.join(', ') || 'none'}`,
     );
-    expect(kinds).toBeGreaterThan(endpoints.length * 0.7);
-    expect(mail.recipients).not.toHaveLength(0);
+    expect(neverTaken.length).toBeLessThan(allWrites.length * 0.3);
+    expect(mailed()).not.toHaveLength(0);
   },
   ROUNDS * 600_000,
 );

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
@@ -24,17 +25,17 @@ export async function pushService() {
   return service;
 }
 
-/** A mail server on loopback that notes each recipient. While `isUp` is false it turns every connection away. */
+/** A mail server on loopback that notes each mail. While `isUp` is false it turns every connection away. */
 export async function mailServer() {
-  const service = { isUp: true, recipients: [] as string[] };
+  const service = { isUp: true, taken: [] as { to: string; text: string }[] };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 1,
     onConnect: (_session, done) => done(service.isUp ? null : new Error('Away')),
     onData: (stream, { envelope }, done) =>
-      void stream.resume().on('end', () => {
-        service.recipients.push(envelope.rcptTo[0].address);
+      void simpleParser(stream).then(({ text }) => {
+        service.taken.push({ to: envelope.rcptTo[0].address, text });
         done();
       }),
   });
