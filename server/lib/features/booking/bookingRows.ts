@@ -68,7 +68,11 @@ export const findBooking = (reading: InClub, bookingId: string): Promise<Booking
   bookingsIn(reading).where('reservations.id', '=', bookingId).executeTakeFirstOrThrow(notFound);
 
 export const bookingsById = (reading: ClubReading, ids: string[]) =>
-  bookingsIn(reading).where(isAmong(ids)).orderBy('startsAt').orderBy('courts.seq');
+  bookingsIn(reading)
+    .where(isAmong(ids))
+    .orderBy('startsAt')
+    .orderBy('courts.seq')
+    .orderBy('reservations.id');
 
 /** Condition on a booking: it stands, and overlaps the range. */
 export const confirmedDuring = ({ start, end }: TimeRange) =>

@@ -49,7 +49,8 @@ export function upcomingBookingsOf(reading: ClubReading, userId: string) {
   const upcoming = bookingsIn(reading)
     .where('status', '=', 'confirmed')
     .where('startsAt', '>', reading.nowIso)
-    .orderBy('startsAt');
+    .orderBy('startsAt')
+    .orderBy('courts.seq');
   const places = reading.db.selectFrom('bookingPlayers').select('bookingId').where('userId', '=', userId);
   return {
     owned: upcoming.where('ownerId', '=', userId),

@@ -13,7 +13,8 @@ export async function regularsOf({ db }: ClubReading, seriesId: string) {
     .innerJoin('users', 'users.id', 'seriesRegulars.userId')
     .select(personIn('users').as('person'))
     .where('seriesId', '=', seriesId)
-    .orderBy('users.displayName')
+    .orderBy('users.searchName')
+    .orderBy('users.id')
     .execute();
   return rows.map(({ person }) => person);
 }
@@ -77,6 +78,7 @@ export async function takeDatesDueForRegulars(change: ClubChange) {
     .where('status', '=', 'confirmed')
     .where('startsAt', '>', change.nowIso)
     .orderBy('startsAt')
+    .orderBy('courts.seq')
     .execute();
   return dates.flatMap(({ regulars, ...booking }) => (regulars.length > 0 ? { booking, regulars } : []));
 }

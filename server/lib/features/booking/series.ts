@@ -23,7 +23,8 @@ const datesOfSeries = (reading: ClubReading, seriesId: string) =>
     .where('seriesId', '=', seriesId)
     .where('seriesWeek', 'is not', null)
     .where('status', '=', 'confirmed')
-    .orderBy('startsAt');
+    .orderBy('startsAt')
+    .orderBy('seriesWeek');
 
 /** The booking, followed for "this and later" by the later dates of its series that still stand. */
 export async function datesInScope(

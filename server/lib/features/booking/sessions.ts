@@ -6,11 +6,10 @@ import type { Booking, SessionChanges } from '@/types/bookings';
 
 import type { ClubChange, Moment } from '../../platform/context';
 import { notify } from '../notifications';
-import { connectionsOf } from '../relations';
-import { bookingsById, bookingsIn, idsOf, isAmong, referencesTo } from './bookingRows';
+import { blockedWithAny, connectionsOf } from '../relations';
+import { bookingsById, idsOf, isAmong, referencesTo } from './bookingRows';
 import { publishBookings } from './publishing';
 import { tellWatchersOfFreePlace } from './watchers';
-import { blockedWithAnyOf } from './whoPlays';
 
 /** Ends every change to bookings' players or places: stores it, raises their versions and spreads the news. */
 export async function saveSessions(change: ClubChange, before: Booking[], changes: SessionChanges = {}) {
@@ -48,7 +47,7 @@ export async function tellConnections(change: ClubChange, session: Booking) {
   const { rows } = await sql<{ otherId: string }>`
     select other_id from ${connectionsOf(club.id, ownerId)} as others
     where other_id <> all(${everyoneOn(session)}::uuid[])
-      and other_id not in ${blockedWithAnyOf(club.id, everyoneOn(session))}
+      and other_id not in ${blockedWithAny(club.id, everyoneOn(session))}
       and not exists (
         select from notifications
         where user_id = other_id and type = 'session.openedByConnection'
@@ -71,8 +70,7 @@ export async function openDueSessions(change: ClubChange) {
     .where(isDueToOpen(change))
     .returning('id')
     .execute();
-  const closed = await bookingsIn(change)
-    .where(isAmong(idsOf(due)))
+  const closed = await bookingsById(change, idsOf(due))
     .where((where) => where.and({ status: 'confirmed', isOpenSession: false }))
     .where('startsAt', '>', change.nowIso)
     .execute();

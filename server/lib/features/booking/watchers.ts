@@ -10,10 +10,10 @@ import type { Club } from '@/types/clubs';
 
 import type { ClubChange, ClubReading } from '../../platform/context';
 import { notify, notifyEach } from '../notifications';
+import { blockedWithAny } from '../relations';
 import { referencesTo } from './bookingRows';
 import { occupancyOf } from './occupancy';
 import { currentWatches, endWatches, isOneOf, type Watch } from './watches';
-import { blockedWithAnyOf } from './whoPlays';
 
 /** The watches on these times' courts, from the first of the times to the last. */
 function watchesAround(reading: ClubReading, times: CourtTime[]) {
@@ -84,7 +84,7 @@ export async function tellWatchersOfFreePlace(change: ClubChange, sessions: Book
       .updateTable('slotWatches')
       .set({ toldOfPlace: true })
       .where(isOneOf(watches))
-      .where('userId', 'not in', blockedWithAnyOf(change.club.id, players))
+      .where('userId', 'not in', blockedWithAny(change.club.id, players))
       .returning('userId')
       .execute();
     const watchers = told.map(({ userId }) => userId);

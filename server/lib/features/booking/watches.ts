@@ -20,7 +20,9 @@ export const currentWatches = ({ db, club, nowIso }: ClubReading) =>
     .where('clubId', '=', club.id)
     .where('startsAt', '>', earliestStartFor(nowIso))
     .where('endsAt', '>', nowIso)
-    .orderBy('startsAt');
+    .orderBy('startsAt')
+    .orderBy('courtId')
+    .orderBy('userId');
 
 /** Condition on a watch: it is one of these. */
 export const isOneOf = (watches: Omit<Watch, 'end'>[]) => sql<boolean>`(user_id, court_id, starts_at) in (

@@ -37,7 +37,8 @@ export function readMemberProfile(reading: MemberReading, { userId: otherId }: {
       )`.as('blocked'),
       invitableBy(club.id, userId).as('invitable'),
       sql<Person[]>`(
-        select coalesce(json_agg(${personIn('mutual')} order by mutual.search_name), '[]') from users mutual
+        select coalesce(json_agg(${personIn('mutual')} order by mutual.search_name, mutual.id), '[]')
+        from users mutual
         where mutual.id in ${connectionsOf(club.id, userId)} and mutual.id in ${connectionsOf(club.id, otherId)}
       )`.as('mutualConnections'),
     ])

@@ -42,6 +42,7 @@ export const blocksDuring = (reading: InClub, { start, end }: TimeRange) =>
     .where('startsAt', '<', end)
     .orderBy('startsAt')
     .orderBy('courts.seq')
+    .orderBy('blocks.id')
     .execute();
 
 export function listBlocks(
@@ -71,7 +72,7 @@ export function listBlockSeries(reading: ClubReading, page: PageInput) {
       sql<boolean>`series.kind = 'weather'`.as('weather'),
       sql<string>`min(reason)`.as('reason'),
       sql<number>`sum(cardinality(block_ids))`.as('count'),
-      sql<string>`(array_agg(block_ids[1] order by starts_at))[1]`.as('nextBlockId'),
+      sql<string>`(array_agg(block_ids[1] order by starts_at, block_ids[1]))[1]`.as('nextBlockId'),
       sql<string>`min(starts_at)`.as('start'),
       sql<string>`case when weekly_until is null then max(ends_at)
         else (array_agg(ends_at order by starts_at, ends_at desc))[1] end`.as('end'),

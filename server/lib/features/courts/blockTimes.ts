@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { byStart } from '@/lib/rules/ranges';
 import type { Block } from '@/types/blocks';
 import type { CourtTime, TimeRange } from '@/types/bookings';
 
@@ -35,6 +34,7 @@ function firstBlocks(change: ClubChange, times: (TimeRange & { blockIds: string[
     )
     .orderBy('startsAt')
     .orderBy('courts.seq')
+    .orderBy('blocks.id')
     .execute();
 }
 
@@ -73,9 +73,11 @@ export async function liftBlockTimes(change: ClubChange, condition: Expression<S
     .select(['id', 'seriesId', 'startsAt as start', 'endsAt as end', 'courtIds', 'blockIds'])
     .where('clubId', '=', club.id)
     .where(condition)
+    .orderBy('startsAt')
+    .orderBy('id')
     .execute();
   if (times.length === 0) return [];
-  publishLifted(change, await firstBlocks(change, times.sort(byStart)));
+  publishLifted(change, await firstBlocks(change, times));
   await db
     .deleteFrom('blockTimes')
     .where(sql<boolean>`id = any(${times.map(({ id }) => id)}::uuid[])`)

@@ -112,7 +112,7 @@ export function listEvents(
 
 export function readEvent(reader: Reader, { eventId }: { eventId: string }) {
   const players = sql<EventEntry['players']>`(
-    select coalesce(json_agg(${personIn('users')} order by users.search_name), '[]')
+    select coalesce(json_agg(${personIn('users')} order by users.search_name, users.id), '[]')
     from registration_players join users on users.id = user_id
     where registration_id = registrations.id)`;
   const entries = liveEntries(reader)
@@ -144,6 +144,7 @@ export const laterDatesOf = (reading: ClubReading, { seriesId, start }: StoredEv
     .where('startsAt', '>', reading.nowIso)
     .where('status', '<>', 'cancelled')
     .orderBy('startsAt')
+    .orderBy('id')
     .execute();
 
 /** The events still to end that hold one of these courts at one of these times, soonest first. */
@@ -164,6 +165,7 @@ export const eventsOnCourts = (
       and coalesce((select court_ids && ${courtIds}::uuid[] from block_times where event_id = events.id), ${orOnNone})`,
     )
     .orderBy('startsAt')
+    .orderBy('id')
     .execute();
 
 /** The players of each event that has any: those on the waitlist too, unless `status` says otherwise. */

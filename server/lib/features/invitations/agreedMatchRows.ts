@@ -33,6 +33,7 @@ export const matchesAt = async (member: Member, start: string) =>
       .where('startsAt', '=', start)
       .orderBy('bookingId')
       .orderBy('createdAt')
+      .orderBy('id')
       .execute(),
   );
 
@@ -44,7 +45,10 @@ export async function rivalsOf(member: Member, start: string, playerIds: string[
 }
 
 export const matchesNeedingCourt = async (member: Member) =>
-  gamesOf(member, await comingMatchesOf(member).where('bookingId', 'is', null).execute());
+  gamesOf(
+    member,
+    await comingMatchesOf(member).where('bookingId', 'is', null).orderBy('startsAt').orderBy('id').execute(),
+  );
 
 /**
  * Subquery of a member's matches, in any club, that were agreed with someone and have no court.

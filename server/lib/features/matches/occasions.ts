@@ -14,7 +14,7 @@ const MINUTES_AFTER_BOOKING = 120;
 
 /** The active members among `(user_id, seq)` rows, in that order. */
 const peopleAmong = (seats: RawBuilder<unknown>, clubId: string) => sql<Person[]>`(
-  select coalesce(json_agg(${personIn('users')} order by seat.seq), '[]')
+  select coalesce(json_agg(${personIn('users')} order by seat.seq, users.search_name, users.id), '[]')
   from (${seats}) as seat (user_id, seq)
   join users on users.id = seat.user_id
   join memberships on memberships.user_id = users.id and memberships.club_id = ${clubId}
@@ -142,6 +142,7 @@ function bookingDuring({ db, club, userId }: MemberReading, { playerIds, playedA
     .where(sql<boolean>`starts_at between ${earliestStartFor(endedSince)} and ${playedAt}`)
     .where(sql<boolean>`${userId} in (select user_id from (${playersOfBooking}) as seat (user_id, seq))`)
     .orderBy('startsAt', 'desc')
+    .orderBy('id')
     .executeTakeFirst();
 }
 

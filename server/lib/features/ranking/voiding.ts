@@ -151,6 +151,10 @@ export async function previewVoid(reading: ClubReading, { matchId }: { matchId: 
   const shifts = (await playersMovedBy(reading, progress.replay))
     .map(({ before, after }) => ({ userId: before.userId, from: before.rating, to: after.rating }))
     .filter(({ from, to }) => from !== to)
-    .sort((one, other) => Math.abs(other.to - other.from) - Math.abs(one.to - one.from));
+    .sort(
+      (one, other) =>
+        Math.abs(other.to - other.from) - Math.abs(one.to - one.from) ||
+        one.userId.localeCompare(other.userId),
+    );
   return { laterMatches, players: await withPeople(reading.db, shifts) };
 }

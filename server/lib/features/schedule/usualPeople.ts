@@ -18,7 +18,7 @@ export async function listUsualPeople({ db, club, userId, nowIso }: MemberReadin
         select booking_id from booking_players where user_id = ${userId}
         union all
         select id from reservations join booking_players on booking_id = id where owner_id = ${userId}))
-      order by starts_at desc limit ${BOOKINGS_LOOKED_AT}
+      order by starts_at desc, id limit ${BOOKINGS_LOOKED_AT}
     ), belonging as (
       select teams.id, name as team_name, created_at as since, mate.user_id
       from teams join team_members as mine on mine.team_id = teams.id join team_members as mate using (team_id)
@@ -34,7 +34,7 @@ export async function listUsualPeople({ db, club, userId, nowIso }: MemberReadin
     where ${invitableBy(club.id, userId)}
     group by belonging.id, team_name, since
     having team_name is not null or count(*) > 1
-    order by team_name nulls last, since desc`.execute(db);
+    order by team_name nulls last, since desc, belonging.id`.execute(db);
 
   const idsOf = ({ people }: (typeof rows)[number]) => String(people.map(({ id }) => id));
   const distinct = rows.filter(

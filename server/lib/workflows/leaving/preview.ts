@@ -53,6 +53,7 @@ export const clubsOf = ({ db, userId }: Moment & SignedIn) =>
     .select('status')
     .where('userId', '=', userId)
     .orderBy('searchName')
+    .orderBy('id')
     .execute();
 
 export async function previewDeparture(caller: Moment & SignedIn) {
