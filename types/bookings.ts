@@ -71,6 +71,8 @@ const bookingDetailSchema = bookingSchema.extend({
   opensDayBefore: z.boolean(),
   /** The caller is asked to each date of its series. */
   isRegular: z.boolean(),
+  /** False if the caller was taken off it, or a block keeps them from someone on it. It does not say which. */
+  mayJoin: z.boolean(),
 });
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 

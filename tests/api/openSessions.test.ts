@@ -11,6 +11,7 @@ async function setUp() {
   return { ...rest, ana, ben, cleo, court: courts[0], other: courts[1] };
 }
 
+const mayJoin = async (member, { id }) => (await member.must('GET', `/bookings/${id}`)).mayJoin;
 const join = (member, { id }) => member.send('POST', `/bookings/${id}/join`);
 const leave = (member, { id }) => member.send('POST', `/bookings/${id}/leave`);
 const edit = (member, { id }, changes) => member.send('PATCH', `/bookings/${id}`, changes);
@@ -71,6 +72,7 @@ describe('an open session', () => {
     expect((await ben.send('DELETE', `/bookings/${session.id}/players/${cleo.id}`)).status).toBe(403);
     await ana.must('DELETE', `/bookings/${session.id}/players/${cleo.id}`);
     expect(await told(cleo, 'session.removed')).toHaveLength(1);
+    expect([await mayJoin(cleo, session), await mayJoin(admin, session)]).toEqual([false, true]);
     expect(idsOf((await edit(ana, session, { isOpenSession: false })).body.players)).toEqual([ben.id]);
     expect((await join(cleo, session)).code).toBe('session_closed');
   });
@@ -113,6 +115,7 @@ describe('an open session', () => {
       'session_closed',
     ]);
     expect(await listed(ben)).toEqual([bens.id]);
+    expect([await mayJoin(ben, anas), await mayJoin(ana, bens)]).toEqual([false, false]);
   });
 
   it('takes its pending invitations with it when cancelled', async () => {

@@ -4,9 +4,11 @@ import { minutesAfter } from '@/lib/rules/ranges';
 import type { Booking, SessionPlayer, TimeRange } from '@/types/bookings';
 import type { Person } from '@/types/people';
 
+import { hasOnIt } from './whoPlays';
 import type { ClubReading, MemberReading } from '../../platform/context';
 import { personIn, personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
+import { blockedWith } from '../relations';
 
 /** The table's own limit, which gives a search by start time its lower bound. */
 const LONGEST_BOOKING_MINUTES = 26 * 60;
@@ -58,6 +60,10 @@ export const bookingDetailsIn = (reading: MemberReading) =>
     sql<string[]>`coalesce(guest_names, '{}')`.as('guests'),
     sql<boolean>`exists (select from series_regulars
       where series_id = reservations.series_id and user_id = ${reading.userId})`.as('isRegular'),
+    sql<boolean>`not (${hasOnIt(blockedWith(reading.club.id, reading.userId))} or exists (
+      select from booking_removals where booking_id = reservations.id and user_id = ${reading.userId}))`.as(
+      'mayJoin',
+    ),
   ]);
 
 export const idsOf = (bookings: Pick<Booking, 'id'>[]) => bookings.map(({ id }) => id);
