@@ -9,9 +9,16 @@ const launching = (executablePath?: string) => ({
   launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
 });
 
+// Each test has a database of its own, and PostgreSQL copies one many times faster than the embedded one starts.
+process.env.TEST_ENGINE = 'postgres';
+
 export default defineConfig({
   testDir: 'tests/e2e',
+  globalSetup: './tests/support/ensurePostgres.ts',
   forbidOnly: true,
+  fullyParallel: true,
+  // A test that passes only at its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   // These only catch a hang. No test passes or fails on speed.

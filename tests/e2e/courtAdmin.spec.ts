@@ -67,7 +67,7 @@ test('an admin closes all courts for rain, and opens them again', async ({ serve
   await button(page, 'Close all courts').click();
   await button(page, 'Keep them closed').click();
   await button(page, 'Cancel these and close').click();
-  await expect(page.getByText('Today, 08:00–22:00', { exact: true })).toBeVisible();
+  await expect(page.getByText('Today, 08:00–22:00', { exact: true }).first()).toBeVisible();
   await expect(button(page, 'Keep them closed')).toBeHidden();
   const { bookings, blocks } = await gridOf(admin, TODAY);
   expect(bookings).toEqual([]);

@@ -9,25 +9,26 @@ import pg from 'pg';
 import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
 import { migrate } from '@/server/lib/platform/database/migrate';
 import { openDatabase } from '@/server/lib/platform/database/open';
+import { postgresDatabase } from '@/server/lib/platform/database/postgres';
 import type { Database } from '@/server/lib/platform/services';
 
 /** A fresh, migrated database: in memory, or on TEST_DATABASE_URL when TEST_ENGINE is postgres. */
 export async function openTestDatabase(): Promise<Database> {
   if (process.env.TEST_ENGINE !== 'postgres')
     return openDatabase({ inMemory: true, snapshot: await snapshot() });
-  const scratch = await createScratchDatabase();
-  const database = await openDatabase({ url: scratch.url });
+  const scratch = await createScratchDatabase(undefined, process.env.TEST_TEMPLATE);
+  const database = postgresDatabase(scratch.url);
   return { ...database, close: () => database.close().finally(scratch.drop) };
 }
 
 /** An empty PostgreSQL database beside the one that TEST_DATABASE_URL names. */
-export async function createScratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
+export async function createScratchDatabase(serverUrl = process.env.TEST_DATABASE_URL, from = 'template1') {
   if (!serverUrl) throw new Error('Set TEST_DATABASE_URL to a PostgreSQL user that may create databases.');
   const name = `club_test_${randomUUID().replaceAll('-', '')}`;
-  await runOnce(serverUrl, `create database ${name}`);
+  await runOnce(serverUrl, `create database ${name} template ${from}`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => runOnce(serverUrl, `drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => runOnce(serverUrl, `drop database ${name} with (force)`) };
 }
 
 async function runOnce(connectionString: string, statement: string) {

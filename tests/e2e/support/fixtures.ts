@@ -43,7 +43,7 @@ function signedIn(origin: string, { id, token = '' }) {
 export const test = base.extend<{ now: string; server: TestServer; openApp: OpenApp }>({
   now: [NOW, { option: true }],
 
-  /** The real server and web build on a fresh in-memory database. */
+  /** The real server and web build on a fresh database. */
   server: async ({ now }, use) => {
     const webRoot = path.resolve('dist/web');
     const server = await startServer({ now, prepare: (app) => addSite(app, { webRoot, encrypted: false }) });
