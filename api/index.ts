@@ -12,6 +12,7 @@ import { connectionRoutes } from './connections';
 import { courtRoutes } from './courts';
 import { deviceRoutes } from './devices';
 import { eventRoutes } from './events';
+import { homeRoutes } from './home';
 import { imageRoutes } from './images';
 import { invitationRoutes } from './invitations';
 import { inviteLinkRoutes } from './inviteLinks';
@@ -42,6 +43,7 @@ const resources: ((routes: Routes) => void | Promise<void>)[] = [
   courtRoutes,
   deviceRoutes,
   eventRoutes,
+  homeRoutes,
   imageRoutes,
   invitationRoutes,
   inviteLinkRoutes,

@@ -8,3 +8,6 @@ interface Connection {
 }
 
 export const useConnection = create<Connection>(() => ({ reachable: true, clockOffset: 0 }));
+
+/** The server's Unix time, whatever the phone's clock says. */
+export const serverTime = () => Date.now() + useConnection.getState().clockOffset;

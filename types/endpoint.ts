@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { Page } from './fields';
+
 /** Who may call: anyone, any signed-in user, an active member of the club, or one of its admins. */
 export type Access = 'public' | 'user' | 'member' | 'admin';
 
@@ -32,6 +34,8 @@ export type InputOf<E extends Endpoint> = z.input<E['input']>;
 export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
 export type ReplyOf<E extends Endpoint> = z.output<E['reply']>;
 
+export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
+
 /** The input or reply of an endpoint that has none. */
 export const nothing = z.object({});
 
@@ -51,4 +55,11 @@ export function addressOf({ path }: Endpoint, input: unknown) {
       Object.entries(values).filter(([name, value]) => value !== undefined && !inPath.includes(name)),
     ),
   };
+}
+
+/** The whole address of a read, under /api. */
+export function readAddressOf(read: Endpoint, input: unknown) {
+  const { url, values } = addressOf(read, input);
+  const query = new URLSearchParams(Object.entries(values).map(([name, value]) => [name, String(value)]));
+  return `${url}?${query}`;
 }

@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { AdminEntry } from '@/components/admin/AdminEntry';
 import { useWordOfRemoval } from '@/components/clubs/useWordOfRemoval';
 import { TabScreen } from '@/components/frames/TabScreen';
@@ -23,8 +21,6 @@ import { useText } from '@/lib/i18n';
 export default function HomeScreen() {
   const { t } = useText();
   const isAdmin = useClub().role === 'admin';
-  // The first screenful does not wait for what lies below it.
-  const isDrawn = useDeferredValue(true, false);
   useWordOfRemoval();
   return (
     <TabScreen title={t('common.tabs.home')} onRefresh={refreshEverything}>
@@ -49,7 +45,7 @@ export default function HomeScreen() {
         ]}
       />
 
-      {isDrawn && <AroundTheClub />}
+      <AroundTheClub />
     </TabScreen>
   );
 }

@@ -1,7 +1,6 @@
 import { type ComponentType, createElement, useEffect } from 'react';
 import { create } from 'zustand';
 
-import { keepAppFiles } from '@/lib/device/appFiles';
 import { useOnline } from '@/lib/hooks/useOnline';
 
 import { WaitingScreen } from './WaitingScreen';
@@ -17,7 +16,6 @@ export async function loadLaterScreens() {
   try {
     const { allRoutes } = await import('./allRoutes');
     useLaterScreens.setState({ routeAt: allRoutes });
-    keepAppFiles();
   } catch {
     useLaterScreens.setState({ hasFailed: true });
   }

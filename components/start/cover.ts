@@ -1,10 +1,15 @@
-import { isDrawn, type SavedScreen, savedScreenKey, storedSession } from '@/lib/device/savedScreen';
+import {
+  afterPaint,
+  type SavedScreen,
+  savedScreenKey,
+  storedSession,
+  whenDrawn,
+} from '@/lib/device/savedScreen';
 
 // The built page's first script. It covers the page until the app has drawn, and starts the app after the first paint.
 
-/** An app that is waiting for the network says more than the cover does. */
-const PATIENCE_MS = 1500;
-const HIDDEN_TAB_MS = 200;
+/** The addresses whose screen is not in the later script. */
+const FIRST_SCREENS = ['/', '/sign-in'];
 
 function showSavedScreen(cover: HTMLElement) {
   const stored = localStorage.getItem(savedScreenKey(location.pathname + location.search));
@@ -21,28 +26,21 @@ function showSavedScreen(cover: HTMLElement) {
   }
 }
 
-function liftWhenDrawn(cover: HTMLElement, root: HTMLElement) {
-  function lift() {
-    watcher.disconnect();
-    cover.remove();
-  }
-  const watcher = new MutationObserver(() => (isDrawn(root) ? lift() : setTimeout(lift, PATIENCE_MS)));
-  watcher.observe(root, { childList: true, subtree: true });
-}
-
 function startApp() {
   for (const link of document.querySelectorAll<HTMLLinkElement>('link[as=script]')) {
     document.body.append(Object.assign(document.createElement('script'), { src: link.href, async: false }));
   }
 }
 
-void new Promise((painted) => {
-  requestAnimationFrame(() => setTimeout(painted));
-  setTimeout(painted, HIDDEN_TAB_MS);
-}).then(startApp);
+const laterScreens = document.getElementById('later-screens');
+if (laterScreens && !FIRST_SCREENS.includes(location.pathname)) {
+  Object.assign(laterScreens, { as: 'script', rel: 'preload' });
+}
+
+void afterPaint().then(startApp);
 
 const [cover, root] = [document.getElementById('cover'), document.getElementById('root')];
 if (cover && root) {
-  liftWhenDrawn(cover, root);
+  void whenDrawn(root).then(() => cover.remove());
   showSavedScreen(cover);
 }

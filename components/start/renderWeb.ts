@@ -5,14 +5,21 @@ import { registerRootComponent } from 'expo';
 
 import { loadLaterScreens } from '@/components/navigation/LaterScreen';
 import { WebRoot } from '@/components/navigation/WebRoot';
+import { keepAppFiles } from '@/lib/device/appFiles';
+import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
 
 import { saveScreens } from './saveScreens';
 
-export function renderWeb() {
+export async function renderWeb() {
   // The Latin fonts arrive while the router starts, so text is laid out only once.
   document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
+  if (document.querySelector('script[src*="/allRoutes-"]')) await loadLaterScreens();
   registerRootComponent(WebRoot);
-  void loadLaterScreens();
+
   const root = document.getElementById('root');
-  if (root) saveScreens(root);
+  if (!root) return;
+  await whenDrawn(root).then(afterPaint);
+  saveScreens(root);
+  await loadLaterScreens();
+  keepAppFiles();
 }

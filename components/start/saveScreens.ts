@@ -7,7 +7,7 @@ import {
   storedSession,
 } from '@/lib/device/savedScreen';
 import { dayOf, dayRange } from '@/lib/rules/clubTime';
-import { useConnection } from '@/store/useConnection';
+import { serverTime, useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 
 const STILL_MS = 1500;
@@ -33,7 +33,7 @@ function save(root: HTMLElement) {
   const { reachable, clockOffset } = useConnection.getState();
   const path = location.pathname + location.search;
   if (!club || !reachable || !SAVED_SCREENS.includes(path) || !isDrawn(root)) return;
-  const today = dayRange(dayOf(new Date(Date.now() + clockOffset), club.timeZone), club.timeZone);
+  const today = dayRange(dayOf(new Date(serverTime()), club.timeZone), club.timeZone);
   const screen: SavedScreen = {
     session: storedSession(),
     until: Date.parse(today.end) - clockOffset,
@@ -53,6 +53,7 @@ export function saveScreens(root: HTMLElement) {
     clearTimeout(timer);
     timer = setTimeout(() => save(root), STILL_MS);
   }
+  saveWhenStill();
   new MutationObserver(saveWhenStill).observe(root, { childList: true, subtree: true, characterData: true });
   // A picture must not show another club, or deny what the member has just done.
   useCurrentClub.subscribe((now, before) => before.club && now.club?.id !== before.club.id && forget());

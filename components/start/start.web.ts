@@ -1,4 +1,5 @@
-import './expoRuntime';
+import '@expo/metro-runtime';
+import 'expo';
 // Before any schema is built.
 import '@/lib/device/noEval';
 

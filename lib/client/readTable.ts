@@ -31,6 +31,7 @@ export const readTable: Record<string, ReadRule> = {
   '/me': { any: ['me'], ignores: NO_RATINGS },
   '/me/departure': { any: ['me', 'members', 'connections', 'teams', 'news'], own: PLANS },
   '/me/export': {},
+  '/home': {},
   // Of a change in another club, a phone hears only the notice.
   '/me/reminders': { any: ['me', 'notifications'], own: PLANS, ignores: NO_RATINGS },
   '/me/writes/:key': {},

@@ -3,7 +3,7 @@ import type * as z from 'zod';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
+import type { Endpoint, InputOf, PagedEndpoint, ReplyOf } from '@/types/endpoint';
 import type { Page } from '@/types/fields';
 
 import { call } from './call';
@@ -32,30 +32,34 @@ function keyOf(shape: 'whole' | 'paged', endpoint: Endpoint, input: unknown, sco
 
 export const pathOf = ({ queryKey }: Pick<Query, 'queryKey'>) => String(queryKey[2]);
 
-export const readOptions = <E extends Endpoint>(endpoint: E, input: InputOf<E>, scope = currentScope()) =>
+export const readOptions = <E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  scope = currentScope(),
+  ask = call,
+) =>
   queryOptions({
     queryKey: keyOf('whole', endpoint, input, scope),
-    queryFn: (): Promise<ReplyOf<E>> => call(endpoint, input, scope),
+    queryFn: (): Promise<ReplyOf<E>> => ask(endpoint, input, scope),
   });
-
-export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
 
 export const pagedOptions = <Input extends z.ZodType, Item>(
   endpoint: PagedEndpoint<Input, Item>,
   input: z.input<Input>,
   scope: Scope,
+  ask = call,
 ) =>
   infiniteQueryOptions({
     queryKey: keyOf('paged', endpoint, input, scope),
     queryFn: ({ pageParam }): Promise<Page<Item>> =>
-      call(endpoint, Object.assign({}, input, { cursor: pageParam || undefined }), scope),
+      ask(endpoint, Object.assign({}, input, { cursor: pageParam || undefined }), scope),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });
 
 /** Loads a read ahead of its screen. A failure shows there, if it is still one by then. */
-export function prefetch<E extends Endpoint>(endpoint: E, input: InputOf<E>) {
-  queryClient.query(readOptions(endpoint, input)).catch(() => {});
+export function prefetch<E extends Endpoint>(endpoint: E, input: InputOf<E>, scope?: Scope) {
+  queryClient.query(readOptions(endpoint, input, scope)).catch(() => {});
 }
 
 /**

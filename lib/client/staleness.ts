@@ -16,19 +16,20 @@ const GATHER_MS = 20;
 const SPREAD_MS = 2000;
 const RATING_TOPICS: Topic[] = ['ratings', 'ranking', 'matches'];
 
-const contents = new WeakMap<object, { ids: Set<string>; instants: number[] }>();
+const NO_CONTENT: { ids: Set<string>; instants: number[] } = { ids: new Set(), instants: [] };
+const contents = new WeakMap<object, typeof NO_CONTENT>();
 
 /** The ids in a cached reply, and the instants at which it may turn into something else. */
 function contentOf({ state: { data } }: Query) {
-  const reply = typeof data === 'object' && data !== null ? data : contents;
-  const known = contents.get(reply);
+  if (typeof data !== 'object' || data === null) return NO_CONTENT;
+  const known = contents.get(data);
   if (known) return known;
-  const text = JSON.stringify(reply);
+  const text = JSON.stringify(data);
   const content = {
     ids: new Set(text.match(ID)),
     instants: [...text.matchAll(TURNING_POINT)].map(([, instant = '']) => Date.parse(instant)),
   };
-  contents.set(reply, content);
+  contents.set(data, content);
   return content;
 }
 

@@ -79,7 +79,8 @@ export async function write<E extends Endpoint>(
     endpoint.path,
     needsClub(endpoint) && clubId,
     input,
-    file?.bytes.byteLength,
+    // A picture is picked anew for each try, so no upload repeats another.
+    file && randomUUID(),
   ]);
   try {
     const reply = await deliver(request, endpoint, input, { clubId, file });
@@ -90,7 +91,7 @@ export async function write<E extends Endpoint>(
     if (isUnreachable(error) || problemOf(error).code === 'outcome_unknown') throw error;
     lost.delete(request);
     // A refusal, such as "Slot just taken", often means that the screen was out of date.
-    void refreshEverything();
+    if (problemOf(error).code !== 'invalid_input') void refreshEverything();
     throw error;
   }
 }

@@ -17,3 +17,22 @@ export const storedSession = () => localStorage.getItem('personal.session');
 /** Whether the page shows a whole screen, with nothing loading. */
 export const isDrawn = (root: Element) =>
   root.querySelector('[role=main]') !== null && root.querySelector('[role=progressbar]') === null;
+
+/** An app that is waiting for the network has done all that it can. */
+const PATIENCE_MS = 1500;
+
+export const whenDrawn = (root: Element) =>
+  new Promise<void>((resolve) => {
+    const finish = () => resolve(watcher.disconnect());
+    const watcher = new MutationObserver(() => (isDrawn(root) ? finish() : setTimeout(finish, PATIENCE_MS)));
+    watcher.observe(root, { childList: true, subtree: true });
+  });
+
+/** A hidden tab paints nothing. */
+const HIDDEN_TAB_MS = 200;
+
+export const afterPaint = () =>
+  new Promise((painted) => {
+    requestAnimationFrame(() => setTimeout(painted));
+    setTimeout(painted, HIDDEN_TAB_MS);
+  });

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import type * as z from 'zod';
 
 import type { ApiError } from '@/lib/client/ApiError';
-import { needsClub, type PagedEndpoint, pagedOptions, readOptions } from '@/lib/client/reads';
+import { needsClub, pagedOptions, readOptions } from '@/lib/client/reads';
 import { write } from '@/lib/client/write';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
+import type { Endpoint, InputOf, PagedEndpoint, ReplyOf } from '@/types/endpoint';
 
 import { useClearWhenOnline } from './useOnline';
 

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useConnection } from '@/store/useConnection';
+import { serverTime, useConnection } from '@/store/useConnection';
 
 const TICK_MS = 15_000;
 
@@ -18,9 +18,9 @@ function subscribe(onTick: () => void) {
   };
 }
 
-/** The server's time to the quarter minute, whatever the phone's clock says. */
+/** The server's time to the quarter minute. */
 export function serverNow() {
-  const time = Date.now() + useConnection.getState().clockOffset;
+  const time = serverTime();
   return new Date(time - (time % TICK_MS));
 }
 

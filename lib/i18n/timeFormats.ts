@@ -9,7 +9,7 @@ import type { Language } from '@/types/people';
 
 import { translators } from './translator';
 
-const dateLocales = { en: enGB, es, it };
+const dateLocales = { en: () => enGB, es: () => es, it: () => it };
 
 /** An instant, or a calendar day written YYYY-MM-DD. */
 type When = string | number | Date;
@@ -25,7 +25,7 @@ const NEAR_DAYS: Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>> = {
 /** Every way in which the app writes a date or a time. A date outside the year of `today` shows its year. */
 export function timeFormats(timeZone: string, language: Language, today: string) {
   const { t } = translators[language];
-  const options = { locale: dateLocales[language] };
+  const options = { locale: dateLocales[language]() };
   const dayOf = (when: When) => (isDay(when) ? when : clubDayOf(new Date(when), timeZone));
   const write = (when: When, pattern: string) => format(parseISO(dayOf(when)), pattern, options);
 

@@ -18,8 +18,18 @@ export type TextKey = KeysOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;
 
 const i18n = new I18n();
-// The constructor would copy every text, at each start.
-i18n.translations = { en, es, it };
+// The constructor would copy every text at each start. With getters, the web app loads only the language in use.
+i18n.translations = {
+  get en() {
+    return en;
+  },
+  get es() {
+    return es;
+  },
+  get it() {
+    return it;
+  },
+};
 // One pass, so that a name which looks like a placeholder stays as it was typed.
 i18n.interpolate = (_, text, values) =>
   text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => isolated(String(values[name] ?? '')));

@@ -35,7 +35,7 @@ const READS = Number(process.env.READS ?? 24);
 
 /** Files, and what outsiders read, who hear nothing from a club, or what is read once and never kept. */
 const NOT_CACHED =
-  /^\/(images|logos|exports|calendar|unsubscribe|join|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
+  /^\/(home|images|logos|exports|calendar|unsubscribe|join|roster-|time-zones|me\/(export|writes)|clubs$)|calendar$/;
 /** Head counts, which move with what members do in private and are loaded when their screen opens. */
 const COUNTS = ['/admin/reach'];
 /** These need a password, a mail or an empty club, or only answer a question. */
