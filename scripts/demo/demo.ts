@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import sharp from 'sharp';
 import type * as z from 'zod';
 
 import type { Club } from '@/types/clubs';
@@ -13,7 +14,6 @@ export interface DemoPerson {
 
 /** What each area needs to fill the demo club through the real routes. */
 export interface Demo {
-  app: FastifyInstance;
   club: Club;
   /** The admin login. */
   admin: DemoPerson;
@@ -26,6 +26,7 @@ export interface Demo {
   /** Sets the server's clock, to act in the past: the club is 150 days old. It is `today` when an area begins. */
   travelTo(instant: Date | string): void;
   call: ReturnType<typeof callerOf>;
+  upload: ReturnType<typeof uploaderOf>;
 }
 
 export const callerOf =
@@ -46,6 +47,20 @@ export const callerOf =
     if (response.statusCode >= 300)
       throw new Error(`${endpoint.method} ${url} was refused: ${response.body}`);
     return response.json<z.output<Reply>>();
+  };
+
+/** Sends a drawing as a picture, and resolves to the stored image. */
+export const uploaderOf =
+  (app: FastifyInstance) =>
+  async (person: DemoPerson, endpoint: Endpoint, svg: string, input = {}) => {
+    const response = await app.inject({
+      method: endpoint.method,
+      url: `/api${addressOf(endpoint, input).url}`,
+      headers: { authorization: `Bearer ${person.token}`, 'content-type': 'image/png' },
+      payload: await sharp(Buffer.from(svg)).png().toBuffer(),
+    });
+    if (response.statusCode >= 300) throw new Error(`A demo picture was refused: ${response.body}`);
+    return response.json<{ id: string }>();
   };
 
 /** The item at `index`, going round the list as often as needed. */

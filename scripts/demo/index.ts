@@ -4,7 +4,7 @@ import { buildApp } from '@/server/app';
 import type { Services } from '@/server/lib/platform/services';
 
 import { seedBooking } from './booking';
-import { callerOf, type Demo } from './demo';
+import { callerOf, type Demo, uploaderOf } from './demo';
 import { seedEvents } from './events';
 import { seedMatches } from './matches';
 import { DEMO_PASSWORD, seedPeople } from './people';
@@ -30,7 +30,13 @@ export async function seedDemoClub(services: Services) {
   );
   const call = callerOf(app);
   const { seedApplicants, ...people } = await seedPeople(call);
-  const demo: Demo = { ...people, app, call, today, travelTo: (instant) => (now = new Date(instant)) };
+  const demo: Demo = {
+    ...people,
+    call,
+    upload: uploaderOf(app),
+    today,
+    travelTo: (instant) => (now = new Date(instant)),
+  };
 
   for (const seed of [seedPhotos, seedBooking, seedMatches, seedSocial, seedEvents, seedApplicants]) {
     demo.travelTo(today);

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
-import sharp from 'sharp';
 
+import { imageEndpoints } from '@/types/images';
 import { newsEndpoints } from '@/types/news';
 
 import type { Demo } from './demo';
@@ -26,7 +26,7 @@ const COURT_AT_SUNSET = `
     <path d="M118 44q-5-5-2-11M118 44q7-2 11 3M118 44q-2 7-8 8" fill="none" stroke="#1d4ed8" stroke-width="1.6"/>
   </svg>`;
 
-export async function seedNews({ app, call, admin, today, travelTo }: Demo) {
+export async function seedNews({ upload, call, admin, today, travelTo }: Demo) {
   travelTo(subDays(today, 16));
   await call(admin, newsEndpoints.post, {
     title: 'Fresh sand on every court',
@@ -34,17 +34,11 @@ export async function seedNews({ app, call, admin, today, travelTo }: Demo) {
   });
 
   travelTo(subHours(today, 5));
-  const upload = await app.inject({
-    method: 'POST',
-    url: '/api/images',
-    headers: { authorization: `Bearer ${admin.token}`, 'content-type': 'image/png' },
-    payload: await sharp(Buffer.from(COURT_AT_SUNSET)).png().toBuffer(),
-  });
-  if (upload.statusCode >= 300) throw new Error(`The demo picture was refused: ${upload.body}`);
+  const picture = await upload(admin, imageEndpoints.addPicture, COURT_AT_SUNSET);
   await call(admin, newsEndpoints.post, {
     title: 'The Sunset doubles open is back',
     body: 'Eight teams, one long day and a final under the floodlights. Captains can register from the Events tab.\n\nNo partner yet? Look through the members, and invite someone of your level to a team.',
-    imageId: upload.json<{ id: string }>().id,
+    imageId: picture.id,
   });
 
   travelTo(subHours(today, 2));

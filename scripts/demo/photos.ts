@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { imageEndpoints } from '@/types/images';
 
 import { cycle, type Demo } from './demo';
@@ -23,19 +21,19 @@ const portrait = (index: number) => `
     <path d="M28 38q4 3 8 0" fill="none" stroke="#fff" stroke-width="1.5" stroke-linecap="round"/>
   </svg>`;
 
-/** Most members have a photo; every third keeps their initials. */
-export async function seedPhotos({ app, member, admin, others }: Demo) {
-  const { method, path } = imageEndpoints.setPhoto;
-  for (const [index, { token }] of [member, admin, ...others].entries()) {
-    if (index % 3 === 2) continue;
-    const response = await app.inject({
-      method,
-      url: `/api${path}`,
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'image/png' },
-      payload: await sharp(Buffer.from(portrait(index)))
-        .png()
-        .toBuffer(),
-    });
-    if (response.statusCode >= 300) throw new Error(`A demo photo was refused: ${response.body}`);
-  }
+const CREST = `
+  <svg xmlns="http://www.w3.org/2000/svg" width="512" height="512" viewBox="0 0 64 64">
+    <rect width="64" height="64" fill="#0c4a6e"/>
+    <circle cx="32" cy="28" r="17" fill="#fbbf24"/>
+    <path d="M32 28q-9-7-4-16.5M32 28q11-4 16.5 4M32 28q-2 11-12 12M27 19q10-5 20 1M41 29q-1 11-11 16M28 35q-9-4-11-14"
+      fill="none" stroke="#0c4a6e" stroke-width="1.6" stroke-linecap="round"/>
+    <path d="M0 44q8-7 16 0t16 0 16 0 16 0v20H0z" fill="#38bdf8"/>
+    <path d="M0 53q8 6 16 0t16 0 16 0 16 0v11H0z" fill="#fef3c7"/>
+  </svg>`;
+
+/** The club has a logo and most members a photo; every third keeps their initials. */
+export async function seedPhotos({ upload, club, member, admin, others }: Demo) {
+  await upload(admin, imageEndpoints.setLogo, CREST, { clubId: club.id });
+  for (const [index, person] of [member, admin, ...others].entries())
+    if (index % 3 !== 2) await upload(person, imageEndpoints.setPhoto, portrait(index));
 }
