@@ -6,12 +6,12 @@ import { SuggestedMembers } from '@/components/connections/SuggestedMembers';
 import { MemberPicker } from '@/components/people/MemberPicker';
 import { MemberRow } from '@/components/people/MemberRow';
 import { openMember } from '@/components/people/openMember';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
 import { useConnections } from '@/lib/hooks/useConnections';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
@@ -39,8 +39,7 @@ export default function ConnectionsScreen() {
         query={connections}
         keyOf={({ user }) => user.id}
         header={
-          <ChipGroup
-            hideLabel
+          <Segments
             label={t('social.connections.title')}
             value={status}
             onChange={(next) => router.setParams({ status: next })}

@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { LinkCard } from '@/components/inviteLinks/LinkCard';
 import { LinkSharing } from '@/components/inviteLinks/LinkSharing';
 import { NewLinkCard } from '@/components/inviteLinks/NewLinkCard';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useInviteLinks } from '@/lib/hooks/useInviteLinks';
+import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
 export default function InviteLinkScreen() {
@@ -15,6 +18,8 @@ export default function InviteLinkScreen() {
   const links = useInviteLinks('mine');
   const [adding, setAdding] = useState(false);
   const hasLinks = links.items.length > 0;
+  const isAdding = hasLinks && adding;
+  const isAdmin = useClub().role === 'admin';
   const newLink = <NewLinkCard onMade={() => setAdding(false)} />;
 
   return (
@@ -32,7 +37,21 @@ export default function InviteLinkScreen() {
         query={links}
         keyOf={({ id }) => id}
         skeleton={<Skeleton shape="card" count={1} />}
-        header={hasLinks && adding && newLink}
+        header={
+          (isAdmin || isAdding) && (
+            <>
+              {isAdmin && (
+                <MenuRow
+                  icon="list-outline"
+                  label={t('admin.roster.bringIn')}
+                  detail={t('admin.roster.bringInHint')}
+                  onPress={() => router.push('/admin/roster')}
+                />
+              )}
+              {isAdding && newLink}
+            </>
+          )
+        }
         empty={newLink}
         renderItem={(link) => (
           <LinkCard key={link.id} link={link}>

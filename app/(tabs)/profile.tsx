@@ -7,15 +7,18 @@ import { PlayerProgress } from '@/components/ranking/PlayerProgress';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Shortcuts } from '@/components/ui/Shortcuts';
-import { Text } from '@/components/ui/Text';
+import { Text, useRoomForText } from '@/components/ui/Text';
 import { refreshEverything } from '@/lib/client/queryClient';
 import { useConnections } from '@/lib/hooks/useConnections';
 import { useInvitations } from '@/lib/hooks/useInvitations';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
+
+/** With less, a long name would break beside the photo. */
+const ROOM_FOR_TITLE = 340;
 
 export default function ProfileScreen() {
   const { t } = useText();
@@ -40,7 +43,7 @@ export default function ProfileScreen() {
       <Row gap="lg">
         <ProfilePhoto />
         <Fill gap="xs">
-          <Text variant="title" typed>
+          <Text variant={useRoomForText() < ROOM_FOR_TITLE ? 'heading' : 'title'} typed>
             {user.displayName}
           </Text>
           <Text variant="small" tone="secondary">
@@ -67,9 +70,15 @@ export default function ProfileScreen() {
       {club.role === 'admin' && <AdminEntry />}
       <PlayerProgress userId={user.id} />
       <SectionHead title={t('profile.more')} />
-      <MenuRow icon="shirt-outline" label={t('profile.teams')} onPress={() => router.push('/teams')} />
-      <MenuRow icon="link-outline" label={t('home.invite')} onPress={() => router.push('/invite-link')} />
-      <MenuRow icon="swap-horizontal" label={t('profile.switchClub')} onPress={() => router.push('/clubs')} />
+      <MenuGroup>
+        <MenuRow icon="shirt-outline" label={t('profile.teams')} onPress={() => router.push('/teams')} />
+        <MenuRow icon="link-outline" label={t('home.invite')} onPress={() => router.push('/invite-link')} />
+        <MenuRow
+          icon="swap-horizontal"
+          label={t('profile.switchClub')}
+          onPress={() => router.push('/clubs')}
+        />
+      </MenuGroup>
     </TabScreen>
   );
 }

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 
 import { ClubReach } from '@/components/alerts/ClubReach';
-import { Row } from '@/components/ui/Layout';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
-import { Tile } from '@/components/ui/Tile';
+import { Tile, Tiles } from '@/components/ui/Tile';
 import { useWaitingCounts } from '@/lib/hooks/useAdmin';
 import { useText } from '@/lib/i18n';
 
@@ -61,7 +60,7 @@ export default function AdminScreen() {
       <SectionHead title={t('admin.sections.waiting')} />
       <QueryView query={waiting}>
         {(counts) => (
-          <Row equal>
+          <Tiles>
             {QUEUES.map(({ queue, href }) => (
               <Tile
                 key={queue}
@@ -71,20 +70,22 @@ export default function AdminScreen() {
                 onPress={() => router.push(href)}
               />
             ))}
-          </Row>
+          </Tiles>
         )}
       </QueryView>
       {SECTIONS.map(({ section, pages }) => (
         <Fragment key={section}>
           <SectionHead title={t(`admin.sections.${section}`)} />
-          {pages.map(({ page, icon }) => (
-            <MenuRow
-              key={page}
-              icon={icon}
-              label={t(`admin.pages.${page}`)}
-              onPress={() => router.push(`/admin/${page}`)}
-            />
-          ))}
+          <MenuGroup>
+            {pages.map(({ page, icon }) => (
+              <MenuRow
+                key={page}
+                icon={icon}
+                label={t(`admin.pages.${page}`)}
+                onPress={() => router.push(`/admin/${page}`)}
+              />
+            ))}
+          </MenuGroup>
         </Fragment>
       ))}
       <ClubReach />

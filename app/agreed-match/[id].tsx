@@ -1,7 +1,7 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { MatchOverview } from '@/components/agreedMatches/MatchOverview';
-import { useLinkedClub } from '@/components/booking/useLinkedClub';
+import { useLinkedClub } from '@/components/clubs/useLinkedClub';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -12,8 +12,8 @@ import { useText } from '@/lib/i18n';
 
 export default function AgreedMatchScreen() {
   const { t } = useText();
-  const { id, clubId } = useLocalSearchParams<{ id: string; clubId?: string }>();
-  useLinkedClub(useIsFocused() ? clubId : undefined);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  useLinkedClub();
   const query = useAgreedMatch(id);
   const isGone = query.error?.problem.code === 'not_found';
   const format = query.data?.format;

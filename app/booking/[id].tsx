@@ -1,8 +1,8 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
-import { useLinkedClub } from '@/components/booking/useLinkedClub';
+import { useLinkedClub } from '@/components/clubs/useLinkedClub';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -15,8 +15,8 @@ import { bookingStep } from '@/lib/rules/bookingSteps';
 
 export default function BookingScreen() {
   const { t } = useText();
-  const { id, clubId } = useLocalSearchParams<{ id: string; clubId?: string }>();
-  const { isOutsider } = useLinkedClub(useIsFocused() ? clubId : undefined);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { isOutsider } = useLinkedClub();
   const query = useBooking(id);
   const userId = useMe().user.id;
   const now = useNow();

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { useLinkedClub } from '@/components/clubs/useLinkedClub';
 import { EventDetails } from '@/components/events/EventDetails';
 import { SignUp } from '@/components/events/SignUp';
 import { Withdrawal } from '@/components/events/Withdrawal';
@@ -13,6 +14,7 @@ import { useText } from '@/lib/i18n';
 export default function EventPage() {
   const { t } = useText();
   const { id } = useLocalSearchParams<{ id: string }>();
+  useLinkedClub();
   const query = useClubEvent(id);
   const event = query.data;
   const editable = useClub().role === 'admin' && event && event.status !== 'cancelled';

@@ -6,7 +6,7 @@ import { AccentPicker } from '@/components/settings/AccentPicker';
 import { PreferenceToggle } from '@/components/settings/PreferenceToggle';
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { Card } from '@/components/ui/Card';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useMe } from '@/lib/hooks/useMe';
@@ -20,34 +20,36 @@ export default function SettingsScreen() {
 
   return (
     <Screen title={t('profile.settings')} backTo="/profile">
-      <MenuRow
-        icon="person-outline"
-        label={t('profile.nameAndLevel')}
-        detail={`${user.displayName} · ${t(`common.levels.${user.level}`)}`}
-        onPress={() => router.push('/settings/profile')}
-      />
-      <MenuRow
-        icon="notifications-outline"
-        label={t('notifications.settings.title')}
-        onPress={() => router.push('/settings/notifications')}
-      />
-      <MenuRow
-        icon="key-outline"
-        label={t(user.hasPassword ? 'profile.password.change' : 'profile.password.set')}
-        onPress={() => router.push('/settings/password')}
-      />
-      <MenuRow
-        icon={user.emailProven ? 'mail-outline' : 'mail-unread-outline'}
-        label={t(user.emailProven ? 'profile.email.address' : 'profile.email.title')}
-        detail={user.email}
-        onPress={() => router.push('/settings/email')}
-      />
-      <MenuRow
-        icon="swap-horizontal"
-        label={t('profile.switchClub')}
-        detail={club?.name}
-        onPress={() => router.push('/clubs')}
-      />
+      <MenuGroup>
+        <MenuRow
+          icon="person-outline"
+          label={t('profile.nameAndLevel')}
+          detail={`${user.displayName} · ${t(`common.levels.${user.level}`)}`}
+          onPress={() => router.push('/settings/profile')}
+        />
+        <MenuRow
+          icon="notifications-outline"
+          label={t('notifications.settings.title')}
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <MenuRow
+          icon="key-outline"
+          label={t(user.hasPassword ? 'profile.password.change' : 'profile.password.set')}
+          onPress={() => router.push('/settings/password')}
+        />
+        <MenuRow
+          icon={user.emailProven ? 'mail-outline' : 'mail-unread-outline'}
+          label={t(user.emailProven ? 'profile.email.address' : 'profile.email.title')}
+          detail={user.email}
+          onPress={() => router.push('/settings/email')}
+        />
+        <MenuRow
+          icon="swap-horizontal"
+          label={t('profile.switchClub')}
+          detail={club?.name}
+          onPress={() => router.push('/clubs')}
+        />
+      </MenuGroup>
 
       <SectionHead title={t('profile.otherMembers')} />
       <Card>
@@ -68,21 +70,23 @@ export default function SettingsScreen() {
       <AccentPicker />
 
       <SectionHead title={t('profile.about')} />
-      <MenuRow
-        icon="download-outline"
-        label={t('deletion.download')}
-        onPress={() => router.push('/settings/data')}
-      />
-      <MenuRow
-        icon="lock-closed-outline"
-        label={t('account.privacy')}
-        onPress={() => router.push('/privacy')}
-      />
-      <MenuRow
-        icon="document-text-outline"
-        label={t('account.terms')}
-        onPress={() => router.push('/terms')}
-      />
+      <MenuGroup>
+        <MenuRow
+          icon="download-outline"
+          label={t('deletion.download')}
+          onPress={() => router.push('/settings/data')}
+        />
+        <MenuRow
+          icon="lock-closed-outline"
+          label={t('account.privacy')}
+          onPress={() => router.push('/privacy')}
+        />
+        <MenuRow
+          icon="document-text-outline"
+          label={t('account.terms')}
+          onPress={() => router.push('/terms')}
+        />
+      </MenuGroup>
 
       <SectionHead title={t('profile.account')} />
       <AccountExits offersLeave />

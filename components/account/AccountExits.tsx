@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { signOut, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
@@ -14,7 +14,7 @@ export function AccountExits({ offersLeave }: { offersLeave?: boolean }) {
   const { email } = useMe().user;
   const [isAsking, setAsking] = useState(false);
   return (
-    <>
+    <MenuGroup>
       <MenuRow icon="log-out-outline" label={t('account.signOut')} onPress={() => setAsking(true)} />
       <ConfirmDialog
         visible={isAsking}
@@ -39,6 +39,6 @@ export function AccountExits({ offersLeave }: { offersLeave?: boolean }) {
         label={t('account.deleteAccount')}
         onPress={() => router.push('/delete-account')}
       />
-    </>
+    </MenuGroup>
   );
 }

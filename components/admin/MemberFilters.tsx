@@ -1,7 +1,5 @@
-import { ScrollView } from 'react-native';
-
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
+import { Strip } from '@/components/ui/Strip';
 import type { DirectoryFilters } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
 import { levelSchema } from '@/types/people';
@@ -26,13 +24,11 @@ export function MemberFilters({ filters, onChange }: Props) {
     />
   );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      <Row gap="sm">
-        {chip('role', 'admin', t('admin.members.filters.admins'))}
-        {chip('lastPlay', 'recent', t('admin.members.filters.recent'))}
-        {chip('lastPlay', 'lapsed', t('admin.members.filters.lapsed'))}
-        {levelSchema.options.map((level) => chip('level', level, t(`common.levels.${level}`)))}
-      </Row>
-    </ScrollView>
+    <Strip>
+      {chip('role', 'admin', t('admin.members.filters.admins'))}
+      {chip('lastPlay', 'recent', t('admin.members.filters.recent'))}
+      {chip('lastPlay', 'lapsed', t('admin.members.filters.lapsed'))}
+      {levelSchema.options.map((level) => chip('level', level, t(`common.levels.${level}`)))}
+    </Strip>
   );
 }

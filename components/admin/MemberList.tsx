@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { openMember } from '@/components/people/openMember';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -72,20 +72,22 @@ function MemberSheet({ member, onClose }: { member: Member; onClose: () => void 
   return (
     <Sheet visible title={user.displayName} typedTitle onClose={onClose}>
       <SharedAddress member={member} />
-      <MenuRow icon="person-outline" label={t('admin.members.profile')} onPress={openProfile} />
-      <MenuRow
-        icon="shield-outline"
-        label={t(`admin.members.${roleChange}.action`)}
-        onPress={() => setChange(roleChange)}
-      />
-      {!isMe && (
+      <MenuGroup>
+        <MenuRow icon="person-outline" label={t('admin.members.profile')} onPress={openProfile} />
         <MenuRow
-          danger
-          icon="person-remove-outline"
-          label={t('admin.members.remove.action')}
-          onPress={() => setChange('remove')}
+          icon="shield-outline"
+          label={t(`admin.members.${roleChange}.action`)}
+          onPress={() => setChange(roleChange)}
         />
-      )}
+        {!isMe && (
+          <MenuRow
+            danger
+            icon="person-remove-outline"
+            label={t('admin.members.remove.action')}
+            onPress={() => setChange('remove')}
+          />
+        )}
+      </MenuGroup>
       {change && (
         <MemberChangeDialog person={user} change={change} onDone={onClose} onClose={() => setChange(null)} />
       )}

@@ -61,7 +61,7 @@ function AsPlayer({ match }: { match: AgreedMatch }) {
       />
       {offeredTimes.length === 0 && <OpenToClubButton match={match} />}
       {booking && isOwner ? (
-        <BookingStepButton booking={booking} step="cancel" compact />
+        <BookingStepButton booking={booking} step="cancel" />
       ) : (
         <DropOutButton agreedMatchId={id} />
       )}

@@ -1,8 +1,7 @@
-import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
-import { Tile } from '@/components/ui/Tile';
+import { Tile, Tiles } from '@/components/ui/Tile';
 import { useClubReach } from '@/lib/hooks/useAlertSetup';
 import { useText } from '@/lib/i18n';
 
@@ -15,7 +14,7 @@ export function ClubReach() {
       <QueryView query={useClubReach()}>
         {({ push, mail, unreached, canMail }) => (
           <>
-            <Row equal>
+            <Tiles>
               <Tile value={push} label={t('notifications.clubReach.push')} />
               <Tile value={mail} label={t('notifications.clubReach.mail')} />
               <Tile
@@ -23,7 +22,7 @@ export function ClubReach() {
                 label={t('notifications.clubReach.unreached')}
                 tone={unreached > 0 ? 'accent' : undefined}
               />
-            </Row>
+            </Tiles>
             {unreached > 0 && (
               <Text variant="caption" tone="muted">
                 {t(canMail ? 'notifications.clubReach.hint' : 'notifications.clubReach.noMail')}

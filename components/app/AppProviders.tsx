@@ -4,7 +4,7 @@ import '@/lib/device/noEval';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
-import { PhoneAlerts } from '@/components/notifications/PhoneAlerts';
+import { AlertListener } from '@/components/notifications/AlertListener';
 import { queryClient } from '@/lib/client/queryClient';
 import { restoreSession } from '@/lib/client/session';
 import { useAccountSync } from '@/lib/hooks/useAccountSync';
@@ -18,7 +18,7 @@ function SignedInWork({ token }: { token: string }) {
   useLateAnswers();
   // Alerts are asked for once there is a club to hear from, when the question makes sense.
   const hasClub = useCurrentClub(({ me, clubId }) => me !== null && clubId !== null);
-  return hasClub ? <PhoneAlerts /> : null;
+  return hasClub ? <AlertListener /> : null;
 }
 
 /** Server data, the saved session and the live channel, for everything inside. */

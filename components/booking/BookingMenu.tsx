@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { AddToCalendarButton } from '@/components/calendar/AddToCalendarButton';
-import { Column } from '@/components/ui/Layout';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { AddToCalendarRow } from '@/components/calendar/AddToCalendarRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
 import { useStopBeingRegular } from '@/lib/hooks/useBookingSeries';
@@ -30,10 +29,14 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
   const isOnIt = everyoneOn(booking).includes(userId);
   const isInCharge = mayChange(booking, { userId, role });
   const runsSeries = isInCharge && booking.seriesId !== null;
+  const mayEdit = isInCharge && isUpcoming;
+  const mayRepeat = isOnIt && !booking.seriesId;
+  const isInPlans = isOnIt && isUpcoming;
+  if (!mayEdit && !runsSeries && !mayRepeat && !booking.isRegular && !isInPlans) return null;
 
   return (
-    <Column gap="sm">
-      {isInCharge && isUpcoming && (
+    <MenuGroup>
+      {mayEdit && (
         <MenuRow
           icon="people-outline"
           label={t(booking.isOpenSession ? 'booking.session.edit' : 'booking.session.open')}
@@ -48,7 +51,7 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
           onPress={() => router.navigate(`/booking/series/${booking.id}`)}
         />
       )}
-      {isOnIt && !booking.seriesId && <SameAgainRow booking={booking} />}
+      {mayRepeat && <SameAgainRow booking={booking} />}
       {booking.isRegular && (
         <MenuRow
           icon="notifications-off-outline"
@@ -61,8 +64,8 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
           }
         />
       )}
-      {isOnIt && isUpcoming && <AddToCalendarButton booking={booking} />}
+      {isInPlans && <AddToCalendarRow booking={booking} />}
       {isEditing && <EditSessionSheet booking={booking} onClose={() => setEditing(false)} />}
-    </Column>
+    </MenuGroup>
   );
 }

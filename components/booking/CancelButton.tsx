@@ -30,7 +30,7 @@ export function CancelButton({ booking, compact }: { booking: Booking; compact?:
     <>
       <Button
         compact={compact}
-        variant="dangerLine"
+        variant={compact ? 'exit' : 'dangerLine'}
         label={t('booking.cancel.action')}
         disabled={!problem && !online}
         onPress={() => (problem ? toastProblem(problem) : setAsking(true))}

@@ -11,7 +11,7 @@ export function LeaveButton({ booking, compact }: { booking: Booking; compact?: 
   const leave = useLeaveSession();
   return (
     <ConfirmButton
-      variant="outline"
+      variant={compact ? 'exit' : 'outline'}
       compact={compact}
       label={t('booking.session.leave')}
       title={t('booking.session.leaveTitle')}

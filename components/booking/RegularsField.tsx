@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { MemberPicker } from '@/components/people/MemberPicker';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRows } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Layout';
 import { useText } from '@/lib/i18n';
 import { REGULARS_ASKED_DAYS } from '@/lib/rules/bookingSeries';
 import { REGULARS_MAX } from '@/types/bookings';
@@ -22,7 +21,7 @@ export function RegularsField({ ownerId, value, disabled, onChange }: Props) {
   const label = t('booking.series.regulars');
   return (
     <Field label={label} hint={t('booking.series.regularsHint', { days: REGULARS_ASKED_DAYS })}>
-      <Row wrap>
+      <ChipRows>
         {value.map((person) => (
           <Chip
             key={person.id}
@@ -42,7 +41,7 @@ export function RegularsField({ ownerId, value, disabled, onChange }: Props) {
             onPress={() => setPicking(true)}
           />
         )}
-      </Row>
+      </ChipRows>
       <MemberPicker
         inviting
         visible={isPicking}

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Layout';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { SectionHead } from '@/components/ui/SectionHead';
+import { Text } from '@/components/ui/Text';
 import { useChangeBooking } from '@/lib/hooks/useBookings';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub, useMe } from '@/lib/hooks/useMe';
@@ -14,6 +16,7 @@ import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
 import { mayChange } from '@/lib/rules/booking';
 import { wishFor } from '@/lib/rules/bookingWish';
+import { weekdayOf } from '@/lib/rules/clubTime';
 import { placesTaken } from '@/lib/rules/openSessions';
 import { hasPassed } from '@/lib/rules/ranges';
 import type { Booking, BookingChanges } from '@/types/bookings';
@@ -24,6 +27,20 @@ import { BookSheet } from './BookSheet';
 import { RegularsField } from './RegularsField';
 import { OpensDayBeforeToggle } from './SessionFields';
 import { presetFrom } from './useBookingDraft';
+
+function SeriesHead({ next: { start, end, courtName, owner } }: { next: Booking }) {
+  const { t, nameOf } = useText();
+  const { timeRange, dayOf } = useClubTime();
+  return (
+    <Card>
+      <Text variant="figure" tone="accent">
+        {timeRange(start, end)}
+      </Text>
+      <Text variant="strong">{`${t(`common.weekdays.${weekdayOf(dayOf(start))}`)} · ${courtName}`}</Text>
+      <FactRow icon="person-outline" text={nameOf(owner)} />
+    </Card>
+  );
+}
 
 /** Each change is saved at once, for every date still to come. */
 function SeriesSettings({ series, next }: { series: BookingSeries; next: Booking }) {
@@ -70,20 +87,23 @@ export function SeriesOverview({ series }: { series: BookingSeries }) {
 
   return (
     <>
+      {next && <SeriesHead next={next} />}
       {next && mayChange(next, actor) && <SeriesSettings series={series} next={next} />}
       <Column gap="sm">
         <SectionHead title={t('booking.series.dates')} />
-        {series.dates.map((date) => (
-          <MenuRow
-            key={date.week}
-            icon={date.booking ? 'checkmark-circle' : 'add-circle-outline'}
-            label={span(date.start, date.end)}
-            detail={
-              date.booking ? `${date.courtName} · ${playing(date.booking)}` : t('booking.series.notBooked')
-            }
-            onPress={() => (date.booking ? router.push(`/booking/${date.booking.id}`) : setAdding(date))}
-          />
-        ))}
+        <MenuGroup>
+          {series.dates.map((date) => (
+            <MenuRow
+              key={date.week}
+              icon={date.booking ? 'checkmark-circle' : 'add-circle-outline'}
+              label={span(date.start, date.end)}
+              detail={
+                date.booking ? `${date.courtName} · ${playing(date.booking)}` : t('booking.series.notBooked')
+              }
+              onPress={() => (date.booking ? router.push(`/booking/${date.booking.id}`) : setAdding(date))}
+            />
+          ))}
+        </MenuGroup>
       </Column>
       {adding && (
         <BookSheet

@@ -1,8 +1,7 @@
-import { ScrollView } from 'react-native';
-
 import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { Segments } from '@/components/ui/Segments';
+import { Strip } from '@/components/ui/Strip';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useText } from '@/lib/i18n';
 import { shiftDay, weekdayOf } from '@/lib/rules/clubTime';
@@ -41,25 +40,23 @@ export function SessionFilters({ value, onChange }: Props) {
         value={value.connections}
         onChange={(connections) => onChange({ ...value, connections })}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row>
+      <Strip>
+        <Chip
+          icon="stats-chart"
+          label={t('booking.session.myLevel')}
+          selected={value.myLevel}
+          onPress={() => onChange({ ...value, myLevel: !value.myLevel })}
+        />
+        {week.map((day) => (
           <Chip
-            icon="stats-chart"
-            label={t('booking.session.myLevel')}
-            selected={value.myLevel}
-            onPress={() => onChange({ ...value, myLevel: !value.myLevel })}
+            key={day}
+            label={weekday(day)}
+            accessibilityLabel={t(`common.weekdays.${weekdayOf(day)}`)}
+            selected={value.days.includes(weekdayOf(day))}
+            onPress={() => toggle(weekdayOf(day))}
           />
-          {week.map((day) => (
-            <Chip
-              key={day}
-              label={weekday(day)}
-              accessibilityLabel={t(`common.weekdays.${weekdayOf(day)}`)}
-              selected={value.days.includes(weekdayOf(day))}
-              onPress={() => toggle(weekdayOf(day))}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+        ))}
+      </Strip>
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { Row } from '@/components/ui/Layout';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -24,7 +25,7 @@ export function ClubInfo({ header }: { header: ReactNode }) {
     <>
       {header}
       <Card title={t('club.about')}>
-        {description !== '' && <Text tone="secondary">{description}</Text>}
+        {description !== '' && <LinkedText tone="secondary" text={description} />}
         {address !== '' && <FactRow icon="location-outline" text={address} />}
         <FactRow icon="pricetag-outline" text={t('club.code', { code: clubCode({ id }) })} />
       </Card>
@@ -98,7 +99,7 @@ function Rules() {
   const length = [...new Set([minSlots, maxSlots])].map((slots) => duration(slots * slotMinutes)).join(' – ');
   return (
     <Card title={t('club.rules')}>
-      {rules !== '' && <Text tone="secondary">{rules}</Text>}
+      {rules !== '' && <LinkedText tone="secondary" text={rules} />}
       <FactRow icon="time-outline" text={t('club.bookingLength', { length })} />
       <FactRow icon="calendar-outline" text={t('club.bookAhead', { count: bookAheadDays })} />
       <FactRow icon="layers-outline" text={t('club.dailyLimit', { max: DAILY_LIMIT })} />

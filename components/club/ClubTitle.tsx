@@ -11,10 +11,10 @@ export function ClubTitle() {
   const { t } = useText();
   const club = useClub();
   return (
-    <Row>
+    <Row gap="md">
       <ClubLogo club={club} size={40} />
       <Fill>
-        <Text variant="title" typed role="heading">
+        <Text variant="heading" typed role="heading">
           {club.name}
         </Text>
       </Fill>

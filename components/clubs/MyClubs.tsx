@@ -1,4 +1,4 @@
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
@@ -33,7 +33,7 @@ export function MyClubs() {
   return (
     <>
       <SectionHead title={t('account.clubs.mine')} />
-      {rows}
+      <MenuGroup>{rows}</MenuGroup>
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openMember } from '@/components/people/openMember';
 import { Avatar } from '@/components/ui/Avatar';
 import { SectionHead } from '@/components/ui/SectionHead';
+import { Strip } from '@/components/ui/Strip';
 import { cardSurface } from '@/components/ui/surfaces';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,22 +18,16 @@ import { ConnectionButtons } from './ConnectionButtons';
 /** A strip of members worth connecting with. It shows nothing while there are none. */
 export function SuggestedMembers() {
   const { t } = useText();
-  const styles = useStyles();
   const suggestions = useSuggestions().data?.items ?? [];
   if (suggestions.length === 0) return null;
   return (
     <>
       <SectionHead title={t('social.suggestions.title')} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.strip}
-      >
+      <Strip>
         {suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.user.id} {...suggestion} />
         ))}
-      </ScrollView>
+      </Strip>
     </>
   );
 }
@@ -64,7 +59,6 @@ function SuggestionCard({ user, level, rating, reason, count }: Suggestion) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { gap: space.sm },
   card: { ...cardSurface(colors), width: 156, padding: space.md, gap: space.sm },
   name: { alignSelf: 'stretch' },
   member: { flexGrow: 1, alignItems: 'center', gap: 2 },

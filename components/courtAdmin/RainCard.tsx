@@ -14,7 +14,9 @@ import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { closureFromNow } from '@/lib/rules/blocks';
+import { shiftDay } from '@/lib/rules/clubTime';
 import { hasPassed } from '@/lib/rules/ranges';
+import { openRange } from '@/lib/rules/slots';
 import { nothing } from '@/types/endpoint';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
@@ -22,25 +24,29 @@ import { ReopenButton } from './ReopenButton';
 
 const HOURS_OFFERED = [undefined, 1, 2];
 
-/** Closes the outdoor courts from now on. While they are closed, it opens them again or keeps them closed for longer. */
+/** Closes the outdoor courts from now on, or for tomorrow. While they are closed, it opens them again or keeps them closed for longer. */
 export function RainCard({ sparesIndoor }: { sparesIndoor: boolean }) {
   const { t } = useText();
-  const { duration, span } = useClubTime();
+  const { duration, span, today } = useClubTime();
   const club = useClub();
   const now = useNow();
-  const [hours, setHours] = useState<number>();
+  const [length, setLength] = useState<number | 'tomorrow'>();
   const form = useForm(nothing, {});
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
   const next = useClosure();
   const closure = next && hasPassed(next.start, now) ? next : null;
   const reason = closure?.reason || t('courtAdmin.blocks.reasons.rain');
 
-  const choices = HOURS_OFFERED.map((value) => ({
+  const fromNow = HOURS_OFFERED.map((value) => ({
     value,
     label: value ? duration(value * 60) : t('courtAdmin.rain.restOfDay'),
     range: closureFromNow(club, now, value),
   })).filter(({ range }) => !closure || range.end > closure.end);
-  const chosen = choices.find(({ value }) => value === hours) ?? choices[0];
+  const tomorrow = !next && openRange(club, shiftDay(today, 1));
+  const choices = tomorrow
+    ? [...fromNow, { value: 'tomorrow', label: t('common.tomorrow'), range: tomorrow } as const]
+    : fromNow;
+  const chosen = choices.find(({ value }) => value === length) ?? choices[0];
 
   return (
     <Card
@@ -56,12 +62,12 @@ export function RainCard({ sparesIndoor }: { sparesIndoor: boolean }) {
       )}
       {chosen && (
         <>
-          <ChipGroup
+          <ChipGroup<typeof length>
             hideLabel={!closure}
             label={t(closure ? 'courtAdmin.rain.stillRaining' : 'courtAdmin.rain.length')}
             options={choices}
             value={chosen.value}
-            onChange={setHours}
+            onChange={setLength}
           />
           <FactRow icon="time-outline" text={span(chosen.range.start, chosen.range.end)} />
           <SaveFooter

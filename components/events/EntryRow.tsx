@@ -60,4 +60,4 @@ export function EntryRow({ entry: { team, players }, position, control }: Props)
   );
 }
 
-const styles = StyleSheet.create({ place: { flexShrink: 0 } });
+const styles = StyleSheet.create({ place: { flexShrink: 0, minWidth: 18, textAlign: 'center' } });

@@ -1,6 +1,7 @@
 import { PlaySection } from '@/components/play/PlaySection';
 import { FactRow } from '@/components/ui/FactRow';
 import { Column } from '@/components/ui/Layout';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { List } from '@/components/ui/List';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
@@ -68,11 +69,7 @@ function Particulars({ event }: { event: ClubEvent }) {
           text={t('events.registerBy', { when: dayTime(event.registrationDeadline) })}
         />
       )}
-      {event.description !== '' && (
-        <Text tone="secondary" selectable>
-          {event.description}
-        </Text>
-      )}
+      {event.description !== '' && <LinkedText tone="secondary" text={event.description} />}
     </>
   );
 }

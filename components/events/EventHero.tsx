@@ -13,6 +13,7 @@ import { radius, space, themedStyles, useAccent } from '@/lib/theme';
 import type { ClubEvent } from '@/types/events';
 
 import { EventKind, placeOf } from './EventKind';
+import { ShareEventButton } from './ShareEventButton';
 
 const FACES_SHOWN = 6;
 
@@ -56,6 +57,7 @@ export function EventHero({ event }: { event: ClubEvent }) {
             {isOneDay ? time.day(start) : t('events.until', { when: time.dayTime(end) })}
           </Text>
         </Fill>
+        <ShareEventButton event={event} />
       </Row>
       <ClubTimeNote at={start} />
       {place !== '' && <FactRow icon="location-outline" tone="text" text={place} />}

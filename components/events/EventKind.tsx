@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +16,7 @@ export function EventKind({ event }: { event: EventSummary }) {
   const type = t(`events.types.${event.type}`);
   return (
     <Row spread wrap>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.kind}>
         <Icon name={ICONS[event.type]} size={16} tone="accent" />
         <Text variant="overline" tone="accent">
           {event.seriesId ? `${type} · ${t('events.weekly')}` : type}
@@ -29,3 +31,5 @@ export function EventKind({ event }: { event: EventSummary }) {
 export function placeOf({ place, courtNames }: EventSummary) {
   return [place, courtNames.filter((name) => name !== place).join(', ')].filter(Boolean).join(' · ');
 }
+
+const styles = StyleSheet.create({ kind: { maxWidth: '100%' } });

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
+import { Strip } from '@/components/ui/Strip';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useDatesOfEvent } from '@/lib/hooks/useEvents';
 import { useText } from '@/lib/i18n';
@@ -14,22 +13,20 @@ export function OtherDates({ eventId, seriesId }: { eventId: string; seriesId: s
   const dates = (useDatesOfEvent(seriesId).data?.items ?? []).filter(({ status }) => status !== 'cancelled');
   if (dates.every(({ id }) => id === eventId)) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Row role="radiogroup" aria-label={t('events.otherDates')}>
-        {dates.map(({ id, start, myRegistration }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={time.dayMonth(start)}
-            icon={myRegistration ? 'checkmark' : undefined}
-            accessibilityLabel={
-              myRegistration ? `${time.dayMonth(start)}, ${t('events.onTheList')}` : undefined
-            }
-            selected={id === eventId}
-            onPress={() => router.setParams({ id })}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+    <Strip role="radiogroup" aria-label={t('events.otherDates')}>
+      {dates.map(({ id, start, myRegistration }) => (
+        <Chip
+          key={id}
+          role="radio"
+          label={time.dayMonth(start)}
+          icon={myRegistration ? 'checkmark' : undefined}
+          accessibilityLabel={
+            myRegistration ? `${time.dayMonth(start)}, ${t('events.onTheList')}` : undefined
+          }
+          selected={id === eventId}
+          onPress={() => router.setParams({ id })}
+        />
+      ))}
+    </Strip>
   );
 }

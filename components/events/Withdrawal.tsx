@@ -37,6 +37,7 @@ export function Withdrawal({ event, entry, compact }: Props) {
       />
       <ConfirmButton
         compact={compact}
+        variant={compact ? 'exit' : 'dangerLine'}
         label={t(entry.team ? 'events.withdrawTeam' : 'events.withdraw')}
         title={t('events.withdrawTitle', { title: event.title })}
         message={t('events.withdrawMessage')}

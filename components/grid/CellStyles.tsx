@@ -30,9 +30,9 @@ button.cell:focus-visible { outline: 2px solid ${colors.text} }
   display: -webkit-box;
   -webkit-box-orient: vertical;
   overflow: hidden;
-  overflow-wrap: anywhere;
+  text-overflow: ellipsis;
 }
-.cell .title.line { display: block; white-space: nowrap; text-overflow: ellipsis }`;
+.cell .title.line { display: block; white-space: nowrap }`;
 
 /** The style sheet of the browser's cells. */
 export function CellStyles() {

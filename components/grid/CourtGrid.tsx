@@ -1,6 +1,7 @@
 import { startTransition, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useSideInset } from '@/components/ui/Frame';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useClub } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
@@ -46,6 +47,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   const now = useNow();
   const { slotMinutes, minSlots, peak, timeZone } = useClub();
   const { width, fontScale } = useWindowDimensions();
+  const notch = useSideInset();
   const [firstInView, setFirstInView] = useState(0);
   const [courtsEnded, setCourtsEnded] = useState(0);
   const pick = useStableCallback(onPick);
@@ -58,7 +60,7 @@ export function CourtGrid({ day, loading, openAt, onPick, onRefresh }: Props) {
   const passed = lastEdgePassed(rows, now);
   const faceOf = useCellFaces(day, rows, passed);
 
-  const measures = gridMeasures(width, courts.length, slotMinutes, fontScale);
+  const measures = gridMeasures(width - 2 * notch, courts.length, slotMinutes, fontScale);
   const { courtWidth, courtsInView, minuteHeight } = measures;
   const topOf = (instant: string) => offsetOf(rows, instant) * minuteHeight;
   const isRunning = !loading && rows.some(({ start, end }) => hasPassed(start, now) && !hasPassed(end, now));

@@ -1,20 +1,24 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, PixelRatio } from 'react-native';
 
 import { Enter } from '@/components/ui/Enter';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextVariant } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/lib/theme';
 
 import { cellLayout, type CellProps, TONES, useCellFills } from './cellLooks';
 import { CELL_INSET, CELL_RADIUS, MAX_TEXT_SCALE } from './gridMeasures';
 import { Hatching } from './Hatching';
+import { linesOfWholeWords } from './wholeWords';
+
+const FONT_SIZE = 12;
 
 export const GridCell = memo(function GridCell(props: CellProps) {
   const { look, icon, title, detail, spoken, offset, width, isNew } = props;
   const { box, hasLabel, labelCount, titleLines, detailLines } = cellLayout(props);
   const style = [styles.cell, useCellFills()[look], !hasLabel && styles.centred, box];
+  const fontSize = FONT_SIZE * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
   const tone = TONES[look];
   const words = { tone, maxFontSizeMultiplier: MAX_TEXT_SCALE };
 
@@ -28,19 +32,19 @@ export const GridCell = memo(function GridCell(props: CellProps) {
     );
   }
 
+  const lines = (text: string, maxLines: number, variant: TextVariant) =>
+    linesOfWholeWords(text, maxLines, width - 2 * (CELL_INSET + space.xs), fontSize).map((line, index) => (
+      <Text key={index} {...words} variant={variant} numberOfLines={1} style={styles.words}>
+        {line}
+      </Text>
+    ));
   const label = (_: unknown, index: number) => (
     <View key={index} style={styles.label}>
-      <View style={styles.line}>
+      <View style={icon && styles.line}>
         {icon && <Icon name={icon} size={12} tone={tone} />}
-        <Text {...words} variant="smallStrong" numberOfLines={titleLines} style={styles.words}>
-          {title}
-        </Text>
+        {lines(title, titleLines, 'smallStrong')}
       </View>
-      {detail ? (
-        <Text {...words} variant="caption" numberOfLines={detailLines} style={styles.words}>
-          {detail}
-        </Text>
-      ) : null}
+      {detail ? lines(detail, detailLines, 'caption') : null}
     </View>
   );
   const cell = (
@@ -69,5 +73,5 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 0 },
   label: { flex: 1, paddingTop: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  words: { fontSize: 12, lineHeight: 15 },
+  words: { fontSize: FONT_SIZE, lineHeight: 15 },
 });

@@ -8,7 +8,7 @@ import { useText } from '@/lib/i18n';
 import { isComingFor } from '@/lib/rules/invitations';
 
 /** Nothing unless the member plays in the match and can still leave it. Its booking's owner cancels that instead. */
-export function DropOutButton({ agreedMatchId }: { agreedMatchId: string }) {
+export function DropOutButton({ agreedMatchId, compact }: { agreedMatchId: string; compact?: boolean }) {
   const { t } = useText();
   const { dayTime } = useClubTime();
   const myId = useMe().user.id;
@@ -21,7 +21,8 @@ export function DropOutButton({ agreedMatchId }: { agreedMatchId: string }) {
   const when = { when: dayTime(match.start) };
   return (
     <ConfirmButton
-      compact
+      compact={compact}
+      variant={compact ? 'exit' : 'dangerLine'}
       label={t(`social.match.${step}.label`)}
       title={t(`social.match.${step}.title`)}
       message={t(`social.match.${step}.message`)}

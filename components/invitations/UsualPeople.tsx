@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Chip } from '@/components/ui/Chip';
+import { Strip } from '@/components/ui/Strip';
 import { useUsualPeople } from '@/lib/hooks/useSchedule';
 import { useText } from '@/lib/i18n';
-import { space } from '@/lib/theme';
 import type { Person } from '@/types/people';
 
 interface Props {
@@ -20,12 +18,7 @@ export function UsualPeople({ excludeIds, onPick }: Props) {
   });
   if (groups.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
-    >
+    <Strip>
       {groups.map(({ teamName, missing, label }) => (
         <Chip
           key={label + missing.map(({ id }) => id)}
@@ -36,8 +29,6 @@ export function UsualPeople({ excludeIds, onPick }: Props) {
           onPress={() => onPick(missing)}
         />
       ))}
-    </ScrollView>
+    </Strip>
   );
 }
-
-const styles = StyleSheet.create({ strip: { gap: space.sm } });

@@ -14,7 +14,7 @@ interface Poster {
 
 // Black on white, since printers drop backgrounds. It fits both A4 and US Letter.
 const STYLE = `@page { margin: 14mm }
-  body { margin: 0; color: black; font: 15pt/1.3 system-ui, sans-serif; text-align: center }
+  body { margin: 0; background: white; color: black; font: 15pt/1.3 system-ui, sans-serif; text-align: center }
   img { height: 30mm; max-width: 90mm; object-fit: contain }
   h1 { margin: 4mm 0 2mm; font-size: 30pt; line-height: 1.1; overflow-wrap: anywhere }
   h2 { margin: 0; font-size: 21pt; font-style: italic; text-transform: uppercase }

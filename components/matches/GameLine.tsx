@@ -8,6 +8,8 @@ import { scoreText, winnerOf } from '@/lib/rules/matchResult';
 import { radius, space, themedStyles } from '@/lib/theme';
 import type { SetScore, Side } from '@/types/matches';
 
+import { linesFor } from './shortNames';
+
 interface Props {
   names: Record<Side, string[]>;
   sets: SetScore[] | null;
@@ -19,7 +21,7 @@ interface Props {
 
 export const pairName = (names: readonly string[]) => names.join(' & ');
 
-/** A game on one line, with its score between the sides. */
+/** A game in one row, with its score between the sides. */
 export function GameLine({ names, sets, note, isVoid, onPress }: Props) {
   const { t } = useText();
   const styles = useStyles();
@@ -28,13 +30,17 @@ export function GameLine({ names, sets, note, isVoid, onPress }: Props) {
   const spoken = [sides, sets && scoreText(sets), note].filter(Boolean).join(', ');
   const sideText = (side: Side) => (
     <Fill>
-      <Text
-        variant={winner === side ? 'strong' : 'body'}
-        tone={sets && winner !== side ? 'muted' : 'text'}
-        style={side === 'B' && styles.end}
-      >
-        {pairName(names[side])}
-      </Text>
+      {names[side].map((name, seat) => (
+        <Text
+          key={seat}
+          numberOfLines={linesFor(name)}
+          variant={winner === side ? 'strong' : 'body'}
+          tone={sets && winner !== side ? 'muted' : 'text'}
+          style={side === 'B' && styles.end}
+        >
+          {name}
+        </Text>
+      ))}
     </Fill>
   );
   const content = (

@@ -1,8 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Fill, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Text, useRoomForText } from '@/components/ui/Text';
 import { type Translator, useText } from '@/lib/i18n';
 import { scoreText, setsSeenFrom } from '@/lib/rules/matchResult';
 import { otherSide, sidesOf } from '@/lib/rules/rating';
@@ -43,8 +43,8 @@ function SideLine({ match, side, large }: { match: Match; side: Side; large?: bo
   const { nameOf } = useText();
   const hasWon = match.winner === side && match.status !== 'void';
   const players = sidesOf(match.players)[side];
-  const { width, fontScale } = useWindowDimensions();
-  const isTight = large && width / fontScale < NARROW;
+  const room = useRoomForText();
+  const isTight = large && room < NARROW;
   const isStacked = match.sets.length > SETS_BESIDE_NAMES - (isTight ? 1 : 0);
   const names = players.map((person) => (
     <Row key={person.id}>

@@ -6,11 +6,14 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { cardSurface } from '@/components/ui/surfaces';
-import { Text } from '@/components/ui/Text';
+import { Text, useRoomForText } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
 import { themedStyles, radius, space } from '@/lib/theme';
 import type { Person } from '@/types/people';
+
+/** With less, the name needs the whole tile. */
+const ROOM_FOR_FACE = 360;
 
 interface Props {
   person: Person;
@@ -24,6 +27,7 @@ interface Props {
 export function SeatTile({ person, rating, stakes, onPress }: Props) {
   const styles = useStyles();
   const { t } = useText();
+  const hasFace = useRoomForText() >= ROOM_FOR_FACE;
   const name = person.displayName;
   const spoken = [
     onPress ? t('matches.record.changePlayer', { name }) : name,
@@ -33,7 +37,7 @@ export function SeatTile({ person, rating, stakes, onPress }: Props) {
   const content = (
     <>
       <Row>
-        <Avatar person={person} size={26} />
+        {hasFace && <Avatar person={person} size={26} />}
         <Text variant="smallStrong" numberOfLines={2}>
           {name}
         </Text>

@@ -1,20 +1,25 @@
 import { isFormerMember, type Person } from '@/types/people';
 
-/** Names people by id as they are called on court: by their first name, unless two of them share it. */
+const firstName = (name: string) => name.split(' ')[0] ?? '';
+const withInitial = (name: string) => name.replace(/^(\S+) (?:.* )?(\p{L})\S*$/u, '$1 $2.');
+
+/** Names people by id as they are called on court: by their first name, and as much more as tells them apart. */
 export function shortNamesOf<Named extends Person>(
   people: readonly Named[],
   nameOf: (person: Named) => string,
 ) {
-  const firstName = ({ displayName }: Person) => displayName.split(' ')[0] ?? '';
-  const needsWholeName = (person: Named) =>
-    isFormerMember(person) ||
-    firstName(person) === '' ||
-    people.some((other) => other.id !== person.id && firstName(other) === firstName(person));
-  const names = new Map(
-    people.map((person) => [
-      person.id,
-      nameOf(needsWholeName(person) ? person : { ...person, displayName: firstName(person) }),
-    ]),
-  );
+  function shortNameOf(person: Named) {
+    const { id, displayName } = person;
+    const shorten = [firstName, withInitial].find((form) =>
+      people.every((other) => other.id === id || form(other.displayName) !== form(displayName)),
+    );
+    return nameOf(
+      shorten && !isFormerMember(person) ? { ...person, displayName: shorten(displayName) } : person,
+    );
+  }
+  const names = new Map(people.map((person) => [person.id, shortNameOf(person)]));
   return (id: string) => names.get(id) ?? '';
 }
+
+/** A single word is cut short rather than broken in the middle. */
+export const linesFor = (name: string) => (name.includes(' ') ? 2 : 1);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { SuggestedMembers } from '@/components/connections/SuggestedMembers';
 import { ConnectedMark } from '@/components/people/ConnectedMark';
@@ -13,9 +12,9 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Strip } from '@/components/ui/Strip';
 import { useDirectory } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
-import { space } from '@/lib/theme';
 import { type Level, levelSchema } from '@/types/people';
 
 /** The club's members with search and filters. It scrolls itself, under `header`. */
@@ -37,12 +36,7 @@ export function MemberDirectory({ header }: { header?: ReactNode }) {
         <>
           {header}
           <SearchField label={t('social.directory.search')} onSearch={setQuery} />
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.filters}
-          >
+          <Strip>
             <Chip
               icon="people"
               label={t('social.directory.onlyConnections')}
@@ -57,7 +51,7 @@ export function MemberDirectory({ header }: { header?: ReactNode }) {
                 onPress={() => setLevel(option === level ? undefined : option)}
               />
             ))}
-          </ScrollView>
+          </Strip>
           {isBrowsing && (
             <>
               <SuggestedMembers />
@@ -88,7 +82,3 @@ export function MemberDirectory({ header }: { header?: ReactNode }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { gap: space.sm },
-});

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SharedGames } from '@/components/safety/SharedGames';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { toast } from '@/components/ui/Toast';
@@ -50,30 +50,32 @@ function MenuSheet({ member, onClose }: { member: MemberProfile; onClose: () => 
 
   return (
     <Sheet visible typedTitle title={named.name} onClose={onClose}>
-      {member.connected && (
-        <MenuRow
-          icon="person-remove-outline"
-          label={t('social.connections.remove')}
-          disabled={disabled}
-          onPress={() => setAsking('remove')}
-        />
-      )}
-      {!member.blocked && (
+      <MenuGroup>
+        {member.connected && (
+          <MenuRow
+            icon="person-remove-outline"
+            label={t('social.connections.remove')}
+            disabled={disabled}
+            onPress={() => setAsking('remove')}
+          />
+        )}
+        {!member.blocked && (
+          <MenuRow
+            danger
+            icon="ban-outline"
+            label={t('social.safety.block')}
+            disabled={disabled}
+            onPress={() => setAsking('block')}
+          />
+        )}
         <MenuRow
           danger
-          icon="ban-outline"
-          label={t('social.safety.block')}
+          icon="flag-outline"
+          label={t('social.safety.report')}
           disabled={disabled}
-          onPress={() => setAsking('block')}
+          onPress={() => setAsking('report')}
         />
-      )}
-      <MenuRow
-        danger
-        icon="flag-outline"
-        label={t('social.safety.report')}
-        disabled={disabled}
-        onPress={() => setAsking('report')}
-      />
+      </MenuGroup>
       <ConfirmDialog
         {...dialog('remove')}
         title={t('social.connections.removeTitle', named)}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
+import { LinkedText } from '@/components/ui/LinkedText';
 import { ServerImage } from '@/components/ui/ServerImage';
 import { Text } from '@/components/ui/Text';
 import { useClubTime } from '@/lib/hooks/useClubTime';
@@ -42,7 +43,7 @@ export function NewsStory({ post, teaser }: { post: NewsPost; teaser?: boolean }
           {post.body.replace(/\s+/g, ' ')}
         </Text>
       ) : (
-        <Text selectable>{post.body}</Text>
+        <LinkedText text={post.body} />
       )}
     </>
   );

@@ -18,7 +18,7 @@ import type { Reach } from '@/types/devices';
 function ThisDevice({ device }: { device?: Reach['devices'][number] }) {
   const { t } = useText();
   const { permission, missedPush } = usePushStatus();
-  if (permission === 'denied') return <PushBanner />;
+  if (permission === 'denied') return null;
   if (permission === 'unsupported')
     return <FactRow icon="notifications-off-outline" text={t('notifications.reach.unsupported')} />;
   if (permission === 'granted' && device) {
@@ -91,13 +91,12 @@ export function ReachSettings({ reach: { devices, mail } }: { reach: Reach }) {
   const others = devices.filter(({ isThisOne, isFailing }) => !isThisOne && !isFailing).length;
   return (
     <>
+      <PushBanner />
       <Card>
         <ThisDevice device={devices.find(({ isThisOne }) => isThisOne)} />
         {others > 0 && (
           <FactRow icon="phone-portrait-outline" text={t('notifications.reach.others', { count: others })} />
         )}
-      </Card>
-      <Card>
         <ByMail mail={mail} />
       </Card>
       {isMember && (devices.length > 0 || mail === 'on' || alertsItself) && <TestButton />}

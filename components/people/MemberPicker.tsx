@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useDirectory } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
+import { space } from '@/lib/theme';
 import type { Member } from '@/types/members';
 
 import { ConnectedMark } from './ConnectedMark';
@@ -63,9 +65,11 @@ function OpenPicker({ title, onPick, onClose, max = 1, excludeIds = [], inviting
         max > 1 && <Button label={label} disabled={picked.length === 0} onPress={() => finish(picked)} />
       }
     >
+      <View style={styles.search}>
+        <SearchField label={t('social.directory.search')} onSearch={setQuery} />
+      </View>
       <PagedList
         query={{ ...directory, data }}
-        header={<SearchField label={t('social.directory.search')} onSearch={setQuery} />}
         keyOf={({ user }) => user.id}
         skeleton={<Skeleton shape="row" count={6} />}
         empty={<EmptyState icon="search" title={t('social.directory.emptyTitle')} />}
@@ -82,3 +86,5 @@ function OpenPicker({ title, onPick, onClose, max = 1, excludeIds = [], inviting
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingVertical: space.xs } });

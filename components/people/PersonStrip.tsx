@@ -1,11 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Text } from '@/components/ui/Text';
+import { Strip } from '@/components/ui/Strip';
+import { Text, useTextScale } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { Person } from '@/types/people';
+
+const PERSON_WIDTH = 76;
 
 interface Props {
   people: Person[];
@@ -17,18 +20,14 @@ interface Props {
 /** Faces in a row that scrolls sideways. */
 export function PersonStrip({ people, labelOf, onPress }: Props) {
   const { nameOf } = useText();
+  const width = PERSON_WIDTH * useTextScale();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
-    >
+    <Strip>
       {people.map((person) => (
         <Touchable
           key={person.id}
           aria-label={labelOf?.(person)}
-          style={styles.person}
+          style={[styles.person, { width }]}
           onPress={() => onPress(person)}
         >
           <Avatar person={person} size={48} />
@@ -37,12 +36,11 @@ export function PersonStrip({ people, labelOf, onPress }: Props) {
           </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: space.sm, paddingVertical: space.xs },
-  person: { width: 72, alignItems: 'center', gap: space.xs },
+  person: { alignItems: 'center', gap: space.xs, paddingVertical: space.xs },
   name: { alignSelf: 'stretch' },
 });

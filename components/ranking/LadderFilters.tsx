@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
+import { Strip } from '@/components/ui/Strip';
 import { useText } from '@/lib/i18n';
 import { ACTIVE_DAYS } from '@/lib/rules/ladder';
 import { type Division, divisionSchema } from '@/types/people';
@@ -23,29 +22,27 @@ interface Props {
 export function LadderFilters({ filter, onChange, divisionOnly }: Props) {
   const { t } = useText();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      <Row role="group" aria-label={t('matches.ladder.filter')}>
-        {divisionSchema.options.map((division) => (
+    <Strip role="group" aria-label={t('matches.ladder.filter')}>
+      {divisionSchema.options.map((division) => (
+        <Chip
+          key={division}
+          label={t(`matches.ladder.divisions.${division}`)}
+          selected={filter.division === division}
+          onPress={() =>
+            onChange({ ...filter, division: filter.division === division ? undefined : division })
+          }
+        />
+      ))}
+      {!divisionOnly &&
+        (['active', 'connections'] as const).map((name) => (
           <Chip
-            key={division}
-            label={t(`matches.ladder.divisions.${division}`)}
-            selected={filter.division === division}
-            onPress={() =>
-              onChange({ ...filter, division: filter.division === division ? undefined : division })
-            }
+            key={name}
+            label={t(`matches.ladder.${name}`, { days: ACTIVE_DAYS })}
+            selected={Boolean(filter[name])}
+            onPress={() => onChange({ ...filter, [name]: !filter[name] })}
           />
         ))}
-        {!divisionOnly &&
-          (['active', 'connections'] as const).map((name) => (
-            <Chip
-              key={name}
-              label={t(`matches.ladder.${name}`, { days: ACTIVE_DAYS })}
-              selected={Boolean(filter[name])}
-              onPress={() => onChange({ ...filter, [name]: !filter[name] })}
-            />
-          ))}
-      </Row>
-    </ScrollView>
+    </Strip>
   );
 }
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Place } from '@/components/rating/Place';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Layout';
 import { cardSurface } from '@/components/ui/surfaces';
-import { Text } from '@/components/ui/Text';
+import { Text, useRoomForText } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
 import { space, useAccent, themedStyles } from '@/lib/theme';
@@ -23,7 +23,7 @@ const startRotation = () => router.push('/rotation/new');
 export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: () => void }) {
   const styles = useStyles();
   const { t } = useText();
-  const { width, fontScale } = useWindowDimensions();
+  const room = useRoomForText();
   const { accentText } = useAccent();
   return (
     <Row wrap style={styles.bar}>
@@ -44,7 +44,7 @@ export function LadderFooter({ own, onFindMe }: { own?: LadderEntry; onFindMe: (
           </Fill>
         </Touchable>
       )}
-      {width / fontScale < ROOM_FOR_THREE ? (
+      {room < ROOM_FOR_THREE ? (
         <View style={styles.icon}>
           <IconButton icon="sync" label={t('matches.rotation.start')} onPress={startRotation} />
         </View>

@@ -10,26 +10,17 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, themedStyles } from '@/lib/theme';
 
-import { climbLook, type LadderLineProps } from './ladderLineProps';
+import type { LadderLineProps } from './ladderLineProps';
 
-export function LadderLine({
-  entry,
-  facts,
-  spoken,
-  hasMoved,
-  climb,
-  motion,
-  borderColor,
-  ...presses
-}: LadderLineProps) {
+export function LadderLine(props: LadderLineProps) {
+  const { entry, facts, spoken, hasMoved, move, motion, borderColor, ...presses } = props;
   const styles = useStyles();
   const { user, rank, rating, lastChange } = entry;
-  const move = climbLook(climb);
   const line = (
     <Touchable aria-label={spoken} {...presses} style={[styles.row, { borderColor }]}>
       <View style={styles.place}>
         <Place rank={rank} />
-        {climb !== 0 && (
+        {move && (
           <Text variant="tiny" tone={move.tone}>
             {move.text}
           </Text>

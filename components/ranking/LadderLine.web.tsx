@@ -6,25 +6,15 @@ import { Avatar } from '@/components/ui/Avatar';
 import { cardSurface } from '@/components/ui/surfaces';
 import { fonts, radius, space, useColors, useTones } from '@/lib/theme';
 
-import { climbLook, type LadderLineProps } from './ladderLineProps';
+import type { LadderLineProps } from './ladderLineProps';
 
 /** Bare elements: a fling redraws every row in one frame, and react-native-web's take far longer. */
-export function LadderLine({
-  entry,
-  facts,
-  spoken,
-  hasMoved,
-  climb,
-  motion,
-  borderColor,
-  onPress,
-  onPressIn,
-}: LadderLineProps) {
+export function LadderLine(props: LadderLineProps) {
+  const { entry, facts, spoken, hasMoved, move, motion, borderColor, onPress, onPressIn } = props;
   const { user, rank, rating, lastChange } = entry;
   const tones = useTones();
   const colors = useColors();
   const place = rankLook(rank, colors);
-  const move = climbLook(climb);
   const change = changeLook(lastChange);
   return (
     <button
@@ -35,11 +25,11 @@ export function LadderLine({
       style={{ ...cardSurface(colors), ...styles.row, borderColor }}
       data-enter={motion}
     >
-      <span style={{ ...styles.place, color: tones[move.tone] }}>
+      <span style={{ ...styles.place, color: move && tones[move.tone] }}>
         <span style={{ ...styles.rank, backgroundColor: place.medal, color: tones[place.tone] }}>
           {place.text}
         </span>
-        {climb !== 0 && move.text}
+        {move?.text}
       </span>
       <Avatar person={user} />
       <span style={{ ...styles.facts, color: tones.muted }}>

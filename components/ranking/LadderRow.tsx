@@ -14,6 +14,9 @@ import type { LadderLineProps } from './ladderLineProps';
 export const spokenRank = (t: Translate, rank: number | null) =>
   rank === null ? t('matches.ladder.provisional') : t('matches.ladder.rank', { rank });
 
+const climbLook = (climb: number): LadderLineProps['move'] =>
+  climb > 0 ? { text: `▲${climb}`, tone: 'success' } : { text: `▼${-climb}`, tone: 'danger' };
+
 interface SeenRank extends Pick<LadderLineProps, 'motion'> {
   userId: string;
   rank: number | null;
@@ -65,7 +68,7 @@ export const LadderRow = memo(function LadderRow({ entry, climb, viewerId, recen
     <LadderLine
       key={changes}
       entry={entry}
-      climb={climb}
+      move={climb === 0 ? undefined : climbLook(climb)}
       motion={motion}
       facts={facts.join(' · ')}
       spoken={spoken.filter(Boolean).join(', ')}

@@ -2,11 +2,11 @@ import { RecentMatches } from '@/components/matches/MatchHistory';
 import { openPlayer } from '@/components/people/openMember';
 import { percent } from '@/components/rating/figures';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { Tile } from '@/components/ui/Tile';
+import { Tile, Tiles } from '@/components/ui/Tile';
 import { useProgress } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
 import { successRate } from '@/lib/rules/ladder';
@@ -51,13 +51,13 @@ function Statistics({ progress }: { progress: Progress }) {
   const { wins, losses, ratedMatches, streak, peak } = progress;
   return (
     <Column gap="sm">
-      <Row equal>
+      <Tiles>
         <Tile value={wins} label={t('matches.progress.wins')} />
         <Tile value={losses} label={t('matches.progress.losses')} />
         <Tile value={percent(successRate(progress))} label={t('matches.progress.successRate')} />
-      </Row>
+      </Tiles>
       {ratedMatches > 0 && (
-        <Row equal>
+        <Tiles>
           <Tile
             value={t(streak > 0 ? 'matches.progress.winStreak' : 'matches.progress.lossStreak', {
               length: Math.abs(streak),
@@ -66,7 +66,7 @@ function Statistics({ progress }: { progress: Progress }) {
             tone={streak > 0 ? 'success' : 'text'}
           />
           <Tile value={peak} label={t('matches.progress.peak')} />
-        </Row>
+        </Tiles>
       )}
     </Column>
   );

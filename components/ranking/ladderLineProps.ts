@@ -1,3 +1,4 @@
+import type { Tone } from '@/lib/theme';
 import type { LadderEntry } from '@/types/ranking';
 
 export interface LadderLineProps {
@@ -6,16 +7,11 @@ export interface LadderLineProps {
   spoken: string;
   /** Whether to show the last change of rating. */
   hasMoved: boolean;
-  /** Places gained over the week. */
-  climb: number;
+  /** Places gained or lost over the week. */
+  move?: { text: string; tone: Tone };
   /** How the row arrives, when its rank has just changed. */
   motion?: 'rise' | 'drop';
   borderColor: string;
   onPress?: () => void;
   onPressIn: () => void;
 }
-
-export const climbLook = (climb: number) =>
-  climb > 0
-    ? ({ text: `▲${climb}`, tone: 'success' } as const)
-    : ({ text: `▼${-climb}`, tone: 'danger' } as const);

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { pairName } from '@/components/matches/GameLine';
+import { linesFor } from '@/components/matches/shortNames';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Layout';
 import { cardSurface } from '@/components/ui/surfaces';
@@ -54,7 +55,15 @@ export function CourtCard({ board, game, onWinner }: Props) {
           </Row>
         )}
         {names[side].map((name, seat) => (
-          <Text key={seat} variant={size} typed center tone={tone} maxFontSizeMultiplier={1.2}>
+          <Text
+            key={seat}
+            variant={size}
+            typed
+            center
+            tone={tone}
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={linesFor(name)}
+          >
             {name}
           </Text>
         ))}

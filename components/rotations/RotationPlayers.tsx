@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
+import { Text, useRoomForText } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toast';
 import { useMe } from '@/lib/hooks/useMe';
 import { useOnline } from '@/lib/hooks/useOnline';
@@ -18,6 +18,9 @@ import type { Rotation, rotationEndpoints, RotationPlayer } from '@/types/rotati
 import { AddPlayers } from './AddPlayers';
 import { useBoard } from './useBoard';
 
+/** With less, a player's buttons go under the name. */
+const ROOM_FOR_BUTTONS = 360;
+
 type Wish = Omit<InputOf<typeof rotationEndpoints.change>, 'rotationId'>;
 
 /** Who comes, goes and sits a game out. Each change draws the coming games again. */
@@ -27,6 +30,7 @@ export function RotationPlayers({ rotation }: { rotation: Rotation }) {
   const isOnline = useOnline();
   const change = useRotationWrite('change');
   const { players, rounds, gamesOf, mayChange, unsent } = useBoard(rotation);
+  const buttonsPlace = useRoomForText() < ROOM_FOR_BUTTONS ? 'actions' : 'trailing';
   const rotationId = rotation.id;
   const here = players.filter(({ presence }) => presence === 'in');
   const onCourt = gamesOf(rounds[0] ?? 0).flatMap((game) => (game.sets ? [] : seatsOf(game)));
@@ -109,7 +113,7 @@ export function RotationPlayers({ rotation }: { rotation: Rotation }) {
             key={player.id}
             person={player}
             detail={stateOf(player)}
-            trailing={mayChange && actionsFor(player)}
+            {...{ [buttonsPlace]: mayChange && actionsFor(player) }}
           />
         ))}
       </Column>

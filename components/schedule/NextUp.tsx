@@ -17,10 +17,7 @@ export function NextUp() {
   useGridPrefetch(query.data !== undefined);
   return (
     <Column gap="sm">
-      <SectionHead
-        title={t('schedule.nextUp')}
-        action={{ label: t('schedule.title'), onPress: () => router.push('/schedule') }}
-      />
+      <SectionHead title={t('schedule.nextUp')} />
       <QueryView query={query}>
         {({ next }) =>
           next ? (

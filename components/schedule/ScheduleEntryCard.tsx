@@ -17,7 +17,9 @@ function ScheduleEntryCard({ entry }: { entry: ScheduleEntry }) {
     return (
       <GameCard
         entry={entry}
-        actions={!hasPassed(entry.start, now) && <DropOutButton agreedMatchId={entry.agreedMatchId} />}
+        actions={
+          !hasPassed(entry.start, now) && <DropOutButton agreedMatchId={entry.agreedMatchId} compact />
+        }
       />
     );
   const { booking } = entry;

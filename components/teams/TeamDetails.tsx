@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import { toast, toastProblem } from '@/components/ui/Toast';
@@ -24,6 +26,7 @@ export function TeamDetails({ team }: { team: Team }) {
   const invite = useInviteToTeam();
   const [renaming, setRenaming] = useState(false);
   const isIn = teamPlayers(team).some(({ id }) => id === user.id);
+  const isCaptain = user.id === team.captainId;
   const mateIds = teamPlayers(team).flatMap(({ id }) => (id === user.id ? [] : id));
 
   const sendInvites = (people: Person[]) =>
@@ -34,9 +37,19 @@ export function TeamDetails({ team }: { team: Team }) {
 
   return (
     <>
-      <Text variant="display" typed role="heading">
-        {team.name}
-      </Text>
+      <Row spread>
+        <Text variant="display" typed role="heading">
+          {team.name}
+        </Text>
+        {isCaptain && (
+          <IconButton
+            icon="create-outline"
+            tone="accent"
+            label={t('teams.rename')}
+            onPress={() => setRenaming(true)}
+          />
+        )}
+      </Row>
       <TeamRoster team={team} />
       {isIn && mateIds.length > 0 && (
         <Button
@@ -45,20 +58,8 @@ export function TeamDetails({ team }: { team: Team }) {
           onPress={() => router.push({ pathname: '/invite', params: { userId: mateIds.join() } })}
         />
       )}
-      {user.id === team.captainId && (
-        <>
-          <InviteToTeamButton
-            onBoard={teamPlacesTaken(team)}
-            loading={invite.isPending}
-            onPick={sendInvites}
-          />
-          <Button
-            variant="outline"
-            icon="create-outline"
-            label={t('teams.rename')}
-            onPress={() => setRenaming(true)}
-          />
-        </>
+      {isCaptain && (
+        <InviteToTeamButton onBoard={teamPlacesTaken(team)} loading={invite.isPending} onPick={sendInvites} />
       )}
       {isIn ? (
         <TeamExits team={team} />

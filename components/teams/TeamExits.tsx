@@ -1,4 +1,5 @@
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/navigation';
 import { useMe } from '@/lib/hooks/useMe';
 import { useDisbandTeam, useRemoveFromTeam } from '@/lib/hooks/useTeams';
@@ -19,10 +20,10 @@ export function TeamExits({ team }: { team: Team }) {
   const handover = isCaptain && successor && t('teams.successor', { name: nameOf(successor) });
 
   return (
-    <>
+    <Row equal>
       {successor && (
         <ConfirmButton
-          icon="exit-outline"
+          compact
           label={t('teams.leave')}
           title={t('teams.leaveTitle', { team: team.name })}
           message={[handover, t('teams.shortHanded')].filter(Boolean).join(' ')}
@@ -31,13 +32,13 @@ export function TeamExits({ team }: { team: Team }) {
       )}
       {isCaptain && (
         <ConfirmButton
-          icon="trash-outline"
+          compact
           label={t('teams.delete')}
           title={t('teams.deleteTitle', { team: team.name })}
           message={t('teams.deleteMessage')}
           onConfirm={() => disband.mutateAsync({ teamId: team.id })}
         />
       )}
-    </>
+    </Row>
   );
 }

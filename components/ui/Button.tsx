@@ -1,15 +1,17 @@
+import { use } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { edge, radius, space, TOUCH_TARGET, useAccent, useColors, useTones } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { InEqualRow } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
   onPress: () => void;
-  variant?: 'accent' | 'partner' | 'outline' | 'danger' | 'dangerLine' | 'plain';
+  variant?: 'accent' | 'partner' | 'outline' | 'danger' | 'dangerLine' | 'plain' | 'exit';
   icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
@@ -25,6 +27,7 @@ export function Button(props: Props) {
   const { label, onPress, variant = 'accent', icon, loading, disabled, compact, pill } = props;
   const { accent, partner } = useAccent();
   const tones = useTones();
+  const hasNeighbours = use(InEqualRow);
   const looks = {
     accent: { tone: 'onAccent', frame: { backgroundColor: accent } },
     partner: { tone: 'onAccent', frame: { backgroundColor: partner } },
@@ -32,6 +35,7 @@ export function Button(props: Props) {
     danger: { tone: 'onDanger', frame: { backgroundColor: colors.danger } },
     dangerLine: { tone: 'danger', frame: { borderColor: edge(colors.dangerText) } },
     plain: { tone: 'accent', frame: null },
+    exit: { tone: 'danger', frame: styles.exit },
   } as const;
   const { tone, frame } = looks[variant];
 
@@ -41,7 +45,14 @@ export function Button(props: Props) {
       disabled={disabled || loading}
       aria-busy={loading}
       aria-label={props.accessibilityLabel ?? label}
-      style={[styles.button, frame, compact && styles.compact, pill && styles.pill, props.style]}
+      style={[
+        styles.button,
+        frame,
+        compact && styles.compact,
+        pill && styles.pill,
+        hasNeighbours && styles.level,
+        props.style,
+      ]}
     >
       {loading ? (
         <ActivityIndicator color={tones[tone]} aria-hidden />
@@ -69,5 +80,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, gap: 6, borderRadius: radius.input },
+  level: { flexGrow: 1 },
+  // Sits in the corner of a card, and uses the card's padding as part of its touch target.
+  exit: { alignSelf: 'flex-end', margin: -space.md },
   pill: { borderRadius: radius.pill },
 });

@@ -1,4 +1,4 @@
-import { type Role, View } from 'react-native';
+import { type Role, View, type ViewProps } from 'react-native';
 
 import { radius, space, themedStyles, TOUCH_TARGET, useAccent } from '@/lib/theme';
 
@@ -41,7 +41,13 @@ export function Chip({ label, selected, typed, icon, disabled, role, accessibili
   );
 }
 
+/** Chips on as many lines as they need. Their touch targets already keep the lines apart. */
+export function ChipRows(props: ViewProps) {
+  return <View {...props} style={useStyles().rows} />;
+}
+
 const useStyles = themedStyles((colors) => ({
+  rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -1,8 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { space } from '@/lib/theme';
-
-import { Chip } from './Chip';
+import { Chip, ChipRows } from './Chip';
 import { Field, type FieldProps } from './Field';
 import type { Option } from './types';
 
@@ -21,7 +17,7 @@ export function ChipChecks<const Value>({ options, value: chosen, onChange, ...f
     );
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} style={styles.chips}>
+      <ChipRows role="group" aria-label={field.label}>
         {options.map(({ value, label, typed }) => (
           <Chip
             key={String(value)}
@@ -31,9 +27,7 @@ export function ChipChecks<const Value>({ options, value: chosen, onChange, ...f
             onPress={() => toggle(value)}
           />
         ))}
-      </View>
+      </ChipRows>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

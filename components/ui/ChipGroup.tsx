@@ -1,9 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-
-import { space } from '@/lib/theme';
-
-import { Chip } from './Chip';
+import { Chip, ChipRows } from './Chip';
 import { Field, type FieldProps } from './Field';
+import { Strip } from './Strip';
 import type { ChoiceProps } from './types';
 
 interface Props<Value> extends FieldProps, ChoiceProps<Value> {
@@ -22,35 +19,22 @@ export function ChipGroup<const Value>({
   hint,
   problem,
 }: Props<Value>) {
-  const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrap]}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          typed={option.typed}
-          disabled={option.disabled}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
-  );
+  const Chips = scroll ? Strip : ChipRows;
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} problem={problem}>
-      {scroll ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      <Chips role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            typed={option.typed}
+            disabled={option.disabled}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Chips>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: space.sm },
-  wrap: { flexWrap: 'wrap' },
-});

@@ -30,6 +30,12 @@ interface Props extends FrameProps {
   aboveTabs?: boolean;
 }
 
+/** What a phone held sideways keeps for its camera, on both sides alike. */
+export function useSideInset() {
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(left, right);
+}
+
 /** What every screen shares: the page, the safe areas, the column, scrolling and the keyboard. */
 export function Frame({
   header,
@@ -47,20 +53,23 @@ export function Frame({
   const { width } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const homeBar = aboveTabs ? 0 : insets.bottom;
-  const margin = wide ? 0 : Math.max(0, (width - COLUMN_WIDTH) / 2);
-  const column = { marginHorizontal: margin };
+  const notch = useSideInset();
+  const centred = { marginHorizontal: Math.max(notch, (width - COLUMN_WIDTH) / 2) };
+  const column = wide ? { marginHorizontal: notch } : centred;
   const padding = {
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xl + (floating ? FLOATING_CLEARANCE : 0),
   };
   const foot = (
-    <View style={column}>
-      {floating ? <View>{floating}</View> : null}
+    <View>
+      {floating ? <View style={column}>{floating}</View> : null}
       {footer ? (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
-        </Column>
+        <View style={styles.footerBar}>
+          <Column gap="sm" style={[styles.footer, column]}>
+            {footer}
+          </Column>
+        </View>
       ) : null}
     </View>
   );
@@ -68,7 +77,7 @@ export function Frame({
   return (
     <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: homeBar }]}>
       <LinearGradient colors={[`${accent}00`, `${accent}12`]} style={styles.wash} />
-      <View style={column}>{header}</View>
+      <View style={centred}>{header}</View>
       <OfflineBanner />
       <ScrollPadding value={padding}>
         {scroll ? (
@@ -96,11 +105,6 @@ const useStyles = themedStyles((colors) => ({
   wash: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '45%', pointerEvents: 'none' },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md },
-  footer: {
-    backgroundColor: colors.page,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  footerBar: { backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, createContext } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/lib/theme';
@@ -15,6 +15,9 @@ interface RowProps extends Props {
   equal?: boolean;
 }
 
+/** Tells a button to grow as tall as its neighbour, whose label may have wrapped. */
+export const InEqualRow = createContext(false);
+
 export function Row({ gap = 'sm', wrap, spread, equal, style, children, ...props }: RowProps) {
   return (
     <View
@@ -28,7 +31,11 @@ export function Row({ gap = 'sm', wrap, spread, equal, style, children, ...props
         style,
       ]}
     >
-      {equal ? Children.map(children, (child) => child && <Fill>{child}</Fill>) : children}
+      {equal ? (
+        <InEqualRow value>{Children.map(children, (child) => child && <Fill>{child}</Fill>)}</InEqualRow>
+      ) : (
+        children
+      )}
     </View>
   );
 }

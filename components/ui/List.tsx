@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, type Ref, use, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
 import { Column } from './Layout';
+import { ListCell, RowCount } from './ListCell';
 import { rowProps } from './rowOrder';
 import { ScrollPadding } from './scrollPadding';
 import { useRefreshControl } from './useRefreshControl';
@@ -44,31 +45,38 @@ export function List<Item>(props: ListProps<Item>) {
   } = props;
   const padding = use(ScrollPadding);
   const refreshControl = useRefreshControl(onRefresh);
+  const rowCount = useRef(0);
+  useLayoutEffect(() => {
+    rowCount.current = items.length;
+  });
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      renderItem={({ item, index }) => (
-        <View {...rowProps(index)} style={styles.item}>
-          {renderItem(item, index)}
-        </View>
-      )}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListFooterComponent={<>{footer}</>}
-      ListEmptyComponent={<>{empty}</>}
-      drawDistance={DRAW_DISTANCE}
-      onEndReached={onEndReached}
-      viewabilityConfig={SEEN}
-      onViewableItemsChanged={
-        onSeen && (({ viewableItems }) => onSeen(viewableItems.map(({ item }) => item)))
-      }
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={KEEP_AT_TOP}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
-    />
+    <RowCount value={rowCount}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={({ item, index }) => (
+          <View {...rowProps(index)} style={styles.item}>
+            {renderItem(item, index)}
+          </View>
+        )}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListFooterComponent={<>{footer}</>}
+        ListEmptyComponent={<>{empty}</>}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={onEndReached}
+        viewabilityConfig={SEEN}
+        onViewableItemsChanged={
+          onSeen && (({ viewableItems }) => onSeen(viewableItems.map(({ item }) => item)))
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={KEEP_AT_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+    </RowCount>
   );
 }
 

@@ -1,3 +1,6 @@
+import { createContext, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+
 import { space, themedStyles } from '@/lib/theme';
 
 import { CountBubble } from './CountBubble';
@@ -16,10 +19,28 @@ interface Props extends Action {
   disabled?: boolean;
 }
 
+const IsGrouped = createContext(false);
+
+/** Joins the rows inside it into one card, with a line between them. */
+export function MenuGroup({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <View style={styles.rows}>
+        <IsGrouped value>{children}</IsGrouped>
+      </View>
+    </View>
+  );
+}
+
 export function MenuRow({ icon, label, detail, count, danger, disabled, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.row, use(IsGrouped) ? styles.grouped : styles.alone]}
+    >
       <Icon name={icon} size={22} tone={danger ? 'danger' : 'accent'} />
       <Fill>
         <Text variant="strong" tone={danger ? 'danger' : 'text'}>
@@ -38,8 +59,12 @@ export function MenuRow({ icon, label, detail, count, danger, disabled, onPress 
 }
 
 const useStyles = themedStyles((colors) => ({
+  group: { ...cardSurface(colors), overflow: 'hidden' },
+  // Hides the line above whichever row comes first.
+  rows: { marginTop: -1 },
+  grouped: { borderTopWidth: 1, borderTopColor: colors.border },
+  alone: cardSurface(colors),
   row: {
-    ...cardSurface(colors),
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',

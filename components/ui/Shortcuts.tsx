@@ -5,13 +5,10 @@ import { space, themedStyles } from '@/lib/theme';
 
 import { CountBubble } from './CountBubble';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { cardSurface } from './surfaces';
-import { Text, useTextScale } from './Text';
+import { Text } from './Text';
+import { Tiles, useTileWidth } from './Tile';
 import { Touchable } from './Touchable';
-
-/** Room for the longest word of a label. */
-const TILE_WIDTH = 88;
 
 interface Shortcut {
   icon: IconName;
@@ -23,16 +20,15 @@ interface Shortcut {
 
 export function Shortcuts({ links }: { links: Shortcut[] }) {
   const styles = useStyles();
-  // With large text, fewer tiles share a line, so that no word is broken.
-  const flexBasis = TILE_WIDTH * useTextScale();
+  const width = useTileWidth();
   return (
-    <Row wrap style={styles.row}>
+    <Tiles>
       {links.map(({ icon, label, href, count }) => (
         <Touchable
           key={label}
           aria-label={count ? `${label} (${count})` : label}
           onPress={() => router.navigate(href)}
-          style={[styles.tile, { flexBasis }]}
+          style={[styles.tile, width]}
         >
           <Icon name={icon} size={24} tone="accent" />
           <Text variant="smallStrong" center>
@@ -43,12 +39,11 @@ export function Shortcuts({ links }: { links: Shortcut[] }) {
           </View>
         </Touchable>
       ))}
-    </Row>
+    </Tiles>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { alignItems: 'stretch' },
   tile: {
     ...cardSurface(colors),
     flexGrow: 1,

@@ -13,6 +13,9 @@ export const MAX_TEXT_SCALE = 2;
 /** How much larger than its size the member has asked text to be, for a layout that must make room. */
 export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 
+/** The window's width as text sees it: larger text leaves less. */
+export const useRoomForText = () => useWindowDimensions().width / useTextScale();
+
 export type TextVariant = keyof typeof variants;
 
 interface Props extends TextProps {

@@ -85,6 +85,13 @@ test('an admin closes all courts for rain, and opens them again', async ({ serve
   await expect(page.getByText('Nothing is blocked')).toBeVisible();
   await expect(banner).toBeHidden();
   expect(await told(members[0], 'courts.reopened')).toHaveLength(1);
+
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await button(page, 'Close all courts').click();
+  await expect
+    .poll(async () => (await gridOf(admin)).blocks)
+    .toMatchObject([{ weather: true }, { weather: true }]);
+  expect((await gridOf(admin, TODAY)).blocks).toEqual([]);
 });
 
 test('a slot from the grid becomes a weekly block in club time, on a phone in New York', async ({

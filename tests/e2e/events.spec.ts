@@ -128,7 +128,9 @@ test('news reaches an open phone with its picture upright, and goes when it is d
   await author.getByLabel('Headline').fill('New nets');
   await author.getByRole('button', { name: 'Publish' }).click();
   await expect(author.getByText('Fill this in')).toBeVisible();
-  await author.getByLabel('Text', { exact: true }).fill('Up on <b>Friday</b>');
+  await author
+    .getByLabel('Text', { exact: true })
+    .fill('Up on <b>Friday</b> (see https://example.com/nets?a=1), javascript:alert(1)');
   const chooser = author.waitForEvent('filechooser');
   await author.getByRole('button', { name: 'Choose a photo' }).click();
   await (await chooser).setFiles({ name: 'NETS.JPG', mimeType: 'image/jpeg', buffer: await sidewaysPhoto() });
@@ -140,6 +142,7 @@ test('news reaches an open phone with its picture upright, and goes when it is d
   await expect(picture).toHaveJSProperty('naturalHeight', 300);
 
   await author.getByRole('button', { name: /New nets/ }).click();
+  await expect(author.getByRole('link')).toHaveAttribute('href', 'https://example.com/nets?a=1');
   await author.getByRole('button', { name: 'Edit post' }).click();
   await author.getByRole('button', { name: 'Delete post' }).click();
   await author.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

@@ -81,3 +81,40 @@ test('a see-through logo of 24 megapixels gets a light ground, with no large can
   await page.goto('/');
   await expect(page.locator(`img[src$="${logoUrl}"]`).first()).toHaveJSProperty('naturalWidth', 1280);
 });
+
+test('nothing lies under a phone’s camera or home bar, and a sheet moves unless motion is reduced', async ({
+  server,
+  openApp,
+}) => {
+  const { admin } = await server.foundClub([], { courts: 3 });
+  const page = await openApp(admin, '/courts');
+  const chromium = await page.context().newCDPSession(page);
+  const edgesOf = async (target) => {
+    const { x, y, width, height } = await target.boundingBox();
+    return { left: x, top: y, right: x + width, bottom: y + height };
+  };
+  const slot = (court) => page.getByRole('button', { name: `Court ${court}, 10:00–11:00, Free` });
+  const sheet = page.getByRole('dialog').locator('[data-enter=rise]');
+
+  await chromium.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  await page.reload();
+  await slot(1).click();
+  await expect(sheet).toHaveCSS('animation-name', 'enter');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await expect(sheet).toHaveCSS('animation-name', 'none');
+  expect((await edgesOf(sheet.getByRole('button', { name: 'Book', exact: true }))).bottom).toBeLessThan(
+    844 - 34,
+  );
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  expect((await edgesOf(page.getByRole('button', { name: /^Notifications/ }))).top).toBeGreaterThanOrEqual(
+    59,
+  );
+  expect((await edgesOf(page.getByRole('tab', { name: 'Home' }))).bottom).toBeLessThanOrEqual(844 - 34);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await chromium.send('Emulation.setSafeAreaInsetsOverride', { insets: { left: 59, right: 59 } });
+  await page.reload();
+  await slot(3).click({ trial: true });
+  expect((await edgesOf(page.getByText('10:00', { exact: true }))).left).toBeGreaterThanOrEqual(59);
+  expect((await edgesOf(slot(3))).right).toBeLessThanOrEqual(844 - 59);
+});

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { useLinkedClub } from '@/components/clubs/useLinkedClub';
 import { RotationBoard } from '@/components/rotations/RotationBoard';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
@@ -10,6 +11,7 @@ import { useText } from '@/lib/i18n';
 export default function RotationScreen() {
   const { t } = useText();
   const { id } = useLocalSearchParams<{ id: string }>();
+  useLinkedClub();
   const query = useRotation(id);
   const players = query.data && (
     <IconButton

@@ -16,6 +16,9 @@ const SHADES = [
   { above: 0, opacity: 0.12 },
 ];
 
+/** Eight columns leave no room to grow. Each cell is read out in full. */
+const FIXED = { variant: 'tiny', allowFontScaling: false } as const;
+
 const clockAt = (hour: number) => `${String(hour).padStart(2, '0')}:00`;
 
 export function HeatMap({ week }: Pick<Usage, 'week'>) {
@@ -28,14 +31,14 @@ export function HeatMap({ week }: Pick<Usage, 'week'>) {
       <View aria-hidden style={styles.row}>
         <View style={styles.hour} />
         {weekdaySchema.options.map((weekday) => (
-          <Text key={weekday} variant="tiny" tone="muted" center numberOfLines={1} style={styles.column}>
+          <Text key={weekday} {...FIXED} tone="muted" center numberOfLines={1} style={styles.column}>
             {t(`common.weekdays.${weekday}`).slice(0, 3)}
           </Text>
         ))}
       </View>
       {hours.map((hour) => (
         <View key={hour} style={styles.row}>
-          <Text aria-hidden variant="tiny" tone="muted" tabular style={styles.hour}>
+          <Text aria-hidden {...FIXED} tone="muted" tabular style={styles.hour}>
             {clockAt(hour)}
           </Text>
           {weekdaySchema.options.map((weekday) => {
@@ -66,7 +69,7 @@ function Cell({ weekday, hour, busiest, ...fullness }: Usage['week'][number] & {
   return (
     <View accessible role="img" aria-label={label} style={[styles.column, styles.cell]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: accent, opacity }]} />
-      <Text variant="tiny" tabular center tone={opacity > 0.5 ? 'onAccent' : percent > 0 ? 'text' : 'muted'}>
+      <Text {...FIXED} tabular center tone={opacity > 0.5 ? 'onAccent' : percent > 0 ? 'text' : 'muted'}>
         {percent > 0 ? percent : '·'}
       </Text>
     </View>
@@ -76,7 +79,7 @@ function Cell({ weekday, hour, busiest, ...fullness }: Usage['week'][number] & {
 const useStyles = themedStyles((colors) => ({
   map: { gap: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  hour: { flex: 1.2 },
+  hour: { width: 34 },
   column: { flex: 1 },
   cell: {
     minHeight: 24,

@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Fill, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Tile } from '@/components/ui/Tile';
+import { Tile, Tiles } from '@/components/ui/Tile';
 import { useText } from '@/lib/i18n';
 import type { Fullness, Usage } from '@/types/clubData';
 
@@ -30,16 +30,16 @@ export function UsageReport({ usage }: { usage: Usage }) {
   );
   return (
     <>
-      <Row equal>
+      <Tiles>
         <Tile value={`${full}%`} label={t('admin.data.usage.full')} tone="accent" />
         {tile('bookings')}
         {tile('cancellations')}
-      </Row>
-      <Row equal>
+      </Tiles>
+      <Tiles>
         {tile('activeMembers')}
         {tile('lapsedMembers')}
         {tile('guests')}
-      </Row>
+      </Tiles>
       <Card title={t('admin.data.usage.week')}>
         <HeatMap week={week} />
         <Text variant="caption" tone="muted">

@@ -9,7 +9,7 @@ export const courtAdmin = {
     rules: 'Set the booking rules',
     rulesDetail: 'How long a booking lasts, and a fair share for everyone',
     members: 'Bring in your players',
-    membersDetail: 'Share a link to the club',
+    membersDetail: 'From your spreadsheet, or with a link to the club',
   },
   seasons: {
     title: 'Seasons',

@@ -1,4 +1,6 @@
 export const roster = {
+  bringIn: 'Bring in your member list',
+  bringInHint: 'From a spreadsheet. Each gets a mail, and needs no approval',
   intro:
     'Bring your members in from a spreadsheet. Each gets a mail with a link, and is in with no approval and no password.',
   empty: 'Move your club in',

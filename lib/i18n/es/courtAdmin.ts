@@ -13,7 +13,7 @@ export const courtAdmin: typeof english = {
     rules: 'Fija las normas de reserva',
     rulesDetail: 'Cuánto dura una reserva y un reparto justo',
     members: 'Trae a tu gente',
-    membersDetail: 'Comparte un enlace al club',
+    membersDetail: 'Desde tu hoja de cálculo o con un enlace al club',
   },
   seasons: {
     title: 'Temporadas',

@@ -1,6 +1,8 @@
 import type { roster as english } from '../en/roster';
 
 export const roster: typeof english = {
+  bringIn: 'Trae tu lista de miembros',
+  bringInHint: 'Desde una hoja de cálculo. Reciben un correo y entran sin aprobación',
   intro:
     'Trae a tus miembros desde una hoja de cálculo. Cada uno recibe un correo con un enlace y entra sin aprobación ni contraseña.',
   empty: 'Trae a tu club',

@@ -15,7 +15,7 @@ export const account: typeof english = {
   nameHint: 'Quello che vedranno gli altri membri',
   language: 'Lingua',
   division: 'Categoria',
-  divisionHint: 'Facoltativa. La classifica si può filtrare per categoria; il punteggio resta uno.',
+  divisionHint: 'Facoltativa. La classifica si può filtrare per categoria; il rating resta uno.',
   divisions: {
     none: 'Nessuna',
     women: 'Femminile',

@@ -92,7 +92,7 @@ export const admin: typeof english = {
     none: 'niente',
     moved: 'Prima: %{time}',
     count: '%{count} in tutto',
-    rating: 'Punteggio: %{count}',
+    rating: 'Rating: %{count}',
     fields: {
       name: 'Nome',
       timeZone: 'Fuso orario',
@@ -136,7 +136,7 @@ export const admin: typeof english = {
         rejected: 'Richiesta rifiutata',
         removed: 'Membro rimosso',
         promoted: 'Ruolo di admin assegnato',
-        rated: 'Punteggio iniziale preso dall’elenco',
+        rated: 'Rating iniziale preso dall’elenco',
         demoted: 'Ruolo di admin tolto',
       },
       roster: { imported: 'Persone aggiunte all’elenco', removed: 'Rimozione dall’elenco' },

@@ -29,7 +29,7 @@ export const clubData: typeof english = {
   exports: {
     intro: 'File CSV che si aprono in Excel, con l’ora del club. Ogni download resta nel registro attività.',
     members: 'Scarica i membri',
-    membersHint: 'Nomi, livelli e punteggi, con gli indirizzi che puoi vedere.',
+    membersHint: 'Nomi, livelli e rating, con gli indirizzi che puoi vedere.',
     bookings: 'Scarica le prenotazioni',
     matches: 'Scarica le partite',
   },
@@ -39,7 +39,7 @@ export const clubData: typeof english = {
     role: 'Ruolo',
     level: 'Livello',
     division: 'Categoria',
-    rating: 'Punteggio',
+    rating: 'Rating',
     wins: 'Vittorie',
     losses: 'Sconfitte',
     joined: 'Iscrizione',

@@ -13,7 +13,7 @@ export const courtAdmin: typeof english = {
     rules: 'Scegli le regole di prenotazione',
     rulesDetail: 'Quanto dura una prenotazione, e spazio per tutti',
     members: 'Invita chi gioca',
-    membersDetail: 'Condividi un link al club',
+    membersDetail: 'Dal tuo foglio di calcolo o con un link al club',
   },
   seasons: {
     title: 'Stagioni',

@@ -11,7 +11,7 @@ export const legal: typeof english = {
     },
     seen: {
       title: 'Chi lo vede',
-      text: 'I membri del tuo club vedono nome, foto, livello, categoria, punteggio, prenotazioni e partite, e gli admin possono scaricarli come foglio di calcolo. Gli admin vedono la tua e-mail solo se la condividi o se l’hanno messa loro nell’elenco. I nomi degli ospiti sono visibili ai giocatori della prenotazione e agli admin, e vengono cancellati 30 giorni dopo il gioco; in una rotazione li vede il club. Chi gestisce questo server può leggerne il database.',
+      text: 'I membri del tuo club vedono nome, foto, livello, categoria, rating, prenotazioni e partite, e gli admin possono scaricarli come foglio di calcolo. Gli admin vedono la tua e-mail solo se la condividi o se l’hanno messa loro nell’elenco. I nomi degli ospiti sono visibili ai giocatori della prenotazione e agli admin, e vengono cancellati 30 giorni dopo il gioco; in una rotazione li vede il club. Chi gestisce questo server può leggerne il database.',
     },
     alerts: {
       title: 'Avvisi, e-mail e calendari',
@@ -19,7 +19,7 @@ export const legal: typeof english = {
     },
     roster: {
       title: 'Se un club ti ha messo in elenco',
-      text: 'Un admin può mettere nome, e-mail, livello e punteggio nell’elenco del club per invitarti. Ricevi al massimo due e-mail. La voce viene cancellata dopo 90 giorni se non entri, altrimenti quando lasci il club o elimini l’account. Un’impronta del tuo indirizzo resta per 90 giorni per contare quelle e-mail, e per sempre se le rifiuti.',
+      text: 'Un admin può mettere nome, e-mail, livello e rating nell’elenco del club per invitarti. Ricevi al massimo due e-mail. La voce viene cancellata dopo 90 giorni se non entri, altrimenti quando lasci il club o elimini l’account. Un’impronta del tuo indirizzo resta per 90 giorni per contare quelle e-mail, e per sempre se le rifiuti.',
     },
     deletion: {
       title: 'Eliminare l’account',

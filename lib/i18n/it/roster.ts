@@ -1,6 +1,8 @@
 import type { roster as english } from '../en/roster';
 
 export const roster: typeof english = {
+  bringIn: 'Importa l’elenco dei membri',
+  bringInHint: 'Da un foglio di calcolo. Ricevono un’e-mail ed entrano senza approvazione',
   intro:
     'Porta qui i tuoi membri da un foglio di calcolo. Ognuno riceve un’e-mail con un link ed entra senza approvazione né password.',
   empty: 'Porta qui il tuo club',
@@ -40,7 +42,7 @@ export const roster: typeof english = {
     'La voce viene cancellata e il suo link smette di funzionare. Chi è già dentro resta membro.',
   removed: '%{name} non è più nell’elenco',
   source: {
-    hint: 'Un elenco con nomi e indirizzi e-mail, e con livelli e punteggi se li hai. Le altre colonne non vengono mai salvate.',
+    hint: 'Un elenco con nomi e indirizzi e-mail, e con livelli e rating se li hai. Le altre colonne non vengono mai salvate.',
     pick: 'Scegli un file CSV o XLSX',
     paste: 'Incolla righe da un foglio di calcolo',
     check: 'Controlla queste righe',
@@ -55,7 +57,7 @@ export const roster: typeof english = {
     another: 'Ricomincia',
     mailNow: 'Invia subito l’invito',
     confirm: { one: 'Aggiungi 1 persona', other: 'Aggiungi %{count} persone' },
-    ratingsOnly: 'Salva i punteggi iniziali',
+    ratingsOnly: 'Salva i rating iniziali',
     added: { one: '1 persona aggiunta all’elenco', other: '%{count} persone aggiunte all’elenco' },
   },
   fields: {
@@ -63,7 +65,7 @@ export const roster: typeof english = {
     lastName: 'Cognome',
     email: 'E-mail',
     level: 'Livello',
-    rating: 'Punteggio iniziale',
+    rating: 'Rating iniziale',
   },
   problems: {
     no_email: 'Manca l’indirizzo e-mail. Usa un link di invito',
@@ -72,7 +74,7 @@ export const roster: typeof english = {
     bad_name: '“%{cause}” non va bene come nome: usa da 2 a 40 caratteri',
     bad_level: '“%{cause}” non è principiante, intermedio o avanzato. Correggilo o non usare quella colonna',
     bad_rating:
-      '“%{cause}” non è un punteggio da %{lowestRating} a %{highestRating}. Correggilo o non usare quella colonna',
+      '“%{cause}” non è un rating da %{lowestRating} a %{highestRating}. Correggilo o non usare quella colonna',
     shared_email: 'Stesso indirizzo della riga %{cause}. Ogni persona deve avere il suo',
     already_member: 'È già membro',
     already_listed: 'È già nell’elenco',

@@ -2,7 +2,7 @@ import { useAlerts } from '@/lib/hooks/useAlerts';
 
 import { openAlert } from './openNotification';
 
-export function PhoneAlerts() {
+export function AlertListener() {
   useAlerts(openAlert);
   return null;
 }

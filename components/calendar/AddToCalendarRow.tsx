@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { toast, toastProblem } from '@/components/ui/Toast';
 import { ApiError } from '@/lib/client/ApiError';
 import { addBookingToCalendar } from '@/lib/hooks/useCalendar';
@@ -9,9 +8,7 @@ import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import type { Booking } from '@/types/bookings';
 
-type Props = { booking: Booking } & Pick<ComponentProps<typeof Button>, 'variant' | 'compact'>;
-
-export function AddToCalendarButton({ booking, ...look }: Props) {
+export function AddToCalendarRow({ booking }: { booking: Booking }) {
   const { t } = useText();
   const club = useClub();
   const adding = useMutation({
@@ -22,12 +19,10 @@ export function AddToCalendarButton({ booking, ...look }: Props) {
         : toast(t('notifications.calendar.cannotOpen'), 'danger'),
   });
   return (
-    <Button
-      variant="outline"
+    <MenuRow
       icon="calendar-outline"
-      {...look}
       label={t('notifications.calendar.add')}
-      loading={adding.isPending}
+      disabled={adding.isPending}
       onPress={() => adding.mutate()}
     />
   );

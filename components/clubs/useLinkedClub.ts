@@ -1,3 +1,4 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { goBack, hasUnsavedForm } from '@/components/ui/navigation';
@@ -5,8 +6,10 @@ import { toast } from '@/components/ui/Toast';
 import { switchClub, useClub, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 
-/** A shared link names the booking's club. A member of several moves to it, so that times and live events are its own. */
-export function useLinkedClub(linkedClubId: string | undefined) {
+/** A shared link names its club. A member of several moves to it, so that times and live events are its own. */
+export function useLinkedClub() {
+  const params = useLocalSearchParams<{ clubId?: string }>();
+  const linkedClubId = useIsFocused() ? params.clubId : undefined;
   const { t } = useText();
   const currentClubId = useClub().id;
   const isMember = useMe().memberships.some(
