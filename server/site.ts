@@ -1,3 +1,6 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
+
 import cors from '@fastify/cors';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -26,10 +29,14 @@ async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   });
 }
 
-/** Adds what a browser needs to the API: security headers, and the web app. */
-export async function addSite(app: FastifyInstance, { webRoot, encrypted }: SiteOptions): Promise<void> {
-  const setSecurityHeaders = helmet({
+/** They are the same on every reply, so helmet works them out once. */
+function securityHeaders(encrypted: boolean) {
+  const setHeaders = helmet({
     strictTransportSecurity: encrypted && { includeSubDomains: false },
+    // These were for Internet Explorer, Flash and a filter that browsers have dropped.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -46,9 +53,18 @@ export async function addSite(app: FastifyInstance, { webRoot, encrypted }: Site
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => {});
+  return sample.getHeaders();
+}
+
+/** Adds what a browser needs to the API: security headers, and the web app. */
+export async function addSite(app: FastifyInstance, { webRoot, encrypted }: SiteOptions): Promise<void> {
+  const headers = securityHeaders(encrypted);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   if (webRoot) return serveWebApp(app, webRoot);
   // In development, Expo serves the web app from another port.
   const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];

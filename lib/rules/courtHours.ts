@@ -19,7 +19,7 @@ function openWithin(clubOpen: TimeRange | null, club: SlotSettings, court: Court
   if (court.hours.length === 0) return [clubOpen];
   const ownHours = court.hours
     .filter((period) => periodHolds(period, day))
-    .flatMap(({ openingHours }) => openRange({ ...club, openingHours }, day) ?? []);
+    .flatMap(({ openingHours }) => openRange({ timeZone: club.timeZone, openingHours }, day) ?? []);
   const closed = uncoveredParts(clubOpen, ownHours);
   return uncoveredParts(clubOpen, closed);
 }

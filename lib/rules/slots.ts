@@ -2,7 +2,7 @@ import type { TimeRange } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
 import type { Slot } from '@/types/courts';
 
-import { clockOf, dayRange, instantAt, weekdayOf } from './clubTime';
+import { clockOf, dayRange, instantAt, isRepeatedTime, weekdayOf } from './clubTime';
 import { minutesAfter, minutesOf, overlaps } from './ranges';
 
 export type SlotSettings = Pick<Club, 'timeZone' | 'openingHours' | 'slotMinutes'>;
@@ -11,7 +11,10 @@ export const liesWithin = (range: TimeRange, open: TimeRange[]) =>
   open.some(({ start, end }) => start <= range.start && range.end <= end);
 
 /** From opening to closing on a day, or null when the club is closed. */
-export function openRange({ timeZone, openingHours }: SlotSettings, day: string): TimeRange | null {
+export function openRange(
+  { timeZone, openingHours }: Omit<SlotSettings, 'slotMinutes'>,
+  day: string,
+): TimeRange | null {
   const hours = openingHours[weekdayOf(day)];
   if (!hours) return null;
   const close = instantAt(day, hours[1], timeZone);
@@ -20,9 +23,8 @@ export function openRange({ timeZone, openingHours }: SlotSettings, day: string)
   return { start: instantAt(day, hours[0], timeZone), end: close < midnight ? close : midnight };
 }
 
-function slotOver(range: TimeRange, day: string, timeZone: string): Slot {
-  const label = clockOf(range.start, timeZone);
-  return { ...range, label, repeated: instantAt(day, label, timeZone) !== range.start };
+function slotOver({ start, end }: TimeRange, timeZone: string): Slot {
+  return { start, end, label: clockOf(start, timeZone), repeated: isRepeatedTime(start, timeZone) };
 }
 
 const steps = (first: string, count: number, minutes: number): TimeRange[] =>
@@ -36,7 +38,7 @@ export function slotsOfDay(club: SlotSettings, day: string): Slot[] {
   const open = openRange(club, day);
   if (!open) return [];
   const count = Math.floor(minutesOf(open) / club.slotMinutes);
-  return steps(open.start, count, club.slotMinutes).map((range) => slotOver(range, day, club.timeZone));
+  return steps(open.start, count, club.slotMinutes).map((range) => slotOver(range, club.timeZone));
 }
 
 /** The rows, in step with the day's slots, that a grid needs to show bookings outside those slots. */
@@ -60,5 +62,5 @@ export function closedSlotsUnder(
     }))
     .filter((row) => !slots.some((slot) => slot.start === row.start))
     .filter((row) => bookings.some((booking) => overlaps(booking, row)))
-    .map((row) => slotOver(row, day, timeZone));
+    .map((row) => slotOver(row, timeZone));
 }

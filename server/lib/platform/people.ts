@@ -3,6 +3,8 @@ import { type Expression, sql } from 'kysely';
 import { searchWords } from '@/lib/rules/search';
 import type { Person } from '@/types/people';
 
+import type { Db } from './database/tables';
+
 const IMAGE_PATH = sql.lit('/api/images/');
 
 /** The address of the image whose id is in `column`; null when that is null. */
@@ -18,6 +20,13 @@ export const personIn = (users: string) => sql<Person>`json_build_object(
 export const personOf = <Found extends Person | null = Person>(userId: string | Expression<unknown>) =>
   sql<Found>`(select ${personIn('person')} from users as person
     where person.id = ${typeof userId === 'string' ? sql.ref(userId) : userId})`;
+
+export async function peopleAmong(db: Db, userIds: string[]) {
+  if (userIds.length === 0) return [];
+  const people = sql<{ person: Person }>`
+    select ${personIn('users')} as person from users where id = any(${userIds}::uuid[])`;
+  return (await people.execute(db)).rows.map(({ person }) => person);
+}
 
 /** True when a `search_name` column holds each typed word, in any order. */
 export function nameContains(searchColumn: string, typed: string) {

@@ -6,6 +6,7 @@ import type { Person } from '@/types/people';
 
 import { hasOnIt } from './whoPlays';
 import type { ClubReading, MemberReading } from '../../platform/context';
+import { unplanned } from '../../platform/database/statements';
 import { personIn, personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
 import { blockedWith } from '../relations';
@@ -18,10 +19,7 @@ export const earliestStartFor = (instant: string) => minutesAfter(instant, -LONG
 
 type InClub = Pick<ClubReading, 'db' | 'club'>;
 
-const bookingsWith = <Player extends Person>(
-  { db, club }: InClub,
-  describe: (userIdColumn: string) => RawBuilder<Player>,
-) =>
+const bookingsWith = <Player>({ db, club }: InClub, describe: (userIdColumn: string) => RawBuilder<Player>) =>
   db
     .selectFrom('reservations')
     .innerJoin('courts', 'courts.id', 'reservations.courtId')
@@ -47,6 +45,9 @@ const bookingsWith = <Player extends Person>(
     .where('reservations.clubId', '=', club.id);
 
 export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
+
+/** With people by id, for a caller who knows them already: looking them up takes most of the query's time. */
+export const bareBookingsIn = (reading: InClub) => bookingsWith(reading, (column) => sql.ref<string>(column));
 
 const sessionPlayerOf = (userIdColumn: string) => sql<SessionPlayer>`(
   select ${personIn('users')}::jsonb || jsonb_build_object('level', users.level, 'rating', memberships.rating)
@@ -82,8 +83,8 @@ export const bookingsById = (reading: ClubReading, ids: string[]) =>
 
 /** Condition on a booking: it stands, and overlaps the range. */
 export const confirmedDuring = ({ start, end }: TimeRange) =>
-  sql<boolean>`status = 'confirmed' and starts_at > ${earliestStartFor(start)} and starts_at < ${end}
-    and ends_at > ${start}`;
+  sql<boolean>`status = 'confirmed' and starts_at > ${unplanned(earliestStartFor(start), 'timestamptz')}
+    and starts_at < ${unplanned(end, 'timestamptz')} and ends_at > ${unplanned(start, 'timestamptz')}`;
 
 /** What a notification says about a booking. */
 export const referencesTo = ({ id, courtId, start }: Booking, actorId?: string) => ({

@@ -1,5 +1,6 @@
 export {
   bookingsById,
+  bareBookingsIn,
   bookingsIn,
   confirmedDuring,
   earliestStartFor,

@@ -7,13 +7,14 @@ import type { Person } from '@/types/people';
 
 import type { ClubReading } from '../../platform/context';
 import { isoText } from '../../platform/database/manyRows';
+import { unplanned } from '../../platform/database/statements';
 import { personIn } from '../../platform/people';
 
 const TIME = sql`${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
 
 /** Condition on a booking: the limits can count it. Peak hours are counted by the week, played or not. */
 export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.club_id = ${club.id}
-  and status = 'confirmed' and starts_at >= ${weekAround(now, club.timeZone).start}`;
+  and status = 'confirmed' and starts_at >= ${unplanned(weekAround(now, club.timeZone).start, 'timestamptz')}`;
 
 /**
  * All that the rules ask about these times and these owners, in one round trip.
@@ -22,6 +23,7 @@ export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.
 export async function occupancyOf(reading: ClubReading, times: CourtTime[], ownerIds: string[] = []) {
   const { db, club } = reading;
   const wanted = JSON.stringify(times.map(({ courtId, start, end }) => ({ courtId, start, end })));
+  const owners = unplanned([...new Set(ownerIds)], 'uuid[]');
   // `offset 0` keeps each lateral query a search of its index; as a plain join it scans the table.
   const { rows } = await sql<{ json: string }>`
     with wanted as (
@@ -41,7 +43,7 @@ export async function occupancyOf(reading: ClubReading, times: CourtTime[], owne
       join block_times on starts_at < wanted."end" and ends_at > wanted.start and wanted."courtId" = any(court_ids)
       where club_id = ${club.id} and ends_at > (select min(start) from wanted)
     ), held as (
-      select own.* from unnest(${[...new Set(ownerIds)]}::uuid[]) as member_id, lateral (
+      select own.* from unnest(${owners}) as member_id, lateral (
         select id, court_id as "courtId", ${TIME}, owner_id as "ownerId", by_admin as "byAdmin" from reservations
         where owner_id = member_id and ${isHeld(reading)}
         offset 0
@@ -51,7 +53,7 @@ export async function occupancyOf(reading: ClubReading, times: CourtTime[], owne
       'courts', array(select to_json(wanted_courts) from wanted_courts),
       'taken', array(select to_json(taken) from taken),
       'held', array(select to_json(held) from held),
-      'owners', array(select ${personIn('users')} from users where id = any(${ownerIds}::uuid[]))
+      'owners', array(select ${personIn('users')} from users where id = any(${owners}::uuid[]))
     )::text as json`.execute(db);
   const occupancy: Occupancy & { owners: Person[] } = JSON.parse(rows[0]?.json ?? '');
   return occupancy;

@@ -3,15 +3,18 @@ import { dayOf, dayRange, shiftDay } from '@/lib/rules/clubTime';
 import { courtsOnDay } from '@/lib/rules/courtHours';
 import { freeGaps } from '@/lib/rules/freeGaps';
 import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
+import type { TimeRange } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
 import type { Availability, Court, courtEndpoints, FreeCourt } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
+import { FORMER_MEMBER, type Person } from '@/types/people';
 
 import { findClub } from '../../platform/access/clubRows';
 import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
+import { peopleAmong } from '../../platform/people';
 import { notFound, Refusal } from '../../platform/refusal';
-import { bookingsIn, confirmedDuring } from '../booking';
+import { bareBookingsIn, confirmedDuring } from '../booking';
 import { blocksDuring, courtsOf } from '../courts';
 
 const DAYS_SEARCHED = 14;
@@ -20,19 +23,32 @@ const DAYS_SEARCHED = 14;
 export interface Grounds {
   club: Club;
   courts: Court[];
+  /** By id, those whom a day has named so far. */
+  people: Map<string, Person>;
 }
 
 export async function groundsOf(db: Db, clubId: string): Promise<Grounds> {
   const [club, courts] = await Promise.all([findClub(db, clubId), courtsOf(db, clubId)]);
   if (!club) throw notFound();
-  return { club, courts };
+  return { club, courts, people: new Map() };
+}
+
+async function bookingsDuring(db: Db, { club, people }: Grounds, day: TimeRange) {
+  const onGrid = bareBookingsIn({ db, club }).where(confirmedDuring(day));
+  const rows = await onGrid.orderBy('startsAt').orderBy('courts.seq').execute();
+  const unknown = rows.flatMap(({ owner, players }) => [owner, ...players]).filter((id) => !people.has(id));
+  for (const person of await peopleAmong(db, unknown)) people.set(person.id, person);
+
+  const personWith = (id: string) => people.get(id) ?? { id, displayName: FORMER_MEMBER, photoUrl: null };
+  return rows.map((row) => ({ ...row, owner: personWith(row.owner), players: row.players.map(personWith) }));
 }
 
 /** One day of the grid. */
-export async function availabilityOf(db: Db, { club, courts }: Grounds, date: string): Promise<Availability> {
+export async function availabilityOf(db: Db, grounds: Grounds, date: string): Promise<Availability> {
+  const { club, courts } = grounds;
   const day = dayRange(date, club.timeZone);
   const [bookings, blocks] = await Promise.all([
-    bookingsIn({ db, club }).where(confirmedDuring(day)).orderBy('startsAt').orderBy('courts.seq').execute(),
+    bookingsDuring(db, grounds, day),
     blocksDuring({ db, club }, day),
   ]);
   const slots = slotsOfDay(club, date);

@@ -5,6 +5,7 @@ import type { MembershipStatus, Role } from '@/types/clubs';
 
 import type { SignedIn } from '../context';
 import { manyRows } from '../database/manyRows';
+import { unplanned } from '../database/statements';
 import type { Db } from '../database/tables';
 import { Memory } from '../live/memory';
 import type { SignalFeed } from '../live/signals';
@@ -35,7 +36,7 @@ const loadAccess = (db: Db, userIds: string[]) =>
         (select coalesce(json_agg(json_build_object('clubId', club_id, 'role', role, 'status', status)), '[]')
           from memberships where user_id = wanted) as memberships,
         coalesce((select deletion_requested_at is not null from users where id = wanted), false) as "isDeleted"
-      from unnest(${userIds}::uuid[]) with ordinality as ids (wanted, place) order by place`,
+      from unnest(${unplanned(userIds, 'uuid[]')}) with ordinality as ids (wanted, place) order by place`,
   );
 
 /** Answers who is calling from memory, which `reviewAccess` clears on every server. */

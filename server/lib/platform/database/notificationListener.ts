@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import pg from 'pg';
 
@@ -31,6 +31,8 @@ export class NotificationListener {
   caughtUp(): Promise<void> {
     if (!this.queuedRoundTrip) {
       this.queuedRoundTrip = this.lastRoundTrip.then(async () => {
+        // Requests that arrived together get here within one turn of the event loop.
+        await nextTurn();
         this.queuedRoundTrip = undefined;
         await this.roundTrip();
       });

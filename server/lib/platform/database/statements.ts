@@ -27,6 +27,13 @@ function nameOf(text: string, values: readonly unknown[]) {
   return names.get(text);
 }
 
+/**
+ * A value that the planner does not look at, so that a prepared statement keeps one plan. Otherwise it plans
+ * each run for its values, which on a table with many indexes takes as long as the run.
+ */
+export const unplanned = (value: unknown, type: 'timestamptz' | 'uuid' | 'uuid[]') =>
+  sql`(select ${value}::${sql.raw(type)})`;
+
 /** A connection for Kysely that prepares its statements. */
 export function withPreparedStatements(
   client: pg.Client,

@@ -37,7 +37,7 @@ export class RawReply {
     reply.header('vary', 'accept-encoding').headers(headers);
     if (!TAKES_GZIP.test(String(reply.request.headers['accept-encoding'])))
       return reply.send(typeof body === 'string' ? (this.plain ??= Buffer.from(body)) : body);
-    const compressed = await (this.compressed ??= compress(body, { level: 3 }));
+    const compressed = await (this.compressed ??= compress(body, { level: 1 }));
     return reply.header('content-encoding', 'gzip').send(compressed);
   }
 }
