@@ -27,6 +27,7 @@ export {
   dropRegularsOf,
   isDueForRegulars,
   regularsOf,
+  regularsOfEach,
   setRegulars,
   stopBeingRegular,
   takeDatesDueForRegulars,

@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 
 import { REGULARS_ASKED_DAYS } from '@/lib/rules/bookingSeries';
 import { minutesAfter } from '@/lib/rules/ranges';
+import type { Booking } from '@/types/bookings';
 
 import { bookingsIn, findBooking, isAmong } from './bookingRows';
 import type { ClubChange, ClubReading, MemberChange, Moment } from '../../platform/context';
 import { personIn } from '../../platform/people';
+import { blockedWithAny } from '../relations';
 
 export async function regularsOf({ db }: ClubReading, seriesId: string) {
   const rows = await db
@@ -18,6 +20,22 @@ export async function regularsOf({ db }: ClubReading, seriesId: string) {
     .execute();
   return rows.map(({ person }) => person);
 }
+
+/** The regulars of these bookings' series, without those whom a block keeps from an owner. */
+export const regularsOfEach = ({ db, club }: ClubReading, bookings: Booking[]) =>
+  db
+    .selectFrom('seriesRegulars')
+    .select(['seriesId', 'userId'])
+    .where(sql<boolean>`series_id = any(${bookings.map(({ seriesId }) => seriesId)}::uuid[])`)
+    .where(
+      'userId',
+      'not in',
+      blockedWithAny(
+        club.id,
+        bookings.map(({ owner }) => owner.id),
+      ),
+    )
+    .execute();
 
 /** Replaces a series' regulars. Dates whose regulars were asked already are due again, for the newcomers. */
 export async function setRegulars({ db, club, nowIso }: ClubChange, seriesId: string, userIds: string[]) {

@@ -10,6 +10,7 @@ import {
   findBooking,
   markCancelled,
   referencesTo,
+  regularsOfEach,
   tellWatchersOfFreeTime,
 } from '../../features/booking';
 import { withdrawInvitationsFor } from '../../features/invitations';
@@ -20,6 +21,8 @@ import { Refusal, refusal } from '../../platform/refusal';
 interface Cancellation {
   actorId?: string;
   reason?: string;
+  /** The series ends here, so its regulars are told too, who may not have been asked to any of these dates. */
+  endsSeries?: boolean;
 }
 
 /**
@@ -29,8 +32,12 @@ interface Cancellation {
 export async function cancelBookings(change: ClubChange, ids: string[], how: Cancellation = {}) {
   if (ids.length === 0) return [];
   const bookings = await markCancelled(change, ids, how);
+  const regulars = how.endsSeries ? await regularsOfEach(change, bookings) : [];
   const notices = bookings.map((booking) => ({
-    recipients: everyoneOn(booking),
+    recipients: [
+      ...everyoneOn(booking),
+      ...regulars.filter(({ seriesId }) => seriesId === booking.seriesId).map(({ userId }) => userId),
+    ],
     references: referencesTo(booking, how.actorId),
   }));
   await notifyEach(change, 'booking.cancelled', notices);
@@ -62,10 +69,11 @@ export async function cancelBooking(
   if (!isOwn && !reason) throw refusal('reason_needed', { field: 'reason' });
 
   const ids = (await datesInScope(change, booking, scope)).map((date) => date.booking.id);
+  const endsSeries = scope === 'later';
   const cancelled = isOwn
-    ? await cancelBookings(change, ids, { actorId: change.userId })
-    : await cancelAsAdmin(change, ids, { reason });
-  if (scope === 'later') await endSeriesBefore(change, booking);
+    ? await cancelBookings(change, ids, { actorId: change.userId, endsSeries })
+    : await cancelAsAdmin(change, ids, { reason, endsSeries });
+  if (endsSeries) await endSeriesBefore(change, booking);
   await tellWatchersOfFreeTime(change, cancelled);
   return cancelled.find(({ id }) => id === bookingId) ?? booking;
 }
