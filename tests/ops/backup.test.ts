@@ -46,8 +46,7 @@ test('a club moves from the embedded database to PostgreSQL and back with every 
     await emptyStorage('postgres'),
     await emptyStorage(),
   ];
-  const demoFolder = await emptyStorage();
-  const demo = await launch(demoFolder, ['demo']);
+  const demo = await launch(embedded, ['demo']);
   const login = { email: 'admin@example.com', password: DEMO_PASSWORD };
   const admin = demo.as(await demo.nobody.must('POST', '/auth/login', login));
   const [{ clubId }] = (await admin.must('GET', '/me')).memberships;
@@ -56,9 +55,11 @@ test('a club moves from the embedded database to PostgreSQL and back with every 
   const photoOn = (server) => server.as(admin).must('GET', withPhoto.photoUrl.replace(/^\/api/, ''));
   const photo = await photoOn(demo);
   const sample = backupFile();
-  await runProgram(['backup', sample], demoFolder);
+  await runProgram(['backup', sample], embedded);
   await demo.stop();
   expect(await runProgram(['restore', sample], embedded)).toMatchObject(succeeded);
+  // A folder that the demo once used is not the demo's to erase.
+  expect((await runProgram(['demo'], embedded)).stderr).toContain('holds real data');
   const original = await contentsOf(embedded);
   for (const table of ['images', 'reservations', 'matches'])
     expect(original.tables[table].rows).toBeGreaterThan(0);

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { ALWAYS_OPEN, busyClub, PLAYERS } from './support/play';
 import { emptyStorage, launch } from './support/program';
 
-const KILLS = 20;
+/** `npm run stress` asks for more. */
+const KILLS = Number(process.env.KILLS ?? 5);
 
 test.each(['embedded', 'postgres'] as const)(
   `${KILLS} kills during bookings and confirmations lose nothing acknowledged (%s)`,
