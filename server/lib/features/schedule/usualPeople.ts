@@ -11,13 +11,18 @@ const GROUPS_MAX = 6;
 
 /** The caller's teams, then the line-ups of their latest bookings, without whoever can't be invited. */
 export async function listUsualPeople({ db, club, userId, nowIso }: MemberReading) {
+  const isPlayed = sql`club_id = ${club.id} and status = 'confirmed' and starts_at <= ${nowIso}`;
+  // `offset 0` keeps the search for players on its index; as a plain join it scans the table.
   const { rows } = await sql<{ teamName: string | null; people: Person[] }>`
     with played as (
       select id, owner_id, starts_at from reservations
-      where club_id = ${club.id} and status = 'confirmed' and starts_at <= ${nowIso} and id = any(array(
+      where ${isPlayed} and id = any(array(
         select booking_id from booking_players where user_id = ${userId}
         union all
-        select id from reservations join booking_players on booking_id = id where owner_id = ${userId}))
+        (select id from reservations
+          where owner_id = ${userId} and ${isPlayed}
+            and exists (select from booking_players where booking_id = reservations.id offset 0)
+          order by starts_at desc, id limit ${BOOKINGS_LOOKED_AT})))
       order by starts_at desc, id limit ${BOOKINGS_LOOKED_AT}
     ), belonging as (
       select teams.id, name as team_name, created_at as since, mate.user_id
