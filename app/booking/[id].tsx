@@ -4,6 +4,7 @@ import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingStepButton } from '@/components/booking/BookingStepButton';
 import { useLinkedClub } from '@/components/clubs/useLinkedClub';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FactRow } from '@/components/ui/FactRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,17 +23,20 @@ export default function BookingScreen() {
   const now = useNow();
   const booking = query.data;
   const step = booking && bookingStep(booking, userId, now);
+  const hasFooter = booking && step && step !== 'cancel' && step !== 'record';
+  const footer =
+    hasFooter &&
+    (step === 'join' && !booking.mayJoin ? (
+      <FactRow icon="lock-closed-outline" text={t('booking.session.byInvitation')} />
+    ) : (
+      <BookingStepButton booking={booking} step={step} />
+    ));
   return (
     <Screen
       title={t(booking?.isOpenSession ? 'booking.book.openSession' : 'booking.detail.title')}
       backTo="/courts"
       onRefresh={query.refetch}
-      footer={
-        booking &&
-        step &&
-        step !== 'cancel' &&
-        step !== 'record' && <BookingStepButton booking={booking} step={step} />
-      }
+      footer={footer}
     >
       {isOutsider && !booking ? (
         <EmptyState

@@ -10,6 +10,7 @@ import { ReceivedCard } from '@/components/invitations/ReceivedCard';
 import { PlaySection } from '@/components/play/PlaySection';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useBooking } from '@/lib/hooks/useBookings';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
@@ -74,14 +75,16 @@ function AsOnlooker({ match }: { match: AgreedMatch }) {
   const { t } = useText();
   const myId = useMe().user.id;
   const now = useNow();
-  const { booking, invitations, placesLeft } = match;
+  const { invitations, placesLeft } = match;
+  const booking = useBooking(match.booking?.id).data;
+  const isKnown = !match.booking || booking !== undefined;
   const isAsked = invitations.some(({ to, status }) => to.id === myId && status === 'pending');
-  const mayJoin = !isAsked && booking && bookingStep(booking, myId, now) === 'join';
+  const mayJoin = !isAsked && booking?.mayJoin && bookingStep(booking, myId, now) === 'join';
   return (
     <>
       <ReceivedCard invitations={invitations} />
       {mayJoin && <BookingStepButton booking={booking} step="join" />}
-      {!isAsked && !mayJoin && placesLeft > 0 && (
+      {!isAsked && isKnown && !mayJoin && placesLeft > 0 && (
         <Notice tone="muted" message={t('social.match.byInvitation')} />
       )}
       {match.offeredTimes.length === 0 && <PlayersCard match={match} />}

@@ -12,7 +12,7 @@ import { JoinButton } from './JoinButton';
 /** An open session in a list, with how strong its players are. */
 export function SessionCard({ session }: { session: BookingDetail }) {
   const { t } = useText();
-  const canJoin = bookingStep(session, useMe().user.id, useNow()) === 'join';
+  const canJoin = bookingStep(session, useMe().user.id, useNow()) === 'join' && session.mayJoin;
   const people = [session.owner, ...session.players];
   const levels = levelSchema.options.filter((level) => people.some((person) => person.level === level));
   const levelNames = (session.level ? [session.level] : levels)

@@ -36,6 +36,8 @@ test('a session is joined and left, then its host edits it, removes a player and
   await inDialog(host, 'Remove').click();
   await expect(text(host, 'Free place')).toHaveCount(3);
   await expect(button(guest, 'Leave')).toBeHidden();
+  await expect(text(guest, /only by invitation/)).toBeVisible();
+  await expect(button(guest, 'Join')).toBeHidden();
 
   await button(host, 'Cancel booking').click();
   await inDialog(host, 'Cancel booking').click();

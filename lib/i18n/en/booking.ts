@@ -56,6 +56,7 @@ export const booking = {
     noneMessage: 'Book a court and switch on “Open session” to find players.',
     joinClash: 'Join both?',
     joinAnyway: 'Join anyway',
+    byInvitation: 'You can join this session only by invitation',
     anyLevel: 'Any',
     forLevel: 'Level: %{level}',
     myLevel: 'My level',

@@ -60,6 +60,7 @@ export const booking: typeof english = {
     noneMessage: 'Reserva una pista y activa «Sesión abierta» para encontrar con quién jugar.',
     joinClash: '¿Unirte a las dos?',
     joinAnyway: 'Unirme igualmente',
+    byInvitation: 'Solo puedes unirte a esta sesión con una invitación',
     anyLevel: 'Cualquiera',
     forLevel: 'Nivel: %{level}',
     myLevel: 'Mi nivel',

@@ -60,6 +60,7 @@ export const booking: typeof english = {
     noneMessage: 'Prenota un campo e attiva «Sessione aperta» per trovare con chi giocare.',
     joinClash: 'Partecipare a entrambe?',
     joinAnyway: 'Partecipa comunque',
+    byInvitation: 'Puoi partecipare a questa sessione solo su invito',
     anyLevel: 'Qualsiasi',
     forLevel: 'Livello: %{level}',
     myLevel: 'Il mio livello',
