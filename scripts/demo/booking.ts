@@ -3,7 +3,7 @@ import { weeksLater } from '@/lib/rules/bookingSeries';
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { overlaps } from '@/lib/rules/ranges';
 import { blockEndpoints } from '@/types/blocks';
-import { bookingEndpoints, type CourtTime, type SessionChanges } from '@/types/bookings';
+import { bookingEndpoints, type CourtTime, type SessionChanges, watchEndpoints } from '@/types/bookings';
 import { courtEndpoints } from '@/types/courts';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
@@ -29,6 +29,8 @@ interface Plan {
   places?: number;
   players?: DemoPerson[];
   session?: SessionChanges;
+  /** Is told if it frees up. */
+  watcher?: DemoPerson;
 }
 
 /** The bookings that make sure that the member login has something on every screen. */
@@ -49,7 +51,15 @@ function storyOf({ member, admin, others }: Demo): Plan[] {
       session: { level: 'advanced', note: 'Fast games to 21. We have the balls.' },
     },
     { day: 0, court: 0, hours: [19, 21], owner: member, places: 3, players: some(6, 2) },
-    { day: 1, court: 2, hours: [18, 20], owner: one(3), places: 3, players: [...some(4, 2), admin] },
+    {
+      day: 1,
+      court: 2,
+      hours: [18, 20],
+      owner: one(3),
+      places: 3,
+      players: [...some(4, 2), admin],
+      watcher: member,
+    },
     {
       day: 2,
       court: 0,
@@ -153,5 +163,6 @@ export async function seedBooking(demo: Demo) {
       playersNeeded: places,
     });
     for (const player of players) await call(player, bookingEndpoints.join, { bookingId: id });
+    if (plan.watcher) await call(plan.watcher, watchEndpoints.add, time);
   }
 }

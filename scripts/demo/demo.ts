@@ -21,6 +21,8 @@ export interface Demo {
   member: DemoPerson;
   /** The other active members, strongest first. */
   others: DemoPerson[];
+  /** Plays one match and deletes their account, to show a former member. */
+  leaver: DemoPerson;
   /** The real time. Seed nothing after it. */
   today: Date;
   /** Sets the server's clock, to act in the past: the club is 150 days old. It is `today` when an area begins. */

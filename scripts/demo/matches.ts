@@ -5,6 +5,7 @@ import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { lineupOf, usualSet } from '@/lib/rules/matchResult';
 import { sidesOf } from '@/lib/rules/rating';
 import { repeatableRandom } from '@/lib/rules/repeatableRandom';
+import { departureEndpoints } from '@/types/departure';
 import { matchEndpoints, type SetScore } from '@/types/matches';
 import { type Rotation, rotationEndpoints } from '@/types/rotations';
 
@@ -83,12 +84,18 @@ async function playRotation(
   }
 }
 
-/** A season of results, then a dispute, results that wait for an answer, and three rotations, one still under way. */
+/** A season of results, a former member's last match, then a dispute, results that wait for an answer, and three rotations, one still under way. */
 export async function seedMatches(demo: Demo) {
   const { admin, member, others, today, travelTo, call } = demo;
   const other = (index: number) => cycle(others, index);
   const score = (...sets: [number, number][]) => sets.map(([a, b]) => ({ a, b }));
   await playSeason(demo);
+
+  travelTo(subHours(today, 51));
+  const farewell = await record(demo, [demo.leaver, member], score([18, 21], [16, 21]));
+  await call(member, matchEndpoints.confirm, { matchId: farewell.id });
+  await call(demo.leaver, departureEndpoints.deleteAccount, {});
+
   await playRotation(demo, subHours(today, 50), [other(3), other(4), other(6), other(8), admin], {
     games: 5,
   });

@@ -57,14 +57,17 @@ export async function seedPeople(call: Demo['call']) {
     rules: 'Rake the court when you finish.\nCancel early if you cannot come.\nNo glass on the sand.',
   });
 
-  for (const person of [member, ...others]) {
+  async function admit(person: DemoPerson) {
     await call(person, clubEndpoints.join, { clubId: club.id });
     await call(admin, memberEndpoints.update, { userId: person.id, status: 'active' });
+    return person;
   }
+  for (const person of [member, ...others]) await admit(person);
+  const leaver = await admit(await signUp('Sam Keller', 'intermediate'));
 
   const seedApplicants = async () => {
     for (const [name, details] of Object.entries(APPLICANTS))
       await call(await signUp(name, 'beginner'), clubEndpoints.join, { clubId: club.id, ...details });
   };
-  return { club, admin, member, others, seedApplicants };
+  return { club, admin, member, others, leaver, seedApplicants };
 }

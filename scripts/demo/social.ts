@@ -81,6 +81,7 @@ export async function seedSocial(demo: Demo) {
   const { admin, member, others, call } = demo;
   await seedConnections(demo);
   await seedInvitations(demo);
+  await call(member, safetyEndpoints.block, { userId: cycle(others, 17).id });
   await call(member, inviteLinkEndpoints.create, {});
   await call(admin, inviteLinkEndpoints.create, { approves: true, days: 90 });
   await call(cycle(others, 4), safetyEndpoints.report, {
