@@ -12,7 +12,6 @@ import { useText } from '@/lib/i18n';
 import { type Wish, wishFor } from '@/lib/rules/bookingWish';
 import { freeGaps } from '@/lib/rules/freeGaps';
 import type { GridPiece } from '@/lib/rules/gridLayout';
-import { COLUMN_WIDTH } from '@/lib/theme';
 import type { Availability, Court, FreeCourt } from '@/types/courts';
 
 import { BlockedSheet } from './BlockedSheet';
@@ -116,7 +115,10 @@ export function CourtsView() {
   );
 }
 
+/** Wide enough for all of an admin's shortcuts, which a mouse cannot swipe to. */
+const CONTROLS_WIDTH = 860;
+
 const styles = StyleSheet.create({
-  controls: { alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  controls: { alignSelf: 'center', width: '100%', maxWidth: CONTROLS_WIDTH },
   note: { alignItems: 'center' },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useIsAlone } from '@/lib/hooks/useAdmin';
 import { useCourtList } from '@/lib/hooks/useCourtAdmin';
@@ -39,15 +39,17 @@ export function FirstSteps() {
   return (
     <>
       <SectionHead title={t('courtAdmin.setUp.title')} />
-      {steps.map(({ step, icon, isDone, href }) => (
-        <MenuRow
-          key={step}
-          icon={isDone ? 'checkmark-circle' : icon}
-          label={t(`courtAdmin.setUp.${step}`)}
-          detail={t(isDone ? 'courtAdmin.setUp.done' : `courtAdmin.setUp.${step}Detail`)}
-          onPress={() => router.push(href)}
-        />
-      ))}
+      <MenuGroup>
+        {steps.map(({ step, icon, isDone, href }) => (
+          <MenuRow
+            key={step}
+            icon={isDone ? 'checkmark-circle' : icon}
+            label={t(`courtAdmin.setUp.${step}`)}
+            detail={t(isDone ? 'courtAdmin.setUp.done' : `courtAdmin.setUp.${step}Detail`)}
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </MenuGroup>
     </>
   );
 }

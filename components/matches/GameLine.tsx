@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { linesFor } from '@/components/people/shortNames';
 import { Fill } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -7,8 +8,6 @@ import { useText } from '@/lib/i18n';
 import { scoreText, winnerOf } from '@/lib/rules/matchResult';
 import { radius, space, themedStyles } from '@/lib/theme';
 import type { SetScore, Side } from '@/types/matches';
-
-import { linesFor } from './shortNames';
 
 interface Props {
   names: Record<Side, string[]>;

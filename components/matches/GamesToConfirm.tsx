@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { shortNamesOf } from '@/components/people/shortNames';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
@@ -15,7 +16,6 @@ import { otherSide, sidesOf } from '@/lib/rules/rating';
 import type { Match, Side } from '@/types/matches';
 
 import { GameLine } from './GameLine';
-import { shortNamesOf } from './shortNames';
 import { useTimeToAnswer } from './useTimeToAnswer';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { pairName } from '@/components/matches/GameLine';
-import { linesFor } from '@/components/matches/shortNames';
+import { linesFor } from '@/components/people/shortNames';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Layout';
 import { cardSurface } from '@/components/ui/surfaces';
@@ -61,7 +61,7 @@ export function CourtCard({ board, game, onWinner }: Props) {
             typed
             center
             tone={tone}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             numberOfLines={linesFor(name)}
           >
             {name}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { shortNamesOf } from '@/components/matches/shortNames';
+import { shortNamesOf } from '@/components/people/shortNames';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
 import { useClubTime } from '@/lib/hooks/useClubTime';

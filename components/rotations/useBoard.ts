@@ -1,4 +1,4 @@
-import { shortNamesOf } from '@/components/matches/shortNames';
+import { shortNamesOf } from '@/components/people/shortNames';
 import { useNow } from '@/lib/hooks/useNow';
 import { useUnsentScores } from '@/lib/hooks/useScoreSending';
 import { useText } from '@/lib/i18n';

@@ -25,8 +25,8 @@ export function NextUp() {
           ) : (
             <MenuRow
               icon="add-circle"
-              label={t('schedule.bookCourt')}
-              detail={t('schedule.noBooking')}
+              label={t('schedule.noBooking')}
+              detail={t('schedule.seeWhatIsFree')}
               onPress={() => router.navigate('/courts')}
             />
           )

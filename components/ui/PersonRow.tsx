@@ -18,7 +18,7 @@ interface Props {
   /** Under the name, where it leaves the name its whole line. */
   badge?: ReactNode;
   leading?: ReactNode;
-  /** Beside the pressable part, so it may be a button. */
+  /** Beside the pressable part, so it may be a button. In a checkbox it stands before the tick. */
   trailing?: ReactNode;
   /** Buttons on a line of their own. */
   actions?: ReactNode;
@@ -51,6 +51,7 @@ export function PersonRow(props: Props) {
         ) : null}
         {badge}
       </Fill>
+      {checkable && trailing}
       {checkable && (
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -76,7 +77,7 @@ export function PersonRow(props: Props) {
         ) : (
           <View style={styles.person}>{content}</View>
         )}
-        {trailing ? <View>{trailing}</View> : null}
+        {trailing && !checkable ? <View>{trailing}</View> : null}
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>

@@ -39,7 +39,13 @@ export function Segments<const Value>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { ...cardSurface(colors), borderRadius: radius.input, flexDirection: 'row', padding: 2 },
+  track: {
+    ...cardSurface(colors),
+    borderRadius: radius.input,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

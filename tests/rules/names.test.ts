@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { linesOfWholeWords } from '@/components/grid/wholeWords';
-import { shortNamesOf } from '@/components/matches/shortNames';
+import { shortNamesOf } from '@/components/people/shortNames';
 
 test('players are called by as little of their names as tells them apart', () => {
   const names = ['Ana Mori', 'Pau de la Cruz', 'Pau Serra', 'Zoë Galli', 'Zoë Gómez', 'Zoë'];

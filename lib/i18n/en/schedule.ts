@@ -7,6 +7,7 @@ export const schedule = {
   nothingUpcoming: 'Nothing planned',
   nothingUpcomingMessage: 'Your bookings, matches and events show here.',
   noBooking: 'No court booked',
+  seeWhatIsFree: 'See what is free',
   nothingPast: 'Nothing played yet',
   nothingThatDay: 'Nothing on this day.',
   marked: 'you play',

@@ -9,6 +9,7 @@ export const schedule: typeof english = {
   nothingUpcoming: 'Nada previsto',
   nothingUpcomingMessage: 'Aquí aparecen tus reservas, partidos y eventos.',
   noBooking: 'No tienes pista reservada',
+  seeWhatIsFree: 'Mira qué hay libre',
   nothingPast: 'Aún no has jugado',
   nothingThatDay: 'No tienes nada este día.',
   marked: 'juegas',

@@ -9,6 +9,7 @@ export const schedule: typeof english = {
   nothingUpcoming: 'Niente in programma',
   nothingUpcomingMessage: 'Qui trovi prenotazioni, partite ed eventi.',
   noBooking: 'Nessun campo prenotato',
+  seeWhatIsFree: 'Guarda cosa è libero',
   nothingPast: 'Non hai ancora giocato',
   nothingThatDay: 'Niente in questo giorno.',
   marked: 'giochi',
