@@ -91,7 +91,7 @@ export async function seedMatches(demo: Demo) {
   const score = (...sets: [number, number][]) => sets.map(([a, b]) => ({ a, b }));
   await playSeason(demo);
 
-  travelTo(subHours(today, 51));
+  travelTo(subHours(today, 50));
   const farewell = await record(demo, [demo.leaver, member], score([18, 21], [16, 21]));
   await call(member, matchEndpoints.confirm, { matchId: farewell.id });
   await call(demo.leaver, departureEndpoints.deleteAccount, {});
