@@ -1,7 +1,6 @@
 export {
   bookingsById,
   bareBookingsIn,
-  bookingsIn,
   confirmedDuring,
   earliestStartFor,
   findBooking,
