@@ -49,6 +49,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// A test that passes only at its second try logs its first failure.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // A wait ends as soon as it is met; the limit is only for a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 

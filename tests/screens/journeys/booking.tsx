@@ -1,5 +1,8 @@
 import { RefreshControl } from 'react-native';
 
+import { queryClient } from '@/lib/client/queryClient';
+import { pathOf } from '@/lib/client/reads';
+
 import {
   fireEvent,
   network,
@@ -10,9 +13,9 @@ import {
   setAppState,
   waitFor,
   within,
-} from './support';
-import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
-import { playMatch } from '../support/matches';
+} from '../support';
+import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../../support/courtClub';
+import { playMatch } from '../../support/matches';
 
 const TOMORROWS_GRID = `/courts?date=${TOMORROW}`;
 
@@ -26,14 +29,13 @@ async function club(courts = 2) {
   return { ...founded, ana, ben, cleo, court: founded.courts[0] };
 }
 
-/** Waits until the refetch that follows the socket's opening is over. */
-async function quiet() {
-  let count;
-  while (count !== network.requests.length) {
-    count = network.requests.length;
-    await new Promise((resolve) => setTimeout(resolve, 300));
-  }
-}
+/** Waits until the start's reads are over. The member's own plans are the last to be asked for. */
+const quiet = () =>
+  waitFor(() => {
+    const isPlans = (query) => query.queryKey[4]?.when === 'upcoming' && pathOf(query) === '/schedule';
+    expect(queryClient.getQueryCache().findAll({ predicate: isPlans })).not.toEqual([]);
+    expect(queryClient.isFetching()).toBe(0);
+  });
 
 describe('the grid', () => {
   test('a live event renders only the cell that it touches, and costs no request', async () => {

@@ -1,11 +1,9 @@
 import { printAsync } from 'expo-print';
 import { Share } from 'react-native';
 
-import { fireEvent, openApp, screen, server, waitFor } from './support';
-import { berlinTime, book, on, openSession } from '../support/courtClub';
-import { inviteTo, statusOf } from '../support/social';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+import { fireEvent, openApp, screen, server, waitFor } from '../support';
+import { berlinTime, book, on, openSession } from '../../support/courtClub';
+import { inviteTo, statusOf } from '../../support/social';
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressLast = async (name: string) =>
