@@ -18,10 +18,8 @@ const ALL_ROUTES = path.join(__dirname, 'components/navigation/allRoutes.ts');
 
 /** What expo-router and FlashList take from the index of react-native-web, on the screens that the app has. */
 const USED_BY_LIBRARIES =
-  `Animated Appearance Dimensions Easing I18nManager Image InteractionManager Keyboard Linking
-  PixelRatio Platform Pressable RefreshControl ScrollView StatusBar StyleSheet Text UIManager View useColorScheme`.split(
-    /\s+/,
-  );
+  'Animated|Appearance|Dimensions|Easing|I18nManager|Image|InteractionManager|Keyboard|Linking|PixelRatio|' +
+  'Platform|Pressable|RefreshControl|ScrollView|StatusBar|StyleSheet|Text|UIManager|View|useColorScheme';
 
 /** On the web, imports that are redirected, as [the importing package, what it asks for, what it gets]. */
 const SLIMMER_IMPORTS = [
@@ -36,7 +34,7 @@ const SLIMMER_IMPORTS = [
   // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.
   ['react-native-web', /\/Animated(Flat|Section)List$/, EMPTY],
   // The router requires the index, which runs every component. The app's own imports go to each one's file.
-  ['react-native-web/dist/index.js', new RegExp(`/exports/(?!(${USED_BY_LIBRARIES.join('|')})$)`), EMPTY],
+  ['react-native-web/dist/index.js', new RegExp(`/exports/(?!(${USED_BY_LIBRARIES})$)`), EMPTY],
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
@@ -46,9 +44,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const isLazyRoute = context.dependency?.data.asyncType && name.startsWith(path.join(__dirname, 'app/'));
   if (isLazyRoute) return { type: 'sourceFile', filePath: ALL_ROUTES };
 
+  // The development tools use more of the libraries than the app does.
+  if (context.dev) return context.resolveRequest(context, name, platform);
   const isFrom = (library) => context.originModulePath.includes(path.join('node_modules', library));
-  const [, , slimmer] =
-    (!context.dev && SLIMMER_IMPORTS.find(([library, asked]) => asked.test(name) && isFrom(library))) || [];
+  const slimmer = SLIMMER_IMPORTS.find(([library, asked]) => asked.test(name) && isFrom(library))?.[2];
   return slimmer === EMPTY ? EMPTY : context.resolveRequest(context, slimmer ?? name, platform);
 };
 

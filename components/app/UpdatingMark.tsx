@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { useShowsSavedData } from '@/lib/hooks/useLastUpdated';
 import { useText } from '@/lib/i18n';
-import { radius, space, themedStyles } from '@/lib/theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/lib/theme';
 
 /** Marks what an earlier visit saved, until the server has answered. Always drawn, so that a saved screen can show it. */
 export function UpdatingMark() {
   const { t } = useText();
   const styles = useStyles();
   const isShown = useShowsSavedData();
-  const top = useSafeAreaInsets().top + space.md;
+  // Under the header, whose title it would cover.
+  const top = useSafeAreaInsets().top + TOUCH_TARGET;
   return (
     <View
       testID="updating"
@@ -33,6 +34,8 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.raised,
     pointerEvents: 'none',
   },
