@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { digestOf } from '@/server/lib/features/roster/addressDigest';
 import { seal } from '@/server/lib/platform/access/seals';
 import { newEmail, PASSWORD } from '../../support/client';
@@ -9,15 +11,22 @@ import { newEmail, PASSWORD } from '../../support/client';
 export async function visit({ clientFor, mail, push, settings }) {
   const nobody = clientFor();
   const [email, nextEmail, friend] = [newEmail(), newEmail(), newEmail()];
-  const codeFor = (address) => /\b\d{6}\b/.exec(mail.taken.findLast(({ to }) => to === address).text)[0];
+
+  /** A slow mail leaves after the reply, and is lost if its server dies. So the visitor asks again. */
+  async function codeFrom(client, path, request) {
+    for (; ; await sleep(200)) {
+      const letter = mail.taken.findLast(({ to }) => to === request.email);
+      if (letter) return /\b\d{6}\b/.exec(letter.text)[0];
+      await client.must('POST', path, request);
+    }
+  }
 
   await nobody.must('POST', '/auth/signup', { email, password: PASSWORD, displayName: 'Visitor' });
   const { token, user } = await nobody.must('POST', '/auth/login', { email, password: PASSWORD });
   const visitor = clientFor(token);
-  await nobody.must('POST', '/auth/code', { email });
-  await visitor.must('POST', '/me/email-proof', { code: codeFor(email) });
-  await visitor.must('POST', '/me/email', { email: nextEmail, password: PASSWORD });
-  await visitor.must('POST', '/me/email', { email: nextEmail, code: codeFor(nextEmail) });
+  await visitor.must('POST', '/me/email-proof', { code: await codeFrom(nobody, '/auth/code', { email }) });
+  const code = await codeFrom(visitor, '/me/email', { email: nextEmail, password: PASSWORD });
+  await visitor.must('POST', '/me/email', { email: nextEmail, code });
   await visitor.must('PUT', '/me/password', { currentPassword: PASSWORD, password: `${PASSWORD} again` });
   await visitor.must('POST', '/devices', push.deviceOf(user));
   await visitor.must('DELETE', '/devices');
