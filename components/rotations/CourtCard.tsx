@@ -13,6 +13,7 @@ import { seatsOf, setsSeenFrom, teamOf, winnerOf } from '@/lib/rules/matchResult
 import { space, themedStyles, tint, useAccent } from '@/lib/theme';
 import type { Side } from '@/types/matches';
 
+import { courtLetter } from './courtLetter';
 import type { Board, BoardGame } from './useBoard';
 
 /** A name longer than this would not fit half a phone in the largest type. */
@@ -87,7 +88,11 @@ export function CourtCard({ board, game, onWinner }: Props) {
   return (
     <View style={styles.card}>
       <Row spread style={styles.head}>
-        <Text variant="cardTitle">{t('matches.rotation.court', { court: game.court })}</Text>
+        <Text variant="cardTitle">
+          {board.rotation.courts > 1
+            ? t('matches.rotation.court', { court: courtLetter(game.court) })
+            : t('matches.rotation.playing')}
+        </Text>
         {(game.isUnsent || isBright) && (
           <Text variant="overline" tone="accent">
             {t(game.isUnsent ? 'matches.rotation.notSent' : 'matches.rotation.youPlay')}

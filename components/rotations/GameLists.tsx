@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useText } from '@/lib/i18n';
 
+import { courtLetter } from './courtLetter';
 import type { Board, BoardGame } from './useBoard';
 
 const GAMES_AT_A_TIME = 12;
@@ -63,7 +64,9 @@ export function ComingGames(props: Props) {
       title={t('matches.rotation.next')}
       games={coming}
       shownAtFirst={coming.filter((game) => game.round === rounds[1]).length}
-      noteOn={({ court }) => (rotation.courts > 1 ? t('matches.rotation.court', { court }) : undefined)}
+      noteOn={({ court }) =>
+        rotation.courts > 1 ? t('matches.rotation.court', { court: courtLetter(court) }) : undefined
+      }
     />
   );
 }
