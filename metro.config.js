@@ -21,16 +21,21 @@ const USED_BY_LIBRARIES =
   'Animated|Appearance|Dimensions|Easing|I18nManager|Image|InteractionManager|Keyboard|Linking|PixelRatio|' +
   'Platform|Pressable|RefreshControl|ScrollView|StatusBar|StyleSheet|Text|UIManager|View|useColorScheme';
 
-/** On the web, imports that are redirected, as [the importing package, what it asks for, what it gets]. */
+/** Imports that are redirected, as [the importing package, what it asks for, what it gets]. */
 const SLIMMER_IMPORTS = [
   // zod's messages in some fifty languages. The app translates error codes itself.
   ['zod', /locales\/index\.c?js$/, EMPTY],
-  // Its compiler, which needs `eval`, and its ways to store a schema or to make one from JSON.
+  // It takes one function from the index of all of them.
+  ['date-fns-tz', /^date-fns$/, 'date-fns/getDefaultOptions'],
+];
+
+/** The web build goes further, since the Chromium tests run what is left. */
+const SLIMMER_WEB_IMPORTS = [
+  ...SLIMMER_IMPORTS,
+  // zod's compiler, which needs `eval`, and its ways to store a schema or to make one from JSON.
   ['zod', /\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.c?js$/, EMPTY],
   // Its number and date formats, with a big-number library. The app has formats of its own.
   ['i18n-js', /\/(\w*[nN]umber\w*|expandRoundMode|parseDate|strftime|timeAgoInWords)$/, EMPTY],
-  // It takes one function from the index of all of them.
-  ['date-fns-tz', /^date-fns$/, 'date-fns/getDefaultOptions'],
   // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.
   ['react-native-web', /\/Animated(Flat|Section)List$/, EMPTY],
   // The router requires the index, which runs every component. The app's own imports go to each one's file.
@@ -38,16 +43,16 @@ const SLIMMER_IMPORTS = [
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (platform !== 'web') return context.resolveRequest(context, name, platform);
-
+  const isWeb = platform === 'web';
   // Lazy routes would each get a script, and all that they share would load with Home. They share one instead.
   const isLazyRoute = context.dependency?.data.asyncType && name.startsWith(path.join(__dirname, 'app/'));
-  if (isLazyRoute) return { type: 'sourceFile', filePath: ALL_ROUTES };
+  if (isWeb && isLazyRoute) return { type: 'sourceFile', filePath: ALL_ROUTES };
 
   // The development tools use more of the libraries than the app does.
   if (context.dev) return context.resolveRequest(context, name, platform);
   const isFrom = (library) => context.originModulePath.includes(path.join('node_modules', library));
-  const slimmer = SLIMMER_IMPORTS.find(([library, asked]) => asked.test(name) && isFrom(library))?.[2];
+  const redirects = isWeb ? SLIMMER_WEB_IMPORTS : SLIMMER_IMPORTS;
+  const slimmer = redirects.find(([library, asked]) => asked.test(name) && isFrom(library))?.[2];
   return slimmer === EMPTY ? EMPTY : context.resolveRequest(context, slimmer ?? name, platform);
 };
 
