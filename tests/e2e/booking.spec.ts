@@ -1,5 +1,6 @@
 import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
+import { closeWithEscape } from './support/taps';
 
 const cell = (page, name) => page.getByRole('button', { name, exact: true });
 const bookButton = (page) => page.getByRole('dialog').getByRole('button', { name: 'Book', exact: true });
@@ -146,6 +147,6 @@ test('the keyboard alone books the far court of twenty, under headers that stay 
   }).toPass({ intervals: [0] });
   await press('Enter');
   await expect(page.getByRole('dialog', { name: 'Court booked' })).toBeVisible();
-  await press('Escape');
+  await closeWithEscape(page);
   await expect(cell(page, 'Court 20, 21:00–22:00, Your booking')).toBeFocused();
 });

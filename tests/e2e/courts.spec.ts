@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { berlinTime, book, on, openSession, TODAY, TOMORROW } from '../support/courtClub';
 import { expect, test } from './support/fixtures';
+import { closeWithEscape } from './support/taps';
 
 const day = (page, name) => page.getByRole('radio', { name });
 
@@ -54,7 +55,7 @@ test('four courts fit a phone, the cells have the room, and it opens at now', as
   const { courtId, start } = on(courts[1], 18);
   await page.goto(`/courts?courtId=${courtId}&start=${start}`);
   await expect(page.getByRole('dialog').getByText('Court 2')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await closeWithEscape(page);
   await expect(page).toHaveURL(`/courts?date=${TOMORROW}`);
 });
 

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const STEPS = 6;
 
@@ -26,6 +26,13 @@ export async function tapAfter(target: Locator, gapMs: number, first: (tap: () =
 }
 
 export const tapTwice = (target: Locator, gapMs: number) => tapAfter(target, gapMs, (tap) => tap());
+
+/** A dialog starts to listen for the key a moment after it is drawn. */
+export const closeWithEscape = (page: Page) =>
+  expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden({ timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
 
 function watchTraffic(page: Page) {
   const writes: string[] = [];
