@@ -1,18 +1,19 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation, useNavigationContainerRef } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/navigation/TabBar';
 
 export default function TabLayout() {
   const navigation = useNavigation();
+  const [isLate] = useState(useNavigationContainerRef().isReady);
 
   // The router adds to the browser's history only for tabs that it saw in the previous state change.
-  // These mount after the route guard lets them, so the first switch would replace Home's entry.
+  // When the route guard has held these back, the first switch would replace Home's entry.
   useEffect(() => {
-    if (Platform.OS === 'web') navigation.setParams(undefined);
-  }, [navigation]);
+    if (Platform.OS === 'web' && isLate) navigation.setParams(undefined);
+  }, [navigation, isLate]);
 
   return (
     <Tabs

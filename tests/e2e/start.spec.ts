@@ -74,7 +74,7 @@ test('a screen whose script is missing recovers: after an outage, and after a ne
   await expect(grid).toBeVisible();
 });
 
-test("the browser's back returns to Home from the first tab opened after a slow start", async ({
+test("the browser's back returns to Home from the first tab opened, after a slow start and a quick one", async ({
   server,
   openApp,
 }) => {
@@ -89,6 +89,15 @@ test("the browser's back returns to Home from the first tab opened after a slow 
   await page.goBack();
   await expect(page).toHaveURL('/');
   await expect(page.getByText('Your rating')).toBeVisible();
+
+  // With its saved data, the app starts with the tabs in place.
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('/ranking/');
+  await page.goto('/robots.txt');
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(page).toHaveURL('/events');
+  await page.goBack();
+  await expect(page).toHaveURL('/');
 });
 
 test("a second visit shows this member's last screen before the app runs, and none after sign-out", async ({
