@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { ClubWrite } from './clubWrites';
 import type { Outcome } from './idempotency';
 
@@ -21,6 +23,15 @@ function takeGroup<Input>(line: Set<Waiting<Input>>) {
   return [...byMember.values()];
 }
 
+/** Lets the requests that have already reached the server join the line. */
+async function gather(line: Set<unknown>) {
+  let before;
+  do {
+    before = line.size;
+    await nextTurn();
+  } while (line.size > before && line.size < GROUP_MAX);
+}
+
 /**
  * Group commit. A write to a quiet club goes at once. Those that arrive while it commits would only wait for
  * the club's lock, so they go next together, and share their round trips and their sync of the disk.
@@ -38,6 +49,7 @@ export function inGroups<Input>(
         (outcomes) => group.forEach((write, index) => write.resolve(outcomes[index])),
         (error: unknown) => group.forEach((write) => write.reject(error)),
       );
+      await gather(line);
     }
     lines.delete(clubId);
   }
