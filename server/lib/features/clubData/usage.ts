@@ -60,7 +60,7 @@ const totalsByCourt = (reading: ClubReading, period: TimeRange) =>
   );
 
 function memberCounts({ db, club, nowIso }: ClubReading, period: TimeRange) {
-  const played = playedDuring({ ...period, end: period.end < nowIso ? period.end : nowIso });
+  const played = playedDuring(club.id, { ...period, end: period.end < nowIso ? period.end : nowIso });
   return db
     .with(
       (query) => query('members').materialized(),

@@ -6,8 +6,9 @@ import type { TimeRange } from '@/types/bookings';
  * Whether the member in a row of `memberships` was on a booking or in a match that started in a period.
  * The first test that holds ends the search, so the cheapest come first.
  */
-export function playedDuring({ start, end }: TimeRange) {
-  const booking = sql`reservations.club_id = memberships.club_id and reservations.status = 'confirmed'
+export function playedDuring(clubId: string, { start, end }: TimeRange) {
+  // Given only the row's club, the planner reads the period's bookings of every club.
+  const booking = sql`reservations.club_id = ${clubId} and reservations.status = 'confirmed'
     and starts_at >= ${start} and starts_at < ${end}`;
   return sql<boolean>`(
     exists (select from reservations where owner_id = memberships.user_id and ${booking} offset 0)

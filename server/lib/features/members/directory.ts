@@ -40,9 +40,9 @@ export const membersIn = (reading: MemberReading) =>
 export const addressForAdmins = sql<string | null>`case when share_email then users.email else (
   select email from roster_entries where club_id = memberships.club_id and user_id = users.id limit 1) end`;
 
-function lastPlayed({ now, nowIso }: ClubReading, lastPlay: keyof typeof LAST_PLAY_DAYS) {
+function lastPlayed({ club, now, nowIso }: ClubReading, lastPlay: keyof typeof LAST_PLAY_DAYS) {
   const start = subDays(now, LAST_PLAY_DAYS[lastPlay]).toISOString();
-  return sql<boolean>`${playedDuring({ start, end: nowIso })} = ${lastPlay === 'recent'}`;
+  return sql<boolean>`${playedDuring(club.id, { start, end: nowIso })} = ${lastPlay === 'recent'}`;
 }
 
 export function listMembers(
