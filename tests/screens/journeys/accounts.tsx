@@ -1,7 +1,7 @@
 import { en } from '@/lib/i18n/en';
 
-import { fireEvent, network, openApp, screen, server, waitFor } from '../support';
 import { PASSWORD } from '../../support/client';
+import { fireEvent, network, openApp, screen, server, waitFor } from '../support';
 
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

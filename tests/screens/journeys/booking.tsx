@@ -3,6 +3,8 @@ import { RefreshControl } from 'react-native';
 import { queryClient } from '@/lib/client/queryClient';
 import { pathOf } from '@/lib/client/reads';
 
+import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../../support/courtClub';
+import { playMatch } from '../../support/matches';
 import {
   fireEvent,
   network,
@@ -14,8 +16,6 @@ import {
   waitFor,
   within,
 } from '../support';
-import { book, gridOf, on, openSession, TODAY, TOMORROW } from '../../support/courtClub';
-import { playMatch } from '../../support/matches';
 
 const TOMORROWS_GRID = `/courts?date=${TOMORROW}`;
 

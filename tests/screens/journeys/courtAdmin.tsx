@@ -1,5 +1,5 @@
-import { fireEvent, network, openApp, screen, server, waitFor } from '../support';
 import { book, gridOf, on, TODAY, told } from '../../support/courtClub';
+import { fireEvent, network, openApp, screen, server, waitFor } from '../support';
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 

@@ -5,9 +5,9 @@ import { shareAsync } from 'expo-sharing';
 import { SHARED_FILES_FOLDER } from '@/lib/device/cachedFiles';
 import { tokenStorage } from '@/lib/device/tokenStorage';
 
-import { fireEvent, localPush, openApp, screen, server, waitFor } from '../support';
 import { book, on } from '../../support/courtClub';
 import { playMatch } from '../../support/matches';
+import { fireEvent, localPush, openApp, screen, server, waitFor } from '../support';
 
 const press = async (name: string) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));

@@ -1,5 +1,5 @@
-import { fireEvent, openApp, screen, server, waitFor } from '../support';
 import { enter, formTeam, publishEvent } from '../../support/clubEvents';
+import { fireEvent, openApp, screen, server, waitFor } from '../support';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 

@@ -1,6 +1,6 @@
-import { fireEvent, openApp, screen, server } from '../support';
 import { publishEvent } from '../../support/clubEvents';
 import { berlinTime, book, on, TODAY } from '../../support/courtClub';
+import { fireEvent, openApp, screen, server } from '../support';
 
 // A search by role takes long enough on this many cells to hold up the frames that draw them.
 const cell = (name) => screen.findByLabelText(name);

@@ -5,8 +5,8 @@ import { TextInput } from 'react-native';
 import { queryClient } from '@/lib/client/queryClient';
 import { useMatchDrafts } from '@/store/useMatchDrafts';
 
-import { fireEvent, network, openApp, restartApp, screen, server, waitFor } from '../support';
 import { playMatch, recordMatch } from '../../support/matches';
+import { fireEvent, network, openApp, restartApp, screen, server, waitFor } from '../support';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 

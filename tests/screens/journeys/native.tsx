@@ -6,8 +6,8 @@ import { tokenStorage } from '@/lib/device/tokenStorage';
 import { en } from '@/lib/i18n/en';
 import { usePreferences } from '@/store/usePreferences';
 
-import { fireEvent, openApp, screen, server, waitFor } from '../support';
 import { PASSWORD } from '../../support/client';
+import { fireEvent, openApp, screen, server, waitFor } from '../support';
 
 const press = async (name: string | RegExp) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));

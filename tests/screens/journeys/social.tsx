@@ -1,9 +1,9 @@
 import { printAsync } from 'expo-print';
 import { Share } from 'react-native';
 
-import { fireEvent, openApp, screen, server, waitFor } from '../support';
 import { berlinTime, book, on, openSession } from '../../support/courtClub';
 import { inviteTo, statusOf } from '../../support/social';
+import { fireEvent, openApp, screen, server, waitFor } from '../support';
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressLast = async (name: string) =>
