@@ -98,10 +98,10 @@ export interface PeriodTally extends Tally {
 
 /** Those on the ladder who won most, and who gained most, in a period. Among equals the fewer losses come first. */
 export function leadersOf(ladder: Ladder, tallies: readonly PeriodTally[]) {
-  const byUser = new Map(tallies.map(({ userId, ...tally }) => [userId, tally]));
+  const byUser = new Map(tallies.map((tally) => [tally.userId, tally]));
   const players = everyoneOn(ladder).flatMap(({ user }) => {
     const tally = byUser.get(user.id);
-    return tally ? [{ ...tally, user }] : [];
+    return tally ? [{ user, wins: tally.wins, losses: tally.losses, change: tally.change }] : [];
   });
   function leadersBy(figure: 'wins' | 'change'): Leader[] {
     const best = players

@@ -60,6 +60,24 @@ test('a write is announced with its ids, and a private one only to those whom it
   expect(bystander.events.filter(({ topics }) => topics?.includes('connections'))).toEqual([]);
 });
 
+test('when a private change concerns more members than one signal holds, each hears of it and of no other', async () => {
+  const names = Array.from({ length: 62 }, (_, number) => `Player ${number}`);
+  const { club, admin, members } = await server.foundClub(names);
+  const post = await admin.must('POST', '/news', { title: 'New nets', body: 'On every court.' });
+  const channels = await Promise.all(members.map((member) => member.listen(club.id)));
+
+  await admin.must('DELETE', `/news/${post.id}`);
+
+  for (const [place, channel] of channels.entries()) {
+    const { userIds = [] } = await channel.next(
+      'data.changed',
+      ({ topics }) => topics[0] === 'notifications',
+    );
+    expect(userIds.filter((id) => id !== members[place].id)).toEqual([]);
+    channel.socket.close();
+  }
+});
+
 test('a declined request sends its requester nothing', async () => {
   const { club, members } = await server.foundClub(['Ana', 'Ben']);
   const [ana, ben] = members;

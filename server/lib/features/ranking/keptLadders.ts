@@ -66,13 +66,14 @@ export function keptLadders(feed: SignalFeed) {
     ) {
       const { db, club, now } = reading;
       const since = periodStart(period, now, club.timeZone);
-      const tallies = await recallTallies(club.id, since, () =>
+      const tallying = recallTallies(club.id, since, () =>
         manyRows<PeriodTally>(
           db,
           sql`select user_id as "userId", won as wins, played - won as losses, change from ${talliesSince(club.id, since)} as tally`,
         ),
       );
-      return leadersOf(narrowed((await ladderOf(reading)).ladder, { division }), tallies);
+      const [{ ladder }, tallies] = await Promise.all([ladderOf(reading), tallying]);
+      return leadersOf(narrowed(ladder, { division }), tallies);
     },
   };
 }

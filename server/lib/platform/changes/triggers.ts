@@ -49,16 +49,23 @@ function notifyStatement(announcement: Announcement, operation: Operation) {
     columns && operation === 'update'
       ? `${valuesOf('it')} not in (select ${valuesOf('former')} from former)`
       : 'true';
-  return `perform pg_notify('${SIGNAL_CHANNEL}', json_strip_nulls(json_build_object(
-      'kind', 'event', 'clubId', club.id, 'toUserIds', ${isPrivate ? 'array[person.id]' : 'null'},
-      'event', json_build_object(
-        'type', 'data.changed', 'topics', '${JSON.stringify(topics)}'::json,
-        'ids', ${fewOf(id)}, 'userIds', ${fewOf('person.id')})))::text)
-    from written as it
+  const written = `written as it
     cross join lateral (${clubs}) as club (id)
     left join lateral (${concerns}) as person (id) on true
-    where (${where}) and ${differs} ${isPrivate ? 'and person.id is not null' : ''}
-    group by club.id ${isPrivate ? ', person.id' : ''};`;
+    where (${where}) and ${differs}`;
+  const toClub = `select club.id, null::uuid[], ${fewOf(id)}, ${fewOf('person.id')} from ${written} group by 1`;
+  // When many are told the same, as of deleted news, they share signals, which then name none of them.
+  const toEach = `select club_id, array_agg(user_id), ids, case when count(*) = 1 then array_agg(user_id) end
+    from (
+      select club.id as club_id, person.id as user_id, ${fewOf(id)} as ids,
+        row_number() over () / case when count(*) over () > ${IDS_PER_PART} then ${IDS_PER_PART} else 1 end as part
+      from ${written} and person.id is not null group by 1, 2
+    ) as readers group by club_id, ids, part`;
+  return `perform pg_notify('${SIGNAL_CHANNEL}', json_strip_nulls(json_build_object(
+      'kind', 'event', 'clubId', club_id, 'toUserIds', to_user_ids,
+      'event', json_build_object(
+        'type', 'data.changed', 'topics', '${JSON.stringify(topics)}'::json, 'ids', ids, 'userIds', user_ids)))::text)
+    from (${isPrivate ? toEach : toClub}) as told (club_id, to_user_ids, ids, user_ids);`;
 }
 
 /** One trigger for each statement, not each row, so a bulk write stays one event. */
