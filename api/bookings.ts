@@ -30,10 +30,10 @@ import { seriesEndpoints } from '@/types/bookingSeries';
 /** Plain bookings that arrive together share a transaction. Any other can be refused halfway, so it goes alone. */
 async function bookGroup(group: Admitted<NewBooking>[], change: ClubChange) {
   const alone = group.find(({ input }) => !isPlain(input));
-  if (alone) return [await bookCourt(alone.change, alone.input)];
+  if (alone) return [await bookCourt({ ...change, ...alone.caller }, alone.input)];
   return bookPlainly(
     change,
-    group.map((write) => ({ ownerId: write.change.userId, input: write.input })),
+    group.map(({ caller, input }) => ({ ownerId: caller.userId, input })),
   );
 }
 

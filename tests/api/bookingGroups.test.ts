@@ -58,7 +58,7 @@ test('a member who was removed while their write waited is refused, and the rest
     server.services,
     { clubId: club.id, access: 'member' },
     writes,
-    async (admitted) => admitted.map(({ change }) => change.userId),
+    async (admitted) => admitted.map(({ caller }) => caller.userId),
   );
 
   expect(outcomes).toMatchObject([{ problem: { code: 'not_a_member' } }, members[1].id]);

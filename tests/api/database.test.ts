@@ -78,3 +78,31 @@ test('a value that the database cannot read is a logged fault, and health asks t
   await own.close();
   expect((await server.nobody.send('GET', '/health')).status).toBe(503);
 });
+
+test('a statement that was planned on an empty table searches its index once the table has grown', async () => {
+  await sql`create table replies (key integer primary key); analyze replies`.execute(database.db);
+  const plan = await database.withConnection(async (db) => {
+    await sql`prepare reply as select from replies where key = 1`.execute(db);
+    await sql`execute reply; insert into replies select generate_series(1, 5000)`.execute(db);
+    return sql`explain execute reply`.execute(db);
+  });
+
+  expect(JSON.stringify(plan.rows)).toMatch(/Index.* Scan/);
+});
+
+test('queries that start together run in order, and a failure among them undoes the commit after it', async () => {
+  await sql`create table steps (id integer primary key)`.execute(database.db);
+  const step = (id: number) => sql`insert into steps values (${id})`;
+  const together = (...queries) =>
+    database.withConnection((db) => Promise.allSettled(queries.map((query) => query.execute(db))));
+
+  await together(sql`begin`, step(1), step(1), sql`commit`);
+  const [, , read] = await together(sql`begin`, step(2), sql`select id from steps`, sql`commit`);
+
+  expect(read.value.rows).toEqual([{ id: 2 }]);
+});
+
+test('a query that outlives its change is refused, and does not run in the next one', async () => {
+  const late = await database.withConnection(async (db) => () => sql`select`.execute(db));
+  await expect(late()).rejects.toThrow('outlived');
+});

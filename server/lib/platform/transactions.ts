@@ -36,13 +36,20 @@ export function transactLocked<Found, Result>(
   recheck: (db: Db) => Promise<Found>,
   work: (change: Change, found: Found) => Promise<Result>,
 ) {
-  return database.db.transaction().execute(async (db) => {
-    await takeLocks(db, locks);
-    const found = await recheck(db);
+  return database.withConnection(async (db) => {
     const signals: Signal[] = [];
-    const result = await work({ ...momentOf(db, clock()), signal: (signal) => signals.push(signal) }, found);
-    await sendSignals(db, signals);
-    return result;
+    try {
+      const [, , found] = await Promise.all([sql`begin`.execute(db), takeLocks(db, locks), recheck(db)]);
+      const result = await work(
+        { ...momentOf(db, clock()), signal: (signal) => signals.push(signal) },
+        found,
+      );
+      await Promise.all([sendSignals(db, signals), sql`commit`.execute(db)]);
+      return result;
+    } catch (error) {
+      await sql`rollback`.execute(db);
+      throw error;
+    }
   });
 }
 

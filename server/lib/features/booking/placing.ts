@@ -28,39 +28,50 @@ export async function placeBookings(change: ClubChange, drafts: Draft[]) {
   const ownerIds = drafts.map(({ ownerId }) => ownerId);
   const occupancy = await occupancyOf(change, drafts, ownerIds);
 
-  function bookingOf({ ownerId, session, series, ...wanted }: Draft): Booking {
-    const court = occupancy.courts.find(({ id }) => id === wanted.courtId);
-    const owner = occupancy.owners.find(({ id }) => id === ownerId);
-    if (!court || !owner) throw notFound();
-    return {
-      ...wanted,
-      ...placesAfter(NEW_PLACES, session),
-      courtName: court.name,
-      owner,
-      level: session.level ?? null,
-      note: session.note || null,
-      seriesId: series?.id ?? null,
-      status: 'confirmed',
-      version: 1,
-    };
-  }
-
   const decided = decideInTurn(change.club, occupancy, drafts, change.now);
-  const granted = decided.flatMap(({ wanted, problem }) => (problem ? [] : wanted));
+  const outcomes = decided.map(({ wanted, problem }) =>
+    problem ? new Refusal(problem) : { draft: wanted, booking: bookingOf(wanted, occupancy) },
+  );
+  const granted = outcomes.flatMap((outcome) => (outcome instanceof Refusal ? [] : outcome));
   await insertBookings(change, granted);
-  const results = decided.map(({ wanted, problem }) => (problem ? new Refusal(problem) : bookingOf(wanted)));
+  const results = outcomes.map((outcome) => (outcome instanceof Refusal ? outcome : outcome.booking));
   publishBookings(change, results.filter(isBooking));
   return results;
 }
 
-async function insertBookings({ db, club, nowIso }: ClubChange, drafts: Draft[]) {
-  if (drafts.length === 0) return;
-  const rows = drafts.map(({ session, series, ...wanted }) => ({
-    ...session,
-    ...wanted,
+function bookingOf(draft: Draft, { courts, owners }: Awaited<ReturnType<typeof occupancyOf>>): Booking {
+  const { id, courtId, start, end, byAdmin, session, series } = draft;
+  const court = courts.find((court) => court.id === courtId);
+  const owner = owners.find((person) => person.id === draft.ownerId);
+  if (!court || !owner) throw notFound();
+  return {
+    id,
+    courtId,
+    start,
+    end,
+    byAdmin,
+    owner,
+    courtName: court.name,
+    level: session.level ?? null,
+    note: session.note || null,
+    seriesId: series?.id ?? null,
+    status: 'confirmed',
+    version: 1,
     ...placesAfter(NEW_PLACES, session),
-    seriesId: series?.id,
+  };
+}
+
+async function insertBookings(
+  { db, club, nowIso }: ClubChange,
+  granted: { draft: Draft; booking: Booking }[],
+) {
+  if (granted.length === 0) return;
+  const rows = granted.map(({ draft: { ownerId, session, series }, booking }) => ({
+    ownerId,
+    guests: session.guests,
+    opensDayBefore: session.opensDayBefore,
     seriesWeek: series?.week,
+    ...booking,
   }));
   await sql`
     insert into reservations (
@@ -68,7 +79,7 @@ async function insertBookings({ db, club, nowIso }: ClubChange, drafts: Draft[])
       guest_names, level, note, opens_day_before, series_id, series_week, awaits_regulars, club_id, created_at
     )
     select id, "courtId", "ownerId", start, "end", "byAdmin", "isOpenSession", "playersNeeded", "guestCount",
-      nullif(guests, '{}'), level, nullif(note, ''), coalesce("opensDayBefore", false), "seriesId", "seriesWeek",
+      nullif(guests, '{}'), level, note, coalesce("opensDayBefore", false), "seriesId", "seriesWeek",
       "seriesId" is not null, ${club.id}, ${nowIso}
     from json_to_recordset(${JSON.stringify(rows)}) as draft (
       id uuid, "courtId" uuid, "ownerId" uuid, start timestamptz, "end" timestamptz, "byAdmin" boolean,

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { removeTriggers } from '../changes/triggers';
 import { lastMigration, migrate } from '../database/migrate';
 import { LISTENER_NAME } from '../database/postgres';
-import { liftTimeLimits } from '../database/statements';
+import { liftLimits } from '../database/statements';
 import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { storedTables, type Batch, type Header } from './format';
@@ -40,7 +40,7 @@ async function withoutForeignKeys(db: Db, work: () => Promise<void>): Promise<vo
 }
 
 async function replaceRows(db: Db, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
-  await liftTimeLimits(db);
+  await liftLimits(db);
   await removeTriggers(db);
   const tables = await storedTables(db);
   await sql`truncate ${identifiers(tables.keys())} restart identity`.execute(db);

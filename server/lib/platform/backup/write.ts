@@ -5,7 +5,7 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 
 import { lastMigration } from '../database/migrate';
-import { liftTimeLimits } from '../database/statements';
+import { liftLimits } from '../database/statements';
 import type { Db } from '../database/tables';
 import { OperatorError } from '../operatorError';
 import { FORMAT, storedTables, type Batch, type Header } from './format';
@@ -30,7 +30,7 @@ async function* batchesOf(db: Db, table: string): AsyncGenerator<Batch> {
 }
 
 async function* linesOf(db: Db, start: Omit<Header, 'sequences'>): AsyncGenerator<string> {
-  await liftTimeLimits(db);
+  await liftLimits(db);
   const sequences = await sql<Header['sequences'][number]>`
     select sequencename as name, last_value as value from pg_sequences
     where schemaname = current_schema() and last_value is not null

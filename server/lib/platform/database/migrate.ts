@@ -3,7 +3,7 @@ import { Migrator, type Migration, sql } from 'kysely';
 import { migrations } from '../../../migrations';
 import { removeTriggers } from '../changes/triggers';
 import { errorCode, OperatorError } from '../operatorError';
-import { liftTimeLimits } from './statements';
+import { liftLimits } from './statements';
 import type { Db } from './tables';
 
 const LOCK_TIMED_OUT = '55P03';
@@ -13,7 +13,7 @@ function migratorOf(db: Db): Migrator {
     name,
     {
       async up(transaction) {
-        await liftTimeLimits(transaction);
+        await liftLimits(transaction);
         await removeTriggers(transaction);
         await schema.execute(transaction);
       },

@@ -4,7 +4,7 @@ import { isLoopback } from '../loopback';
 import type { Database } from '../services';
 import { types } from './columnParsers';
 import { NotificationListener } from './notificationListener';
-import { queryBuilderOn } from './queryBuilder';
+import { queriesOn } from './queryBuilder';
 import { applySettings, SESSION_SETTINGS, withPreparedStatements } from './statements';
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -31,7 +31,11 @@ export function connectionSettings(url: string): pg.ClientConfig {
 export function postgresDatabase(url: string): Database {
   const config = connectionSettings(url);
   // Not as start-up options, which PgBouncer refuses and which the URL's own would replace.
-  const pool = new pg.Pool({ ...config, onConnect: (client) => applySettings(client, SETTINGS) });
+  const pool = new pg.Pool({
+    ...config,
+    pipeline: true,
+    onConnect: (client) => applySettings(client, SETTINGS),
+  });
   // A lost connection fails the query that uses it. Unheard, the same error would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -43,7 +47,7 @@ export function postgresDatabase(url: string): Database {
   }
 
   return {
-    db: queryBuilderOn({ connect, end: () => pool.end() }),
+    ...queriesOn({ connect, end: () => pool.end() }),
     listen: (channel, onMessage, onGap) => listener.listen({ channel, onMessage, onGap }),
     caughtUp: () => listener.caughtUp(),
     async close() {

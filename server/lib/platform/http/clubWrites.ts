@@ -1,16 +1,17 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import type { Role } from '@/types/clubs';
 import type { Access } from '@/types/endpoint';
 
-import type { ClubChange, MemberChange, SignedIn } from '../context';
+import type { ClubChange, SignedIn } from '../context';
 import type { Db } from '../database/tables';
 import { Refusal, refusal } from '../refusal';
 import type { Services } from '../services';
 import { transactLocked, withinClub } from '../transactions';
 import { inTurns } from '../turns';
 import { roleFor } from './clubAccess';
-import { type Attempt, onceByKey, type Outcome } from './idempotency';
+import { type Attempt, firstTriesOf, onceByKey, type Outcome } from './idempotency';
 
 // Writes that wait for one club's lock must not take every connection from the other clubs.
 const inClubsTurn = inTurns(4);
@@ -23,9 +24,9 @@ export interface ClubWrite<Input> {
   attempt?: Attempt;
 }
 
-/** A write that has been let in, with its member's view of the transaction. */
+/** A write that has been let in. */
 export interface Admitted<Input> {
-  change: MemberChange;
+  caller: SignedIn & { role: Role };
   input: Input;
 }
 
@@ -57,20 +58,21 @@ export function commitWrites<Input>(
 ) {
   const locks = { userIds: writes.map(({ signedIn }) => signedIn.userId), clubIds: [clubId] };
   const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
-  const readUnderLocks = (db: Db) => findClubAndCallers(db, clubId, sessionIds);
+  const readUnderLocks = (db: Db) =>
+    Promise.all([findClubAndCallers(db, clubId, sessionIds), firstTriesOf(db, writes)]);
 
   const commit = () =>
-    transactLocked(services, locks, readUnderLocks, async (locked, { callers, ...club }) => {
+    transactLocked(services, locks, readUnderLocks, async (locked, [{ callers, ...club }, firstTries]) => {
       const change = withinClub(locked, club);
       const checked = writes.map(({ signedIn, input, attempt }) => {
         const role = roleFor(
           access,
           callers.find(({ sessionId }) => sessionId === signedIn.sessionId),
         );
-        return role instanceof Refusal ? role : { change: { ...change, ...signedIn, role }, input, attempt };
+        return role instanceof Refusal ? role : { caller: { role, ...signedIn }, input, attempt };
       });
       const admitted = checked.flatMap((write) => (write instanceof Refusal ? [] : write));
-      const outcomes = await onceByKey(change, admitted, (fresh) => handle(fresh, change));
+      const outcomes = await onceByKey(change, admitted, firstTries, (fresh) => handle(fresh, change));
       return checked.map((write) => (write instanceof Refusal ? write : outcomes.get(write)));
     });
   return inClubsTurn(clubId, commit);

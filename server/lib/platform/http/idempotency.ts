@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Change } from '../context';
+import type { Db } from '../database/tables';
 import { type Refusal, refusal } from '../refusal';
 
 const MAX_KEY_LENGTH = 255;
@@ -36,9 +37,13 @@ export function attemptOf(
   return { userId, key, requestHash };
 }
 
-async function firstTriesOf({ db }: Change, attempts: Attempt[]) {
+type Answered = Attempt & { reply: string };
+
+/** The writes are by different users. Under their locks, a try that was in flight has ended. */
+export async function firstTriesOf(db: Db, writes: { attempt?: Attempt }[]) {
+  const attempts = writes.flatMap(({ attempt }) => attempt ?? []);
   if (attempts.length === 0) return [];
-  const { rows } = await sql<Attempt & { reply: string }>`
+  const { rows } = await sql<Omit<Answered, 'key'>>`
     select user_id, request_hash, reply
     from json_to_recordset(${JSON.stringify(attempts)}) as attempt ("userId" uuid, key text), lateral (
       select * from idempotent_replies where user_id = "userId" and key = attempt.key limit 1
@@ -46,26 +51,20 @@ async function firstTriesOf({ db }: Change, attempts: Attempt[]) {
   return rows;
 }
 
-async function storeReplies({ db, nowIso }: Change, replies: (Attempt & { reply: string })[]) {
+async function storeReplies({ db, nowIso }: Change, replies: Answered[]) {
   if (replies.length === 0) return;
   await sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
       select *, ${nowIso}::timestamptz from json_to_recordset(${JSON.stringify(replies)})
         as stored ("userId" uuid, key text, "requestHash" text, reply text)`.execute(db);
 }
 
-/**
- * Gives `work` the writes that are new, and answers each repeat with the reply to its first try.
- * The writes are by different users, whose locks the change holds, so a repeat waits for a try that is in flight.
- */
+/** Gives `work` the writes that are new, and answers each repeat with the reply to its first try. */
 export async function onceByKey<Write extends { attempt?: Attempt }>(
   change: Change,
   writes: Write[],
+  firstTries: Omit<Answered, 'key'>[],
   work: (fresh: Write[]) => Promise<Outcome[]>,
 ) {
-  const firstTries = await firstTriesOf(
-    change,
-    writes.flatMap(({ attempt }) => attempt ?? []),
-  );
   const repeats = new Map<Write, Outcome>();
   for (const write of writes) {
     const first = firstTries.find(({ userId }) => userId === write.attempt?.userId);

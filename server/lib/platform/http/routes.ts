@@ -22,7 +22,7 @@ import type { Services } from '../services';
 import { changeUser } from '../transactions';
 import { Admission } from './admission';
 import { type Admitted, type ClubWrite, commitWrites } from './clubWrites';
-import { attemptOf, onceByKey, type Outcome } from './idempotency';
+import { attemptOf, firstTriesOf, onceByKey, type Outcome } from './idempotency';
 import { gatherInput, parseInput, takingAnyBody } from './input';
 import type { RateLimits } from './rateLimits';
 import { RawReply, serialise } from './replies';
@@ -130,8 +130,8 @@ export class Routes {
       const { signedIn, input } = await this.admission.asUser(endpoint, request);
       const file = (await readFile?.(request, signedIn.userId)) ?? NO_FILE;
       const write = { attempt: attemptOf(request, signedIn.userId, input, file) };
-      const outcomes = await changeUser(this.services, signedIn, (change) =>
-        onceByKey(change, [write], (fresh) =>
+      const outcomes = await changeUser(this.services, signedIn, async (change) =>
+        onceByKey(change, [write], await firstTriesOf(change.db, [write]), (fresh) =>
           Promise.all(fresh.map(async () => serialise(endpoint, await handle(change, input, file)))),
         ),
       );
@@ -148,7 +148,8 @@ export class Routes {
       const { signedIn, clubId, role, input } = await this.admission.asMember(endpoint, request);
       const club = await this.recallClub(clubId, '', () => findClub(this.services.database.db, clubId));
       if (!club) throw refusal('not_found');
-      return handle({ ...this.moment(), ...signedIn, club, role }, input, request);
+      const { db, now, nowIso } = this.moment();
+      return handle({ db, now, nowIso, club, role, ...signedIn }, input, request);
     });
   }
 
@@ -173,9 +174,11 @@ export class Routes {
         this.services,
         { clubId, access: endpoint.access },
         [write],
-        (admitted) =>
+        (admitted, change) =>
           Promise.all(
-            admitted.map(async ({ change }) => outcomeOf(endpoint, await handle(change, input, file))),
+            admitted.map(async ({ caller }) =>
+              outcomeOf(endpoint, await handle({ ...change, ...caller }, input, file)),
+            ),
           ),
       );
       await afterCommit?.(this.services, clubId);

@@ -6,7 +6,8 @@ import type { Outcome } from './idempotency';
 /** PostgreSQL allows a transaction 64 locks on average, and each member in a group takes one. */
 const GROUP_MAX = 32;
 
-interface Waiting<Input> extends ClubWrite<Input> {
+interface Waiting<Input> {
+  write: ClubWrite<Input>;
   resolve(outcome?: Outcome): void;
   reject(error: unknown): void;
 }
@@ -14,11 +15,12 @@ interface Waiting<Input> extends ClubWrite<Input> {
 /** Removes the next group from a line: the first write of each member in it, in order of arrival. */
 function takeGroup<Input>(line: Set<Waiting<Input>>) {
   const byMember = new Map<string, Waiting<Input>>();
-  for (const write of line) {
+  for (const waiting of line) {
+    const { userId } = waiting.write.signedIn;
     if (byMember.size === GROUP_MAX) break;
-    if (byMember.has(write.signedIn.userId)) continue;
-    byMember.set(write.signedIn.userId, write);
-    line.delete(write);
+    if (byMember.has(userId)) continue;
+    byMember.set(userId, waiting);
+    line.delete(waiting);
   }
   return [...byMember.values()];
 }
@@ -45,9 +47,12 @@ export function inGroups<Input>(
     lines.set(clubId, line);
     while (line.size > 0) {
       const group = takeGroup(line);
-      await commit(clubId, group).then(
-        (outcomes) => group.forEach((write, index) => write.resolve(outcomes[index])),
-        (error: unknown) => group.forEach((write) => write.reject(error)),
+      await commit(
+        clubId,
+        group.map(({ write }) => write),
+      ).then(
+        (outcomes) => group.forEach(({ resolve }, index) => resolve(outcomes[index])),
+        (error: unknown) => group.forEach(({ reject }) => reject(error)),
       );
       await gather(line);
     }
@@ -56,7 +61,7 @@ export function inGroups<Input>(
 
   return (write: ClubWrite<Input>) =>
     new Promise<Outcome | undefined>((resolve, reject) => {
-      const waiting = { ...write, resolve, reject };
+      const waiting = { write, resolve, reject };
       const line = lines.get(write.clubId);
       if (line) line.add(waiting);
       else void serve(write.clubId, new Set([waiting]));

@@ -109,11 +109,12 @@ export class Hub {
     } else if (signal.kind === 'inbox') {
       for (const { id } of signal.rows) await this.passOnNotice(id);
     } else {
-      const message = encode(signal.event);
+      let message;
       const audience =
         signal.toUserIds?.flatMap((id) => this.listenersOf(id)) ?? this.byClub.get(signal.clubId) ?? [];
       for (const { socket, clubId, status } of audience) {
-        if (status === 'active' && clubId === signal.clubId) deliver(socket, message);
+        if (status === 'active' && clubId === signal.clubId)
+          deliver(socket, (message ??= encode(signal.event)));
       }
     }
   }
