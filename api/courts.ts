@@ -11,13 +11,14 @@ const REMEMBERED_DAYS = 500;
 const REMEMBERED_CLUBS = 2000;
 
 export function courtRoutes(routes: Routes) {
+  const { database } = routes.services;
   const remembered = clubMemory<{ day: Availability; reply: RawReply }>(routes.feed, 'grid', REMEMBERED_DAYS);
   const rememberedGrounds = clubMemory<Grounds>(routes.feed, 'club', REMEMBERED_CLUBS);
   const recallDay = ({ db, club: { id } }: ClubReading, date: string) =>
     remembered(id, date, async () => {
       // The request's own copy of the club may be from before the change that made the day stale.
       const grounds = await rememberedGrounds(id, '', () => groundsOf(db, id));
-      const day = await availabilityOf(db, grounds, date);
+      const day = await database.withConnection((connection) => availabilityOf(connection, grounds, date));
       return { day, reply: new RawReply(Buffer.from(serialise(courtEndpoints.availability, day))) };
     });
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { blockSchema, cancelBookingsInput } from './blocks';
 import { bookingSchema, bookingsHitSchema, courtTimeSchema, reasonInput, timeRangeSchema } from './bookings';
-import { clubIdInput, clubSchema, clubSettingsInput, openingHoursSchema } from './clubs';
+import { clubIdInput, clubSchema, clubSettingsInput, openingHoursSchema, weekdaySchema } from './clubs';
 import { endpoint, nothing } from './endpoint';
 import { daySchema, failsWith, idSchema, instantInput, line, pageOf, queryInteger } from './fields';
 
@@ -16,10 +16,17 @@ const monthDayInput = z
   .refine((monthDay) => daySchema.safeParse(`2000-${monthDay}`).success, failsWith('bad_date'));
 
 /** A part of every year, both days included, with its weekly hours. It may cross New Year. */
-export const periodSchema = z.object({
+export const periodInput = z.object({
   from: monthDayInput,
   to: monthDayInput,
   openingHours: openingHoursSchema,
+});
+
+/** The same as stored, which needs no cleaning again. */
+const periodSchema = z.object({
+  from: z.string(),
+  to: z.string(),
+  openingHours: z.partialRecord(weekdaySchema, z.tuple([z.string(), z.string()])),
 });
 export type Period = z.infer<typeof periodSchema>;
 
@@ -69,7 +76,7 @@ export const courtInput = z.object({
   name: line(1, 40),
   surface: line(0, 40).nullish(),
   indoor: z.boolean().optional(),
-  hours: z.array(periodSchema).max(PERIODS_MAX).nullish(),
+  hours: z.array(periodInput).max(PERIODS_MAX).nullish(),
 });
 export type CourtFields = z.output<typeof courtInput>;
 

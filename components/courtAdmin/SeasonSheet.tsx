@@ -10,7 +10,7 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { shiftDay } from '@/lib/rules/clubTime';
-import { type Period, periodSchema } from '@/types/courts';
+import { type Period, periodInput } from '@/types/courts';
 
 import type { FieldOf } from './fieldOf';
 import { OpeningHoursFields } from './OpeningHoursFields';
@@ -26,7 +26,7 @@ interface Props {
 export function SeasonSheet({ season, onDone, onRemove, onClose }: Props) {
   const { t } = useText();
   const club = useClub();
-  const form = useForm(periodSchema, season);
+  const form = useForm(periodInput, season);
   const hasOwnHours = !keepsClubHours(form.values);
   // Once switched on it stays on, also where the club itself is open round the clock.
   const [showsHours, setShowsHours] = useState(hasOwnHours);

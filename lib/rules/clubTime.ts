@@ -9,16 +9,20 @@ const WEEKDAYS_FROM_SUNDAY = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] a
 /** The minutes since midnight of an HH:mm time. */
 export const minutesIntoDay = (clock: string) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 
-function wallTime(instant: string | Date, timeZone: string) {
-  const time = typeof instant === 'string' ? Date.parse(instant) : instant.getTime();
+type Instant = string | Date | number;
+
+const unixTime = (instant: Instant) => (typeof instant === 'string' ? Date.parse(instant) : Number(instant));
+
+function wallTime(instant: Instant, timeZone: string) {
+  const time = unixTime(instant);
   return time + offsetsOf(timeZone)(time);
 }
 
 /** The club-local day of an instant, as YYYY-MM-DD. */
-export const dayOf = (instant: string | Date, timeZone: string) => isoDay(wallTime(instant, timeZone));
+export const dayOf = (instant: Instant, timeZone: string) => isoDay(wallTime(instant, timeZone));
 
 /** What the club's clock shows at an instant, as HH:mm. */
-export const clockOf = (instant: string | Date, timeZone: string) => isoClock(wallTime(instant, timeZone));
+export const clockOf = (instant: Instant, timeZone: string) => isoClock(wallTime(instant, timeZone));
 
 export const shiftDay = (day: string, days: number) => isoDay(Date.parse(day) + days * DAY_MS);
 
@@ -33,8 +37,8 @@ export function instantAt(day: string, clock: string, timeZone: string) {
 }
 
 /** Whether the clock shows this time for the second time, after it has gone back. */
-export function isRepeatedTime(instant: string | Date, timeZone: string) {
-  const [time, offsetAt] = [new Date(instant).getTime(), offsetsOf(timeZone)];
+export function isRepeatedTime(instant: Instant, timeZone: string) {
+  const [time, offsetAt] = [unixTime(instant), offsetsOf(timeZone)];
   return whenClockShows(time + offsetAt(time), offsetAt) !== time;
 }
 
@@ -46,7 +50,7 @@ export const dayRange = (day: string, timeZone: string): TimeRange => ({
 /** The club-local days that a range touches. One that ends at midnight stays out of the next day. */
 export function daysTouched({ start, end }: TimeRange, timeZone: string) {
   const first = dayOf(start, timeZone);
-  const last = dayOf(new Date(Date.parse(end) - 1), timeZone);
+  const last = dayOf(Date.parse(end) - 1, timeZone);
   return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => shiftDay(first, index));
 }
 

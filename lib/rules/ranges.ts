@@ -19,7 +19,8 @@ export const minutesAfter = (instant: string, minutes: number) =>
 
 export const hasPassed = (instant: string, now: Date) => Date.parse(instant) <= now.getTime();
 
-export const byStart = (one: TimeRange, other: TimeRange) => Date.parse(one.start) - Date.parse(other.start);
+export const byStart = (one: TimeRange, other: TimeRange) =>
+  Number(one.start > other.start) - Number(one.start < other.start);
 
 /** The parts of a range that none of the others covers, in order. */
 export function uncoveredParts(range: TimeRange, others: TimeRange[]): TimeRange[] {

@@ -3,7 +3,8 @@ import type { Club } from '@/types/clubs';
 import type { Slot } from '@/types/courts';
 
 import { clockOf, dayRange, instantAt, isRepeatedTime, weekdayOf } from './clubTime';
-import { minutesAfter, minutesOf, overlaps } from './ranges';
+import { isoInstant, MINUTE_MS } from './isoTime';
+import { minutesOf, overlaps } from './ranges';
 
 export type SlotSettings = Pick<Club, 'timeZone' | 'openingHours' | 'slotMinutes'>;
 
@@ -23,22 +24,25 @@ export function openRange(
   return { start: instantAt(day, hours[0], timeZone), end: close < midnight ? close : midnight };
 }
 
-function slotOver({ start, end }: TimeRange, timeZone: string): Slot {
-  return { start, end, label: clockOf(start, timeZone), repeated: isRepeatedTime(start, timeZone) };
-}
+const slotOver = (start: number, end: number, timeZone: string): Slot => ({
+  start: isoInstant(start),
+  end: isoInstant(end),
+  label: clockOf(start, timeZone),
+  repeated: isRepeatedTime(start, timeZone),
+});
 
-const steps = (first: string, count: number, minutes: number): TimeRange[] =>
-  Array.from({ length: count }, (_, index) => ({
-    start: minutesAfter(first, index * minutes),
-    end: minutesAfter(first, (index + 1) * minutes),
-  }));
+const startsFrom = (first: number, count: number, length: number) =>
+  Array.from({ length: count }, (_, index) => first + index * length);
 
 /** The slots of a day. They step from opening in elapsed minutes, and a last part slot is dropped. */
 export function slotsOfDay(club: SlotSettings, day: string): Slot[] {
   const open = openRange(club, day);
   if (!open) return [];
   const count = Math.floor(minutesOf(open) / club.slotMinutes);
-  return steps(open.start, count, club.slotMinutes).map((range) => slotOver(range, club.timeZone));
+  const length = club.slotMinutes * MINUTE_MS;
+  return startsFrom(Date.parse(open.start), count, length).map((start) =>
+    slotOver(start, start + length, club.timeZone),
+  );
 }
 
 /** The rows, in step with the day's slots, that a grid needs to show bookings outside those slots. */
@@ -55,12 +59,13 @@ export function closedSlotsUnder(
   const anchor = slots[0]?.start ?? whole.start;
   const rowsBefore = Math.ceil(minutesOf({ start: whole.start, end: anchor }) / slotMinutes);
   const rowsAfter = Math.ceil(minutesOf({ start: anchor, end: whole.end }) / slotMinutes);
-  return steps(minutesAfter(anchor, -rowsBefore * slotMinutes), rowsBefore + rowsAfter, slotMinutes)
-    .map(({ start, end }) => ({
-      start: start < whole.start ? whole.start : start,
-      end: end > whole.end ? whole.end : end,
-    }))
+  const [dayStart, dayEnd, length] = [
+    Date.parse(whole.start),
+    Date.parse(whole.end),
+    slotMinutes * MINUTE_MS,
+  ];
+  return startsFrom(Date.parse(anchor) - rowsBefore * length, rowsBefore + rowsAfter, length)
+    .map((start) => slotOver(Math.max(start, dayStart), Math.min(start + length, dayEnd), timeZone))
     .filter((row) => !slots.some((slot) => slot.start === row.start))
-    .filter((row) => bookings.some((booking) => overlaps(booking, row)))
-    .map((row) => slotOver(row, timeZone));
+    .filter((row) => bookings.some((booking) => overlaps(booking, row)));
 }

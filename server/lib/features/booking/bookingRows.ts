@@ -6,6 +6,7 @@ import type { Person } from '@/types/people';
 
 import { hasOnIt } from './whoPlays';
 import type { ClubReading, MemberReading } from '../../platform/context';
+import { isoText, manyRows } from '../../platform/database/manyRows';
 import { unplanned } from '../../platform/database/statements';
 import { personIn, personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
@@ -16,6 +17,9 @@ const LONGEST_BOOKING_MINUTES = 26 * 60;
 
 /** No booking that is still running at `instant` started before this. */
 export const earliestStartFor = (instant: string) => minutesAfter(instant, -LONGEST_BOOKING_MINUTES);
+
+/** For a query whose rows are read as JSON. */
+export const TIME = sql`${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
 
 type InClub = Pick<ClubReading, 'db' | 'club'>;
 
@@ -46,8 +50,18 @@ const bookingsWith = <Player>({ db, club }: InClub, describe: (userIdColumn: str
 
 export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
 
-/** With people by id, for a caller who knows them already: looking them up takes most of the query's time. */
-export const bareBookingsIn = (reading: InClub) => bookingsWith(reading, (column) => sql.ref<string>(column));
+type BareBooking = Omit<Booking, 'courtName' | 'owner' | 'players'> & { owner: string; players: string[] };
+
+/** A day's bookings in no order, with people by id, for a caller who knows them and the courts already. */
+export const bareBookingsDuring = ({ db, club }: InClub, day: TimeRange) =>
+  manyRows<BareBooking>(
+    db,
+    sql`select id, court_id as "courtId", ${TIME}, status, version, is_open_session as "isOpenSession",
+        players_needed as "playersNeeded", guest_count as "guestCount", level, note, series_id as "seriesId",
+        by_admin as "byAdmin", owner_id as owner,
+        array(select user_id from booking_players where booking_id = reservations.id order by seq) as players
+      from reservations where club_id = ${club.id} and ${confirmedDuring(day)}`,
+  );
 
 const sessionPlayerOf = (userIdColumn: string) => sql<SessionPlayer>`(
   select ${personIn('users')}::jsonb || jsonb_build_object('level', users.level, 'rating', memberships.rating)

@@ -1,6 +1,6 @@
 export {
   bookingsById,
-  bareBookingsIn,
+  bareBookingsDuring,
   confirmedDuring,
   earliestStartFor,
   findBooking,

@@ -5,12 +5,10 @@ import type { Occupancy } from '@/lib/rules/wantedBookings';
 import type { CourtTime } from '@/types/bookings';
 import type { Person } from '@/types/people';
 
+import { TIME } from './bookingRows';
 import type { ClubReading } from '../../platform/context';
-import { isoText } from '../../platform/database/manyRows';
 import { unplanned } from '../../platform/database/statements';
 import { personIn } from '../../platform/people';
-
-const TIME = sql`${isoText('startsAt')} as start, ${isoText('endsAt')} as "end"`;
 
 /** Condition on a booking: the limits can count it. Peak hours are counted by the week, played or not. */
 export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.club_id = ${club.id}

@@ -2,8 +2,9 @@ import { durationProblem, lastBookableDay } from '@/lib/rules/booking';
 import { dayOf, dayRange, shiftDay } from '@/lib/rules/clubTime';
 import { courtsOnDay } from '@/lib/rules/courtHours';
 import { freeGaps } from '@/lib/rules/freeGaps';
+import { byStart } from '@/lib/rules/ranges';
 import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
-import type { TimeRange } from '@/types/bookings';
+import type { Booking, TimeRange } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
 import type { Availability, Court, courtEndpoints, FreeCourt } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
@@ -14,7 +15,7 @@ import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { peopleAmong } from '../../platform/people';
 import { notFound, Refusal } from '../../platform/refusal';
-import { bareBookingsIn, confirmedDuring } from '../booking';
+import { bareBookingsDuring } from '../booking';
 import { blocksDuring, courtsOf } from '../courts';
 
 const DAYS_SEARCHED = 14;
@@ -33,14 +34,19 @@ export async function groundsOf(db: Db, clubId: string): Promise<Grounds> {
   return { club, courts, people: new Map() };
 }
 
-async function bookingsDuring(db: Db, { club, people }: Grounds, day: TimeRange) {
-  const onGrid = bareBookingsIn({ db, club }).where(confirmedDuring(day));
-  const rows = await onGrid.orderBy('startsAt').orderBy('courts.seq').execute();
+async function bookingsDuring(db: Db, { club, courts, people }: Grounds, day: TimeRange) {
+  const rows = await bareBookingsDuring({ db, club }, day);
   const unknown = rows.flatMap(({ owner, players }) => [owner, ...players]).filter((id) => !people.has(id));
   for (const person of await peopleAmong(db, unknown)) people.set(person.id, person);
 
   const personWith = (id: string) => people.get(id) ?? { id, displayName: FORMER_MEMBER, photoUrl: null };
-  return rows.map((row) => ({ ...row, owner: personWith(row.owner), players: row.players.map(personWith) }));
+  const onCourt = ({ id, name: courtName }: Court) =>
+    rows
+      .filter(({ courtId }) => courtId === id)
+      .map((row): Booking =>
+        Object.assign(row, { courtName, owner: personWith(row.owner), players: row.players.map(personWith) }),
+      );
+  return courts.flatMap(onCourt).sort(byStart);
 }
 
 /** One day of the grid. */
