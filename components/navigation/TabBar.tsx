@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useColumnMargin } from '@/components/ui/Frame';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useText } from '@/lib/i18n';
-import { COLUMN_WIDTH, themedStyles } from '@/lib/theme';
+import { themedStyles } from '@/lib/theme';
 
 const BAR_HEIGHT = 58;
 
@@ -29,7 +30,7 @@ export const TabBar = memo(function TabBar({ current, onOpen }: Props) {
   const { t } = useText();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const paddingHorizontal = Math.max(0, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+  const paddingHorizontal = useColumnMargin();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom, paddingHorizontal }]}>
       {TABS.map(({ name, text, icon }) => {

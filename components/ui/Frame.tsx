@@ -36,6 +36,10 @@ export function useSideInset() {
   return Math.max(left, right);
 }
 
+/** The room on each side of the centred column. */
+export const useColumnMargin = () =>
+  Math.max(useSideInset(), (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+
 /** What every screen shares: the page, the safe areas, the column, scrolling and the keyboard. */
 export function Frame({
   header,
@@ -50,11 +54,10 @@ export function Frame({
   const styles = useStyles();
   const { accent } = useAccent();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const homeBar = aboveTabs ? 0 : insets.bottom;
   const notch = useSideInset();
-  const centred = { marginHorizontal: Math.max(notch, (width - COLUMN_WIDTH) / 2) };
+  const centred = { marginHorizontal: useColumnMargin() };
   const column = wide ? { marginHorizontal: notch } : centred;
   const padding = {
     paddingHorizontal: space.lg,
