@@ -9,6 +9,7 @@ import { courtEndpoints } from '@/types/courts';
 import { readAddressOf } from '@/types/endpoint';
 import { homeEndpoints, readHome } from '@/types/home';
 
+import { problemOf } from './ApiError';
 import { call } from './call';
 import { queryClient } from './queryClient';
 import { pagedOptions, prefetch, readOptions } from './reads';
@@ -16,15 +17,20 @@ import { clubOptions, meOptions, pickMembership, settleCurrentClub } from './ses
 
 /** Home's reads travel in one request, since each costs a slow phone more than its reply does. */
 function prefetchHome(scope: { userId: string; clubId: string }) {
-  const home = call(homeEndpoints.get, {}, scope).then(
-    ({ replies }) => new Map(Object.entries(replies)),
-    noop,
-  );
+  const askHome = () =>
+    call(homeEndpoints.get, {}, scope).then(
+      ({ replies }) => new Map(Object.entries(replies)),
+      // Each read would only wait as long again for a server that does not answer.
+      (error: unknown) => (problemOf(error).code === 'unreachable' ? Promise.reject(error) : undefined),
+    );
+  let home: ReturnType<typeof askHome> | undefined;
+  const asked = new Set<string>();
   const ask: typeof call = async (endpoint, input, options) => {
-    const [replies, address] = [await home, readAddressOf(endpoint, input)];
-    const reply = replies?.get(address);
+    const address = readAddressOf(endpoint, input);
     // A refetch must reach the server.
-    replies?.delete(address);
+    if (asked.has(address)) return call(endpoint, input, options);
+    asked.add(address);
+    const reply = (await (home ??= askHome()))?.get(address);
     return reply ? JSON.parse(reply) : call(endpoint, input, options);
   };
   readHome(

@@ -9,7 +9,7 @@ test("the page's scripts stay small, and leave charts, calendars and lists for l
   const names = readdirSync(SCRIPTS).filter((name) => name.endsWith('.js'));
   const page = readFileSync('dist/web/index.html', 'utf8');
   const later = names.filter((name) => name.startsWith('allRoutes-'));
-  const first = names.filter((name) => page.includes(name) && !later.includes(name));
+  const first = names.filter((name) => page.includes(name));
   const codeOf = (files: string[]) => files.map((name) => readFileSync(`${SCRIPTS}/${name}`, 'utf8')).join();
 
   // The one left over loads the whole fonts, for a page that lacks the small ones.
@@ -43,6 +43,28 @@ test('Home is drawn from two requests, and its icons are in the font', async ({ 
     return document.body.textContent.match(/\p{Private_Use}/gu).map((icon) => pen.measureText(icon).width);
   });
   expect(new Set(widths.map(Math.round))).toEqual(new Set([100]));
+});
+
+test("when Home's one request gets no answer, its reads fail with it and do not each try alone", async ({
+  server,
+  openApp,
+}) => {
+  const { members } = await server.foundClub(['Ana']);
+  const page = await openApp(members[0], '/robots.txt');
+  const asked: string[] = [];
+  await page.route(/\/api\/(?!me$)/, (route) => {
+    asked.push(new URL(route.request().url()).pathname);
+    return route.abort();
+  });
+
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  expect(asked.filter((path) => /home|news|schedule|ranking/.test(path))).toEqual(['/api/home']);
+
+  await page.unrouteAll();
+  await page.goOffline();
+  await page.goOnline();
+  await expect(page.getByText('Your rating')).toBeVisible();
 });
 
 test('a screen whose script is missing recovers: after an outage, and after a new release', async ({
