@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { ReachCard } from '@/components/alerts/ReachCard';
 import { ConnectionSessions } from '@/components/booking/ConnectionSessions';
 import { NextEventCard } from '@/components/events/NextEventCard';
@@ -8,14 +10,20 @@ import { FirstConnections } from './FirstConnections';
 
 /** The part of Home that asks nothing of the member. */
 export function AroundTheClub() {
+  // The last cards are mostly out of view, so they are drawn a moment after the rest.
+  const isRestDrawn = useDeferredValue(true, false);
   return (
     <>
       <RatingCard />
-      <ReachCard />
-      <ConnectionSessions />
-      <FirstConnections />
-      <NextEventCard />
-      <LatestNewsCard />
+      {isRestDrawn && (
+        <>
+          <ReachCard />
+          <ConnectionSessions />
+          <FirstConnections />
+          <NextEventCard />
+          <LatestNewsCard />
+        </>
+      )}
     </>
   );
 }

@@ -6,10 +6,9 @@ import {
   whenDrawn,
 } from '@/lib/device/savedScreen';
 
-// The built page's first script. It covers the page until the app has drawn, and starts the app after the first paint.
+import { downloadInTurn, runScriptsOf } from './pageScripts';
 
-/** The addresses whose screen is not in the later script. */
-const FIRST_SCREENS = ['/', '/sign-in'];
+// The built page's first script. It covers the page until the app has drawn, and starts the app after the first paint.
 
 function showSavedScreen(cover: HTMLElement) {
   const stored = localStorage.getItem(savedScreenKey(location.pathname + location.search));
@@ -26,18 +25,8 @@ function showSavedScreen(cover: HTMLElement) {
   }
 }
 
-function startApp() {
-  for (const link of document.querySelectorAll<HTMLLinkElement>('link[as=script]')) {
-    document.body.append(Object.assign(document.createElement('script'), { src: link.href, async: false }));
-  }
-}
-
-const laterScreens = document.getElementById('later-screens');
-if (laterScreens && !FIRST_SCREENS.includes(location.pathname)) {
-  Object.assign(laterScreens, { as: 'script', rel: 'preload' });
-}
-
-void afterPaint().then(startApp);
+downloadInTurn();
+void afterPaint().then(() => runScriptsOf('data'));
 
 const [cover, root] = [document.getElementById('cover'), document.getElementById('root')];
 if (cover && root) {

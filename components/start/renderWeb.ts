@@ -4,7 +4,7 @@ import '@/lib/device/browserPage';
 import { registerRootComponent } from 'expo';
 
 import { loadLaterScreens } from '@/components/navigation/LaterScreen';
-import { WebRoot } from '@/components/navigation/WebRoot';
+import { isFirstScreen, WebRoot } from '@/components/navigation/WebRoot';
 import { keepAppFiles } from '@/lib/device/appFiles';
 import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
 
@@ -13,7 +13,7 @@ import { saveScreens } from './saveScreens';
 export async function renderWeb() {
   // The Latin fonts arrive while the router starts, so text is laid out only once.
   document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
-  if (document.querySelector('script[src*="/allRoutes-"]')) await loadLaterScreens();
+  if (!isFirstScreen(location.pathname)) void loadLaterScreens();
   registerRootComponent(WebRoot);
 
   const root = document.getElementById('root');
