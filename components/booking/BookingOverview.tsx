@@ -20,7 +20,7 @@ import { MoveButtons } from './MoveButtons';
 import { OtherTimes } from './OtherTimes';
 
 export function BookingOverview({ booking }: { booking: BookingDetail }) {
-  const { t, explain } = useText();
+  const { t, explain, reasonOf } = useText();
   const club = useClub();
   const userId = useMe().user.id;
   const now = useNow();
@@ -45,7 +45,7 @@ export function BookingOverview({ booking }: { booking: BookingDetail }) {
         <>
           <Notice
             tone="muted"
-            message={t('booking.detail.cancelledBecause', { reason: booking.cancelReason })}
+            message={t('booking.detail.cancelledBecause', { reason: reasonOf(booking.cancelReason) })}
           />
           {isOwner && !isOver && <OtherTimes booking={booking} />}
         </>

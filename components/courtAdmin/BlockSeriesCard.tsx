@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function BlockSeriesCard({ series, activeCourtNames, onShowEach, onRemove }: Props) {
-  const { t } = useText();
+  const { t, reasonOf } = useText();
   const { span, date } = useClubTime();
   const now = useNow();
   const online = useOnline();
@@ -28,7 +28,7 @@ export function BlockSeriesCard({ series, activeCourtNames, onShowEach, onRemove
   return (
     <Card
       typedTitle
-      title={series.reason || t('courtAdmin.blocks.noReason')}
+      title={reasonOf(series.reason) || t('courtAdmin.blocks.noReason')}
       trailing={hasPassed(series.start, now) && <Badge label={t('courtAdmin.blocks.running')} />}
       actions={
         <Row equal>
@@ -45,7 +45,7 @@ export function BlockSeriesCard({ series, activeCourtNames, onShowEach, onRemove
             variant="dangerLine"
             label={t(count > 1 ? 'courtAdmin.blocks.removeAll' : 'common.remove')}
             accessibilityLabel={t('courtAdmin.blocks.removeOne', {
-              court: series.reason,
+              court: reasonOf(series.reason),
               time: span(series.start, series.end),
             })}
             disabled={!online}

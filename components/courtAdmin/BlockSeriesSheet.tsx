@@ -15,7 +15,7 @@ import type { BlockSeries } from '@/types/blocks';
 import { RemoveBlockDialog } from './RemoveBlockDialog';
 
 export function BlockSeriesSheet({ series, onClose }: { series: BlockSeries; onClose: () => void }) {
-  const { t } = useText();
+  const { t, reasonOf } = useText();
   const { span } = useClubTime();
   const online = useOnline();
   const blocks = useBlocksOfSeries(series.id);
@@ -26,7 +26,7 @@ export function BlockSeriesSheet({ series, onClose }: { series: BlockSeries; onC
       visible
       scroll={false}
       typedTitle
-      title={series.reason || t('courtAdmin.blocks.noReason')}
+      title={reasonOf(series.reason) || t('courtAdmin.blocks.noReason')}
       onClose={onClose}
     >
       <PagedList

@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function BlockedSheet({ block, slots, onClose }: Props) {
-  const { t } = useText();
+  const { t, reasonOf } = useText();
   const time = useClubTime();
   const now = useNow();
   const removal = useRemoveBlock();
@@ -49,7 +49,7 @@ export function BlockedSheet({ block, slots, onClose }: Props) {
     >
       <Card typedTitle title={block.courtName}>
         <FactRow icon="time-outline" text={time.span(block.start, block.end)} />
-        {block.reason !== '' && <FactRow icon="information-circle-outline" text={block.reason} />}
+        {block.reason !== '' && <FactRow icon="information-circle-outline" text={reasonOf(block.reason)} />}
       </Card>
       {firstAhead && (
         <WatchButton time={{ courtId: block.courtId, start: firstAhead.start, end: block.end }} />

@@ -12,10 +12,13 @@ import { GridBanner } from './GridBanner';
 type NextClosure = NonNullable<ReturnType<typeof nextClosure>>;
 
 function useClosureText() {
-  const { t } = useText();
+  const { t, reasonOf } = useText();
   const { span } = useClubTime();
   return ({ start, end, reason }: NextClosure) =>
-    t(reason ? 'grid.closure.because' : 'grid.closure.plain', { reason, when: span(start, end) });
+    t(reason ? 'grid.closure.because' : 'grid.closure.plain', {
+      reason: reasonOf(reason),
+      when: span(start, end),
+    });
 }
 
 /** For Home: the weather closure that is under way, or begins within a day. */

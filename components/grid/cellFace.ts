@@ -95,7 +95,8 @@ function eventFace(
   };
 }
 
-function blockFace({ reason, weather }: Block, { t }: Translator): CellFace {
+function blockFace({ reason: given, weather }: Block, { t, reasonOf }: Translator): CellFace {
+  const reason = reasonOf(given);
   const title = t(weather ? 'grid.closedForWeather' : 'grid.blocked');
   return {
     look: 'blocked',

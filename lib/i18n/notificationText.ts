@@ -27,7 +27,7 @@ function matchWords(match: NonNullable<Names['match']>, { t, nameOf }: Translato
 /** A notification as one sentence. It names the date, never "tomorrow", since it may be read days later. */
 export function notificationText({ type, params, names, timeZone }: Worded, language: Language) {
   const translator = translators[language];
-  const { t, nameOf } = translator;
+  const { t, nameOf, reasonOf } = translator;
   const { start, end, formerStart, count = 1, more } = params;
   const formatsAt = (instant: string) => timeFormats(timeZone, language, instant);
   const dateTime = (instant?: string) => instant && formatsAt(instant).dateTime(instant);
@@ -36,7 +36,7 @@ export function notificationText({ type, params, names, timeZone }: Worded, lang
 
   const wording = noticeKinds[type].wording?.(params, names) ?? type;
   const notice = t(`notifications.types.${wording}`, {
-    reason: names.reason,
+    reason: names.reason && reasonOf(names.reason),
     actor: nameOf(names.actor),
     user: nameOf(names.user),
     club: names.club,

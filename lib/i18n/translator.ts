@@ -7,6 +7,7 @@ import { en } from './en';
 import { es } from './es';
 import { isolated } from './isolated';
 import { it } from './it';
+import { usualReason } from './usualReasons';
 
 type Plural = { one: string; other: string };
 
@@ -43,6 +44,11 @@ function translatorFor(language: Language) {
     /** A person who is missing from a reply has deleted their account too. */
     nameOf: (person: Pick<Person, 'displayName'> | null | undefined) =>
       !person || isFormerMember(person) ? t('common.formerMember') : isolated(person.displayName),
+    /** A reason that an admin typed stays as it is, and one that they picked is in the reader's language. */
+    reasonOf(text: string) {
+      const key = usualReason(text);
+      return key ? t(`courtAdmin.blocks.reasons.${key}`) : text;
+    },
   };
 }
 

@@ -59,7 +59,7 @@ test('closing at 20:00 shows the admin a 20:00 booking, which they keep', async 
 });
 
 test('an admin closes all courts for rain, and opens them again', async ({ server, openApp }) => {
-  const { admin, members, courts } = await server.foundClub(['Ana'], { courts: 2 });
+  const { admin, members, courts } = await server.foundClub(['Ana', 'Gina'], { courts: 2 });
   await book(members[0], on(courts[1], 18, 19, TODAY));
   const page = await openApp(admin, '/admin/blocks');
   await page.getByRole('radio', { name: '1 h' }).click();
@@ -79,6 +79,10 @@ test('an admin closes all courts for rain, and opens them again', async ({ serve
 
   const banner = member.getByText('Outdoor courts closed (Rain): Today, 08:00–22:00');
   await expect(banner).toBeVisible();
+  await members[1].must('PATCH', '/me', { language: 'it' });
+  const italian = await openApp(members[1], '/courts', { locale: 'it-IT' });
+  await expect(italian.getByText(/\(Pioggia\)/)).toBeVisible();
+  await expect(italian.getByText(/Rain/)).toHaveCount(0);
 
   await button(page, 'Open again').click();
   await button(page.getByRole('dialog'), 'Open again').click();
