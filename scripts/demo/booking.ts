@@ -117,6 +117,12 @@ export async function seedBooking(demo: Demo) {
     ...timeOf({ day: 1, court: 1, hours: [8, 11] }),
     reason: 'Fresh sand',
   });
+  await call(admin, blockEndpoints.create, {
+    weather: true,
+    start: at(7, 8),
+    end: at(7, 13),
+    reason: 'Storm',
+  });
 
   const taken: (CourtTime & { owner?: DemoPerson; day?: number })[] = (
     await call(admin, blockEndpoints.list, {})

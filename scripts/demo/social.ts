@@ -64,6 +64,16 @@ async function seedInvitations({ member, others, club, call, today, travelTo }: 
   await call(one(3), invitationEndpoints.accept, { invitationId: cycle(sent.items, 0).id });
   await call(one(7), invitationEndpoints.decline, { invitationId: cycle(sent.items, 1).id });
 
+  // The member login answers last, and so is on standby.
+  const invitees = [one(5), one(9), one(12), member];
+  const full = await call(one(2), invitationEndpoints.sendSeveral, {
+    kind: 'match',
+    userIds: invitees.map(({ id }) => id),
+    proposedAt: at(10, '12:00'),
+  });
+  for (const [place, invitee] of invitees.entries())
+    await call(invitee, invitationEndpoints.accept, { invitationId: cycle(full.items, place).id });
+
   const proposedTimes = [at(8, '18:00'), at(9, '19:00'), at(11, '10:00')];
   const offered = await call(one(0), invitationEndpoints.sendSeveral, {
     kind: 'match',
