@@ -1,4 +1,5 @@
 import { ratingsOf } from '../support/matches';
+import { startRotation } from '../support/rotations';
 import { expect, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -72,6 +73,32 @@ test('an evening: started from a booking, scored on two phones and offline, and 
   await home.reload();
   await expect(home.getByText('Your rating')).toBeVisible();
   await expect(home.getByText('Your new rating')).toBeHidden();
+});
+
+test('nine on two courts: one skips a game, and another steps out and comes back', async ({
+  server,
+  openApp,
+}) => {
+  const names = ['Ana', 'Bo', 'Cy', 'Di', 'Eve', 'Fay', 'Gus', 'Hal', 'Ivy'];
+  const { members } = await server.foundClub(names);
+  const { id, games } = await startRotation(members, { courts: 2 });
+  const skipper = members.find((member) => member.id === games[0].teamA[0]);
+  const skipperName = names[members.indexOf(skipper)];
+  const board = await openApp(members[0], `/rotation/${id}`);
+  await expect(board.getByText(/^Court [A-Z0-9]$/).filter({ visible: true })).toContainText([
+    'Court A',
+    'Court B',
+  ]);
+  await expect(winners(board)).toHaveCount(4);
+
+  const page = await openApp(skipper, `/rotation/${id}/players`);
+  await button(page, `Skip: ${skipperName}`).click();
+  await expect(board.getByText('Resting').locator('../..')).toContainText(skipperName);
+
+  await button(page, `Step out: ${skipperName}`).click();
+  await expect(board.getByText('Resting')).toBeHidden();
+  await button(page, `Back in: ${skipperName}`).click();
+  await expect(board.getByText('Resting')).toBeVisible();
 });
 
 test('a finished booking takes a set in four taps, offers the next game, and shows both', async ({

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { QueryObserver } from '@tanstack/react-query';
@@ -14,7 +16,9 @@ import { signedOutTokens } from '@/lib/device/tokenStorage';
 import { useConnection } from '@/store/useConnection';
 import { useSession } from '@/store/useSession';
 import { accountEndpoints } from '@/types/account';
+import { bookingEndpoints } from '@/types/bookings';
 import { clubEndpoints } from '@/types/clubs';
+import { imageEndpoints } from '@/types/images';
 import { notificationEndpoints } from '@/types/notifications';
 
 import { network, NOW, server, setAppState } from './support';
@@ -150,6 +154,37 @@ test('a double tap, a lost reply and a retry after an outage each take effect on
 
   await create('Retried');
   expect(await clubCount()).toBe(4);
+});
+
+test('a refusal refreshes the screen, unless the input was at fault', async () => {
+  await signIn((await server.foundClub()).admin);
+  await until(watch(meOptions()));
+  async function readsAfter(endpoint, input) {
+    const before = network.requests.length;
+    const { code } = await outcomeOf(write(endpoint, input));
+    await until(() => queryClient.isFetching() === 0);
+    return [code, ...network.requests.slice(before + 1)];
+  }
+
+  expect(await readsAfter(clubEndpoints.create, { name: '', timeZone: 'UTC' })).toEqual(['invalid_input']);
+  expect(await readsAfter(bookingEndpoints.join, { bookingId: randomUUID() })).toEqual([
+    'not_found',
+    'GET /me',
+  ]);
+});
+
+test('two pictures that are sent at once are two writes', async () => {
+  await signIn(await server.signUp('Ana'));
+  const files = ['assets/images/logo.png', 'public/app-icon.png'].map((name) => ({
+    bytes: readFileSync(name) as any,
+    type: 'image/png',
+  }));
+
+  const replies = await Promise.all(
+    files.map((file) => outcomeOf(write(imageEndpoints.setPhoto, {}, { file }))),
+  );
+
+  expect(new Set(replies.flatMap(({ id }) => id ?? [])).size).toBe(2);
 });
 
 test('a sign-out without a network is finished once it is back', async () => {
