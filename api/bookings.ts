@@ -38,7 +38,9 @@ async function bookGroup(group: Admitted<NewBooking>[], change: ClubChange) {
 }
 
 export function bookingRoutes(routes: Routes) {
-  routes.groupedClubWrite(bookingEndpoints.create, bookGroup, (input) => !isPlain(input));
+  routes.groupedClubWrite(bookingEndpoints.create, bookGroup, (input) =>
+    isPlain(input) ? input.courtId : undefined,
+  );
   routes.clubRead(bookingEndpoints.get, readBooking);
   routes.clubRead(bookingEndpoints.held, listHeld);
   routes.clubWrite(bookingEndpoints.update, changeBooking);

@@ -71,7 +71,7 @@ test('writes that wait go together, one for each member, and a failed group does
     groups.push(inputs.join());
     if (inputs.includes('b1')) throw new Error('Lost');
     return inputs;
-  });
+  }, false);
 
   const settled = await Promise.allSettled(
     ['a1', 'b1', 'b2', 'c1'].map((input) =>

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { shiftDay } from '@/lib/rules/clubTime';
+import { transact } from '@/server/lib/platform/transactions';
 
 import { clientOf } from '../support/client';
 import { book, gridOf, on, openSession, TOMORROW } from '../support/courtClub';
@@ -41,6 +43,27 @@ describe('racing', { timeout: 120_000 }, () => {
       expect(await tally(requests)).toEqual({ ok: 1, slot_taken: 49 });
       expect((await gridOf(admin, day)).bookings).toHaveLength(1);
     }
+  });
+
+  it("a booking waits for another on its court and no other court's, and the club's other changes wait for it", async () => {
+    const [day] = freshDays(1);
+    const [{ clubId }] = (await admin.must('GET', '/me')).memberships;
+    const waiting = sql`select from pg_locks where not granted
+      and database = (select oid from pg_database where datname = current_database())`;
+    let held;
+
+    await transact(server.services, { clubIds: [clubId], partIds: [courts[0].id] }, async ({ db }) => {
+      const untilWaiting = (count) =>
+        expect.poll(async () => (await waiting.execute(db)).rows.length).toBe(count);
+      await book(members[0], on(courts[1], 18, 19, day));
+      held = [book(members[1], on(courts[0], 18, 19, day))];
+      await untilWaiting(1);
+      held.push(admin.must('PATCH', `/clubs/${clubId}`, { description: 'By the sea' }));
+      await untilWaiting(2);
+    });
+
+    await Promise.all(held);
+    expect((await gridOf(admin, day)).bookings).toHaveLength(2);
   });
 
   it('one member for twelve free slots stops at the daily limit', async () => {

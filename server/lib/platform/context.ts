@@ -32,7 +32,7 @@ export interface Change extends Moment {
 
 export interface UserChange extends Change, SignedIn {}
 
-/** A transaction that holds one club's lock. */
+/** A transaction that holds one club's lock, or the locks of those parts of it that it touches. */
 export interface ClubChange extends Change, ClubReading {
   /** After commit, sends a live event to the club's active members, or only to the given ones. */
   publish(event: LiveEvent, toUserIds?: readonly string[]): void;

@@ -4,6 +4,8 @@ import type { Db } from './database/tables';
 
 export interface Database {
   db: Db;
+  /** Whether it runs several transactions at once. */
+  isParallel: boolean;
   /** Gives `work` one connection, on which queries that start together share a round trip and run in order. */
   withConnection<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Hears NOTIFY on a channel. `onGap` fires once listening resumes after messages may have been missed. */

@@ -11,19 +11,23 @@ import { refusal } from './refusal';
 import type { Services } from './services';
 
 /**
- * Locks held until commit. Every change takes them in one order, users' by id and then clubs' by id,
+ * Locks held until commit. Every change takes them in one order, users', clubs' and then parts', each by id,
  * so changes cannot deadlock. A club's lock makes a change the only one in its club.
  */
 export interface Locks {
   userIds?: readonly string[];
   clubIds?: readonly string[];
+  /** All of the club that the change touches, such as some courts. Changes to other parts then run beside it. */
+  partIds?: readonly string[];
 }
 
-export async function takeLocks(db: Db, { userIds = [], clubIds = [] }: Locks) {
-  const ids = [...[...userIds].sort(), ...[...clubIds].sort()];
-  await sql`select pg_advisory_xact_lock(hashtextextended(id, 0)) from unnest(${ids}::text[]) as id`.execute(
-    db,
-  );
+export async function takeLocks(db: Db, { userIds = [], clubIds = [], partIds = [] }: Locks) {
+  const ids = [userIds, clubIds, partIds].flatMap((kind) => [...new Set(kind)].sort());
+  await sql`
+    select case when id = any(${partIds.length > 0 ? clubIds : []}::text[])
+      then pg_advisory_xact_lock_shared(hashtextextended(id, 0))
+      else pg_advisory_xact_lock(hashtextextended(id, 0)) end
+    from unnest(${ids}::text[]) as id`.execute(db);
 }
 
 /**

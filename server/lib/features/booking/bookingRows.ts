@@ -50,6 +50,11 @@ const bookingsWith = <Player>({ db, club }: InClub, describe: (userIdColumn: str
 
 export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
 
+/** Condition on a booking: it stands, and overlaps the range. */
+const confirmedDuring = ({ start, end }: TimeRange) =>
+  sql<boolean>`status = 'confirmed' and starts_at > ${unplanned(earliestStartFor(start), 'timestamptz')}
+    and starts_at < ${unplanned(end, 'timestamptz')} and ends_at > ${unplanned(start, 'timestamptz')}`;
+
 type BareBooking = Omit<Booking, 'courtName' | 'owner' | 'players'> & { owner: string; players: string[] };
 
 /** A day's bookings in no order, with people by id, for a caller who knows them and the courts already. */
@@ -94,11 +99,6 @@ export const bookingsById = (reading: ClubReading, ids: string[]) =>
     .orderBy('startsAt')
     .orderBy('courts.seq')
     .orderBy('reservations.id');
-
-/** Condition on a booking: it stands, and overlaps the range. */
-export const confirmedDuring = ({ start, end }: TimeRange) =>
-  sql<boolean>`status = 'confirmed' and starts_at > ${unplanned(earliestStartFor(start), 'timestamptz')}
-    and starts_at < ${unplanned(end, 'timestamptz')} and ends_at > ${unplanned(start, 'timestamptz')}`;
 
 /** What a notification says about a booking. */
 export const referencesTo = ({ id, courtId, start }: Booking, actorId?: string) => ({

@@ -1,7 +1,6 @@
 export {
   bookingsById,
   bareBookingsDuring,
-  confirmedDuring,
   earliestStartFor,
   findBooking,
   idsOf,

@@ -16,7 +16,7 @@ export const isHeld = ({ club, now }: ClubReading) => sql<boolean>`reservations.
 
 /**
  * All that the rules ask about these times and these owners, in one round trip.
- * Under the club's lock it stays true until the commit.
+ * Under the club's lock, or those of these courts and owners, it stays true until the commit.
  */
 export async function occupancyOf(reading: ClubReading, times: CourtTime[], ownerIds: string[] = []) {
   const { db, club } = reading;

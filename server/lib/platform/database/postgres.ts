@@ -48,6 +48,7 @@ export function postgresDatabase(url: string): Database {
 
   return {
     ...queriesOn({ connect, end: () => pool.end() }),
+    isParallel: true,
     listen: (channel, onMessage, onGap) => listener.listen({ channel, onMessage, onGap }),
     caughtUp: () => listener.caughtUp(),
     async close() {

@@ -22,6 +22,8 @@ export interface ClubWrite<Input> {
   signedIn: SignedIn;
   input: Input;
   attempt?: Attempt;
+  /** The one part of the club that it touches, if it leaves the rest alone. */
+  partId?: string;
 }
 
 /** A write that has been let in. */
@@ -56,7 +58,12 @@ export function commitWrites<Input>(
   writes: ClubWrite<Input>[],
   handle: (admitted: Admitted<Input>[], change: ClubChange) => Promise<Outcome[]>,
 ) {
-  const locks = { userIds: writes.map(({ signedIn }) => signedIn.userId), clubIds: [clubId] };
+  const partIds = writes.flatMap(({ partId }) => partId ?? []);
+  const locks = {
+    userIds: writes.map(({ signedIn }) => signedIn.userId),
+    clubIds: [clubId],
+    partIds: partIds.length === writes.length ? partIds : [],
+  };
   const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
   const readUnderLocks = (db: Db) =>
     Promise.all([findClubAndCallers(db, clubId, sessionIds), firstTriesOf(db, writes)]);

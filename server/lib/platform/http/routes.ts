@@ -187,24 +187,25 @@ export class Routes {
   }
 
   /**
-   * The same for writes that come in a rush, which share a transaction unless `goesAlone`.
-   * So `handle` returns its refusals, and must have written nothing for those.
+   * The same for writes that come in a rush, which share a transaction if `partOf` names the one part
+   * of the club that each touches. So `handle` returns its refusals, and must have written nothing for those.
    */
   groupedClubWrite<Input extends z.ZodType, Reply extends z.ZodType>(
     endpoint: ClubEndpoint<Input, Reply>,
     handle: (group: Admitted<z.output<Input>>[], change: ClubChange) => Promise<(z.input<Reply> | Refusal)[]>,
-    goesAlone: (input: z.output<Input>) => boolean,
+    partOf: (input: z.output<Input>) => string | undefined,
   ) {
     const commit = (clubId: string, group: ClubWrite<z.output<Input>>[]) =>
       commitWrites(this.services, { clubId, access: endpoint.access }, group, async (admitted, change) =>
         (await handle(admitted, change)).map((result) => outcomeOf(endpoint, result)),
       );
-    const commitInGroup = inGroups(commit);
+    const commitInGroup = inGroups(commit, this.services.database.isParallel);
 
     this.mount(endpoint, async (request) => {
       const { clubId, signedIn, input } = await this.admission.asMember(endpoint, request);
-      const write = { clubId, signedIn, input, attempt: attemptOf(request, signedIn.userId, input) };
-      return replyOf(goesAlone(input) ? (await commit(clubId, [write]))[0] : await commitInGroup(write));
+      const attempt = attemptOf(request, signedIn.userId, input);
+      const write = { clubId, signedIn, input, attempt, partId: partOf(input) };
+      return replyOf(write.partId ? await commitInGroup(write) : (await commit(clubId, [write]))[0]);
     });
   }
 

@@ -5,12 +5,17 @@ import type { Outcome } from './idempotency';
 
 /** PostgreSQL allows a transaction 64 locks on average, and each member in a group takes one. */
 const GROUP_MAX = 32;
+/** While one group waits for the database, the server works on another. More lanes would only make the groups smaller. */
+const LANES = 2;
 
 interface Waiting<Input> {
   write: ClubWrite<Input>;
   resolve(outcome?: Outcome): void;
   reject(error: unknown): void;
 }
+
+/** Ids are random, so their first digits spread them evenly. */
+const laneOf = ({ partId = '0' }: ClubWrite<unknown>) => parseInt(partId.slice(0, 8), 16) % LANES;
 
 /** Removes the next group from a line: the first write of each member in it, in order of arrival. */
 function takeGroup<Input>(line: Set<Waiting<Input>>) {
@@ -36,15 +41,17 @@ async function gather(line: Set<unknown>) {
 
 /**
  * Group commit. A write to a quiet club goes at once. Those that arrive while it commits would only wait for
- * the club's lock, so they go next together, and share their round trips and their sync of the disk.
+ * its locks, so they go next together, and share their round trips and their sync of the disk.
+ * On a parallel database a club has several such lanes. Each part keeps to one, so its writes keep their order.
  */
 export function inGroups<Input>(
   commit: (clubId: string, group: ClubWrite<Input>[]) => Promise<(Outcome | undefined)[]>,
+  isParallel: boolean,
 ) {
   const lines = new Map<string, Set<Waiting<Input>>>();
 
-  async function serve(clubId: string, line: Set<Waiting<Input>>) {
-    lines.set(clubId, line);
+  async function serve(clubId: string, lane: string, line: Set<Waiting<Input>>) {
+    lines.set(lane, line);
     while (line.size > 0) {
       const group = takeGroup(line);
       await commit(
@@ -56,14 +63,15 @@ export function inGroups<Input>(
       );
       await gather(line);
     }
-    lines.delete(clubId);
+    lines.delete(lane);
   }
 
   return (write: ClubWrite<Input>) =>
     new Promise<Outcome | undefined>((resolve, reject) => {
       const waiting = { write, resolve, reject };
-      const line = lines.get(write.clubId);
+      const lane = `${write.clubId} ${isParallel ? laneOf(write) : 0}`;
+      const line = lines.get(lane);
       if (line) line.add(waiting);
-      else void serve(write.clubId, new Set([waiting]));
+      else void serve(write.clubId, lane, new Set([waiting]));
     });
 }
