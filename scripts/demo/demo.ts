@@ -4,6 +4,7 @@ import type * as z from 'zod';
 
 import type { Club } from '@/types/clubs';
 import { addressOf, type Endpoint } from '@/types/endpoint';
+import { type ErrorCode, errorReplySchema } from '@/types/errors';
 
 export interface DemoPerson {
   id: string;
@@ -37,6 +38,7 @@ export const callerOf =
     person: Pick<DemoPerson, 'token'> | null,
     endpoint: Endpoint<Input, Reply>,
     input: z.input<Input>,
+    expectedRefusal?: ErrorCode,
   ) => {
     const { url, values } = addressOf(endpoint, input);
     const query = Object.fromEntries(Object.entries(values).map(([name, value]) => [name, String(value)]));
@@ -46,8 +48,8 @@ export const callerOf =
       headers: person ? { authorization: `Bearer ${person.token}` } : {},
       ...(endpoint.method === 'GET' ? { query } : { payload: values }),
     });
-    if (response.statusCode >= 300)
-      throw new Error(`${endpoint.method} ${url} was refused: ${response.body}`);
+    if (errorReplySchema.safeParse(response.json()).data?.error.code !== expectedRefusal)
+      throw new Error(`${endpoint.method} ${url} answered ${response.body}`);
     return response.json<z.output<Reply>>();
   };
 

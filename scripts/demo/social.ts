@@ -71,8 +71,10 @@ async function seedInvitations({ member, others, club, call, today, travelTo }: 
     userIds: invitees.map(({ id }) => id),
     proposedAt: at(10, '12:00'),
   });
-  for (const [place, invitee] of invitees.entries())
-    await call(invitee, invitationEndpoints.accept, { invitationId: cycle(full.items, place).id });
+  for (const [place, invitee] of invitees.entries()) {
+    const answer = { invitationId: cycle(full.items, place).id };
+    await call(invitee, invitationEndpoints.accept, answer, invitee === member ? 'session_full' : undefined);
+  }
 
   const proposedTimes = [at(8, '18:00'), at(9, '19:00'), at(11, '10:00')];
   const offered = await call(one(0), invitationEndpoints.sendSeveral, {
