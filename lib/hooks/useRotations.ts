@@ -1,11 +1,22 @@
+import { useEffect } from 'react';
+
 import { type OccasionKey, occasionKeyOf } from '@/types/occasions';
 import { occasionEndpoints, type Rotation, rotationEndpoints } from '@/types/rotations';
 
-import { patchRead, useRead, useWrite } from './useEndpoint';
+import { prefetch, patchRead, useRead, useWrite } from './useEndpoint';
 
 export const useRotation = (rotationId: string) => useRead(rotationEndpoints.get, { rotationId });
 
-export const useRotationsUnderWay = () => useRead(rotationEndpoints.underWay, {});
+/** Each is loaded ahead, so that its board opens at once, and on a beach with no signal. */
+export function useRotationsUnderWay() {
+  const query = useRead(rotationEndpoints.underWay, {});
+  const rotations = query.data?.items;
+  useEffect(
+    () => rotations?.forEach(({ id }) => prefetch(rotationEndpoints.get, { rotationId: id })),
+    [rotations],
+  );
+  return query;
+}
 
 /** Reads nothing while the key names nothing. */
 export function useOccasion(named: OccasionKey) {

@@ -84,12 +84,18 @@ test('nine on two courts: one skips a game, and another steps out and comes back
   const { id, games } = await startRotation(members, { courts: 2 });
   const skipper = members.find((member) => member.id === games[0].teamA[0]);
   const skipperName = names[members.indexOf(skipper)];
-  const board = await openApp(members[0], `/rotation/${id}`);
+  const board = await openApp(members[0], '/');
+  await expect
+    .poll(() => board.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('/rotations/:rotationId');
+  await board.goOffline();
+  await board.getByText('Rotation under way').click();
   await expect(board.getByText(/^Court [A-Z0-9]$/).filter({ visible: true })).toContainText([
     'Court A',
     'Court B',
   ]);
   await expect(winners(board)).toHaveCount(4);
+  await board.goOnline();
 
   const page = await openApp(skipper, `/rotation/${id}/players`);
   await button(page, `Skip: ${skipperName}`).click();
