@@ -6,4 +6,7 @@ export const schema = sql`
 
   -- Counts a club's pictures, and finds them when it closes.
   create index on images (club_id, created_at) where club_id is not null;
+
+  -- Each entry of the audit log is announced to the club's admins.
+  create index on memberships (club_id) where role = 'admin';
 `;

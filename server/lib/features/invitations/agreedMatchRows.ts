@@ -20,7 +20,8 @@ const comingMatchesOf = ({ db, club, userId, nowIso }: Member) =>
     .select('id as agreedMatchId')
     .where('clubId', '=', club.id)
     .where('startsAt', '>', nowIso)
-    .where('id', 'in', matchesOf(userId));
+    // As an array it is read once. As a join it may be read again for each of the club's matches.
+    .where(sql<boolean>`id = any(array${matchesOf(userId)})`);
 
 const gamesOf = async (reading: ClubReading, keys: { agreedMatchId: string }[]) =>
   keys.length > 0 ? keys.map(await loadGames(reading, keys)) : [];
