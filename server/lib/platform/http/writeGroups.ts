@@ -35,6 +35,8 @@ async function gather(line: Set<unknown>) {
   let before;
   do {
     before = line.size;
+    // A request is read in one turn, and let in during the next.
+    await nextTurn();
     await nextTurn();
   } while (line.size > before && line.size < GROUP_MAX);
 }
