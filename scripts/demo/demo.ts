@@ -48,8 +48,10 @@ export const callerOf =
       headers: person ? { authorization: `Bearer ${person.token}` } : {},
       ...(endpoint.method === 'GET' ? { query } : { payload: values }),
     });
-    if (errorReplySchema.safeParse(response.json()).data?.error.code !== expectedRefusal)
-      throw new Error(`${endpoint.method} ${url} answered ${response.body}`);
+    const isAsExpected = expectedRefusal
+      ? errorReplySchema.safeParse(response.json()).data?.error.code === expectedRefusal
+      : response.statusCode < 300;
+    if (!isAsExpected) throw new Error(`${endpoint.method} ${url} answered ${response.body}`);
     return response.json<z.output<Reply>>();
   };
 
