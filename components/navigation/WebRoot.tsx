@@ -6,11 +6,11 @@ import { LaterScreen } from './LaterScreen';
 /** The routes in the first script: the layouts, Home and sign-in. */
 const firstRoutes = require.context('../../app', true, /(_layout|\(tabs\)\/index|\/sign-in)\.tsx$/);
 
-const addressOf = (file: string) => file.replace(/^\.|\/\(\w+\)|index|\.tsx$/g, '');
+const pathnameOf = (file: string) => file.replace(/^\.|\/\(\w+\)|index|\.tsx$/g, '');
 
 /** Whether one of them is at this address. */
 export const isFirstScreen = (pathname: string) =>
-  firstRoutes.keys().some((file) => addressOf(file) === pathname);
+  firstRoutes.keys().some((file) => pathnameOf(file) === pathname);
 
 /** Only its keys are used. metro.config.js points its imports at allRoutes.ts. */
 const routeNames = require.context('../../app', true, /\.tsx$/, 'lazy');

@@ -19,7 +19,7 @@ import { clubOptions, meOptions, pickMembership, settleCurrentClub } from './ses
 function prefetchHome(scope: { userId: string; clubId: string }) {
   const askHome = () =>
     call(homeEndpoints.get, {}, scope).then(
-      ({ replies }) => new Map(Object.entries(replies)),
+      ({ replies }) => replies,
       // Each read would only wait as long again for a server that does not answer.
       (error: unknown) => (problemOf(error).code === 'unreachable' ? Promise.reject(error) : undefined),
     );
@@ -30,7 +30,7 @@ function prefetchHome(scope: { userId: string; clubId: string }) {
     // A refetch must reach the server.
     if (asked.has(address)) return call(endpoint, input, options);
     asked.add(address);
-    const reply = (await (home ??= askHome()))?.get(address);
+    const reply = (await (home ??= askHome()))?.[address];
     return reply ? JSON.parse(reply) : call(endpoint, input, options);
   };
   readHome(

@@ -75,7 +75,7 @@ test('an evening: started from a booking, scored on two phones and offline, and 
   await expect(home.getByText('Your new rating')).toBeHidden();
 });
 
-test('nine on two courts: one skips a game, and another steps out and comes back', async ({
+test('nine on two courts: the board opens offline, and one skips a game, steps out and comes back', async ({
   server,
   openApp,
 }) => {

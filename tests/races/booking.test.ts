@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { shiftDay } from '@/lib/rules/clubTime';
@@ -6,6 +5,7 @@ import { transact } from '@/server/lib/platform/transactions';
 
 import { clientOf } from '../support/client';
 import { book, gridOf, on, openSession, TOMORROW } from '../support/courtClub';
+import { untilWaiting } from '../support/locks';
 import { startServer } from '../support/server';
 import { serverForFile } from '../support/suite';
 
@@ -48,18 +48,14 @@ describe('racing', { timeout: 120_000 }, () => {
   it("a booking waits for another on its court and no other court's, and the club's other changes wait for it", async () => {
     const [day] = freshDays(1);
     const [{ clubId }] = (await admin.must('GET', '/me')).memberships;
-    const waiting = sql`select from pg_locks where not granted
-      and database = (select oid from pg_database where datname = current_database())`;
     let held;
 
     await transact(server.services, { clubIds: [clubId], partIds: [courts[0].id] }, async ({ db }) => {
-      const untilWaiting = (count) =>
-        expect.poll(async () => (await waiting.execute(db)).rows.length).toBe(count);
       await book(members[0], on(courts[1], 18, 19, day));
       held = [book(members[1], on(courts[0], 18, 19, day))];
-      await untilWaiting(1);
+      await untilWaiting(db, 1);
       held.push(admin.must('PATCH', `/clubs/${clubId}`, { description: 'By the sea' }));
-      await untilWaiting(2);
+      await untilWaiting(db, 2);
     });
 
     await Promise.all(held);

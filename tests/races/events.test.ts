@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { enter, publishEvent } from '../support/clubEvents';
 import { gridOf, on, told } from '../support/courtClub';
+import { untilWaiting } from '../support/locks';
 import { serverForFile } from '../support/suite';
 
 const server = serverForFile();
@@ -66,9 +66,7 @@ test('the database refuses a booking under a block that has yet to commit', asyn
       .where((where) => where.and({ id: booking.id, clubId: club.id }))
       .execute()
       .catch(({ code }) => code);
-    const waiting = sql`select from pg_locks where not granted
-      and database = (select oid from pg_database where datname = current_database())`;
-    await expect.poll(async () => (await waiting.execute(db)).rows.length).toBe(1);
+    await untilWaiting(db, 1);
   });
   expect(await move).toBe('23P01');
 });

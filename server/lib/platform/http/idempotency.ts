@@ -38,12 +38,13 @@ export function attemptOf(
 }
 
 type Answered = Attempt & { reply: string };
+type FirstTry = Omit<Answered, 'key'>;
 
 /** The writes are by different users. Under their locks, a try that was in flight has ended. */
 export async function firstTriesOf(db: Db, writes: { attempt?: Attempt }[]) {
   const attempts = writes.flatMap(({ attempt }) => attempt ?? []);
   if (attempts.length === 0) return [];
-  const { rows } = await sql<Omit<Answered, 'key'>>`
+  const { rows } = await sql<FirstTry>`
     select user_id, request_hash, reply
     from json_to_recordset(${JSON.stringify(attempts)}) as attempt ("userId" uuid, key text), lateral (
       select * from idempotent_replies where user_id = "userId" and key = attempt.key limit 1
@@ -62,7 +63,7 @@ async function storeReplies({ db, nowIso }: Change, replies: Answered[]) {
 export async function onceByKey<Write extends { attempt?: Attempt }>(
   change: Change,
   writes: Write[],
-  firstTries: Omit<Answered, 'key'>[],
+  firstTries: FirstTry[],
   work: (fresh: Write[]) => Promise<Outcome[]>,
 ) {
   const repeats = new Map<Write, Outcome>();
