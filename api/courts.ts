@@ -5,29 +5,27 @@ import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/rou
 import { clubMemory } from '@/server/lib/platform/live/memory';
 import { previewSettings, updateSettings } from '@/server/lib/workflows/courts/clubSettings';
 import { previewCourt, updateCourt } from '@/server/lib/workflows/courts/courtChanges';
-import { type Availability, clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
+import { clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 
 const REMEMBERED_DAYS = 500;
 const REMEMBERED_CLUBS = 2000;
 
 export function courtRoutes(routes: Routes) {
   const { database } = routes.services;
-  const remembered = clubMemory<{ day: Availability; reply: RawReply }>(routes.feed, 'grid', REMEMBERED_DAYS);
+  // As bytes only, since the collector would copy a day's objects twice before it left them alone.
+  const remembered = clubMemory<RawReply>(routes.feed, 'grid', REMEMBERED_DAYS);
   const rememberedGrounds = clubMemory<Grounds>(routes.feed, 'club', REMEMBERED_CLUBS);
   const recallDay = ({ db, club: { id } }: ClubReading, date: string) =>
     remembered(id, date, async () => {
       // The request's own copy of the club may be from before the change that made the day stale.
       const grounds = await rememberedGrounds(id, '', () => groundsOf(db, id));
-      const day = await database.withConnection((connection) => availabilityOf(connection, grounds, date));
-      return { day, reply: new RawReply(Buffer.from(serialise(courtEndpoints.availability, day))) };
+      const day = await database.readTogether((connection) => availabilityOf(connection, grounds, date));
+      return new RawReply(Buffer.from(serialise(courtEndpoints.availability, day)));
     });
 
-  routes.clubRead(
-    courtEndpoints.availability,
-    async (reading, { date }) => (await recallDay(reading, date)).reply,
-  );
+  routes.clubRead(courtEndpoints.availability, (reading, { date }) => recallDay(reading, date));
   routes.clubRead(courtEndpoints.nextFree, (reading, input) =>
-    nextFreeCourts(reading, input, async (date) => (await recallDay(reading, date)).day),
+    nextFreeCourts(reading, input, async (date) => JSON.parse(String((await recallDay(reading, date)).body))),
   );
 
   routes.clubRead(courtEndpoints.list, listCourts);

@@ -18,11 +18,13 @@ export const databaseName = (config: Config) =>
 export async function withStorage(
   config: Config,
   work: (storage: Storage) => Promise<void>,
-  { inMemory = false } = {},
+  { inMemory = false, hasOwnThread = false } = {},
 ): Promise<void> {
   const { DATA_DIR, DATABASE_URL } = config;
   const cannotOpen = explain(`Cannot open ${databaseName(config)}`);
-  const source: DatabaseSource = DATABASE_URL ? { url: DATABASE_URL } : { dataDir: databaseFolder(DATA_DIR) };
+  const source: DatabaseSource = DATABASE_URL
+    ? { url: DATABASE_URL }
+    : { dataDir: databaseFolder(DATA_DIR), hasOwnThread };
   await prepareDataFolder(DATA_DIR);
   const claim = DATABASE_URL ? undefined : await claimFolder(DATA_DIR).catch(cannotOpen);
   try {

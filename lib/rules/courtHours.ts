@@ -30,7 +30,7 @@ export const openRangesOf = (club: SlotSettings, court: CourtHours, day: string)
 
 export function courtsOnDay(club: SlotSettings, courts: Court[], day: string) {
   const clubOpen = openRange(club, day);
-  return courts.map((court) => ({ ...court, open: openWithin(clubOpen, club, court, day) }));
+  return courts.map((court) => ({ open: openWithin(clubOpen, club, court, day), ...court }));
 }
 
 /** Why a court cannot be booked at a time that the club's own hours allow. */

@@ -16,7 +16,10 @@ export interface Occupancy {
   courts: Pick<Court, 'id' | 'name' | 'active' | 'hours'>[];
   /** At least the bookings and blocks that lie on the wanted times. */
   taken: (CourtTime & { id: string })[];
-  /** The owners' confirmed bookings, from this week on. */
+  /**
+   * The owners' confirmed bookings, from this week on. Those of other weeks than the wanted ones may be left out,
+   * unless they are being moved, or are so many that the wanted ones could pass the limit on upcoming bookings.
+   */
   held: Wanted[];
 }
 
@@ -54,7 +57,7 @@ export function decideInTurn<Item extends Wanted>(
 ) {
   let { taken, held } = occupancy;
   return items.map((wanted) => {
-    const problem = bookingProblem(club, { ...occupancy, taken, held }, wanted, now);
+    const problem = bookingProblem(club, { courts: occupancy.courts, taken, held }, wanted, now);
     if (!problem) {
       // A moved booking's old time stays taken, so that the moves can be stored in any order.
       taken = [...taken, wanted];

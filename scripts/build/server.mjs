@@ -12,6 +12,7 @@ export async function buildServer() {
     entryPoints: {
       main: 'scripts/program.ts',
       passwordWorker: 'server/lib/features/accounts/passwordWorker.cjs',
+      pgliteWorker: 'server/lib/platform/database/pgliteWorker.ts',
       sheetWorker: 'server/lib/features/roster/reading/sheetWorker.cjs',
     },
     outExtension: { '.js': '.cjs' },

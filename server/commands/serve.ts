@@ -110,6 +110,6 @@ export async function serve(
         await drain(app);
       }
     },
-    { inMemory },
+    { inMemory, hasOwnThread: true },
   );
 }

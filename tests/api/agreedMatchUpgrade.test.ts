@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
 import { migrate } from '@/server/lib/platform/database/migrate';
+import { connectDatabase } from '@/server/lib/platform/database/open';
 
 const id = (name: string) => `md5('${name}')::uuid`;
 
@@ -20,7 +20,7 @@ const INVITATIONS = [
 ];
 
 test('the invitations of 0.1.0 become one match for each game, with its results', async () => {
-  const { db, close } = await embeddedDatabase(await startPglite());
+  const { db, close } = await connectDatabase({ inMemory: true });
   onTestFinished(close);
   await migrate(db, '007_delivery');
   const at = (hour) => `'2027-03-02T${hour}:00:00Z'`;

@@ -279,6 +279,20 @@ describe('fair use', () => {
     await book(ana, on(court, 18, 19, '2027-03-08'));
   });
 
+  it('counts upcoming bookings however far off, under the cap of that moment', async () => {
+    const { club, admin, ana, court } = await setUp({ bookAheadDays: 365, maxUpcomingBookings: 3 });
+    const far = await book(ana, on(court, 10, 11, week(20)));
+    await book(ana, on(court, 10, 11, week(30)));
+
+    const series = await book(ana, on(court, 10), { weeklyUntil: week(1) });
+    expect(series.skipped).toMatchObject([{ code: 'upcoming_limit' }]);
+    expect((await tryBooking(ana, on(court, 12, 13, week(10)))).code).toBe('upcoming_limit');
+    expect((await patch(ana, far, on(court, 10, 11, week(5)))).status).toBe(200);
+
+    await admin.must('PATCH', `/clubs/${club.id}`, { maxUpcomingBookings: 4 });
+    await book(ana, on(court, 12, 13, week(10)));
+  });
+
   it('leaves out what an admin books for a member, until the member moves it', async () => {
     const caps = { bookAheadDays: 7, maxUpcomingBookings: 1, peak: { ...WEEKDAY_EVENINGS, maxPerWeek: 1 } };
     const { admin, ana, ben, court, other } = await setUp(caps);

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { compiledOnce } from '@/server/lib/platform/database/compiledOnce';
+import { transact } from '@/server/lib/platform/transactions';
+
 import { openTestDatabase } from '../support/database';
 import { startServer } from '../support/server';
 
@@ -105,4 +108,37 @@ test('queries that start together run in order, and a failure among them undoes 
 test('a query that outlives its change is refused, and does not run in the next one', async () => {
   const late = await database.withConnection(async (db) => () => sql`select`.execute(db));
   await expect(late()).rejects.toThrow('outlived');
+});
+
+test('a write that was left to the commit undoes its change when it fails, and is named as the cause', async () => {
+  await sql`create table left_over (id integer primary key)`.execute(database.db);
+  const change = (andThen) =>
+    transact({ database, clock: () => new Date() }, {}, async ({ db, leaveToCommit }) => {
+      await sql`insert into left_over values (1)`.execute(db);
+      leaveToCommit(sql`insert into left_over values (1)`.execute(db));
+      await andThen(db);
+    });
+
+  await expect(change(() => {})).rejects.toMatchObject({ code: '23505' });
+  await expect(change((db) => sql`select`.execute(db))).rejects.toMatchObject({ code: '23505' });
+
+  expect((await sql`select from left_over`.execute(database.db)).rows).toEqual([]);
+});
+
+test('reads that share a connection each get their own answer, and a failure is only its own', async () => {
+  const divide = compiledOnce((given) => sql`select ${60}::int / ${given('by')}::int as share`);
+  const divisors = [1, 2, 0, 3, 4, 5, 6, 10, 12, 15, 20];
+
+  const answers = await Promise.all(
+    divisors.map((by) =>
+      database
+        .readTogether(async (db) => [...(await divide(db, { by: 1 })), ...(await divide(db, { by }))])
+        .then(
+          ([, { share }]) => share,
+          ({ code }) => code,
+        ),
+    ),
+  );
+
+  expect(answers).toEqual(divisors.map((by) => (by ? 60 / by : '22012')));
 });

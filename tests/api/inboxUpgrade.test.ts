@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
 import { migrate } from '@/server/lib/platform/database/migrate';
+import { connectDatabase } from '@/server/lib/platform/database/open';
 
 const id = (name: string) => `md5('${name}')::uuid`;
 
 test("0.1.0's inbox keeps its rows, and only the questions that are still open stay unread", async () => {
-  const { db, close } = await embeddedDatabase(await startPglite());
+  const { db, close } = await connectDatabase({ inMemory: true });
   onTestFinished(close);
   await migrate(db, '007_delivery');
   const told = (type: string, actor: string) =>

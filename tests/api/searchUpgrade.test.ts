@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
 import { migrate } from '@/server/lib/platform/database/migrate';
+import { connectDatabase } from '@/server/lib/platform/database/open';
 import { nameContains } from '@/server/lib/platform/people';
 
 test('the names that 0.1.0 stored are found by the new rule, and a deleted one by none', async () => {
-  const { db, close } = await embeddedDatabase(await startPglite());
+  const { db, close } = await connectDatabase({ inMemory: true });
   onTestFinished(close);
   await migrate(db, '007_delivery');
   await sql`insert into users (email, display_name, search_name, created_at, deletion_requested_at) values

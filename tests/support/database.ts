@@ -6,9 +6,10 @@ import path from 'node:path';
 
 import pg from 'pg';
 
-import { embeddedDatabase, startPglite } from '@/server/lib/platform/database/embedded';
+import { embeddedDatabase } from '@/server/lib/platform/database/embedded';
 import { migrate } from '@/server/lib/platform/database/migrate';
 import { openDatabase } from '@/server/lib/platform/database/open';
+import { inThisThread, startPglite } from '@/server/lib/platform/database/pglite';
 import { postgresDatabase } from '@/server/lib/platform/database/postgres';
 import type { Database } from '@/server/lib/platform/services';
 
@@ -42,7 +43,7 @@ async function snapshot() {
   const file = path.join(tmpdir(), 'beach-volleyball-club-tests', `${await schemaHash()}.tar`);
   if (!existsSync(file)) {
     const pglite = await startPglite();
-    await migrate((await embeddedDatabase(pglite)).db);
+    await migrate((await embeddedDatabase(inThisThread(pglite))).db);
     const dump = await pglite.dumpDataDir('none');
     await pglite.close();
     const partial = `${file}.${randomUUID()}`;

@@ -28,6 +28,8 @@ export interface MemberReading extends ClubReading, SignedIn {
 export interface Change extends Moment {
   /** Queues a signal, which every server hears if and when the transaction commits. */
   signal(signal: Signal): void;
+  /** Takes over a write that has been sent and whose answer is not needed. The commit follows it, and fails with it. */
+  leaveToCommit(write: Promise<unknown>): void;
 }
 
 export interface UserChange extends Change, SignedIn {}

@@ -8,6 +8,8 @@ export interface Database {
   isParallel: boolean;
   /** Gives `work` one connection, on which queries that start together share a round trip and run in order. */
   withConnection<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** The same for work that only reads, and so shares the connection with all that waits for one just then. */
+  readTogether<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
   /** Hears NOTIFY on a channel. `onGap` fires once listening resumes after messages may have been missed. */
   listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): Promise<void>;
   /** Resolves once every NOTIFY committed before the call has reached the listeners. */

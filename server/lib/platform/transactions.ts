@@ -42,16 +42,23 @@ export function transactLocked<Found, Result>(
 ) {
   return database.withConnection(async (db) => {
     const signals: Signal[] = [];
+    const writes: Promise<unknown>[] = [];
+    function leaveToCommit(write: Promise<unknown>) {
+      writes.push(write);
+      write.catch(() => {});
+    }
     try {
       const [, , found] = await Promise.all([sql`begin`.execute(db), takeLocks(db, locks), recheck(db)]);
       const result = await work(
-        { ...momentOf(db, clock()), signal: (signal) => signals.push(signal) },
+        { signal: (signal) => signals.push(signal), leaveToCommit, ...momentOf(db, clock()) },
         found,
       );
-      await Promise.all([sendSignals(db, signals), sql`commit`.execute(db)]);
+      await Promise.all([...writes, sendSignals(db, signals), sql`commit`.execute(db)]);
       return result;
     } catch (error) {
       await sql`rollback`.execute(db);
+      // A write that failed is the cause, and every query after it only says that one did.
+      await Promise.all(writes);
       throw error;
     }
   });

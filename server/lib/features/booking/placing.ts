@@ -33,7 +33,7 @@ export async function placeBookings(change: ClubChange, drafts: Draft[]) {
     problem ? new Refusal(problem) : { draft: wanted, booking: bookingOf(wanted, occupancy) },
   );
   const granted = outcomes.flatMap((outcome) => (outcome instanceof Refusal ? [] : outcome));
-  await insertBookings(change, granted);
+  change.leaveToCommit(insertBookings(change, granted));
   const results = outcomes.map((outcome) => (outcome instanceof Refusal ? outcome : outcome.booking));
   publishBookings(change, results.filter(isBooking));
   return results;

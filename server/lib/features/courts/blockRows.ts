@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 
 import type { blockEndpoints } from '@/types/blocks';
 import type { TimeRange } from '@/types/bookings';
@@ -6,6 +6,8 @@ import type { ParsedInputOf } from '@/types/endpoint';
 import { PAGE_MAX, type PageInput } from '@/types/fields';
 
 import type { ClubReading } from '../../platform/context';
+import { compiledOnce, type Given } from '../../platform/database/compiledOnce';
+import type { Db } from '../../platform/database/tables';
 import { paginate } from '../../platform/paging';
 
 type InClub = Pick<ClubReading, 'db' | 'club'>;
@@ -16,7 +18,7 @@ export const wantedTimes = (ranges: TimeRange[]) => sql`unnest(
   ${ranges.map(({ end }) => end)}::text[]::timestamptz[]
 ) as wanted (starts_at, ends_at)`;
 
-export const blocksIn = ({ db, club }: InClub) =>
+const blocksOf = (db: Db, clubId: string | Expression<string>) =>
   db
     .selectFrom('blocks')
     .innerJoin('courts', 'courts.id', 'courtId')
@@ -34,16 +36,21 @@ export const blocksIn = ({ db, club }: InClub) =>
       sql<string>`coalesce(series_id, event_id)`.as('seriesId'),
       sql<boolean>`series.kind is not distinct from 'weather'`.as('weather'),
     ])
-    .where('blocks.clubId', '=', club.id);
+    .where('blocks.clubId', '=', clubId);
 
-export const blocksDuring = (reading: InClub, { start, end }: TimeRange) =>
-  blocksIn(reading)
-    .where('endsAt', '>', start)
-    .where('startsAt', '<', end)
+export const blocksIn = ({ db, club }: InClub) => blocksOf(db, club.id);
+
+const readDuring = compiledOnce((given: Given<{ clubId: string; start: string; end: string }>, db) =>
+  blocksOf(db, given('clubId'))
+    .where('endsAt', '>', given('start'))
+    .where('startsAt', '<', given('end'))
     .orderBy('startsAt')
     .orderBy('courts.seq')
-    .orderBy('blocks.id')
-    .execute();
+    .orderBy('blocks.id'),
+);
+
+export const blocksDuring = ({ db, club }: InClub, { start, end }: TimeRange) =>
+  readDuring(db, { clubId: club.id, start, end });
 
 export function listBlocks(
   reading: ClubReading,

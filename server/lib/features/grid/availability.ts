@@ -36,17 +36,22 @@ export async function groundsOf(db: Db, clubId: string): Promise<Grounds> {
 
 async function bookingsDuring(db: Db, { club, courts, people }: Grounds, day: TimeRange) {
   const rows = await bareBookingsDuring({ db, club }, day);
-  const unknown = rows.flatMap(({ owner, players }) => [owner, ...players]).filter((id) => !people.has(id));
+  const unknown: string[] = [];
+  for (const { owner, players } of rows) {
+    if (!people.has(owner)) unknown.push(owner);
+    for (const id of players) if (!people.has(id)) unknown.push(id);
+  }
   for (const person of await peopleAmong(db, unknown)) people.set(person.id, person);
 
   const personWith = (id: string) => people.get(id) ?? { id, displayName: FORMER_MEMBER, photoUrl: null };
-  const onCourt = ({ id, name: courtName }: Court) =>
-    rows
-      .filter(({ courtId }) => courtId === id)
-      .map((row): Booking =>
-        Object.assign(row, { courtName, owner: personWith(row.owner), players: row.players.map(personWith) }),
-      );
-  return courts.flatMap(onCourt).sort(byStart);
+  const onCourts = new Map(courts.map(({ id, name }) => [id, { name, bookings: new Array<Booking>() }]));
+  for (const row of rows) {
+    const court = onCourts.get(row.courtId);
+    const [owner, players] = [personWith(row.owner), row.players.map(personWith)];
+    // A spread would give each booking a shape of its own, which makes all that reads them several times slower.
+    court?.bookings.push(Object.assign(row, { courtName: court.name, owner, players }));
+  }
+  return [...onCourts.values()].flatMap(({ bookings }) => bookings).sort(byStart);
 }
 
 /** One day of the grid. */

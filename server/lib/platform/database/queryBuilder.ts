@@ -33,24 +33,52 @@ class SnakeCaseDialect extends PostgresDialect {
 const builderOn = (pool: PostgresPool): Db =>
   new Kysely<Tables>({ dialect: new SnakeCaseDialect({ pool }), plugins: [camelCase] });
 
-export function queriesOn(pool: PostgresPool): Pick<Database, 'db' | 'withConnection'> {
-  return {
-    db: builderOn(pool),
-    // Kysely's own `connection` waits for each answer before it sends the next query.
-    async withConnection(work) {
-      const connection = await pool.connect();
-      const shared = { ...connection, release() {} };
-      let isReleased = false;
-      async function connect() {
-        if (isReleased) throw new Error('A query outlived its connection.');
-        return shared;
-      }
-      try {
-        return await work(builderOn({ connect, end: async () => {} }));
-      } finally {
-        isReleased = true;
-        connection.release();
-      }
-    },
-  };
+/** More would leave the server waiting for one connection's answers while the others stand idle. */
+const READS_TOGETHER = 8;
+
+export function queriesOn(pool: PostgresPool): Pick<Database, 'db' | 'withConnection' | 'readTogether'> {
+  // Kysely's own `connection` waits for each answer before it sends the next query.
+  async function withConnection<Result>(work: (db: Db) => Promise<Result>) {
+    const connection = await pool.connect();
+    const shared = { query: connection.query, release() {} };
+    let isReleased = false;
+    async function connect() {
+      if (isReleased) throw new Error('A query outlived its connection.');
+      return shared;
+    }
+    try {
+      return await work(builderOn({ connect, end: async () => {} }));
+    } finally {
+      isReleased = true;
+      connection.release();
+    }
+  }
+
+  /** The reads that wait for a connection, and the promise of it. */
+  let waiting: { reads: Promise<unknown>[]; db: Promise<Db> } | undefined;
+
+  function startWaiting() {
+    const reads: Promise<unknown>[] = [];
+    const closeToOthers = () => waiting?.reads === reads && (waiting = undefined);
+    const db = new Promise<Db>((resolve, reject) => {
+      withConnection((connection) => {
+        closeToOthers();
+        resolve(connection);
+        return Promise.allSettled(reads);
+      }).catch((error: unknown) => {
+        closeToOthers();
+        reject(error);
+      });
+    });
+    return { reads, db };
+  }
+
+  function readTogether<Result>(read: (db: Db) => Promise<Result>) {
+    if (!waiting || waiting.reads.length >= READS_TOGETHER) waiting = startWaiting();
+    const result = waiting.db.then(read);
+    waiting.reads.push(result);
+    return result;
+  }
+
+  return { db: builderOn(pool), withConnection, readTogether };
 }

@@ -12,7 +12,7 @@ const LONG_PATIENCE_SECONDS = 1800;
 const [SILENCE, PATIENCE] = [0, 1];
 const seconds = new Int32Array(new SharedArrayBuffer(8));
 
-// A thread of its own, since the database runs on the main one. It counts its ticks and reads no clock,
+// A thread of its own, since the demo's database runs on the main one. It counts its ticks and reads no clock,
 // so a machine that wakes from sleep is not taken for a stuck one.
 const WATCHER = `
   const { workerData: seconds } = require('node:worker_threads');

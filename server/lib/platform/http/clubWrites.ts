@@ -4,7 +4,9 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Role } from '@/types/clubs';
 import type { Access } from '@/types/endpoint';
 
+import { CLUB_VERSION, clubAt } from '../access/clubRows';
 import type { ClubChange, SignedIn } from '../context';
+import { compiledOnce, type Given } from '../database/compiledOnce';
 import type { Db } from '../database/tables';
 import { Refusal, refusal } from '../refusal';
 import type { Services } from '../services';
@@ -33,20 +35,18 @@ export interface Admitted<Input> {
 }
 
 /** Reads again under the locks, since a removal or new settings may have committed during the wait. */
-function findClubAndCallers(db: Db, clubId: string, sessionIds: string[]) {
+const readCallers = compiledOnce((given: Given<{ clubId: string; sessionIds: string[] }>, db) => {
   const callers = db
     .selectFrom('sessions')
     .innerJoin('memberships', 'memberships.userId', 'sessions.userId')
     .select(['sessions.id as sessionId', 'role', 'status'])
-    .where(sql<boolean>`sessions.id = any(${sessionIds}::uuid[])`)
-    .where('clubId', '=', clubId);
+    .where(sql<boolean>`sessions.id = any(${given('sessionIds')}::uuid[])`)
+    .where('clubId', '=', given('clubId'));
   return db
     .selectFrom('clubs')
-    .selectAll()
-    .select(jsonArrayFrom(callers).as('callers'))
-    .where('id', '=', clubId)
-    .executeTakeFirstOrThrow(() => refusal('not_a_member'));
-}
+    .select([CLUB_VERSION.as('clubVersion'), jsonArrayFrom(callers).as('callers')])
+    .where('id', '=', given('clubId'));
+});
 
 /**
  * Runs different members' writes to one club in one transaction, under their locks and the club's.
@@ -66,11 +66,13 @@ export function commitWrites<Input>(
   };
   const sessionIds = writes.map(({ signedIn }) => signedIn.sessionId);
   const readUnderLocks = (db: Db) =>
-    Promise.all([findClubAndCallers(db, clubId, sessionIds), firstTriesOf(db, writes)]);
+    Promise.all([readCallers(db, { clubId, sessionIds }), firstTriesOf(db, writes)]);
 
   const commit = () =>
-    transactLocked(services, locks, readUnderLocks, async (locked, [{ callers, ...club }, firstTries]) => {
-      const change = withinClub(locked, club);
+    transactLocked(services, locks, readUnderLocks, async (locked, [[found], firstTries]) => {
+      if (!found) throw refusal('not_a_member');
+      const { callers, clubVersion } = found;
+      const change = withinClub(locked, await clubAt(services.database, locked.db, clubId, clubVersion));
       const checked = writes.map(({ signedIn, input, attempt }) => {
         const role = roleFor(
           access,

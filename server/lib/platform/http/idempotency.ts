@@ -52,11 +52,13 @@ export async function firstTriesOf(db: Db, writes: { attempt?: Attempt }[]) {
   return rows;
 }
 
-async function storeReplies({ db, nowIso }: Change, replies: Answered[]) {
+function storeReplies({ db, nowIso, leaveToCommit }: Change, replies: Answered[]) {
   if (replies.length === 0) return;
-  await sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
+  leaveToCommit(
+    sql`insert into idempotent_replies (user_id, key, request_hash, reply, created_at)
       select *, ${nowIso}::timestamptz from json_to_recordset(${JSON.stringify(replies)})
-        as stored ("userId" uuid, key text, "requestHash" text, reply text)`.execute(db);
+        as stored ("userId" uuid, key text, "requestHash" text, reply text)`.execute(db),
+  );
 }
 
 /** Gives `work` the writes that are new, and answers each repeat with the reply to its first try. */
@@ -79,10 +81,10 @@ export async function onceByKey<Write extends { attempt?: Attempt }>(
   const fresh = writes.filter((write) => !repeats.has(write));
   const results = await work(fresh);
   const outcomes = new Map(fresh.map((write, index) => [write, results[index]]));
-  await storeReplies(
+  storeReplies(
     change,
     [...outcomes].flatMap(([{ attempt }, reply]) =>
-      attempt && typeof reply === 'string' ? { ...attempt, reply } : [],
+      attempt && typeof reply === 'string' ? { reply, ...attempt } : [],
     ),
   );
   return new Map([...repeats, ...outcomes]);

@@ -5,6 +5,8 @@ import type { Outcome } from './idempotency';
 
 /** PostgreSQL allows a transaction 64 locks on average, and each member in a group takes one. */
 const GROUP_MAX = 32;
+/** A line of this many waits for no more. */
+const WORTH_A_COMMIT = 6;
 /** While one group waits for the database, the server works on another. More lanes would only make the groups smaller. */
 const LANES = 2;
 
@@ -60,10 +62,11 @@ export function inGroups<Input>(
         clubId,
         group.map(({ write }) => write),
       ).then(
-        (outcomes) => group.forEach(({ resolve }, index) => resolve(outcomes[index])),
+        // A turn later, so that the database works on the next group while these are answered.
+        (outcomes) => setImmediate(() => group.forEach(({ resolve }, index) => resolve(outcomes[index]))),
         (error: unknown) => group.forEach(({ reject }) => reject(error)),
       );
-      await gather(line);
+      if (line.size < WORTH_A_COMMIT) await gather(line);
     }
     lines.delete(lane);
   }
