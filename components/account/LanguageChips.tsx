@@ -1,6 +1,9 @@
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { toastProblem } from '@/components/ui/Toast';
 import { useText } from '@/lib/i18n';
+import { loadCatalogue } from '@/lib/i18n/catalogues';
 import { usePreferences } from '@/store/usePreferences';
+import type { Language } from '@/types/people';
 
 // Each language goes by its own name, so that a member can find theirs from any other.
 const LANGUAGES = [
@@ -8,6 +11,12 @@ const LANGUAGES = [
   { value: 'es', label: 'Español' },
   { value: 'it', label: 'Italiano' },
 ] as const;
+
+const choose = (language: Language) =>
+  loadCatalogue(language).then(
+    () => usePreferences.setState({ language }),
+    () => toastProblem({ code: 'unreachable' }),
+  );
 
 export function LanguageChips({ hideLabel }: { hideLabel?: boolean }) {
   const { t, language } = useText();
@@ -17,7 +26,7 @@ export function LanguageChips({ hideLabel }: { hideLabel?: boolean }) {
       hideLabel={hideLabel}
       options={LANGUAGES}
       value={language}
-      onChange={(chosen) => usePreferences.setState({ language: chosen })}
+      onChange={choose}
     />
   );
 }

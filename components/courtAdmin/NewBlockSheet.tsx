@@ -38,7 +38,7 @@ interface Props {
 }
 
 export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
-  const { t } = useText();
+  const { t, reasons } = useText();
   const { today } = useClubTime();
   const club = useClub();
   const now = useNow();
@@ -98,12 +98,10 @@ export function NewBlockSheet({ courts, suggestion, onClose }: Props) {
           scroll
           hideLabel
           label={t('courtAdmin.blocks.usualReasons')}
-          options={(isWeather ? WEATHER_REASONS : USUAL_REASONS)
-            .map((key) => t(`courtAdmin.blocks.reasons.${key}`))
-            .map((label) => ({
-              label,
-              value: label,
-            }))}
+          options={(isWeather ? WEATHER_REASONS : USUAL_REASONS).map((key) => ({
+            label: reasons[key],
+            value: reasons[key],
+          }))}
           {...form.field('reason')}
           problem={undefined}
         />

@@ -26,7 +26,7 @@ const HOURS_OFFERED = [undefined, 1, 2];
 
 /** Closes the outdoor courts from now on, or for tomorrow. While they are closed, it opens them again or keeps them closed for longer. */
 export function RainCard({ sparesIndoor }: { sparesIndoor: boolean }) {
-  const { t } = useText();
+  const { t, reasons } = useText();
   const { duration, span, today } = useClubTime();
   const club = useClub();
   const now = useNow();
@@ -35,7 +35,7 @@ export function RainCard({ sparesIndoor }: { sparesIndoor: boolean }) {
   const block = useNewBlock(() => toast(t('courtAdmin.rain.closed')));
   const next = useClosure();
   const closure = next && hasPassed(next.start, now) ? next : null;
-  const reason = closure?.reason || t('courtAdmin.blocks.reasons.rain');
+  const reason = closure?.reason || reasons.rain;
 
   const fromNow = HOURS_OFFERED.map((value) => ({
     value,

@@ -6,7 +6,7 @@ import {
   whenDrawn,
 } from '@/lib/device/savedScreen';
 
-import { downloadInTurn, runScriptsOf } from './pageScripts';
+import { downloadDrawingScripts, runScriptsOf } from './pageScripts';
 
 // The built page's first script. It covers the page until the app has drawn, and starts the app after the first paint.
 
@@ -25,8 +25,10 @@ function showSavedScreen(cover: HTMLElement) {
   }
 }
 
-downloadInTurn();
-void afterPaint().then(() => runScriptsOf('data'));
+void afterPaint().then(() => {
+  runScriptsOf('data');
+  downloadDrawingScripts();
+});
 
 const [cover, root] = [document.getElementById('cover'), document.getElementById('root')];
 if (cover && root) {

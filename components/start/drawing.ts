@@ -1,6 +1,16 @@
+import { loadCatalogue } from '@/lib/i18n/catalogues';
+import { usePreferences } from '@/store/usePreferences';
+
 import { runScriptsOf } from './pageScripts';
 
-const render = async () => (await import('./renderWeb')).renderWeb();
+const texts = Promise.resolve()
+  .then(() => usePreferences.persist.rehydrate())
+  .then(() => loadCatalogue(usePreferences.getState().language));
+
+async function render() {
+  const [{ renderWeb }] = await Promise.all([import('./renderWeb'), texts]);
+  await renderWeb();
+}
 
 // Under Expo's own commands, the import fetches what the page does not name.
 const drawingScript = runScriptsOf('drawing');

@@ -11,11 +11,7 @@ export function runScriptsOf(step: Step) {
   return scripts.at(-1);
 }
 
-/** The data script has the line to itself, so that it arrives sooner and runs while the larger ones download. */
-export function downloadInTurn() {
-  new PerformanceObserver((_, observer) => {
-    if (linksOf('data').some(({ href }) => performance.getEntriesByName(href).length === 0)) return;
-    observer.disconnect();
-    for (const link of linksOf('drawing')) Object.assign(link, { as: 'script', rel: 'preload' });
-  }).observe({ type: 'resource', buffered: true });
+/** The page does not fetch these itself, so that the data script gets a head start, and runs while they download. */
+export function downloadDrawingScripts() {
+  for (const link of linksOf('drawing')) Object.assign(link, { as: 'script', rel: 'preload' });
 }

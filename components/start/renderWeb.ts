@@ -7,6 +7,8 @@ import { loadLaterScreens } from '@/components/navigation/LaterScreen';
 import { isFirstScreen, WebRoot } from '@/components/navigation/WebRoot';
 import { keepAppFiles } from '@/lib/device/appFiles';
 import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
+import { loadCatalogue } from '@/lib/i18n/catalogues';
+import { languageSchema } from '@/types/people';
 
 import { saveScreens } from './saveScreens';
 
@@ -20,6 +22,6 @@ export async function renderWeb() {
   if (!root) return;
   await whenDrawn(root).then(afterPaint);
   saveScreens(root);
-  await loadLaterScreens();
+  await Promise.allSettled([loadLaterScreens(), ...languageSchema.options.map(loadCatalogue)]);
   keepAppFiles();
 }

@@ -1,7 +1,8 @@
-// First, so that the scripts which draw the app download while this one runs.
+// First, so that the scripts which draw the app run as soon as this one has.
 import './drawing';
 import '@expo/metro-runtime';
-import 'expo';
+// Expo's loader of scripts, without the React DOM that its index would bring.
+import 'expo/src/async-require';
 // Before any schema is built.
 import '@/lib/device/noEval';
 

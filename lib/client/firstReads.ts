@@ -5,6 +5,7 @@ import { learnOffsets } from '@/lib/rules/zoneOffsets';
 import { serverTime } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
+import { clubEndpoints } from '@/types/clubs';
 import { courtEndpoints } from '@/types/courts';
 import { readAddressOf } from '@/types/endpoint';
 import { homeEndpoints, readHome } from '@/types/home';
@@ -16,21 +17,31 @@ import { pagedOptions, prefetch, readOptions } from './reads';
 import { clubOptions, meOptions, pickMembership, settleCurrentClub } from './session';
 
 /** Home's reads travel in one request, since each costs a slow phone more than its reply does. */
-function prefetchHome(scope: { userId: string; clubId: string }) {
-  const askHome = () =>
-    call(homeEndpoints.get, {}, scope).then(
-      ({ replies }) => replies,
-      // Each read would only wait as long again for a server that does not answer.
-      (error: unknown) => (problemOf(error).code === 'unreachable' ? Promise.reject(error) : undefined),
-    );
-  let home: ReturnType<typeof askHome> | undefined;
+const askHome = (clubId: string | null) =>
+  call(homeEndpoints.get, {}, { clubId }).then(
+    ({ replies }) => replies,
+    // Each read would only wait as long again for a server that does not answer.
+    (error: unknown) => (problemOf(error).code === 'unreachable' ? Promise.reject(error) : undefined),
+  );
+
+type HomeReplies = ReturnType<typeof askHome>;
+
+/** `guess` was asked for before the club was known, and is used if it turns out to be this club's. */
+function prefetchHome(scope: { userId: string; clubId: string }, guess?: HomeReplies) {
+  async function loadHome() {
+    const guessed = await guess;
+    return guessed?.[readAddressOf(clubEndpoints.get, { clubId: scope.clubId })]
+      ? guessed
+      : askHome(scope.clubId);
+  }
+  let home: HomeReplies | undefined;
   const asked = new Set<string>();
   const ask: typeof call = async (endpoint, input, options) => {
     const address = readAddressOf(endpoint, input);
     // A refetch must reach the server.
     if (asked.has(address)) return call(endpoint, input, options);
     asked.add(address);
-    const reply = (await (home ??= askHome()))?.[address];
+    const reply = (await (home ??= loadHome()))?.[address];
     return reply ? JSON.parse(reply) : call(endpoint, input, options);
   };
   readHome(
@@ -49,11 +60,14 @@ function prefetchHome(scope: { userId: string; clubId: string }) {
 export async function prefetchFirstReads({ pathname, searchParams }: URL) {
   if (!useSession.getState().token) return;
   const account = queryClient.query(meOptions()).catch(noop);
-  const me = useCurrentClub.getState().me ?? (await account);
+  const saved = useCurrentClub.getState();
+  const guess = pathname === '/' && !saved.me ? askHome(saved.clubId) : undefined;
+  guess?.catch(noop);
+  const me = saved.me ?? (await account);
   const membership = me && pickMembership(me, useCurrentClub.getState().clubId);
   if (me && membership?.status === 'active') {
     const scope = { userId: me.user.id, clubId: membership.clubId };
-    if (pathname === '/') prefetchHome(scope);
+    if (pathname === '/') prefetchHome(scope, guess);
     if (pathname === '/courts') {
       learnOffsets(membership);
       const date = searchParams.get('date') ?? dayOf(new Date(serverTime()), membership.timeZone);

@@ -3,11 +3,10 @@ import { I18n } from 'i18n-js';
 import type { Problem } from '@/types/errors';
 import { isFormerMember, type Language, type Person } from '@/types/people';
 
-import { en } from './en';
-import { es } from './es';
+import { catalogues } from './catalogues';
+import type { en } from './en';
 import { isolated } from './isolated';
-import { it } from './it';
-import { usualReason } from './usualReasons';
+import { usualReason, usualReasons } from './usualReasons';
 
 type Plural = { one: string; other: string };
 
@@ -19,18 +18,8 @@ export type TextKey = KeysOf<typeof en>;
 export type Translate = (key: TextKey, values?: Record<string, unknown>) => string;
 
 const i18n = new I18n();
-// The constructor would copy every text at each start. With getters, the web app loads only the language in use.
-i18n.translations = {
-  get en() {
-    return en;
-  },
-  get es() {
-    return es;
-  },
-  get it() {
-    return it;
-  },
-};
+// The constructor would copy every text at each start.
+i18n.translations = catalogues;
 // One pass, so that a name which looks like a placeholder stays as it was typed.
 i18n.interpolate = (_, text, values) =>
   text.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => isolated(String(values[name] ?? '')));
@@ -40,6 +29,7 @@ function translatorFor(language: Language) {
   return {
     language,
     t,
+    reasons: usualReasons[language],
     explain: ({ code, params }: Problem) => t(`errors.${code}`, params),
     /** A person who is missing from a reply has deleted their account too. */
     nameOf: (person: Pick<Person, 'displayName'> | null | undefined) =>
@@ -47,7 +37,7 @@ function translatorFor(language: Language) {
     /** A reason that an admin typed stays as it is, and one that they picked is in the reader's language. */
     reasonOf(text: string) {
       const key = usualReason(text);
-      return key ? t(`courtAdmin.blocks.reasons.${key}`) : text;
+      return key ? usualReasons[language][key] : text;
     },
   };
 }

@@ -1,5 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 
+import { es } from '@/lib/i18n/es';
+import { it } from '@/lib/i18n/it';
+
 import { expect, test } from './support/fixtures';
 
 const SCRIPTS = 'dist/web/_expo/static/js/web';
@@ -12,11 +15,10 @@ test("the page's scripts stay small, and leave charts, calendars and lists for l
   const first = names.filter((name) => page.includes(name));
   const codeOf = (files: string[]) => files.map((name) => readFileSync(`${SCRIPTS}/${name}`, 'utf8')).join();
 
-  // The one left over loads the whole fonts, for a page that lacks the small ones.
-  expect(names.filter((name) => ![...first, ...later].includes(name))).toEqual([
-    expect.stringMatching(/^loadFonts-/),
-  ]);
-  expect(first.reduce((sum, name) => sum + statSync(`${SCRIPTS}/${name}.br`).size, 0)).toBeLessThan(500_000);
+  // `loadFonts` brings the whole fonts, for a page that lacks the small ones.
+  const others = names.filter((name) => ![...first, ...later].includes(name));
+  expect(others.map((name) => name.split('-')[0])).toEqual(['en', 'es', 'it', 'loadFonts']);
+  expect(first.reduce((sum, name) => sum + statSync(`${SCRIPTS}/${name}.br`).size, 0)).toBeLessThan(440_000);
   for (const mark of ['useLineChart', 'toMarkingFormat', 'drawDistance']) {
     expect([mark, codeOf(first).includes(mark), codeOf(later).includes(mark)]).toEqual([mark, false, true]);
   }
@@ -35,7 +37,7 @@ test('Home is drawn from two requests, and its icons are in the font', async ({ 
   await page.goto('/');
   await expect(page.getByText('Your rating')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  expect(asked).toEqual(['/me', '/home']);
+  expect(asked.sort()).toEqual(['/home', '/me']);
 
   const widths = await page.evaluate(() => {
     const pen = document.createElement('canvas').getContext('2d');
@@ -43,6 +45,40 @@ test('Home is drawn from two requests, and its icons are in the font', async ({ 
     return document.body.textContent.match(/\p{Private_Use}/gu).map((icon) => pen.measureText(icon).width);
   });
   expect(new Set(widths.map(Math.round))).toEqual(new Set([100]));
+});
+
+test('a first visit asks for Home again when it guessed another club', async ({ server, openApp }) => {
+  const own = await server.foundClub(['Ana']);
+  const other = await server.foundClub([]);
+  const ana = await server.addMember(other, own.members[0]);
+  for (const { admin, club } of [own, other])
+    await admin.must('POST', '/news', { title: `News of ${club.id}`, body: 'Nets are up.' });
+  const [shown, hidden] = (await ana.must('GET', '/me')).memberships.map(({ clubId }) => clubId);
+  const page = await openApp(ana, '/robots.txt');
+  await page.route(
+    '**/api/home',
+    (route) => route.continue({ headers: { ...route.request().headers(), 'x-club-id': hidden } }),
+    { times: 1 },
+  );
+
+  await page.goto('/');
+
+  await expect(page.getByText(`News of ${shown}`)).toBeVisible();
+  await expect(page.getByText(`News of ${hidden}`)).toHaveCount(0);
+});
+
+test('the app starts with one language, and says so when it cannot fetch another', async ({ openApp }) => {
+  const page = await openApp(undefined, '/robots.txt', { locale: 'es-ES' });
+  await page.route(/\/(en|it)-\w+\.js$/, (route) => route.abort());
+  await page.goto('/sign-in');
+
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await expect(page.getByText(es.errors.unreachable)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Español' })).toBeChecked();
+
+  await page.unrouteAll();
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await expect(page.getByRole('radiogroup', { name: it.account.language })).toBeVisible();
 });
 
 test("when Home's one request gets no answer, its reads fail with it and do not each try alone", async ({
