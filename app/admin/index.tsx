@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 
+import { usePeriod } from '@/components/admin/numbers/PeriodChoice';
 import { ClubReach } from '@/components/alerts/ClubReach';
 import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { QueryView } from '@/components/ui/QueryView';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Tile, Tiles } from '@/components/ui/Tile';
 import { useWaitingCounts } from '@/lib/hooks/useAdmin';
+import { useAdminPagesAhead } from '@/lib/hooks/useScreensAhead';
 import { useText } from '@/lib/i18n';
 
 const QUEUES = [
@@ -55,6 +57,7 @@ const SECTIONS = [
 export default function AdminScreen() {
   const { t } = useText();
   const waiting = useWaitingCounts();
+  useAdminPagesAhead(usePeriod('month').days);
   return (
     <Screen title={t('admin.title')} onRefresh={waiting.refetch}>
       <SectionHead title={t('admin.sections.waiting')} />

@@ -10,6 +10,7 @@ import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { useMe } from '@/lib/hooks/useMe';
+import { useSettingsPagesAhead } from '@/lib/hooks/useScreensAhead';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
 
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
   const { t } = useText();
   const { user } = useMe();
   const club = useCurrentClub((current) => current.club);
+  useSettingsPagesAhead();
 
   return (
     <Screen title={t('profile.settings')} backTo="/profile">

@@ -5,7 +5,7 @@ import { AddToCalendarRow } from '@/components/calendar/AddToCalendarRow';
 import { MenuRow, MenuGroup } from '@/components/ui/MenuRow';
 import { quickAction } from '@/components/ui/quickAction';
 import { toast } from '@/components/ui/Toast';
-import { useStopBeingRegular } from '@/lib/hooks/useBookingSeries';
+import { useSeriesAhead, useStopBeingRegular } from '@/lib/hooks/useBookingSeries';
 import { useClub, useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useOnline } from '@/lib/hooks/useOnline';
@@ -16,6 +16,19 @@ import type { BookingDetail } from '@/types/bookings';
 
 import { EditSessionSheet } from './EditSessionSheet';
 import { SameAgainRow } from './SameAgainRow';
+
+function SeriesRow({ bookingId }: { bookingId: string }) {
+  const { t } = useText();
+  useSeriesAhead(bookingId);
+  return (
+    <MenuRow
+      icon="repeat"
+      label={t('booking.series.title')}
+      detail={t('booking.series.rowHint')}
+      onPress={() => router.navigate(`/booking/series/${bookingId}`)}
+    />
+  );
+}
 
 /** What else the member can do with a booking. */
 export function BookingMenu({ booking }: { booking: BookingDetail }) {
@@ -43,14 +56,7 @@ export function BookingMenu({ booking }: { booking: BookingDetail }) {
           onPress={() => setEditing(true)}
         />
       )}
-      {runsSeries && (
-        <MenuRow
-          icon="repeat"
-          label={t('booking.series.title')}
-          detail={t('booking.series.rowHint')}
-          onPress={() => router.navigate(`/booking/series/${booking.id}`)}
-        />
-      )}
+      {runsSeries && <SeriesRow bookingId={booking.id} />}
       {mayRepeat && <SameAgainRow booking={booking} />}
       {booking.isRegular && (
         <MenuRow

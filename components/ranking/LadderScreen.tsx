@@ -12,7 +12,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useConnectedIds } from '@/lib/hooks/useConnections';
 import { useMe } from '@/lib/hooks/useMe';
-import { useLadder } from '@/lib/hooks/useRanking';
+import { useLadder, useLeadersAhead } from '@/lib/hooks/useRanking';
 import { useText } from '@/lib/i18n';
 import { instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { ACTIVE_DAYS, narrowed, rankMoves } from '@/lib/rules/ladder';
@@ -40,6 +40,7 @@ export function LadderScreen() {
   const { t } = useText();
   const viewerId = useMe().user.id;
   const query = useLadder();
+  useLeadersAhead();
   const connectedIds = useConnectedIds();
   const { today, timeZone } = useClubTime();
   const recentSince = shiftDay(today, -RECENT_DAYS);

@@ -2,9 +2,11 @@ import type { Move } from '@/types/bookings';
 import { seriesEndpoints } from '@/types/bookingSeries';
 import type { InputOf } from '@/types/endpoint';
 
-import { useRead, useWrite } from './useEndpoint';
+import { useRead, useReadAhead, useWrite } from './useEndpoint';
 
 export const useSeries = (bookingId: string) => useRead(seriesEndpoints.get, { bookingId });
+
+export const useSeriesAhead = (bookingId: string) => useReadAhead(seriesEndpoints.get, { bookingId });
 
 export const useSeriesPreview = (dates: InputOf<typeof seriesEndpoints.preview>) =>
   useRead(seriesEndpoints.preview, dates, { enabled: dates.weeklyUntil !== undefined, keepPrevious: true });

@@ -1,9 +1,16 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  usePrefetchInfiniteQuery,
+  usePrefetchQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type * as z from 'zod';
 
 import type { ApiError } from '@/lib/client/ApiError';
-import { needsClub, pagedOptions, readOptions } from '@/lib/client/reads';
+import { currentScope, needsClub, pagedOptions, readOptions } from '@/lib/client/reads';
 import { write } from '@/lib/client/write';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
@@ -60,6 +67,15 @@ export function usePagedRead<Input extends z.ZodType, Item>(
     },
   };
 }
+
+/** Loads what a screen one tap away reads, unless it is at hand, so that the screen opens whole. */
+export const useReadAhead = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
+  usePrefetchQuery(readOptions(endpoint, input));
+
+export const usePagedReadAhead = <Input extends z.ZodType, Item>(
+  endpoint: PagedEndpoint<Input, Item>,
+  input: z.input<Input>,
+) => usePrefetchInfiniteQuery(pagedOptions(endpoint, input, currentScope()));
 
 interface WriteOptions<E extends Endpoint> {
   onSuccess?: (reply: ReplyOf<E>, input: InputOf<E>) => unknown;

@@ -6,7 +6,7 @@ import { everyoneOn } from '@/lib/rules/ladder';
 import type { InputOf } from '@/types/endpoint';
 import { rankingEndpoints } from '@/types/ranking';
 
-import { prefetch, useRead } from './useEndpoint';
+import { prefetch, useRead, useReadAhead } from './useEndpoint';
 
 export const useLadder = () => useRead(rankingEndpoints.ladder, {});
 
@@ -21,6 +21,11 @@ export function useLadderEntries() {
 
 export const useLeaders = (input: InputOf<typeof rankingEndpoints.leaders>) =>
   useRead(rankingEndpoints.leaders, input);
+
+export function useLeadersAhead() {
+  useReadAhead(rankingEndpoints.leaders, { period: 'month' });
+  useReadAhead(rankingEndpoints.leaders, { period: 'year' });
+}
 
 export const useProgress = (userId: string) => useRead(rankingEndpoints.progress, { userId });
 

@@ -1,0 +1,32 @@
+import { en } from '@/lib/i18n/en';
+
+import { book, on } from '../support/courtClub';
+import { expect, test } from './support/fixtures';
+
+const ADMIN_PAGES = ['courts', 'blocks', 'roster', 'links', 'usage', 'audit'];
+
+test('a screen one tap away opens whole, with no answer from the server', async ({ server, openApp }) => {
+  const { admin, courts } = await server.foundClub(['Ana'], { courts: 1 });
+  const weekly = await book(admin, on(courts[0], 18), { weeklyUntil: '2027-03-09' });
+  const page = await openApp(admin, '/robots.txt');
+  const ways = {
+    '/admin': ADMIN_PAGES.map((name) => en.admin.pages[name]),
+    '/settings': [en.notifications.settings.title],
+    '/ranking': [en.matches.ladder.views.month],
+    [`/booking/${weekly.id}`]: [en.booking.series.rowHint],
+  };
+
+  for (const [from, labels] of Object.entries(ways)) {
+    await page.goto(from, { waitUntil: 'networkidle' });
+    await page.route('**/api/**', () => {});
+    for (const label of labels) {
+      await page.getByText(label, { exact: true }).filter({ visible: true }).first().click();
+      const stays = from === '/ranking';
+      if (stays) await expect(page.getByRole('radio', { name: label })).toBeChecked();
+      else await expect(page).not.toHaveURL(from);
+      expect([label, await page.getByRole('progressbar').count()]).toEqual([label, 0]);
+      if (!stays) await page.getByRole('button', { name: en.common.back }).click();
+    }
+    await page.unrouteAll();
+  }
+});
