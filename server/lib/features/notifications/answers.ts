@@ -74,7 +74,8 @@ export async function dropNewsNotices(
   if (!since) return;
   await db
     .deleteFrom('notifications')
-    .where('userId', 'in', db.selectFrom('memberships').select('userId').where('clubId', '=', club.id))
+    // As a join, it would read the index of every club's notices.
+    .where(sql<boolean>`user_id = any(array(select user_id from memberships where club_id = ${club.id}))`)
     .where('createdAt', '>=', since)
     .where(sql<boolean>`type = 'news.published' and params ->> 'newsId' = any(${posts.map(({ id }) => id)})`)
     .execute();
