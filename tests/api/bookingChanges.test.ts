@@ -321,6 +321,24 @@ describe('fair use', () => {
 });
 
 describe('who is on a session', () => {
+  it('shows on the grid with every field that its own page has', async () => {
+    const { ana, ben, cleo, court } = await setUp();
+    const session = {
+      isOpenSession: true,
+      playersNeeded: 6,
+      guests: ['Dee'],
+      level: 'advanced',
+      note: 'Bring a ball',
+    };
+    const first = await book(ana, on(court, 18), { ...session, weeklyUntil: week(1) });
+    for (const player of [cleo, ben]) await join(player, first);
+
+    const [onGrid] = (await gridOf(ana)).bookings;
+
+    expect(onGrid).toMatchObject({ guestCount: 1, version: 3, players: [{ id: cleo.id }, { id: ben.id }] });
+    expect(await read(ana, first)).toMatchObject(onGrid);
+  });
+
   it('guests take places, are named only to its players and the admins, and are erased in time', async () => {
     const { admin, ana, ben, cleo, court } = await setUp();
     const tooMany = await tryBooking(ana, on(court, 18), { guests: ['A', 'B', 'C', 'D'] });

@@ -1,14 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { minutesAfter } from '@/lib/rules/ranges';
-import type { Booking, SessionPlayer, TimeRange } from '@/types/bookings';
+import type { Booking, SessionPlayer } from '@/types/bookings';
 import type { Person } from '@/types/people';
 
 import { hasOnIt } from './whoPlays';
 import type { ClubReading, MemberReading } from '../../platform/context';
-import { compiledOnce, type Given } from '../../platform/database/compiledOnce';
-import { asJsonText, isoText, rowsIn } from '../../platform/database/manyRows';
-import { unplanned } from '../../platform/database/statements';
+import { isoText } from '../../platform/database/manyRows';
 import { personIn, personOf } from '../../platform/people';
 import { notFound } from '../../platform/refusal';
 import { blockedWith } from '../relations';
@@ -50,25 +48,6 @@ const bookingsWith = <Player>({ db, club }: InClub, describe: (userIdColumn: str
     .where('reservations.clubId', '=', club.id);
 
 export const bookingsIn = (reading: InClub) => bookingsWith<Person>(reading, personOf);
-
-type BareBooking = Omit<Booking, 'courtName' | 'owner' | 'players'> & { owner: string; players: string[] };
-
-const readDay = compiledOnce(
-  (given: Given<{ clubId: string; earliest: string; start: string; end: string }>) =>
-    asJsonText(sql`select id, court_id as "courtId", ${TIME}, status, version, is_open_session as "isOpenSession",
-      players_needed as "playersNeeded", guest_count as "guestCount", level, note, series_id as "seriesId",
-      by_admin as "byAdmin", owner_id as owner,
-      array(select user_id from booking_players where booking_id = reservations.id order by seq) as players
-    from reservations
-    where club_id = ${given('clubId')} and status = 'confirmed'
-      and starts_at > ${unplanned(given('earliest'), 'timestamptz')}
-      and starts_at < ${unplanned(given('end'), 'timestamptz')}
-      and ends_at > ${unplanned(given('start'), 'timestamptz')}`),
-);
-
-/** A day's bookings in no order, with people by id, for a caller who knows them and the courts already. */
-export const bareBookingsDuring = async ({ db, club }: InClub, { start, end }: TimeRange) =>
-  rowsIn<BareBooking>(await readDay(db, { clubId: club.id, earliest: earliestStartFor(start), start, end }));
 
 const sessionPlayerOf = (userIdColumn: string) => sql<SessionPlayer>`(
   select ${personIn('users')}::jsonb || jsonb_build_object('level', users.level, 'rating', memberships.rating)

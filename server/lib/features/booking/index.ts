@@ -1,15 +1,9 @@
-export {
-  bookingsById,
-  bareBookingsDuring,
-  earliestStartFor,
-  findBooking,
-  idsOf,
-  referencesTo,
-} from './bookingRows';
+export { bookingsById, earliestStartFor, findBooking, idsOf, referencesTo } from './bookingRows';
 export { markCancelled } from './cancelling';
 export { bookingJobs, inClubsWith } from './jobs';
 export { moveBookings, referencesToMove, wantedByMove } from './moving';
 export { bookingData } from './personalData';
+export { bookingIn, dayRowsOf } from './dayRows';
 export { draftOf, isBooking, placeBookings } from './placing';
 export {
   givePlaceUp,

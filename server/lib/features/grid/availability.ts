@@ -15,7 +15,7 @@ import type { ClubReading } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';
 import { peopleAmong } from '../../platform/people';
 import { notFound, Refusal } from '../../platform/refusal';
-import { bareBookingsDuring } from '../booking';
+import { bookingIn, dayRowsOf } from '../booking';
 import { blocksDuring, courtsOf } from '../courts';
 
 const DAYS_SEARCHED = 14;
@@ -35,21 +35,18 @@ export async function groundsOf(db: Db, clubId: string): Promise<Grounds> {
 }
 
 async function bookingsDuring(db: Db, { club, courts, people }: Grounds, day: TimeRange) {
-  const rows = await bareBookingsDuring({ db, club }, day);
-  const unknown: string[] = [];
-  for (const { owner, players } of rows) {
-    if (!people.has(owner)) unknown.push(owner);
-    for (const id of players) if (!people.has(id)) unknown.push(id);
-  }
-  for (const person of await peopleAmong(db, unknown)) people.set(person.id, person);
+  const rows = await dayRowsOf({ db, club }, day);
+  const unknown = new Set<string>();
+  const note = (id: string) => people.has(id) || unknown.add(id);
+  for (const [, ownerId, playerIds] of rows) [ownerId, ...playerIds].forEach(note);
+  for (const person of await peopleAmong(db, [...unknown])) people.set(person.id, person);
 
   const personWith = (id: string) => people.get(id) ?? { id, displayName: FORMER_MEMBER, photoUrl: null };
   const onCourts = new Map(courts.map(({ id, name }) => [id, { name, bookings: new Array<Booking>() }]));
   for (const row of rows) {
-    const court = onCourts.get(row.courtId);
-    const [owner, players] = [personWith(row.owner), row.players.map(personWith)];
-    // A spread would give each booking a shape of its own, which makes all that reads them several times slower.
-    court?.bookings.push(Object.assign(row, { courtName: court.name, owner, players }));
+    const [courtId] = row;
+    const court = onCourts.get(courtId);
+    court?.bookings.push(bookingIn(row, court.name, personWith));
   }
   return [...onCourts.values()].flatMap(({ bookings }) => bookings).sort(byStart);
 }
