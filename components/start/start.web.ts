@@ -1,8 +1,8 @@
 // First, so that the scripts which draw the app run as soon as this one has.
 import './drawing';
 import '@expo/metro-runtime';
-// Expo's loader of scripts, without the React DOM that its index would bring.
-import 'expo/src/async-require';
+// What `expo` sets up, such as its loader of scripts, without the React DOM that its index would bring.
+import 'expo/src/Expo.fx';
 // Before any schema is built.
 import '@/lib/device/noEval';
 

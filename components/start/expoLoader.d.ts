@@ -1,4 +1,0 @@
-// Expo's loader comes as source, and reads this without declaring it.
-interface Window {
-  $$EXPO_INITIAL_PROPS?: unknown;
-}
