@@ -3,6 +3,7 @@ import { usePreferences } from '@/store/usePreferences';
 
 import { runScriptsOf } from './pageScripts';
 
+// Not at once, since the preferences use a schema and zod is not yet set up.
 const texts = Promise.resolve()
   .then(() => usePreferences.persist.rehydrate())
   .then(() => loadCatalogue(usePreferences.getState().language));

@@ -16,7 +16,7 @@ export const CLUB_VERSION = sql<string>`clubs.xmin`;
 const REMEMBERED_CLUBS = 2000;
 const remembered = new WeakMap<Database, LRUCache<string, Club>>();
 
-/** The club of a change that has just read its version. That costs a tenth of reading the row. */
+/** The club of a change that has just read its version, which spares parsing the whole row for each. */
 export async function clubAt(database: Database, db: Db, clubId: string, version: string) {
   const clubs = remembered.get(database) ?? new LRUCache<string, Club>({ max: REMEMBERED_CLUBS });
   const key = `${clubId} ${version}`;
