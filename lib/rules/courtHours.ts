@@ -30,6 +30,7 @@ export const openRangesOf = (club: SlotSettings, court: CourtHours, day: string)
 
 export function courtsOnDay(club: SlotSettings, courts: Court[], day: string) {
   const clubOpen = openRange(club, day);
+  // A field added after a spread makes V8 slow on all that reads the object.
   return courts.map((court) => ({ open: openWithin(clubOpen, club, court, day), ...court }));
 }
 

@@ -33,7 +33,7 @@ const WITHIN_A_WEEK = sql`interval '8 days'`;
 
 const readOccupancy = compiledOnce((given: Given<Asked>) => {
   const [clubId, wanted, owners] = [given('clubId'), given('wanted'), unplanned(given('ownerIds'), 'uuid[]')];
-  // `offset 0` keeps each lateral query a search of its index; as a plain join it scans the table.
+  // `offset 0` and the window keep each lateral query a search of its index; as a plain join it scans the table.
   return sql<{ json: string }>`
     with wanted as (
       select * from json_to_recordset(${wanted}) as wanted (id uuid, "courtId" uuid, start timestamptz, "end" timestamptz)

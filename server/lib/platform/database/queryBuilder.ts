@@ -33,7 +33,7 @@ class SnakeCaseDialect extends PostgresDialect {
 const builderOn = (pool: PostgresPool): Db =>
   new Kysely<Tables>({ dialect: new SnakeCaseDialect({ pool }), plugins: [camelCase] });
 
-/** More would leave the server waiting for one connection's answers while the others stand idle. */
+/** A connection answers its reads one after another, so a rush is spread over several. */
 const READS_TOGETHER = 8;
 
 export function queriesOn(pool: PostgresPool): Pick<Database, 'db' | 'withConnection' | 'readTogether'> {
