@@ -6,7 +6,7 @@ import {
   readAgreedMatch,
 } from '@/server/lib/features/invitations';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { agreedMatchEndpoints } from '@/types/agreedMatches';
+import { agreedMatchEndpoints } from '@/types/endpoints/agreedMatches';
 
 export function agreedMatchRoutes(routes: Routes) {
   routes.clubRead(agreedMatchEndpoints.list, listAgreedMatches);

@@ -8,7 +8,7 @@ import {
   storedAddress,
 } from '@/server/lib/features/accounts';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 export const codeSent = () => new RawReply(JSON.stringify({ sent: true }), undefined, 202);
 

@@ -6,7 +6,7 @@ import {
   removeBlocks,
   reopenCourts,
 } from '@/server/lib/workflows/courts/blocking';
-import { blockEndpoints } from '@/types/blocks';
+import { blockEndpoints } from '@/types/endpoints/blocks';
 
 export function blockRoutes(routes: Routes) {
   routes.clubRead(blockEndpoints.preview, previewBlock);

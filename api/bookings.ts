@@ -24,8 +24,9 @@ import {
   previewMove,
   removePlayer,
 } from '@/server/lib/workflows/bookings';
-import { bookingEndpoints, type NewBooking, watchEndpoints } from '@/types/bookings';
-import { seriesEndpoints } from '@/types/bookingSeries';
+import type { NewBooking } from '@/types/bookings';
+import { bookingEndpoints, watchEndpoints } from '@/types/endpoints/bookings';
+import { seriesEndpoints } from '@/types/endpoints/bookingSeries';
 
 /** Plain bookings that arrive together share a transaction. Any other can be refused halfway, so it goes alone. */
 async function bookGroup(group: Admitted<NewBooking>[], change: ClubChange) {

@@ -1,7 +1,7 @@
 import { endFeed, feedTokenOf, readFeed, startFeed } from '@/server/lib/features/calendar';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
-import { calendarEndpoints } from '@/types/calendar';
 import { addressOf } from '@/types/endpoint';
+import { calendarEndpoints } from '@/types/endpoints/calendar';
 
 export function calendarRoutes(routes: Routes) {
   const { settings } = routes.services;

@@ -1,7 +1,8 @@
 import { exportCsv, readUsage } from '@/server/lib/features/clubData';
 import type { MemberReading } from '@/server/lib/platform/context';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
-import { clubDataEndpoints, type Days, type ExportKind } from '@/types/clubData';
+import type { Days, ExportKind } from '@/types/clubData';
+import { clubDataEndpoints } from '@/types/endpoints/clubData';
 
 export function clubDataRoutes(routes: Routes) {
   const csv = async (admin: MemberReading, kind: ExportKind, days: Partial<Days> = {}) =>

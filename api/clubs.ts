@@ -3,7 +3,7 @@ import type { Routes } from '@/server/lib/platform/http/routes';
 import { lockClub } from '@/server/lib/platform/transactions';
 import { joinClub } from '@/server/lib/workflows/joining';
 import { closeClub, leaveClub } from '@/server/lib/workflows/leaving/leaving';
-import { clubEndpoints } from '@/types/clubs';
+import { clubEndpoints } from '@/types/endpoints/clubs';
 
 export function clubRoutes(routes: Routes) {
   routes.user(clubEndpoints.search, searchClubs);

@@ -6,7 +6,7 @@ import {
 } from '@/server/lib/features/connections';
 import { connectedIds } from '@/server/lib/features/relations';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { connectionEndpoints } from '@/types/connections';
+import { connectionEndpoints } from '@/types/endpoints/connections';
 
 export function connectionRoutes(routes: Routes) {
   routes.clubRead(connectionEndpoints.list, listConnections);

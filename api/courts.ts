@@ -5,7 +5,7 @@ import { RawReply, type Routes, serialise } from '@/server/lib/platform/http/rou
 import { clubMemory } from '@/server/lib/platform/live/memory';
 import { previewSettings, updateSettings } from '@/server/lib/workflows/courts/clubSettings';
 import { previewCourt, updateCourt } from '@/server/lib/workflows/courts/courtChanges';
-import { clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
+import { clubSettingsEndpoints, courtEndpoints } from '@/types/endpoints/courts';
 
 const REMEMBERED_DAYS = 500;
 const REMEMBERED_CLUBS = 2000;

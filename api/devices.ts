@@ -10,7 +10,7 @@ import {
   unsubscribeOffer,
 } from '@/server/lib/features/delivery';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
-import { deviceEndpoints } from '@/types/devices';
+import { deviceEndpoints } from '@/types/endpoints/devices';
 
 const asPage = (html: string) => new RawReply(html, { 'content-type': 'text/html; charset=utf-8' });
 

@@ -1,7 +1,7 @@
 import { listEvents, readEvent, register, withdraw } from '@/server/lib/features/events';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { editEvent, publishEvent } from '@/server/lib/workflows/courts/eventCourts';
-import { eventEndpoints } from '@/types/events';
+import { eventEndpoints } from '@/types/endpoints/events';
 
 export function eventRoutes(routes: Routes) {
   routes.clubRead(eventEndpoints.list, listEvents);

@@ -1,6 +1,6 @@
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { readAddressOf } from '@/types/endpoint';
-import { homeEndpoints, readHome } from '@/types/home';
+import { homeEndpoints, readHome } from '@/types/endpoints/home';
 
 export function homeRoutes(routes: Routes) {
   // Each read goes through its own route, with its checks. One that fails is left for the app to ask for.

@@ -11,7 +11,8 @@ import {
 } from '@/server/lib/features/images';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
 import { readImage } from '@/server/lib/platform/images/cleanImage';
-import { imageEndpoints, type ImageKind } from '@/types/images';
+import { imageEndpoints } from '@/types/endpoints/images';
+import type { ImageKind } from '@/types/images';
 
 // An id is never reused, so a phone may keep the image, but a member's only for the sign-in that fetched it.
 const LOGO_HEADERS = { 'content-type': 'image/jpeg', 'cache-control': 'public, max-age=86400, immutable' };

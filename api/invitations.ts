@@ -9,7 +9,7 @@ import {
 } from '@/server/lib/features/invitations';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { notFound } from '@/server/lib/platform/refusal';
-import { invitationEndpoints } from '@/types/invitations';
+import { invitationEndpoints } from '@/types/endpoints/invitations';
 
 export function invitationRoutes(routes: Routes) {
   routes.clubWrite(invitationEndpoints.send, async (change, { userId, ...occasion }) => {

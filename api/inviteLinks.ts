@@ -1,6 +1,6 @@
 import { createLink, findLink, followLink, listLinks, revokeLink } from '@/server/lib/features/inviteLinks';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { inviteLinkEndpoints } from '@/types/inviteLinks';
+import { inviteLinkEndpoints } from '@/types/endpoints/inviteLinks';
 
 export function inviteLinkRoutes(routes: Routes) {
   routes.clubWrite(inviteLinkEndpoints.create, createLink);

@@ -8,7 +8,7 @@ import {
 } from '@/server/lib/features/matches';
 import { finishReplay, previewVoid } from '@/server/lib/features/ranking';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { matchEndpoints } from '@/types/matches';
+import { matchEndpoints } from '@/types/endpoints/matches';
 
 export function matchRoutes(routes: Routes) {
   const settledRead = settledReads(routes);

@@ -12,8 +12,8 @@ import type { Routes } from '@/server/lib/platform/http/routes';
 import { deleteAccount } from '@/server/lib/workflows/deletion/deletion';
 import { exportData } from '@/server/lib/workflows/deletion/export';
 import { previewDeparture } from '@/server/lib/workflows/leaving/preview';
-import { accountEndpoints } from '@/types/account';
-import { departureEndpoints } from '@/types/departure';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { departureEndpoints } from '@/types/endpoints/departure';
 
 import { codeSent, withStoredAddress } from './auth';
 

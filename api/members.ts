@@ -2,8 +2,8 @@ import { readMemberProfile } from '@/server/lib/features/connections';
 import { listMembers, shareAddress } from '@/server/lib/features/members';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { lockClub } from '@/server/lib/platform/transactions';
-import { connectionEndpoints } from '@/types/connections';
-import { memberEndpoints } from '@/types/members';
+import { connectionEndpoints } from '@/types/endpoints/connections';
+import { memberEndpoints } from '@/types/endpoints/members';
 
 export function memberRoutes(routes: Routes) {
   routes.clubRead(memberEndpoints.list, listMembers);

@@ -1,6 +1,6 @@
 import { deleteNews, editNews, listNews, postNews, readNews } from '@/server/lib/features/news';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { newsEndpoints } from '@/types/news';
+import { newsEndpoints } from '@/types/endpoints/news';
 
 export function newsRoutes(routes: Routes) {
   routes.clubRead(newsEndpoints.list, listNews);

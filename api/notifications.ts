@@ -1,6 +1,6 @@
 import { countUnread, listInbox, markRead } from '@/server/lib/features/notifications';
 import type { Routes } from '@/server/lib/platform/http/routes';
-import { notificationEndpoints } from '@/types/notifications';
+import { notificationEndpoints } from '@/types/endpoints/notifications';
 
 export function notificationRoutes(routes: Routes) {
   routes.user(notificationEndpoints.list, listInbox);

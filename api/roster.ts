@@ -14,7 +14,8 @@ import { parseInput, readBody } from '@/server/lib/platform/http/input';
 import { RawReply, type Routes } from '@/server/lib/platform/http/routes';
 import { refusal } from '@/server/lib/platform/refusal';
 import { acceptWelcome, importRoster, joinByWelcome } from '@/server/lib/workflows/joining';
-import { ROSTER, rosterEndpoints } from '@/types/roster';
+import { rosterEndpoints } from '@/types/endpoints/roster';
+import { ROSTER } from '@/types/roster';
 
 import { withStoredAddress } from './auth';
 

@@ -12,7 +12,7 @@ import {
 } from '@/server/lib/features/rotations';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { notFound } from '@/server/lib/platform/refusal';
-import { occasionEndpoints, rotationEndpoints } from '@/types/rotations';
+import { occasionEndpoints, rotationEndpoints } from '@/types/endpoints/rotations';
 
 export function rotationRoutes(routes: Routes) {
   routes.clubWrite(rotationEndpoints.start, startRotation);

@@ -1,7 +1,7 @@
 import { closeReport, listReports, reportMember } from '@/server/lib/features/safety';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { blockMember, listBlocked, unblockMember } from '@/server/lib/workflows/memberBlocks';
-import { safetyEndpoints } from '@/types/safety';
+import { safetyEndpoints } from '@/types/endpoints/safety';
 
 export function safetyRoutes(routes: Routes) {
   routes.clubRead(safetyEndpoints.blocked, listBlocked);

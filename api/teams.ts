@@ -8,7 +8,7 @@ import {
 } from '@/server/lib/features/teams';
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { disbandTeam, removeFromTeam } from '@/server/lib/workflows/teams';
-import { teamEndpoints } from '@/types/teams';
+import { teamEndpoints } from '@/types/endpoints/teams';
 
 export function teamRoutes(routes: Routes) {
   routes.clubRead(teamEndpoints.list, listTeams);

@@ -1,6 +1,6 @@
 import type { Routes } from '@/server/lib/platform/http/routes';
 import { changeUser } from '@/server/lib/platform/transactions';
-import { writeEndpoints } from '@/types/writes';
+import { writeEndpoints } from '@/types/endpoints/writes';
 
 export function writeRoutes(routes: Routes) {
   // Under the user's lock, so that the answer waits for a write that is still running.

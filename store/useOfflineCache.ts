@@ -4,9 +4,16 @@ import { persist } from 'zustand/middleware';
 
 import { onSignOut, personalStorage } from './personal';
 
-interface OfflineCache {
+export interface SavedReplies {
   /** The newest replies of the query cache, each keyed by user and club. */
-  saved?: { replies: DehydratedState };
+  replies: DehydratedState;
+  /** The build that saved them, and the hashes of those that it took over from another and never checked. */
+  build?: string;
+  unchecked?: string[];
+}
+
+interface OfflineCache {
+  saved?: SavedReplies;
   clockOffset: number;
 }
 

@@ -4,7 +4,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { preferredLanguages } from '@/lib/device/languages';
 import type { AccentName, Scheme } from '@/lib/theme/colors';
-import { type Language, languageSchema } from '@/types/people';
+import { LANGUAGES } from '@/types/constants';
+import type { Language } from '@/types/people';
 
 interface Preferences {
   language: Language;
@@ -14,7 +15,7 @@ interface Preferences {
 
 const phoneLanguage = () =>
   preferredLanguages()
-    .map((code) => languageSchema.safeParse(code).data)
+    .map((code) => LANGUAGES.find((language) => language === code))
     .find(Boolean) ?? 'en';
 
 /** Choices that belong to this phone and outlast a sign-out. Change them with `usePreferences.setState`. */

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { endpoint } from './endpoint';
-import { instantSchema, pageInput, pageOf } from './fields';
+import { instantSchema } from './fields';
 import { namesSchema, referencesSchema } from './references';
 
 export const auditActionSchema = z.enum([
@@ -120,14 +119,3 @@ export const auditEntrySchema = z.object({
   createdAt: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
-
-export const auditEndpoints = {
-  list: endpoint({
-    method: 'GET',
-    path: '/audit',
-    summary: 'What the admins did, newest first',
-    access: 'admin',
-    input: pageInput,
-    reply: pageOf(auditEntrySchema),
-  }),
-};

@@ -1,21 +1,12 @@
 import * as z from 'zod';
 
-import {
-  bookingIdInput,
-  bookingSchema,
-  courtTimeSchema,
-  datesInput,
-  endsAfterStart,
-  moveInput,
-} from './bookings';
-import { endpoint, nothing } from './endpoint';
-import { problemSchema } from './errors';
-import { pageOf } from './fields';
+import { bookingSchema, courtTimeSchema } from './bookings';
+import { problemSchema } from './errors/schemas';
 import { personSchema } from './people';
 
 const namedTimeSchema = courtTimeSchema.extend({ courtName: z.string() });
 
-const datePreviewSchema = namedTimeSchema.extend({
+export const datePreviewSchema = namedTimeSchema.extend({
   /** Why this date cannot be had. */
   problem: problemSchema.nullable(),
   /** A court on which it could. */
@@ -31,7 +22,7 @@ const seriesDateSchema = namedTimeSchema.extend({
 });
 export type SeriesDate = z.infer<typeof seriesDateSchema>;
 
-const seriesSchema = z.object({
+export const seriesSchema = z.object({
   id: z.string(),
   owner: personSchema,
   regulars: z.array(personSchema),
@@ -40,38 +31,3 @@ const seriesSchema = z.object({
   dates: z.array(seriesDateSchema),
 });
 export type BookingSeries = z.infer<typeof seriesSchema>;
-
-export const seriesEndpoints = {
-  preview: endpoint({
-    method: 'POST',
-    path: '/bookings/preview',
-    summary: 'Which dates of a weekly booking can be had. It stores nothing',
-    access: 'member',
-    input: datesInput.check(endsAfterStart),
-    reply: pageOf(datePreviewSchema),
-  }),
-  previewMove: endpoint({
-    method: 'POST',
-    path: '/bookings/:bookingId/preview',
-    summary: 'Which dates of a series can make a move. It stores nothing',
-    access: 'member',
-    input: moveInput,
-    reply: pageOf(datePreviewSchema),
-  }),
-  get: endpoint({
-    method: 'GET',
-    path: '/bookings/:bookingId/series',
-    summary: 'The weekly series that a booking is in, for its owner and the admins',
-    access: 'member',
-    input: bookingIdInput,
-    reply: seriesSchema,
-  }),
-  stopBeingRegular: endpoint({
-    method: 'DELETE',
-    path: '/bookings/:bookingId/series/regular',
-    summary: 'Stop being invited to each date of this booking’s series',
-    access: 'member',
-    input: bookingIdInput,
-    reply: nothing,
-  }),
-};

@@ -1,22 +1,10 @@
 import * as z from 'zod';
 
-import { weekdaySchema } from './clubs';
-import { endpoint, nothing } from './endpoint';
-import { problemSchema } from './errors';
-import {
-  daySchema,
-  failsWith,
-  idSchema,
-  instantInput,
-  instantSchema,
-  line,
-  pageInput,
-  pageOf,
-  queryFlag,
-} from './fields';
+import { PLAYERS_NEEDED } from './constants';
+import { problemSchema } from './errors/schemas';
+import { daySchema, failsWith, idSchema, instantInput, instantSchema, line } from './fields';
 import { levelSchema, personSchema } from './people';
 
-export const PLAYERS_NEEDED = { min: 1, max: 7, usual: 3 } as const;
 export const REASON_MAX = 200;
 export const NOTE_MAX = 200;
 export const GUEST_NAME_MAX = 40;
@@ -60,7 +48,7 @@ export type Booking = z.infer<typeof bookingSchema>;
 const sessionPlayerSchema = personSchema.extend({ level: levelSchema, rating: z.number() });
 export type SessionPlayer = z.infer<typeof sessionPlayerSchema>;
 
-const bookingDetailSchema = bookingSchema.extend({
+export const bookingDetailSchema = bookingSchema.extend({
   owner: sessionPlayerSchema,
   players: z.array(sessionPlayerSchema),
   /** Why an admin cancelled it. Only its players and the admins see this. */
@@ -77,7 +65,7 @@ const bookingDetailSchema = bookingSchema.extend({
 export type BookingDetail = z.infer<typeof bookingDetailSchema>;
 
 /** A booking as the limits on its owner see it. */
-const heldBookingSchema = courtTimeSchema.extend({
+export const heldBookingSchema = courtTimeSchema.extend({
   id: z.string(),
   courtName: z.string(),
   byAdmin: z.boolean(),
@@ -88,7 +76,7 @@ const skippedDateSchema = problemSchema.extend({ start: instantSchema });
 export type SkippedDate = z.infer<typeof skippedDateSchema>;
 
 /** The first booking that a write made or changed, and the dates of its series that the write could not have. */
-const bookingWrittenSchema = bookingSchema.extend({ skipped: z.array(skippedDateSchema).optional() });
+export const bookingWrittenSchema = bookingSchema.extend({ skipped: z.array(skippedDateSchema).optional() });
 export type BookingWritten = z.infer<typeof bookingWrittenSchema>;
 
 /** The bookings in the way of an admin's change: how many, and the soonest of them. */
@@ -106,12 +94,12 @@ export const endsAfterStart = z.refine<TimeRange>(
   failsWith('end_before_start', {}, 'end'),
 );
 
-const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
+export const courtTimeInput = z.object({ courtId: idSchema, start: instantInput, end: instantInput });
 export const bookingIdInput = z.object({ bookingId: idSchema });
 const memberIdsInput = z.array(idSchema).max(REGULARS_MAX);
 
 /** Which dates of a series: this one, or this and the later ones. */
-const scopeInput = z.enum(['one', 'later']).default('one');
+export const scopeInput = z.enum(['one', 'later']).default('one');
 export type Scope = z.output<typeof scopeInput>;
 
 export const sessionInput = z
@@ -139,7 +127,7 @@ export const datesInput = courtTimeInput.extend({
 });
 export type DatesWanted = z.output<typeof datesInput>;
 
-const newBookingInput = datesInput
+export const newBookingInput = datesInput
   .extend({
     ...sessionInput.shape,
     /** Members to invite to each date of the series. */
@@ -167,131 +155,8 @@ export type NewBooking = z.output<typeof newBookingInput>;
 export const moveInput = bookingIdInput.extend({ ...courtTimeInput.partial().shape, scope: scopeInput });
 export type Move = z.output<typeof moveInput>;
 
-const bookingChangesInput = moveInput.extend({ ...sessionInput.shape, regulars: memberIdsInput.optional() });
+export const bookingChangesInput = moveInput.extend({
+  ...sessionInput.shape,
+  regulars: memberIdsInput.optional(),
+});
 export type BookingChanges = z.output<typeof bookingChangesInput>;
-
-export const bookingEndpoints = {
-  create: endpoint({
-    method: 'POST',
-    path: '/bookings',
-    summary: 'Book a court, once or weekly',
-    access: 'member',
-    input: newBookingInput,
-    reply: bookingWrittenSchema,
-    status: 201,
-  }),
-  get: endpoint({
-    method: 'GET',
-    path: '/bookings/:bookingId',
-    summary: 'A booking with its players, also when cancelled',
-    access: 'member',
-    input: bookingIdInput,
-    reply: bookingDetailSchema,
-  }),
-  update: endpoint({
-    method: 'PATCH',
-    path: '/bookings/:bookingId',
-    summary: 'Move or lengthen your booking, or change its places, guests, level, note or regulars',
-    access: 'member',
-    input: bookingChangesInput,
-    reply: bookingWrittenSchema,
-  }),
-  cancel: endpoint({
-    method: 'DELETE',
-    path: '/bookings/:bookingId',
-    summary: 'Cancel your booking, or as an admin another member’s, with a reason',
-    access: 'member',
-    input: bookingIdInput.extend({ reason: reasonInput.optional(), scope: scopeInput }),
-    reply: bookingSchema,
-  }),
-  join: endpoint({
-    method: 'POST',
-    path: '/bookings/:bookingId/join',
-    summary: 'Join an open session',
-    access: 'member',
-    input: bookingIdInput,
-    reply: bookingSchema,
-  }),
-  leave: endpoint({
-    method: 'POST',
-    path: '/bookings/:bookingId/leave',
-    summary: 'Give up your place in a session',
-    access: 'member',
-    input: bookingIdInput,
-    reply: bookingSchema,
-  }),
-  removePlayer: endpoint({
-    method: 'DELETE',
-    path: '/bookings/:bookingId/players/:userId',
-    summary: 'Remove a player from your session',
-    access: 'member',
-    input: bookingIdInput.extend({ userId: idSchema }),
-    reply: bookingSchema,
-  }),
-  held: endpoint({
-    method: 'GET',
-    path: '/bookings/held',
-    summary: 'Your own bookings from this week on, which the daily limit and fair use count',
-    access: 'member',
-    input: nothing,
-    reply: pageOf(heldBookingSchema),
-  }),
-  calendarFile: endpoint({
-    method: 'GET',
-    path: '/bookings/:bookingId/calendar',
-    summary: 'The booking as an iCalendar file',
-    access: 'member',
-    input: bookingIdInput,
-    reply: z.object({ fileName: z.string(), content: z.string() }),
-  }),
-  openSessions: endpoint({
-    method: 'GET',
-    path: '/open-sessions',
-    summary: 'Upcoming open sessions with a free place, soonest first',
-    access: 'member',
-    input: pageInput.extend({
-      /** Only the sessions that this member owns or has joined. */
-      userId: idSchema.optional(),
-      /** Only those that one of the caller's connections owns or has joined, and the caller is not on. */
-      connections: queryFlag.default(false),
-      /** Only those that are meant for this level, or for any. */
-      level: levelSchema.optional(),
-      /** Only those on these weekdays, such as `sat,sun`. */
-      days: z
-        .string()
-        .refine(
-          (days) => days.split(',').every((day) => weekdaySchema.safeParse(day).success),
-          failsWith('bad_value'),
-        )
-        .optional(),
-    }),
-    reply: pageOf(bookingDetailSchema),
-  }),
-};
-
-export const watchEndpoints = {
-  list: endpoint({
-    method: 'GET',
-    path: '/watches',
-    summary: 'The upcoming times that you are watching',
-    access: 'member',
-    input: nothing,
-    reply: pageOf(courtTimeSchema),
-  }),
-  add: endpoint({
-    method: 'PUT',
-    path: '/watches',
-    summary: 'Be told once when a taken time, or a place in its full session, frees up',
-    access: 'member',
-    input: courtTimeInput.check(endsAfterStart),
-    reply: courtTimeSchema,
-  }),
-  remove: endpoint({
-    method: 'DELETE',
-    path: '/watches',
-    summary: 'Stop watching a time',
-    access: 'member',
-    input: courtTimeInput.omit({ end: true }),
-    reply: nothing,
-  }),
-};

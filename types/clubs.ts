@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { endpoint, nothing } from './endpoint';
-import { failsWith, idSchema, line, pageInput, pageOf, paragraphs, searchText } from './fields';
+import { BOOK_AHEAD_DAYS_MAX } from './constants';
+import { failsWith, idSchema, line, paragraphs } from './fields';
 import { zoneOffsetsSchema } from './timeZones';
 
 export const roleSchema = z.enum(['member', 'admin']);
@@ -46,7 +46,6 @@ const timeZoneInput = z
   .overwrite((typed) => typed.replaceAll(' ', '_'))
   .regex(/^[a-z][\w+/-]{0,63}$/i, 'bad_time_zone');
 
-export const BOOK_AHEAD_DAYS_MAX = 3650;
 export const SLOTS_MAX = 48;
 export const FAIR_USE_MAX = { upcoming: 1000, peakPerWeek: 100, guests: 7 } as const;
 
@@ -90,60 +89,8 @@ export const clubSchema = clubSettingsInput.extend({
 });
 export type Club = z.infer<typeof clubSchema>;
 
-const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
+export const clubListingSchema = clubSchema.pick({ id: true, name: true, address: true, description: true });
 export type ClubListing = z.infer<typeof clubListingSchema>;
 
 export const clubIdInput = z.object({ clubId: idSchema });
 export const membershipReplySchema = z.object({ status: membershipStatusSchema });
-
-export const clubEndpoints = {
-  search: endpoint({
-    method: 'GET',
-    path: '/clubs',
-    summary: 'Search clubs by any part of the name',
-    access: 'user',
-    input: pageInput.extend({ q: searchText.default('') }),
-    reply: pageOf(clubListingSchema),
-  }),
-  create: endpoint({
-    method: 'POST',
-    path: '/clubs',
-    summary: 'Create a club and become its admin',
-    access: 'user',
-    input: clubSettingsInput.partial().required({ name: true, timeZone: true }),
-    reply: clubSchema,
-    status: 201,
-  }),
-  get: endpoint({
-    method: 'GET',
-    path: '/clubs/:clubId',
-    summary: 'The club with its hours and booking settings',
-    access: 'member',
-    input: clubIdInput,
-    reply: clubSchema,
-  }),
-  join: endpoint({
-    method: 'POST',
-    path: '/clubs/:clubId/join',
-    summary: 'Ask to join',
-    access: 'user',
-    input: clubIdInput.extend({ note: line(0, 200).optional(), shareEmail: z.boolean().optional() }),
-    reply: membershipReplySchema,
-  }),
-  leave: endpoint({
-    method: 'POST',
-    path: '/clubs/:clubId/leave',
-    summary: 'Leave the club, or withdraw a request to join it',
-    access: 'user',
-    input: clubIdInput.extend({ successorId: idSchema.optional() }),
-    reply: membershipReplySchema,
-  }),
-  close: endpoint({
-    method: 'DELETE',
-    path: '/clubs/:clubId',
-    summary: 'Close the club, as its sole member',
-    access: 'admin',
-    input: clubIdInput,
-    reply: nothing,
-  }),
-};

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import type { Page } from './fields';
 
@@ -24,9 +24,27 @@ export interface Endpoint<
   status?: 201 | 202;
 }
 
-export const endpoint = <Input extends z.ZodType, Reply extends z.ZodType, Caller extends Access>(
-  definition: Endpoint<Input, Reply, Caller>,
-) => definition;
+type Definition<Input, Reply, Caller extends Access> = Omit<Endpoint, 'access' | 'input' | 'reply'> & {
+  access: Caller;
+  input: () => Input;
+  reply: () => Reply;
+};
+
+/** The schemas are built when they are first read. The app starts sooner, since a call needs only the address. */
+export function endpoint<Input extends z.ZodType, Reply extends z.ZodType, Caller extends Access>(
+  definition: Definition<Input, Reply, Caller>,
+): Endpoint<Input, Reply, Caller> {
+  const built: { input?: Input; reply?: Reply } = {};
+  return {
+    ...definition,
+    get input() {
+      return (built.input ??= definition.input());
+    },
+    get reply() {
+      return (built.reply ??= definition.reply());
+    },
+  };
+}
 
 /** What a caller passes to an endpoint. */
 export type InputOf<E extends Endpoint> = z.input<E['input']>;
@@ -35,9 +53,6 @@ export type ParsedInputOf<E extends Endpoint> = z.output<E['input']>;
 export type ReplyOf<E extends Endpoint> = z.output<E['reply']>;
 
 export type PagedEndpoint<Input extends z.ZodType, Item> = Endpoint<Input, z.ZodType<Page<Item>>>;
-
-/** The input or reply of an endpoint that has none. */
-export const nothing = z.object({});
 
 export const pathParameters = (path: string) =>
   path

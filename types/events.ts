@@ -1,19 +1,7 @@
 import * as z from 'zod';
 
-import { cancelBookingsInput } from './blocks';
 import { COURTS_MAX } from './courts';
-import { endpoint } from './endpoint';
-import {
-  daySchema,
-  idSchema,
-  instantInput,
-  instantSchema,
-  line,
-  pageInput,
-  pageOf,
-  paragraphs,
-  queryFlag,
-} from './fields';
+import { idSchema, instantInput, instantSchema, line, paragraphs } from './fields';
 import { personSchema } from './people';
 import { TEAM_SIZE_MAX } from './teams';
 
@@ -23,7 +11,7 @@ export type EventType = z.infer<typeof eventTypeSchema>;
 export const eventFormatSchema = z.enum(['individual', 'team']);
 export type EventFormat = z.infer<typeof eventFormatSchema>;
 
-const eventStatusSchema = z.enum(['open', 'closed', 'cancelled']);
+export const eventStatusSchema = z.enum(['open', 'closed', 'cancelled']);
 export type EventStatus = z.infer<typeof eventStatusSchema>;
 
 const registrationStatusSchema = z.enum(['registered', 'waitlisted', 'withdrawn']);
@@ -90,7 +78,7 @@ const entrySchema = z.object({
 });
 export type EventEntry = z.infer<typeof entrySchema>;
 
-const eventSchema = eventSummarySchema.extend({
+export const eventSchema = eventSummarySchema.extend({
   description: z.string(),
   /** Registered and waitlisted entries, in the order they came. */
   registrations: z.array(entrySchema),
@@ -98,80 +86,12 @@ const eventSchema = eventSummarySchema.extend({
 export type ClubEvent = z.infer<typeof eventSchema>;
 
 /** Of a weekly event: this date, or this and the later ones. */
-const eventScopeSchema = z.enum(['one', 'later']);
+export const eventScopeSchema = z.enum(['one', 'later']);
 export type EventScope = z.infer<typeof eventScopeSchema>;
 
-const eventIdInput = z.object({ eventId: idSchema });
-const entryInput = eventIdInput.extend({
+export const eventIdInput = z.object({ eventId: idSchema });
+export const entryInput = eventIdInput.extend({
   teamId: idSchema.nullish(),
   userId: idSchema.optional().describe('For an admin: the member to put on the list, or take off it'),
 });
-const entryReply = z.object({ status: registrationStatusSchema });
-
-export const eventEndpoints = {
-  list: endpoint({
-    method: 'GET',
-    path: '/events',
-    summary: 'Events that have yet to end, soonest first, or past ones, latest first',
-    access: 'member',
-    input: pageInput.extend({
-      when: z.enum(['upcoming', 'past']).default('upcoming'),
-      date: daySchema.optional().describe('Only those that touch this day'),
-      seriesId: idSchema.optional().describe('Only the dates of this weekly event'),
-      nextDateOnly: queryFlag.default(false).describe('Of each weekly event, only the date that comes next'),
-    }),
-    reply: pageOf(eventSummarySchema),
-  }),
-  get: endpoint({
-    method: 'GET',
-    path: '/events/:eventId',
-    summary: 'An event with its registrations',
-    access: 'member',
-    input: eventIdInput,
-    reply: eventSchema,
-  }),
-  create: endpoint({
-    method: 'POST',
-    path: '/events',
-    summary:
-      'Create an event, once or weekly; replies with the first. Without a deadline, registration runs until the start',
-    access: 'admin',
-    input: eventFieldsInput
-      .partial()
-      .required({ type: true, title: true, start: true, end: true, capacity: true })
-      .extend({ weeklyUntil: daySchema.optional(), cancelBookings: cancelBookingsInput }),
-    reply: eventSchema,
-    status: 201,
-  }),
-  update: endpoint({
-    method: 'PATCH',
-    path: '/events/:eventId',
-    summary: 'Edit an event, close or reopen its registration, or cancel it',
-    access: 'admin',
-    input: eventFieldsInput
-      .extend({ status: eventStatusSchema })
-      .partial()
-      .extend({
-        ...eventIdInput.shape,
-        scope: eventScopeSchema.default('one'),
-        cancelBookings: cancelBookingsInput,
-      }),
-    reply: eventSchema,
-  }),
-  register: endpoint({
-    method: 'POST',
-    path: '/events/:eventId/register',
-    summary: 'Register alone, or a team as its captain. A full event waitlists the entry',
-    access: 'member',
-    input: entryInput,
-    reply: entryReply,
-  }),
-  withdraw: endpoint({
-    method: 'DELETE',
-    path: '/events/:eventId/register',
-    summary: 'Withdraw an entry. Its place goes to the first on the waitlist',
-    access: 'member',
-    input: entryInput,
-    reply: entryReply,
-  }),
-};
+export const entryReply = z.object({ status: registrationStatusSchema });

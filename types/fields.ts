@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
+import { PAGE_MAX } from './constants';
 import type { ErrorCode, ErrorParams } from './errors';
 
 const LONG_TEXT_MAX = 10_000;
-export const PAGE_MAX = 200;
 
 /** Options for `refine` that give the failure an error code, which the app translates. */
 export const failsWith = (code: ErrorCode, params: ErrorParams = {}, field?: string) => ({
@@ -42,6 +42,9 @@ export const line = (min: number, max: number) => bounded(z.string().overwrite(t
 
 /** Text that may hold line breaks. */
 export const paragraphs = (min = 0, max = LONG_TEXT_MAX) => bounded(z.string().normalize().trim(), min, max);
+
+/** The input or reply of an endpoint that has none. */
+export const nothing = z.object({});
 
 export const idSchema = z.guid().toLowerCase();
 

@@ -1,8 +1,5 @@
 import * as z from 'zod';
 
-import { endpoint, nothing } from './endpoint';
-import { idSchema } from './fields';
-
 export const IMAGE_MAX_MEGABYTES = 10;
 export const IMAGE_MAX_MEGAPIXELS = 50;
 export const PICTURES_PER_DAY = 50;
@@ -11,67 +8,7 @@ export const PICTURES_PER_DAY = 50;
 export const IMAGE_SIDES = { photo: 512, picture: 1280 };
 export type ImageKind = keyof typeof IMAGE_SIDES;
 
-const storedImageSchema = z.object({ id: z.string(), url: z.string() });
+export const storedImageSchema = z.object({ id: z.string(), url: z.string() });
 
 export const imagePath = (imageId: string) => `/api/images/${imageId}`;
 export const logoPath = (imageId: string) => `/api/logos/${imageId}`;
-
-export const imageEndpoints = {
-  get: endpoint({
-    method: 'GET',
-    path: '/images/:imageId',
-    summary: 'A profile photo or a news picture, as JPEG, for those who may see it',
-    access: 'user',
-    input: z.object({ imageId: idSchema }),
-    reply: nothing,
-  }),
-  setPhoto: endpoint({
-    method: 'PUT',
-    path: '/me/photo',
-    summary: 'Replace the profile photo. The body is the image file itself',
-    access: 'user',
-    input: nothing,
-    reply: storedImageSchema,
-  }),
-  removePhoto: endpoint({
-    method: 'DELETE',
-    path: '/me/photo',
-    summary: 'Remove the profile photo',
-    access: 'user',
-    input: nothing,
-    reply: nothing,
-  }),
-  addPicture: endpoint({
-    method: 'POST',
-    path: '/images',
-    summary: 'Store a picture for a news post. The body is the image file itself',
-    access: 'admin',
-    input: nothing,
-    reply: storedImageSchema,
-    status: 201,
-  }),
-  logo: endpoint({
-    method: 'GET',
-    path: '/logos/:imageId',
-    summary: "A club's logo, as JPEG",
-    access: 'public',
-    input: z.object({ imageId: idSchema }),
-    reply: nothing,
-  }),
-  setLogo: endpoint({
-    method: 'PUT',
-    path: '/clubs/:clubId/logo',
-    summary: "Replace the club's logo. The body is the image file itself",
-    access: 'admin',
-    input: z.object({ clubId: idSchema }),
-    reply: storedImageSchema,
-  }),
-  removeLogo: endpoint({
-    method: 'DELETE',
-    path: '/clubs/:clubId/logo',
-    summary: "Remove the club's logo",
-    access: 'admin',
-    input: z.object({ clubId: idSchema }),
-    reply: nothing,
-  }),
-};

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { endpoint, nothing } from './endpoint';
-import { idSchema, instantSchema, line, pageInput, pageOf, paragraphs, queryFlag } from './fields';
+import { idSchema, instantSchema, line, paragraphs } from './fields';
 import { personSchema } from './people';
 
 export const PINNED_DAYS = 3;
@@ -18,7 +17,7 @@ export const newsFieldsInput = z.object({
 
 export type NewsFields = z.output<typeof newsFieldsInput>;
 
-const newsSchema = z.object({
+export const newsSchema = z.object({
   id: z.string(),
   title: z.string(),
   body: z.string(),
@@ -32,48 +31,4 @@ const newsSchema = z.object({
 });
 export type NewsPost = z.infer<typeof newsSchema>;
 
-const newsIdInput = z.object({ newsId: idSchema });
-
-export const newsEndpoints = {
-  list: endpoint({
-    method: 'GET',
-    path: '/news',
-    summary: "The club's news, newest first",
-    access: 'member',
-    input: pageInput.extend({ pinned: queryFlag.optional().describe('Only what is pinned on Home now') }),
-    reply: pageOf(newsSchema),
-  }),
-  get: endpoint({
-    method: 'GET',
-    path: '/news/:newsId',
-    summary: 'One news post',
-    access: 'member',
-    input: newsIdInput,
-    reply: newsSchema,
-  }),
-  post: endpoint({
-    method: 'POST',
-    path: '/news',
-    summary: 'Post news and tell the members',
-    access: 'admin',
-    input: newsFieldsInput,
-    reply: newsSchema,
-    status: 201,
-  }),
-  edit: endpoint({
-    method: 'PATCH',
-    path: '/news/:newsId',
-    summary: 'Edit a news post',
-    access: 'admin',
-    input: newsFieldsInput.partial().extend(newsIdInput.shape),
-    reply: newsSchema,
-  }),
-  remove: endpoint({
-    method: 'DELETE',
-    path: '/news/:newsId',
-    summary: 'Delete a news post with its picture',
-    access: 'admin',
-    input: newsIdInput,
-    reply: nothing,
-  }),
-};
+export const newsIdInput = z.object({ newsId: idSchema });

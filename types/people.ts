@@ -2,10 +2,8 @@ import * as z from 'zod';
 
 import { foldForSearch } from '@/lib/rules/search';
 
+import { FORMER_MEMBER, LANGUAGES, LEVELS } from './constants';
 import { failsWith, line } from './fields';
-
-/** The stored name of a deleted account. The app shows it in the reader's language. */
-export const FORMER_MEMBER = 'Former member';
 
 const lettersOf = (name: string) => foldForSearch(name).replace(/[\s\u115f\u1160\u2800]/g, '');
 const RESERVED_NAMES = [FORMER_MEMBER, 'Antiguo miembro', 'Ex membro'].map(lettersOf);
@@ -40,13 +38,13 @@ export const emailInput = z
 /** No mail reaches an address with a stray dot, but an account that already has one must still sign in. */
 export const newEmailInput = emailInput.refine((email) => !/^\.|\.[.@]/.test(email), failsWith('email_dots'));
 
-export const levelSchema = z.enum(['beginner', 'intermediate', 'advanced']);
+export const levelSchema = z.enum(LEVELS);
 export type Level = z.infer<typeof levelSchema>;
 
 export const divisionSchema = z.enum(['women', 'men']);
 export type Division = z.infer<typeof divisionSchema>;
 
-export const languageSchema = z.enum(['en', 'es', 'it']);
+export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
 export const personSchema = z.object({
@@ -56,5 +54,3 @@ export const personSchema = z.object({
   photoUrl: z.string().nullable(),
 });
 export type Person = z.infer<typeof personSchema>;
-
-export const isFormerMember = (person: Pick<Person, 'displayName'>) => person.displayName === FORMER_MEMBER;

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { endpoint } from './endpoint';
-import { idSchema, instantSchema } from './fields';
+import { instantSchema } from './fields';
 import { divisionSchema, personSchema } from './people';
 
 const tallySchema = z.object({ wins: z.number(), losses: z.number() });
@@ -25,7 +24,7 @@ const ladderEntrySchema = ladderFiguresSchema.extend({
 });
 export type LadderEntry = z.infer<typeof ladderEntrySchema>;
 
-const ladderSchema = z.object({
+export const ladderSchema = z.object({
   ranked: z.array(ladderEntrySchema),
   provisional: z.array(ladderEntrySchema),
 });
@@ -34,7 +33,7 @@ export type Ladder = z.infer<typeof ladderSchema>;
 const ratingPointSchema = z.object({ at: instantSchema, rating: z.number() });
 export type RatingPoint = z.infer<typeof ratingPointSchema>;
 
-const progressSchema = ladderEntrySchema.extend({
+export const progressSchema = ladderEntrySchema.extend({
   startingRating: z.number(),
   form: z.array(z.boolean()).describe('Whether each of the last rated matches was won, oldest first'),
   change30Days: z.number(),
@@ -49,37 +48,10 @@ const progressSchema = ladderEntrySchema.extend({
 });
 export type Progress = z.infer<typeof progressSchema>;
 
-const periodSchema = z.enum(['month', 'year']);
+export const periodSchema = z.enum(['month', 'year']);
 export type Period = z.infer<typeof periodSchema>;
 
-const leaderSchema = tallySchema.extend({ user: personSchema, place: z.number(), change: z.number() });
+export const leaderSchema = tallySchema.extend({ user: personSchema, place: z.number(), change: z.number() });
 export type Leader = z.infer<typeof leaderSchema>;
 
-const divisionInput = z.object({ division: divisionSchema.optional() });
-
-export const rankingEndpoints = {
-  ladder: endpoint({
-    method: 'GET',
-    path: '/ranking',
-    summary: 'The whole ladder, or that of a division with ranks counted within it',
-    access: 'member',
-    input: divisionInput,
-    reply: ladderSchema,
-  }),
-  leaders: endpoint({
-    method: 'GET',
-    path: '/ranking/leaders',
-    summary: 'Who won most and who climbed most in this calendar month or year',
-    access: 'member',
-    input: divisionInput.extend({ period: periodSchema.default('month') }),
-    reply: z.object({ mostWins: z.array(leaderSchema), mostClimbed: z.array(leaderSchema) }),
-  }),
-  progress: endpoint({
-    method: 'GET',
-    path: '/ranking/:userId',
-    summary: "A player's statistics and rating history",
-    access: 'member',
-    input: z.object({ userId: idSchema }),
-    reply: progressSchema,
-  }),
-};
+export const divisionInput = z.object({ division: divisionSchema.optional() });

@@ -14,7 +14,7 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useText } from '@/lib/i18n';
 import { useJoinWish } from '@/store/useJoinWish';
 import { useTypedEmail } from '@/store/useTypedEmail';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 import { levelSchema } from '@/types/people';
 
 export default function SignUpScreen() {

@@ -8,7 +8,7 @@ import { phoneTimeZone } from '@/lib/hooks/useClubTime';
 import { useForm } from '@/lib/hooks/useForm';
 import { useCreateClub } from '@/lib/hooks/useMemberships';
 import { useText } from '@/lib/i18n';
-import { clubEndpoints } from '@/types/clubs';
+import { clubEndpoints } from '@/types/endpoints/clubs';
 
 export default function NewClubScreen() {
   const { t } = useText();

@@ -8,7 +8,7 @@ import { useUpdateMe } from '@/lib/hooks/useAccount';
 import { useEditForm } from '@/lib/hooks/useEditForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 export default function NameAndLevelScreen() {
   const { t } = useText();

@@ -3,7 +3,8 @@ import type { ComponentProps } from 'react';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextField } from '@/components/ui/TextField';
 import { useText } from '@/lib/i18n';
-import { type Division, divisionSchema, type Level, levelSchema } from '@/types/people';
+import { LEVELS } from '@/types/constants';
+import { type Division, divisionSchema, type Level } from '@/types/people';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'> & { label?: string };
 
@@ -53,7 +54,7 @@ export function NameField(props: Props) {
 
 export function LevelField(props: { value: Level; onChange: (level: Level) => void }) {
   const { t } = useText();
-  const options = levelSchema.options.map((value) => ({ value, label: t(`common.levels.${value}`) }));
+  const options = LEVELS.map((value) => ({ value, label: t(`common.levels.${value}`) }));
   return <ChipGroup label={t('common.level')} options={options} {...props} />;
 }
 

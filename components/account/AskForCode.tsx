@@ -7,7 +7,7 @@ import { useOneTimeCode } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { useText } from '@/lib/i18n';
 import { useTypedEmail } from '@/store/useTypedEmail';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import { EmailField } from './AccountFields';
 

@@ -10,7 +10,7 @@ import { useOneTimeCode } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { startSession } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 import type { Level } from '@/types/people';
 
 import { LevelField, NameField } from './AccountFields';

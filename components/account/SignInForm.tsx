@@ -10,7 +10,7 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useText } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useSession } from '@/store/useSession';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import { EmailField, PasswordField } from './AccountFields';
 import { AuthFrame, OrDivider } from './AuthFrame';

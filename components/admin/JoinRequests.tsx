@@ -12,7 +12,7 @@ import { toast } from '@/components/ui/Toast';
 import { useApproveRequests, useChangeMember, useJoinRequests } from '@/lib/hooks/useAdmin';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { useText } from '@/lib/i18n';
-import { PAGE_MAX } from '@/types/fields';
+import { PAGE_MAX } from '@/types/constants';
 import type { Member } from '@/types/members';
 import type { Person } from '@/types/people';
 

@@ -2,7 +2,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Strip } from '@/components/ui/Strip';
 import type { DirectoryFilters } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
-import { levelSchema } from '@/types/people';
+import { LEVELS } from '@/types/constants';
 
 interface Props {
   filters: DirectoryFilters;
@@ -28,7 +28,7 @@ export function MemberFilters({ filters, onChange }: Props) {
       {chip('role', 'admin', t('admin.members.filters.admins'))}
       {chip('lastPlay', 'recent', t('admin.members.filters.recent'))}
       {chip('lastPlay', 'lapsed', t('admin.members.filters.lapsed'))}
-      {levelSchema.options.map((level) => chip('level', level, t(`common.levels.${level}`)))}
+      {LEVELS.map((level) => chip('level', level, t(`common.levels.${level}`)))}
     </Strip>
   );
 }

@@ -16,7 +16,7 @@ import { useText } from '@/lib/i18n';
 import { everyoneOn, lineUpProblem, placesLeft } from '@/lib/rules/openSessions';
 import { edge, radius, themedStyles, useAccent } from '@/lib/theme';
 import type { BookingDetail, SessionPlayer } from '@/types/bookings';
-import { isFormerMember } from '@/types/people';
+import { isFormerMember } from '@/types/constants';
 
 import { Ring, Seat } from './Seat';
 

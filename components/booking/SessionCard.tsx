@@ -4,7 +4,7 @@ import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/i18n';
 import { bookingStep } from '@/lib/rules/bookingSteps';
 import type { BookingDetail } from '@/types/bookings';
-import { levelSchema } from '@/types/people';
+import { LEVELS } from '@/types/constants';
 
 import { BookingCard } from './BookingCard';
 import { JoinButton } from './JoinButton';
@@ -14,7 +14,7 @@ export function SessionCard({ session }: { session: BookingDetail }) {
   const { t } = useText();
   const canJoin = bookingStep(session, useMe().user.id, useNow()) === 'join' && session.mayJoin;
   const people = [session.owner, ...session.players];
-  const levels = levelSchema.options.filter((level) => people.some((person) => person.level === level));
+  const levels = LEVELS.filter((level) => people.some((person) => person.level === level));
   const levelNames = (session.level ? [session.level] : levels)
     .map((level) => t(`common.levels.${level}`))
     .join(', ');

@@ -8,9 +8,10 @@ import { TextField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useClub } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { GUEST_NAME_MAX, NOTE_MAX, PLAYERS_NEEDED } from '@/types/bookings';
+import { GUEST_NAME_MAX, NOTE_MAX } from '@/types/bookings';
+import { PLAYERS_NEEDED, LEVELS } from '@/types/constants';
 import type { Problem } from '@/types/errors';
-import { type Level, levelSchema } from '@/types/people';
+import type { Level } from '@/types/people';
 
 export interface SessionValues {
   isOpenSession: boolean;
@@ -115,7 +116,7 @@ export function SessionDetailFields({ form, joined }: Props) {
   const { isOpenSession, opensDayBefore } = form.values;
   const levels = [
     { value: null, label: t('booking.session.anyLevel') },
-    ...levelSchema.options.map((level) => ({ value: level, label: t(`common.levels.${level}`) })),
+    ...LEVELS.map((level) => ({ value: level, label: t(`common.levels.${level}`) })),
   ];
   return (
     <>

@@ -15,10 +15,10 @@ import {
   type BookingWritten,
   type CourtTime,
   type NewBooking,
-  PLAYERS_NEEDED,
   sessionInput,
 } from '@/types/bookings';
-import { isFormerMember, type Person } from '@/types/people';
+import { PLAYERS_NEEDED, isFormerMember } from '@/types/constants';
+import type { Person } from '@/types/people';
 
 import type { SessionValues } from './SessionFields';
 import { useTellIfClosed } from './useTellIfClosed';

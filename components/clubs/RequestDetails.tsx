@@ -7,7 +7,7 @@ import { useEditForm } from '@/lib/hooks/useEditForm';
 import { useAskToJoin } from '@/lib/hooks/useMemberships';
 import { useText } from '@/lib/i18n';
 import type { Me } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
+import { clubEndpoints } from '@/types/endpoints/clubs';
 
 const detailsInput = clubEndpoints.join.input.omit({ clubId: true });
 

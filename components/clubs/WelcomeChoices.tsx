@@ -15,7 +15,8 @@ import { useAcceptWelcome, useJoinByWelcome } from '@/lib/hooks/useRoster';
 import { useText } from '@/lib/i18n';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useTypedEmail } from '@/store/useTypedEmail';
-import { rosterEndpoints, type Welcome } from '@/types/roster';
+import { rosterEndpoints } from '@/types/endpoints/roster';
+import type { Welcome } from '@/types/roster';
 
 import { enterClub } from './enterClub';
 

@@ -17,7 +17,7 @@ import { closureFromNow } from '@/lib/rules/blocks';
 import { shiftDay } from '@/lib/rules/clubTime';
 import { hasPassed } from '@/lib/rules/ranges';
 import { openRange } from '@/lib/rules/slots';
-import { nothing } from '@/types/endpoint';
+import { nothing } from '@/types/fields';
 
 import { BookingsHitSheet } from './BookingsHitSheet';
 import { ReopenButton } from './ReopenButton';

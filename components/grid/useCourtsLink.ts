@@ -31,9 +31,11 @@ export function useCourtsLink() {
     return () => clearTimeout(timer);
   }, [picked, today, navigation]);
 
-  const start = instantInput.safeParse(link.start).data;
-  const date = picked ?? (start ? dayOf(start, timeZone) : daySchema.safeParse(link.date).data) ?? today;
-  const time = clockTimeInput.safeParse(link.time).data;
+  // A plain address asks no schema, so the grid is drawn before zod has started.
+  const start = link.start ? instantInput.safeParse(link.start).data : undefined;
+  const day = link.date ? daySchema.safeParse(link.date).data : undefined;
+  const time = link.time ? clockTimeInput.safeParse(link.time).data : undefined;
+  const date = picked ?? (start ? dayOf(start, timeZone) : day) ?? today;
   return {
     date,
     setDate: (day: string) => setPicked(day),

@@ -1,7 +1,7 @@
 import { useClub } from '@/lib/hooks/useMe';
 import { useFromClock } from '@/lib/hooks/useNow';
 import { lastBookableDay } from '@/lib/rules/booking';
-import { BOOK_AHEAD_DAYS_MAX } from '@/types/clubs';
+import { BOOK_AHEAD_DAYS_MAX } from '@/types/constants';
 
 /** The last day that the grid goes to. An admin books for members and blocks courts beyond the club's limit. */
 export function useLastDay() {

@@ -7,7 +7,7 @@ import { useText } from '@/lib/i18n';
 import { byOccasion, MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
 import { everyoneOn, lineUpProblem, placesLeft } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
-import { PAGE_MAX } from '@/types/fields';
+import { PAGE_MAX } from '@/types/constants';
 
 import { AskedCard } from './AskedCard';
 import { FillPlaces } from './FillPlaces';

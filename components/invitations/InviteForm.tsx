@@ -20,7 +20,8 @@ import { isStanding, MATCH_PLACES, mayInviteTo } from '@/lib/rules/invitations';
 import { placesLeft } from '@/lib/rules/openSessions';
 import type { AgreedMatch } from '@/types/agreedMatches';
 import type { Booking } from '@/types/bookings';
-import { type Invitation, invitationEndpoints, NOTE_MAX } from '@/types/invitations';
+import { invitationEndpoints } from '@/types/endpoints/invitations';
+import { type Invitation, NOTE_MAX } from '@/types/invitations';
 import { type MatchFormat, matchFormatSchema } from '@/types/matches';
 
 import { type Game, GameField } from './GameField';

@@ -15,7 +15,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Strip } from '@/components/ui/Strip';
 import { useDirectory } from '@/lib/hooks/useDirectory';
 import { useText } from '@/lib/i18n';
-import { type Level, levelSchema } from '@/types/people';
+import { LEVELS } from '@/types/constants';
+import type { Level } from '@/types/people';
 
 /** The club's members with search and filters. It scrolls itself, under `header`. */
 export function MemberDirectory({ header }: { header?: ReactNode }) {
@@ -43,7 +44,7 @@ export function MemberDirectory({ header }: { header?: ReactNode }) {
               selected={connected}
               onPress={() => setConnected(!connected)}
             />
-            {levelSchema.options.map((option) => (
+            {LEVELS.map((option) => (
               <Chip
                 key={option}
                 label={t(`common.levels.${option}`)}

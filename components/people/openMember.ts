@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { isFormerMember, type Person } from '@/types/people';
+import { isFormerMember } from '@/types/constants';
+import type { Person } from '@/types/people';
 
 export const openMember = (userId: string) => router.push(`/member/${userId}`);
 

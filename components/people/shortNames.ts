@@ -1,4 +1,5 @@
-import { isFormerMember, type Person } from '@/types/people';
+import { isFormerMember } from '@/types/constants';
+import type { Person } from '@/types/people';
 
 const firstName = (name: string) => name.split(' ')[0] ?? '';
 const withInitial = (name: string) => name.replace(/^(\S+) (?:.* )?(\p{L})\S*$/u, '$1 $2.');

@@ -13,7 +13,8 @@ import { useText } from '@/lib/i18n';
 import { seatsOf } from '@/lib/rules/matchResult';
 import { mostCourtsFor } from '@/lib/rules/rotation/lineUp';
 import type { InputOf } from '@/types/endpoint';
-import type { Rotation, rotationEndpoints, RotationPlayer } from '@/types/rotations';
+import type { rotationEndpoints } from '@/types/endpoints/rotations';
+import type { Rotation, RotationPlayer } from '@/types/rotations';
 
 import { AddPlayers } from './AddPlayers';
 import { useBoard } from './useBoard';

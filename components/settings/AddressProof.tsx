@@ -9,7 +9,7 @@ import { useChangeEmail } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import type { AddressWish } from './AddressForm';
 

@@ -10,7 +10,7 @@ import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/i18n';
 import { themedStyles } from '@/lib/theme';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 interface Props {
   /** The member has just signed in by code, which for a while stands in for the current password. */

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { toastProblem } from '@/components/ui/Toast';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useUpdateMe } from '@/lib/hooks/useAccount';
-import type { accountEndpoints } from '@/types/account';
 import type { InputOf } from '@/types/endpoint';
+import type { accountEndpoints } from '@/types/endpoints/account';
 
 interface Props {
   label: string;

@@ -3,10 +3,9 @@ import { usePreferences } from '@/store/usePreferences';
 
 import { runScriptsOf } from './pageScripts';
 
-// Not at once, since the preferences use a schema and zod is not yet set up.
-const texts = Promise.resolve()
-  .then(() => usePreferences.persist.rehydrate())
-  .then(() => loadCatalogue(usePreferences.getState().language));
+const texts = Promise.resolve(usePreferences.persist.rehydrate()).then(() =>
+  loadCatalogue(usePreferences.getState().language),
+);
 
 async function render() {
   const [{ renderWeb }] = await Promise.all([import('./renderWeb'), texts]);

@@ -8,7 +8,7 @@ import { isFirstScreen, WebRoot } from '@/components/navigation/WebRoot';
 import { keepAppFiles } from '@/lib/device/appFiles';
 import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
 import { loadCatalogue } from '@/lib/i18n/catalogues';
-import { languageSchema } from '@/types/people';
+import { LANGUAGES } from '@/types/constants';
 
 import { saveScreens } from './saveScreens';
 
@@ -22,6 +22,6 @@ export async function renderWeb() {
   if (!root) return;
   await whenDrawn(root).then(afterPaint);
   saveScreens(root);
-  await Promise.allSettled([loadLaterScreens(), ...languageSchema.options.map(loadCatalogue)]);
+  await Promise.allSettled([loadLaterScreens(), ...LANGUAGES.map(loadCatalogue)]);
   keepAppFiles();
 }

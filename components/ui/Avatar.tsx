@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { avatarPastels, fonts, radius, useColors } from '@/lib/theme';
-import { isFormerMember, type Person } from '@/types/people';
+import { isFormerMember } from '@/types/constants';
+import type { Person } from '@/types/people';
 
 import { Icon } from './Icon';
 import { initialsOf } from './initials';

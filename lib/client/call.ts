@@ -5,7 +5,8 @@ import { useCurrentClub } from '@/store/useCurrentClub';
 import { noteDeletion } from '@/store/useFarewell';
 import { useSession } from '@/store/useSession';
 import { addressOf, type Endpoint, type InputOf, type ReplyOf } from '@/types/endpoint';
-import { errorReplySchema, type Problem } from '@/types/errors';
+import type { Problem } from '@/types/errors';
+import { errorReplySchema } from '@/types/errors/schemas';
 
 import { ApiError } from './ApiError';
 import { forgetEverything } from './forgetEverything';

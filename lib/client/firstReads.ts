@@ -5,10 +5,10 @@ import { learnOffsets } from '@/lib/rules/zoneOffsets';
 import { serverTime } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import { clubEndpoints } from '@/types/clubs';
-import { courtEndpoints } from '@/types/courts';
 import { readAddressOf } from '@/types/endpoint';
-import { homeEndpoints, readHome } from '@/types/home';
+import { clubEndpoints } from '@/types/endpoints/clubs';
+import { courtEndpoints } from '@/types/endpoints/courts';
+import { homeEndpoints, readHome } from '@/types/endpoints/home';
 
 import { problemOf } from './ApiError';
 import { call } from './call';

@@ -6,7 +6,7 @@ import { useSession } from '@/store/useSession';
 
 import { queryClient } from './queryClient';
 import { pathOf } from './reads';
-import { adoptSavedReplies } from './savedReplies';
+import { adoptSavedReplies, markedForSaving } from './savedReplies';
 
 const SAVE_DELAY_MS = 300;
 /** Android reads a stored value through a 2 MB window, and a character takes up to three bytes. */
@@ -72,7 +72,7 @@ export function saveOfflineCache() {
     };
   }
   useOfflineCache.setState({
-    saved: { replies },
+    saved: markedForSaving(replies),
     clockOffset: useConnection.getState().clockOffset,
   });
 }
@@ -81,10 +81,7 @@ export async function restoreOfflineCache() {
   await useOfflineCache.persist.rehydrate();
   const { saved, clockOffset } = useOfflineCache.getState();
   useConnection.setState({ clockOffset });
-  const queries = saved?.replies.queries.filter(
-    ({ queryKey }) => queryKey[0] === useSession.getState().userId,
-  );
-  if (queries) adoptSavedReplies({ mutations: [], queries });
+  if (saved) adoptSavedReplies(saved, useSession.getState().userId);
 }
 
 /** Saves the cache soon after each burst of changes. Returns how to stop. */

@@ -1,11 +1,12 @@
 import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
 
 import { useCurrentClub } from '@/store/useCurrentClub';
-import { agreedMatchEndpoints } from '@/types/agreedMatches';
-import { bookingEndpoints } from '@/types/bookings';
 import type { Endpoint, InputOf } from '@/types/endpoint';
-import { eventEndpoints } from '@/types/events';
-import { scheduleEndpoints, type ScheduleEntry } from '@/types/schedule';
+import { agreedMatchEndpoints } from '@/types/endpoints/agreedMatches';
+import { bookingEndpoints } from '@/types/endpoints/bookings';
+import { eventEndpoints } from '@/types/endpoints/events';
+import { scheduleEndpoints } from '@/types/endpoints/schedule';
+import type { ScheduleEntry } from '@/types/schedule';
 
 import { queryClient } from './queryClient';
 import { currentScope, pagedOptions, readOptions } from './reads';

@@ -1,5 +1,5 @@
 import { withChangedRows } from '@/lib/rules/ladder';
-import { rankingEndpoints } from '@/types/ranking';
+import { rankingEndpoints } from '@/types/endpoints/ranking';
 
 import { onLiveEvent } from './liveEvents';
 import { patchRead } from './reads';

@@ -26,7 +26,7 @@ export const needsClub = ({ access }: Endpoint) => access === 'member' || access
 /** The one key factory: no reply can be shown to another user or in another club. */
 function keyOf(shape: 'whole' | 'paged', endpoint: Endpoint, input: unknown, scope: Scope) {
   const key = [scope.userId, needsClub(endpoint) ? scope.clubId : null, endpoint.path, shape, input];
-  checkSavedReply(key, endpoint.reply, shape === 'paged');
+  checkSavedReply(key, endpoint, shape === 'paged');
   return key;
 }
 

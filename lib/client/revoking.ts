@@ -1,5 +1,5 @@
 import { signedOutTokens } from '@/lib/device/tokenStorage';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import { problemOf } from './ApiError';
 import { send } from './call';

@@ -4,8 +4,9 @@ import { tokenStorage } from '@/lib/device/tokenStorage';
 import { learnOffsets } from '@/lib/rules/zoneOffsets';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { useSession } from '@/store/useSession';
-import { accountEndpoints, type Me, type SignIn } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
+import type { Me, SignIn } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { clubEndpoints } from '@/types/endpoints/clubs';
 
 import { call } from './call';
 import { forgetEverything } from './forgetEverything';

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useConnection } from '@/store/useConnection';
 import { useCurrentClub } from '@/store/useCurrentClub';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 import { closeCodes, type LiveEvent } from '@/types/live';
 
 import { call, send } from './call';

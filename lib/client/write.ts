@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { onSignOut } from '@/store/personal';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import type { Endpoint, InputOf, ReplyOf } from '@/types/endpoint';
-import { writeEndpoints } from '@/types/writes';
+import { writeEndpoints } from '@/types/endpoints/writes';
 
 import { ApiError, problemOf } from './ApiError';
 import { call, type CallOptions } from './call';

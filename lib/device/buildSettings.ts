@@ -1,17 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import * as z from 'zod';
 
-const extraSchema = z.object({
-  serverUrl: z.string().optional().catch(undefined),
-  platformsWithoutFirebase: z.array(z.string()).default([Platform.OS]),
-});
-
-const { serverUrl, platformsWithoutFirebase } = extraSchema.parse(Constants.expoConfig?.extra ?? {});
+const extra: Record<string, unknown> = Constants.expoConfig?.extra ?? {};
+const { serverUrl, platformsWithoutFirebase } = extra;
 
 /** What app.config.ts put into this build. */
 export const buildSettings = {
-  serverUrl,
-  hasFirebase: !platformsWithoutFirebase.includes(Platform.OS),
+  serverUrl: typeof serverUrl === 'string' ? serverUrl : undefined,
+  hasFirebase: Array.isArray(platformsWithoutFirebase) && !platformsWithoutFirebase.includes(Platform.OS),
   version: Constants.expoConfig?.version ?? '',
 };

@@ -1,4 +1,5 @@
-import { accountEndpoints, type SignIn, type User } from '@/types/account';
+import type { SignIn, User } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import { patchRead, useWrite } from './useEndpoint';
 import { startSession } from './useMe';

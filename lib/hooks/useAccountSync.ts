@@ -8,7 +8,7 @@ import { clubOptions, meOptions, settleCurrentClub } from '@/lib/client/session'
 import { staySynced } from '@/lib/client/staySynced';
 import { useCurrentClub } from '@/store/useCurrentClub';
 import { usePreferences } from '@/store/usePreferences';
-import { accountEndpoints } from '@/types/account';
+import { accountEndpoints } from '@/types/endpoints/account';
 import type { Language } from '@/types/people';
 
 import { useOnline } from './useOnline';

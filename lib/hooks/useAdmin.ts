@@ -1,6 +1,6 @@
-import { auditEndpoints } from '@/types/audit';
-import { PAGE_MAX } from '@/types/fields';
-import { memberEndpoints } from '@/types/members';
+import { PAGE_MAX } from '@/types/constants';
+import { auditEndpoints } from '@/types/endpoints/audit';
+import { memberEndpoints } from '@/types/endpoints/members';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

@@ -3,7 +3,7 @@ import { dayOf } from '@/lib/rules/clubTime';
 import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
 import { minutesAfter } from '@/lib/rules/ranges';
 import { useLastLength } from '@/store/useLastLength';
-import { agreedMatchEndpoints } from '@/types/agreedMatches';
+import { agreedMatchEndpoints } from '@/types/endpoints/agreedMatches';
 
 import { useAvailability } from './useAvailability';
 import { usePagedRead, useRead, useWrite } from './useEndpoint';

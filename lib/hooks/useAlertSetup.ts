@@ -7,7 +7,7 @@ import { pushService } from '@/lib/device/pushService';
 import type { AlertPermission } from '@/lib/device/pushTypes';
 import { currentText } from '@/lib/i18n';
 import { usePushStatus } from '@/store/usePushStatus';
-import { deviceEndpoints } from '@/types/devices';
+import { deviceEndpoints } from '@/types/endpoints/devices';
 
 import { useRead, useWrite } from './useEndpoint';
 import { useOnline } from './useOnline';

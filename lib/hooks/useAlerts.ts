@@ -9,8 +9,9 @@ import { alertOf } from '@/lib/i18n/notificationText';
 import { onSignOut } from '@/store/personal';
 import { useConnection } from '@/store/useConnection';
 import { usePushStatus } from '@/store/usePushStatus';
-import { type AlertData, deviceEndpoints } from '@/types/devices';
-import { notificationEndpoints } from '@/types/notifications';
+import type { AlertData } from '@/types/devices';
+import { deviceEndpoints } from '@/types/endpoints/devices';
+import { notificationEndpoints } from '@/types/endpoints/notifications';
 
 import { useAlertSetup } from './useAlertSetup';
 import { useRead } from './useEndpoint';

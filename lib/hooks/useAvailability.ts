@@ -5,7 +5,7 @@ import { patchRead, prefetch } from '@/lib/client/reads';
 import { daysTouched, shiftDay } from '@/lib/rules/clubTime';
 import { standingOn, withSlotChange } from '@/lib/rules/slotChanges';
 import type { Booking } from '@/types/bookings';
-import { courtEndpoints } from '@/types/courts';
+import { courtEndpoints } from '@/types/endpoints/courts';
 import type { SlotChanged } from '@/types/slotEvents';
 
 import { useClubTime } from './useClubTime';

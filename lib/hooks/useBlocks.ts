@@ -1,5 +1,5 @@
-import { blockEndpoints } from '@/types/blocks';
 import type { InputOf } from '@/types/endpoint';
+import { blockEndpoints } from '@/types/endpoints/blocks';
 
 import { usePagedRead, useWrite } from './useEndpoint';
 import { usePreviewedChange } from './usePreviewedChange';

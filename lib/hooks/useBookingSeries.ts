@@ -1,6 +1,6 @@
 import type { Move } from '@/types/bookings';
-import { seriesEndpoints } from '@/types/bookingSeries';
 import type { InputOf } from '@/types/endpoint';
+import { seriesEndpoints } from '@/types/endpoints/bookingSeries';
 
 import { useRead, useReadAhead, useWrite } from './useEndpoint';
 

@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 
-import { type Booking, bookingEndpoints } from '@/types/bookings';
+import type { Booking } from '@/types/bookings';
 import type { Endpoint, InputOf } from '@/types/endpoint';
+import { bookingEndpoints } from '@/types/endpoints/bookings';
 
 import { showInGrid } from './useAvailability';
 import { prefetch, usePagedRead, useRead, useWrite } from './useEndpoint';

@@ -2,9 +2,10 @@ import { call } from '@/lib/client/call';
 import { serverOrigin } from '@/lib/client/serverOrigin';
 import { addToCalendar } from '@/lib/device/calendar';
 import { calendarTitle } from '@/lib/rules/calendar';
-import { type Booking, bookingEndpoints } from '@/types/bookings';
-import { calendarEndpoints } from '@/types/calendar';
+import type { Booking } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
+import { bookingEndpoints } from '@/types/endpoints/bookings';
+import { calendarEndpoints } from '@/types/endpoints/calendar';
 
 import { useRead, useWrite } from './useEndpoint';
 

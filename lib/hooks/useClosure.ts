@@ -1,5 +1,5 @@
 import { nextClosure } from '@/lib/rules/blocks';
-import { blockEndpoints } from '@/types/blocks';
+import { blockEndpoints } from '@/types/endpoints/blocks';
 
 import { useRead } from './useEndpoint';
 import { useNow } from './useNow';

@@ -3,7 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { send } from '@/lib/client/call';
 import { shareFile } from '@/lib/device/sharing';
 import { useCurrentClub } from '@/store/useCurrentClub';
-import { clubDataEndpoints, type Days, type ExportKind } from '@/types/clubData';
+import type { Days, ExportKind } from '@/types/clubData';
+import { clubDataEndpoints } from '@/types/endpoints/clubData';
 
 import { useRead } from './useEndpoint';
 

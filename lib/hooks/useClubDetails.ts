@@ -1,4 +1,4 @@
-import { clubSettingsEndpoints } from '@/types/courts';
+import { clubSettingsEndpoints } from '@/types/endpoints/courts';
 
 import { useWrite } from './useEndpoint';
 

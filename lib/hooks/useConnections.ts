@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { connectionEndpoints, type ConnectionStatus } from '@/types/connections';
+import type { ConnectionStatus } from '@/types/connections';
+import { connectionEndpoints } from '@/types/endpoints/connections';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

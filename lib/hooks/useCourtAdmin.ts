@@ -1,5 +1,5 @@
-import { clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 import type { InputOf } from '@/types/endpoint';
+import { clubSettingsEndpoints, courtEndpoints } from '@/types/endpoints/courts';
 
 import { useRead, useWrite } from './useEndpoint';
 import { usePreviewedChange } from './usePreviewedChange';

@@ -7,10 +7,11 @@ import { write } from '@/lib/client/write';
 import { shareFile } from '@/lib/device/sharing';
 import { type Farewell, noteDeletion, useFarewell } from '@/store/useFarewell';
 import { useSession } from '@/store/useSession';
-import { accountEndpoints } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
-import { type ClubDeparture, departureEndpoints } from '@/types/departure';
+import type { ClubDeparture } from '@/types/departure';
 import type { InputOf } from '@/types/endpoint';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { clubEndpoints } from '@/types/endpoints/clubs';
+import { departureEndpoints } from '@/types/endpoints/departure';
 
 import { useRead } from './useEndpoint';
 import { reloadMemberships } from './useMemberships';

@@ -1,6 +1,6 @@
-import { connectionEndpoints } from '@/types/connections';
 import type { InputOf } from '@/types/endpoint';
-import { memberEndpoints } from '@/types/members';
+import { connectionEndpoints } from '@/types/endpoints/connections';
+import { memberEndpoints } from '@/types/endpoints/members';
 
 import { prefetch, usePagedRead, useRead } from './useEndpoint';
 

@@ -1,5 +1,6 @@
 import type { InputOf } from '@/types/endpoint';
-import { type ClubEvent, eventEndpoints } from '@/types/events';
+import { eventEndpoints } from '@/types/endpoints/events';
+import type { ClubEvent } from '@/types/events';
 
 import { useWrite } from './useEndpoint';
 import { usePreviewedChange } from './usePreviewedChange';

@@ -1,6 +1,7 @@
+import { PAGE_MAX } from '@/types/constants';
 import type { InputOf } from '@/types/endpoint';
-import { eventEndpoints, type RegistrationStatus } from '@/types/events';
-import { PAGE_MAX } from '@/types/fields';
+import { eventEndpoints } from '@/types/endpoints/events';
+import type { RegistrationStatus } from '@/types/events';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { write } from '@/lib/client/write';
-import { PAGE_MAX } from '@/types/fields';
-import { type Notification, notificationEndpoints } from '@/types/notifications';
+import { PAGE_MAX } from '@/types/constants';
+import { notificationEndpoints } from '@/types/endpoints/notifications';
+import type { Notification } from '@/types/notifications';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

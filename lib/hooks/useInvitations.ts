@@ -5,10 +5,11 @@ import { dayOf } from '@/lib/rules/clubTime';
 import { clashWith, isStanding } from '@/lib/rules/invitations';
 import { everyoneOn, lineUpProblem } from '@/lib/rules/openSessions';
 import type { Booking } from '@/types/bookings';
+import { PAGE_MAX } from '@/types/constants';
 import type { InputOf } from '@/types/endpoint';
-import { PAGE_MAX } from '@/types/fields';
-import { type Invitation, invitationEndpoints } from '@/types/invitations';
-import { scheduleEndpoints } from '@/types/schedule';
+import { invitationEndpoints } from '@/types/endpoints/invitations';
+import { scheduleEndpoints } from '@/types/endpoints/schedule';
+import type { Invitation } from '@/types/invitations';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 import { useClub } from './useMe';

@@ -1,5 +1,5 @@
 import { serverOrigin } from '@/lib/client/serverOrigin';
-import { inviteLinkEndpoints } from '@/types/inviteLinks';
+import { inviteLinkEndpoints } from '@/types/endpoints/inviteLinks';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 import { switchClub } from './useMe';

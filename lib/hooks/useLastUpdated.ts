@@ -5,7 +5,7 @@ import { queryClient } from '@/lib/client/queryClient';
 import { pathOf } from '@/lib/client/reads';
 import { isFromEarlierVisit } from '@/lib/client/savedReplies';
 import { useConnection } from '@/store/useConnection';
-import { courtEndpoints } from '@/types/courts';
+import { courtEndpoints } from '@/types/endpoints/courts';
 
 const subscribe = (onChange: () => void) =>
   queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));

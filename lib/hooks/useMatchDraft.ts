@@ -14,9 +14,9 @@ import {
 } from '@/lib/rules/matchDraft';
 import { sideOf } from '@/lib/rules/matchResult';
 import { changeDrafts, type KeptDraft, useMatchDrafts } from '@/store/useMatchDrafts';
+import { isFormerMember } from '@/types/constants';
 import type { Match } from '@/types/matches';
 import { occasionKeyOf } from '@/types/occasions';
-import { isFormerMember } from '@/types/people';
 
 import { useMatchResult } from './useMatches';
 import { useClub, useMe } from './useMe';

@@ -4,7 +4,7 @@ import type { ApiError } from '@/lib/client/ApiError';
 import { readOptions } from '@/lib/client/reads';
 import type { MatchRequest } from '@/lib/rules/matchMoves';
 import type { InputOf } from '@/types/endpoint';
-import { matchEndpoints } from '@/types/matches';
+import { matchEndpoints } from '@/types/endpoints/matches';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

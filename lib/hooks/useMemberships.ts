@@ -1,7 +1,7 @@
 import { call } from '@/lib/client/call';
-import { accountEndpoints } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
-import { memberEndpoints } from '@/types/members';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { clubEndpoints } from '@/types/endpoints/clubs';
+import { memberEndpoints } from '@/types/endpoints/members';
 
 import { patchRead, usePagedRead, useWrite } from './useEndpoint';
 

@@ -1,4 +1,4 @@
-import { newsEndpoints } from '@/types/news';
+import { newsEndpoints } from '@/types/endpoints/news';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

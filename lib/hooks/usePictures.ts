@@ -4,7 +4,8 @@ import { ApiError } from '@/lib/client/ApiError';
 import { write } from '@/lib/client/write';
 import { type ImageSource, pickImage } from '@/lib/device/pickImage';
 import { useCurrentClub } from '@/store/useCurrentClub';
-import { imageEndpoints, type ImageKind } from '@/types/images';
+import { imageEndpoints } from '@/types/endpoints/images';
+import type { ImageKind } from '@/types/images';
 
 import { useWrite } from './useEndpoint';
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 
 import { everyoneOn } from '@/lib/rules/ladder';
 import type { InputOf } from '@/types/endpoint';
-import { rankingEndpoints } from '@/types/ranking';
+import { rankingEndpoints } from '@/types/endpoints/ranking';
 
 import { prefetch, useRead, useReadAhead } from './useEndpoint';
 

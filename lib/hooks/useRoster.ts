@@ -5,7 +5,8 @@ import { ApiError } from '@/lib/client/ApiError';
 import { call } from '@/lib/client/call';
 import { pickFile } from '@/lib/device/pickFile';
 import type { InputOf } from '@/types/endpoint';
-import { type ChosenColumns, ROSTER, rosterEndpoints } from '@/types/roster';
+import { rosterEndpoints } from '@/types/endpoints/roster';
+import { type ChosenColumns, ROSTER } from '@/types/roster';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

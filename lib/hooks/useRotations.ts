@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
+import { occasionEndpoints, rotationEndpoints } from '@/types/endpoints/rotations';
 import { type OccasionKey, occasionKeyOf } from '@/types/occasions';
-import { occasionEndpoints, type Rotation, rotationEndpoints } from '@/types/rotations';
+import type { Rotation } from '@/types/rotations';
 
 import { prefetch, patchRead, useRead, useWrite } from './useEndpoint';
 

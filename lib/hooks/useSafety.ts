@@ -1,4 +1,4 @@
-import { safetyEndpoints } from '@/types/safety';
+import { safetyEndpoints } from '@/types/endpoints/safety';
 
 import { usePagedRead, useWrite } from './useEndpoint';
 

@@ -1,7 +1,7 @@
 import { daysBetween, shiftDay } from '@/lib/rules/clubTime';
 import { hasPassed } from '@/lib/rules/ranges';
-import { PAGE_MAX } from '@/types/fields';
-import { scheduleEndpoints } from '@/types/schedule';
+import { PAGE_MAX } from '@/types/constants';
+import { scheduleEndpoints } from '@/types/endpoints/schedule';
 
 import { useClubTime } from './useClubTime';
 import { usePagedRead, useRead } from './useEndpoint';

@@ -1,11 +1,12 @@
-import { auditEndpoints } from '@/types/audit';
-import { blockEndpoints } from '@/types/blocks';
-import { calendarEndpoints } from '@/types/calendar';
-import { clubDataEndpoints, type Days } from '@/types/clubData';
-import { courtEndpoints } from '@/types/courts';
-import { deviceEndpoints } from '@/types/devices';
-import { inviteLinkEndpoints } from '@/types/inviteLinks';
-import { rosterEndpoints } from '@/types/roster';
+import type { Days } from '@/types/clubData';
+import { auditEndpoints } from '@/types/endpoints/audit';
+import { blockEndpoints } from '@/types/endpoints/blocks';
+import { calendarEndpoints } from '@/types/endpoints/calendar';
+import { clubDataEndpoints } from '@/types/endpoints/clubData';
+import { courtEndpoints } from '@/types/endpoints/courts';
+import { deviceEndpoints } from '@/types/endpoints/devices';
+import { inviteLinkEndpoints } from '@/types/endpoints/inviteLinks';
+import { rosterEndpoints } from '@/types/endpoints/roster';
 
 import { usePagedReadAhead, useReadAhead } from './useEndpoint';
 

@@ -1,5 +1,5 @@
-import { PAGE_MAX } from '@/types/fields';
-import { teamEndpoints } from '@/types/teams';
+import { PAGE_MAX } from '@/types/constants';
+import { teamEndpoints } from '@/types/endpoints/teams';
 
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 

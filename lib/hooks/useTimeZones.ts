@@ -1,4 +1,4 @@
-import { timeZoneEndpoints } from '@/types/timeZones';
+import { timeZoneEndpoints } from '@/types/endpoints/timeZones';
 
 import { useRead } from './useEndpoint';
 

@@ -1,4 +1,5 @@
-import { type CourtTime, watchEndpoints } from '@/types/bookings';
+import type { CourtTime } from '@/types/bookings';
+import { watchEndpoints } from '@/types/endpoints/bookings';
 
 import { useRead, useWrite } from './useEndpoint';
 

@@ -1,7 +1,8 @@
 import { I18n } from 'i18n-js';
 
+import { isFormerMember } from '@/types/constants';
 import type { Problem } from '@/types/errors';
-import { isFormerMember, type Language, type Person } from '@/types/people';
+import type { Language, Person } from '@/types/people';
 
 import { catalogues } from './catalogues';
 import type { en } from './en';

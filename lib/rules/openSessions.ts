@@ -1,5 +1,6 @@
-import { type Booking, PLAYERS_NEEDED, type SessionChanges } from '@/types/bookings';
+import type { Booking, SessionChanges } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
+import { PLAYERS_NEEDED } from '@/types/constants';
 import type { Problem } from '@/types/errors';
 
 import { hasPassed } from './ranges';

@@ -97,6 +97,7 @@ export async function buildWeb() {
   });
   const code = sources.filter((file) => /\.tsx?$/.test(file));
   await fillIn(path.join(draft, 'index.html'), '/* %FONT_FACES% */', await writeFonts(draft, code));
+  await fillIn(path.join(draft, 'index.html'), '</head>', `<meta name="build" content="${hash}"></head>`);
   await arrangeScripts(draft);
   await buildServiceWorker(draft);
   await Promise.all((await filesIn(draft)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));

@@ -2,9 +2,10 @@ import { DAILY_LIMIT } from '@/lib/rules/booking';
 import { weeksLater } from '@/lib/rules/bookingSeries';
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { overlaps } from '@/lib/rules/ranges';
-import { blockEndpoints } from '@/types/blocks';
-import { bookingEndpoints, type CourtTime, type SessionChanges, watchEndpoints } from '@/types/bookings';
-import { courtEndpoints } from '@/types/courts';
+import type { CourtTime, SessionChanges } from '@/types/bookings';
+import { blockEndpoints } from '@/types/endpoints/blocks';
+import { bookingEndpoints, watchEndpoints } from '@/types/endpoints/bookings';
+import { courtEndpoints } from '@/types/endpoints/courts';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
 

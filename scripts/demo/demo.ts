@@ -4,7 +4,8 @@ import type * as z from 'zod';
 
 import type { Club } from '@/types/clubs';
 import { addressOf, type Endpoint } from '@/types/endpoint';
-import { type ErrorCode, errorReplySchema } from '@/types/errors';
+import type { ErrorCode } from '@/types/errors';
+import { errorReplySchema } from '@/types/errors/schemas';
 
 export interface DemoPerson {
   id: string;

@@ -3,10 +3,10 @@ import { subHours } from 'date-fns/subHours';
 
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { weekWith } from '@/types/clubs';
-import { clubSettingsEndpoints, courtEndpoints } from '@/types/courts';
 import type { InputOf } from '@/types/endpoint';
-import { eventEndpoints } from '@/types/events';
-import { teamEndpoints } from '@/types/teams';
+import { clubSettingsEndpoints, courtEndpoints } from '@/types/endpoints/courts';
+import { eventEndpoints } from '@/types/endpoints/events';
+import { teamEndpoints } from '@/types/endpoints/teams';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
 import { seedNews } from './news';

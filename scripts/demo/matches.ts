@@ -5,9 +5,11 @@ import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { lineupOf, usualSet } from '@/lib/rules/matchResult';
 import { sidesOf } from '@/lib/rules/rating';
 import { repeatableRandom } from '@/lib/rules/repeatableRandom';
-import { departureEndpoints } from '@/types/departure';
-import { matchEndpoints, type SetScore } from '@/types/matches';
-import { type Rotation, rotationEndpoints } from '@/types/rotations';
+import { departureEndpoints } from '@/types/endpoints/departure';
+import { matchEndpoints } from '@/types/endpoints/matches';
+import { rotationEndpoints } from '@/types/endpoints/rotations';
+import type { SetScore } from '@/types/matches';
+import type { Rotation } from '@/types/rotations';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
 

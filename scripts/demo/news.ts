@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
-import { imageEndpoints } from '@/types/images';
-import { newsEndpoints } from '@/types/news';
+import { imageEndpoints } from '@/types/endpoints/images';
+import { newsEndpoints } from '@/types/endpoints/news';
 
 import type { Demo } from './demo';
 

@@ -1,7 +1,7 @@
 import { foldForSearch } from '@/lib/rules/search';
-import { accountEndpoints } from '@/types/account';
-import { clubEndpoints } from '@/types/clubs';
-import { memberEndpoints } from '@/types/members';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { clubEndpoints } from '@/types/endpoints/clubs';
+import { memberEndpoints } from '@/types/endpoints/members';
 import type { Level } from '@/types/people';
 
 import type { Demo, DemoPerson } from './demo';

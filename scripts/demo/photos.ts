@@ -1,4 +1,4 @@
-import { imageEndpoints } from '@/types/images';
+import { imageEndpoints } from '@/types/endpoints/images';
 
 import { cycle, type Demo } from './demo';
 

@@ -1,5 +1,5 @@
 import type { Db } from '@/server/lib/platform/database/tables';
-import { rosterEndpoints } from '@/types/roster';
+import { rosterEndpoints } from '@/types/endpoints/roster';
 
 import type { Demo } from './demo';
 

@@ -3,11 +3,11 @@ import { subHours } from 'date-fns/subHours';
 
 import { dayOf, instantAt, shiftDay } from '@/lib/rules/clubTime';
 import { everyoneOn, placesLeft } from '@/lib/rules/openSessions';
-import { bookingEndpoints } from '@/types/bookings';
-import { connectionEndpoints } from '@/types/connections';
-import { invitationEndpoints } from '@/types/invitations';
-import { inviteLinkEndpoints } from '@/types/inviteLinks';
-import { safetyEndpoints } from '@/types/safety';
+import { bookingEndpoints } from '@/types/endpoints/bookings';
+import { connectionEndpoints } from '@/types/endpoints/connections';
+import { invitationEndpoints } from '@/types/endpoints/invitations';
+import { inviteLinkEndpoints } from '@/types/endpoints/inviteLinks';
+import { safetyEndpoints } from '@/types/endpoints/safety';
 
 import { cycle, type Demo, type DemoPerson } from './demo';
 

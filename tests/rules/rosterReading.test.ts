@@ -7,7 +7,7 @@ import writeWorkbook from 'write-excel-file/node';
 import { guessColumns, splitAtHeader } from '@/server/lib/features/roster/reading/columns';
 import { readRows } from '@/server/lib/features/roster/reading/rows';
 import { readSheet } from '@/server/lib/features/roster/reading/sheet';
-import { rosterEndpoints } from '@/types/roster';
+import { rosterEndpoints } from '@/types/endpoints/roster';
 
 function rowsIn(lines) {
   const { header, body } = splitAtHeader(lines);

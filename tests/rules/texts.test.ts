@@ -5,7 +5,8 @@ import { es } from '@/lib/i18n/es';
 import { it } from '@/lib/i18n/it';
 import { timeFormats } from '@/lib/i18n/timeFormats';
 import { translators } from '@/lib/i18n/translator';
-import { displayNameInput, FORMER_MEMBER } from '@/types/people';
+import { FORMER_MEMBER } from '@/types/constants';
+import { displayNameInput } from '@/types/people';
 
 const flatten = (texts: object, prefix = ''): [string, string][] =>
   Object.entries(texts).flatMap(([key, value]) =>

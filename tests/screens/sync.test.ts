@@ -15,11 +15,11 @@ import { write } from '@/lib/client/write';
 import { signedOutTokens } from '@/lib/device/tokenStorage';
 import { useConnection } from '@/store/useConnection';
 import { useSession } from '@/store/useSession';
-import { accountEndpoints } from '@/types/account';
-import { bookingEndpoints } from '@/types/bookings';
-import { clubEndpoints } from '@/types/clubs';
-import { imageEndpoints } from '@/types/images';
-import { notificationEndpoints } from '@/types/notifications';
+import { accountEndpoints } from '@/types/endpoints/account';
+import { bookingEndpoints } from '@/types/endpoints/bookings';
+import { clubEndpoints } from '@/types/endpoints/clubs';
+import { imageEndpoints } from '@/types/endpoints/images';
+import { notificationEndpoints } from '@/types/endpoints/notifications';
 
 import { network, NOW, server, setAppState } from './support';
 

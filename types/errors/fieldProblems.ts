@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { isErrorCode, type Problem, problemSchema } from '.';
+import { isErrorCode, type Problem } from '.';
+import { problemSchema } from './schemas';
 
 /** Problems by field, where a nested field is a dotted path such as `sets.0.a`. */
 export type FieldProblems = Partial<Record<string, Problem>>;

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import { accountErrors } from './account';
 import { bookingErrors } from './booking';
 import { commonErrors } from './common';
@@ -31,18 +29,11 @@ export const isErrorCode = (value: unknown): value is ErrorCode =>
 
 export type ErrorParams = Record<string, unknown>;
 
-export const problemSchema = z.object({
-  code: z.string().refine(isErrorCode),
-  params: z.record(z.string(), z.unknown()).optional(),
-});
-
 /** Why something is refused. `params.field` names the form field at fault, when there is one. */
 export interface Problem {
   code: ErrorCode;
   params?: ErrorParams;
 }
-
-export const errorReplySchema = z.object({ error: problemSchema.extend({ message: z.string() }) });
 
 export const inEnglish = ({ code, params }: Problem) =>
   errorSentences[code].replace(/%\{(\w+)\}/g, (_, name: string) => String(params?.[name]));

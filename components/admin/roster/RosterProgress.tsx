@@ -6,7 +6,8 @@ import { toast } from '@/components/ui/Toast';
 import { useRemind } from '@/lib/hooks/useRoster';
 import { useText } from '@/lib/i18n';
 import type { ReplyOf } from '@/types/endpoint';
-import { ROSTER, type rosterEndpoints } from '@/types/roster';
+import type { rosterEndpoints } from '@/types/endpoints/roster';
+import { ROSTER } from '@/types/roster';
 
 import { Meter } from '../Meter';
 

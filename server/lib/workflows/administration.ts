@@ -1,5 +1,5 @@
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { memberEndpoints } from '@/types/members';
+import type { memberEndpoints } from '@/types/endpoints/members';
 
 import { approveRequests, changeRole, rejectRequest, requireMembership } from '../features/members';
 import { takeOffRoster } from '../features/roster';

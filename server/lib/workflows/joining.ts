@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { rosterEndpoints } from '@/types/roster';
+import type { rosterEndpoints } from '@/types/endpoints/roster';
 
 import { loadUser, lockHolder, markProven, type Requester, signInProven } from '../features/accounts';
 import { audit } from '../features/audit';

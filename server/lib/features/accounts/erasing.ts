@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { User } from '@/types/account';
-import { FORMER_MEMBER } from '@/types/people';
+import { FORMER_MEMBER } from '@/types/constants';
 
 import { dropCodes } from './codes';
 import { deletionReceipt } from './letters';

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import type { accountEndpoints } from '@/types/account';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { accountEndpoints } from '@/types/endpoints/account';
 
 import { hashPassword, passwordMatches } from './passwords';
 import type { Requester } from './requester';

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
 import { foldForSearch } from '@/lib/rules/search';
-import type { accountEndpoints, Me, User } from '@/types/account';
+import type { Me, User } from '@/types/account';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { accountEndpoints } from '@/types/endpoints/account';
 import { notificationPrefsSchema } from '@/types/notifications';
 import type { Language, Level } from '@/types/people';
 

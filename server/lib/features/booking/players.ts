@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 import { everyoneOn, hasJoined, joinProblem, lineUpProblem, placesTaken } from '@/lib/rules/openSessions';
-import { type Booking, PLAYERS_NEEDED, type SessionChanges } from '@/types/bookings';
+import type { Booking, SessionChanges } from '@/types/bookings';
+import { PLAYERS_NEEDED } from '@/types/constants';
 
 import type { ClubChange, MemberChange } from '../../platform/context';
 import { notFound, Refusal, refusal } from '../../platform/refusal';

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 
 import { dayRange, daysTouched, weekdayOf } from '@/lib/rules/clubTime';
 import { everyoneOn } from '@/lib/rules/openSessions';
-import type { BookingDetail, bookingEndpoints } from '@/types/bookings';
+import type { BookingDetail } from '@/types/bookings';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { bookingEndpoints } from '@/types/endpoints/bookings';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';

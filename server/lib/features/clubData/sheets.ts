@@ -6,7 +6,8 @@ import { clockOf, dayOf } from '@/lib/rules/clubTime';
 import { minutesOf } from '@/lib/rules/ranges';
 import type { TimeRange } from '@/types/bookings';
 import type { Role } from '@/types/clubs';
-import { type Division, FORMER_MEMBER, type Level } from '@/types/people';
+import { FORMER_MEMBER } from '@/types/constants';
+import type { Division, Level } from '@/types/people';
 
 import type { ClubReading } from '../../platform/context';
 import { isoText, manyRows } from '../../platform/database/manyRows';

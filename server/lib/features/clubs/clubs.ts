@@ -1,6 +1,7 @@
 import { foldForSearch } from '@/lib/rules/search';
-import { type Club, type clubEndpoints, type ClubSettings, USUAL_HOURS, weekWith } from '@/types/clubs';
+import { type Club, type ClubSettings, USUAL_HOURS, weekWith } from '@/types/clubs';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { clubEndpoints } from '@/types/endpoints/clubs';
 
 import type { ClubChange, Moment, UserChange } from '../../platform/context';
 import { paginate } from '../../platform/paging';

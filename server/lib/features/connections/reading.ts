@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
-import type { connectionEndpoints, ConnectionStatus } from '@/types/connections';
+import type { ConnectionStatus } from '@/types/connections';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { connectionEndpoints } from '@/types/endpoints/connections';
 import type { Person } from '@/types/people';
 
 import { standingsOf } from './standing';

@@ -1,9 +1,10 @@
 import { type Expression, sql } from 'kysely';
 
-import type { blockEndpoints } from '@/types/blocks';
 import type { TimeRange } from '@/types/bookings';
+import { PAGE_MAX } from '@/types/constants';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { PAGE_MAX, type PageInput } from '@/types/fields';
+import type { blockEndpoints } from '@/types/endpoints/blocks';
+import type { PageInput } from '@/types/fields';
 
 import type { ClubReading } from '../../platform/context';
 import { compiledOnce, type Given } from '../../platform/database/compiledOnce';

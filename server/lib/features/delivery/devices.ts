@@ -1,7 +1,7 @@
 import { ECDH } from 'node:crypto';
 
-import type { deviceEndpoints } from '@/types/devices';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { deviceEndpoints } from '@/types/endpoints/devices';
 
 import type { UserChange } from '../../platform/context';
 import { isPushAddress } from '../../platform/push/browser';

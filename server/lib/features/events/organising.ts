@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import { datesOfEvent, editedDates, eventProblem, weeklyEventProblem } from '@/lib/rules/eventDates';
 import { hasPassed } from '@/lib/rules/ranges';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { eventEndpoints, EventFields, EventStatus } from '@/types/events';
+import type { eventEndpoints } from '@/types/endpoints/events';
+import type { EventFields, EventStatus } from '@/types/events';
 
 import type { MemberChange } from '../../platform/context';
 import { Refusal, refusal } from '../../platform/refusal';

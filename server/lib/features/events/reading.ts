@@ -4,7 +4,8 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { dayRange } from '@/lib/rules/clubTime';
 import type { TimeRange } from '@/types/bookings';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { eventEndpoints, EventEntry, RegistrationStatus } from '@/types/events';
+import type { eventEndpoints } from '@/types/endpoints/events';
+import type { EventEntry, RegistrationStatus } from '@/types/events';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';

@@ -1,7 +1,7 @@
 import { endedProblem, placesLeft, registrationProblem, withdrawalProblem } from '@/lib/rules/events';
 import { teamEntryProblem, teamPlayers } from '@/lib/rules/teams';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { eventEndpoints } from '@/types/events';
+import type { eventEndpoints } from '@/types/endpoints/events';
 import type { NotificationType } from '@/types/notices';
 
 import { notifyEntry, teamNoticeFor, withdrawEntry } from './places';

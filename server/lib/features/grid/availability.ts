@@ -6,9 +6,11 @@ import { byStart } from '@/lib/rules/ranges';
 import { closedSlotsUnder, slotsOfDay } from '@/lib/rules/slots';
 import type { Booking, TimeRange } from '@/types/bookings';
 import type { Club } from '@/types/clubs';
-import type { Availability, Court, courtEndpoints, FreeCourt } from '@/types/courts';
+import { FORMER_MEMBER } from '@/types/constants';
+import type { Availability, Court, FreeCourt } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { FORMER_MEMBER, type Person } from '@/types/people';
+import type { courtEndpoints } from '@/types/endpoints/courts';
+import type { Person } from '@/types/people';
 
 import { findClub } from '../../platform/access/clubRows';
 import type { ClubReading } from '../../platform/context';

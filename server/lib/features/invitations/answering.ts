@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { freePlaces } from '@/lib/rules/invitations';
 import { hasPassed } from '@/lib/rules/ranges';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { Invitation, invitationEndpoints } from '@/types/invitations';
+import type { invitationEndpoints } from '@/types/endpoints/invitations';
+import type { Invitation } from '@/types/invitations';
 import type { NotificationType } from '@/types/notifications';
 
 import { rivalsOf } from './agreedMatchRows';

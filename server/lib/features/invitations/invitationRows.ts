@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import { currentSince, freePlaces } from '@/lib/rules/invitations';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { Invitation, invitationEndpoints } from '@/types/invitations';
+import type { invitationEndpoints } from '@/types/endpoints/invitations';
+import type { Invitation } from '@/types/invitations';
 
 import { type Game, isTo, keyOf, loadGames, matchesOf, playerIdsOf } from './games';
 import type { ClubReading, MemberReading, Moment } from '../../platform/context';

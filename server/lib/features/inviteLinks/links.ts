@@ -4,7 +4,8 @@ import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { inviteLinkEndpoints, LinkPreview } from '@/types/inviteLinks';
+import type { inviteLinkEndpoints } from '@/types/endpoints/inviteLinks';
+import type { LinkPreview } from '@/types/inviteLinks';
 
 import type {
   ClubChange,

@@ -4,8 +4,9 @@ import { isInvolved, type MatchActor, movesFor } from '@/lib/rules/matchMoves';
 import { type Lineup, lineupOf } from '@/lib/rules/matchResult';
 import { type RatedPlayer, rateMatch } from '@/lib/rules/rating';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { matchEndpoints } from '@/types/endpoints/matches';
 import type { Page, PageInput } from '@/types/fields';
-import type { Match, matchEndpoints, MatchStep, RatingWorking } from '@/types/matches';
+import type { Match, MatchStep, RatingWorking } from '@/types/matches';
 import type { OccasionIds } from '@/types/occasions';
 import type { Person } from '@/types/people';
 

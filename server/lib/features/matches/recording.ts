@@ -1,7 +1,7 @@
 import { whoConfirms } from '@/lib/rules/matchMoves';
 import { seatsOf } from '@/lib/rules/matchResult';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { matchEndpoints } from '@/types/matches';
+import type { matchEndpoints } from '@/types/endpoints/matches';
 
 import { getMatch } from './matchRows';
 import { ownOccasion } from './occasions';

@@ -2,7 +2,8 @@ import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import { LAST_PLAY_DAYS, type memberEndpoints } from '@/types/members';
+import type { memberEndpoints } from '@/types/endpoints/members';
+import { LAST_PLAY_DAYS } from '@/types/members';
 import type { Person } from '@/types/people';
 
 import type { ClubReading, MemberReading } from '../../platform/context';

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import { minutesAfter } from '@/lib/rules/ranges';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { type newsEndpoints, type NewsFields, type NewsPost, PINNED_DAYS } from '@/types/news';
+import type { newsEndpoints } from '@/types/endpoints/news';
+import { type NewsFields, type NewsPost, PINNED_DAYS } from '@/types/news';
 
 import type { ClubChange, ClubReading, MemberChange } from '../../platform/context';
 import { paginate } from '../../platform/paging';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { notificationEndpoints } from '@/types/notifications';
+import type { notificationEndpoints } from '@/types/endpoints/notifications';
 
 import type { Moment, SignedIn } from '../../platform/context';
 import type { Db } from '../../platform/database/tables';

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { dayOf } from '@/lib/rules/clubTime';
 import { leadersOf, narrowed, type PeriodTally, periodStart, withChangedRows } from '@/lib/rules/ladder';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { Ladder, rankingEndpoints } from '@/types/ranking';
+import type { rankingEndpoints } from '@/types/endpoints/ranking';
+import type { Ladder } from '@/types/ranking';
 import type { Topic } from '@/types/topics';
 
 import { readLadder, talliesSince } from './ladder';

@@ -3,7 +3,8 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { foldForSearch } from '@/lib/rules/search';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { ROSTER, type rosterEndpoints, type RosterEntry } from '@/types/roster';
+import type { rosterEndpoints } from '@/types/endpoints/roster';
+import { ROSTER, type RosterEntry } from '@/types/roster';
 
 import { digestOf } from './addressDigest';
 import { mayBeMailed, queueAskedMails } from './mailing';

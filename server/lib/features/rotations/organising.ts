@@ -1,7 +1,8 @@
 import { minutesAfter } from '@/lib/rules/ranges';
 import { comingsAndGoings, MAX_PASSES, MAX_ROTATIONS_A_DAY, sizeProblem } from '@/lib/rules/rotation/lineUp';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { ROTATION_PLAYERS, type rotationEndpoints } from '@/types/rotations';
+import type { rotationEndpoints } from '@/types/endpoints/rotations';
+import { ROTATION_PLAYERS } from '@/types/rotations';
 
 import { drawGames, dropUnplayedGames, hasGamesLeft } from './drawing';
 import { admitPlayers, releasePlayers } from './players';

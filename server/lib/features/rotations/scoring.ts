@@ -6,7 +6,7 @@ import { hasPassed } from '@/lib/rules/ranges';
 import { HOURS_OPEN } from '@/lib/rules/rotation/lineUp';
 import { takesScore } from '@/lib/rules/rotation/rounds';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { rotationEndpoints } from '@/types/rotations';
+import type { rotationEndpoints } from '@/types/endpoints/rotations';
 
 import { readRotation } from './reading';
 import { expiryOf, findOwnRotation, findRotation, gamesIn, type StoredRotation } from './rotationRows';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { safetyEndpoints } from '@/types/safety';
+import type { safetyEndpoints } from '@/types/endpoints/safety';
 
 import type { MemberChange, MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';

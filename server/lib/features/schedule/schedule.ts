@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 
 import { dayRange } from '@/lib/rules/clubTime';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { scheduleEndpoints } from '@/types/endpoints/schedule';
 import type { Person } from '@/types/people';
-import type { scheduleEndpoints, ScheduleEntry } from '@/types/schedule';
+import type { ScheduleEntry } from '@/types/schedule';
 
 import type { MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';

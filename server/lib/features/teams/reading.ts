@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { Team, teamEndpoints, TeamMemberStatus } from '@/types/teams';
+import type { teamEndpoints } from '@/types/endpoints/teams';
+import type { Team, TeamMemberStatus } from '@/types/teams';
 
 import type { ClubReading, MemberReading } from '../../platform/context';
 import { paginate } from '../../platform/paging';

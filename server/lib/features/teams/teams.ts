@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import { teamPlacesTaken } from '@/lib/rules/teams';
 import type { ParsedInputOf } from '@/types/endpoint';
-import { TEAM_SIZE_MAX, type teamEndpoints } from '@/types/teams';
+import type { teamEndpoints } from '@/types/endpoints/teams';
+import { TEAM_SIZE_MAX } from '@/types/teams';
 
 import { captainedTeam, findTeam } from './reading';
 import type { MemberChange } from '../../platform/context';

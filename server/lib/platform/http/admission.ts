@@ -1,8 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 
-import { accountEndpoints } from '@/types/account';
 import type { Endpoint } from '@/types/endpoint';
+import { accountEndpoints } from '@/types/endpoints/account';
 
 import type { Callers } from '../access/callers';
 import type { SignedIn } from '../context';

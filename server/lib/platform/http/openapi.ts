@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { name, version } from '@/package.json';
 import { type Endpoint, pathParameters } from '@/types/endpoint';
-import { errorReplySchema } from '@/types/errors';
+import { errorReplySchema } from '@/types/errors/schemas';
 
 const jsonSchemaOf = (schema: z.ZodType, io: 'input' | 'output') =>
   z.toJSONSchema(schema, { io, target: 'openapi-3.0', unrepresentable: 'any' });

@@ -1,7 +1,7 @@
 import { cancelProblem } from '@/lib/rules/booking';
 import { everyoneOn } from '@/lib/rules/openSessions';
-import type { bookingEndpoints } from '@/types/bookings';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { bookingEndpoints } from '@/types/endpoints/bookings';
 
 import { auditEach } from '../../features/audit';
 import {

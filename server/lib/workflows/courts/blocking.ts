@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
 import { blockProblem, weeklyRanges } from '@/lib/rules/blocks';
-import type { blockEndpoints, BlockPlan } from '@/types/blocks';
+import type { BlockPlan } from '@/types/blocks';
 import type { CourtTime } from '@/types/bookings';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { blockEndpoints } from '@/types/endpoints/blocks';
 
 import { cancelAsAdmin } from '../bookings';
 import { bookingsInTheWay, describeHit, requireAgreed } from './bookingsHit';

@@ -1,6 +1,6 @@
 import type { ClubSettings } from '@/types/clubs';
-import type { clubSettingsEndpoints } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { clubSettingsEndpoints } from '@/types/endpoints/courts';
 
 import { cancelAsAdmin } from '../bookings';
 import { changeTimeZone } from '../clubClock';

@@ -1,5 +1,6 @@
-import type { Court, courtEndpoints } from '@/types/courts';
+import type { Court } from '@/types/courts';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { courtEndpoints } from '@/types/endpoints/courts';
 
 import { cancelAsAdmin } from '../bookings';
 import { bookingsOutOfPlace, describeHit, requireAgreed } from './bookingsHit';

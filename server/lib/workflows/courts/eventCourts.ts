@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { CancelChoice } from '@/types/blocks';
 import type { ParsedInputOf } from '@/types/endpoint';
-import type { eventEndpoints } from '@/types/events';
+import type { eventEndpoints } from '@/types/endpoints/events';
 
 import { cancelAsAdmin } from '../bookings';
 import { bookingsInTheWay, requireAgreed } from './bookingsHit';

@@ -1,5 +1,5 @@
-import type { departureEndpoints } from '@/types/departure';
 import type { ParsedInputOf } from '@/types/endpoint';
+import type { departureEndpoints } from '@/types/endpoints/departure';
 
 import { applyFates } from './fates';
 import { eraseAccount, loadUser, type Requester, sendReceipt } from '../../features/accounts';

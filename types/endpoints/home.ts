@@ -1,11 +1,12 @@
-import * as z from 'zod';
+import { z } from 'zod';
 
+import { endpoint, type Endpoint, type InputOf, type PagedEndpoint } from '../endpoint';
+import { nothing } from '../fields';
 import { blockEndpoints } from './blocks';
 import { bookingEndpoints } from './bookings';
 import { clubEndpoints } from './clubs';
 import { connectionEndpoints } from './connections';
 import { deviceEndpoints } from './devices';
-import { type Endpoint, endpoint, type InputOf, nothing, type PagedEndpoint } from './endpoint';
 import { eventEndpoints } from './events';
 import { invitationEndpoints } from './invitations';
 import { matchEndpoints } from './matches';
@@ -22,8 +23,8 @@ export const homeEndpoints = {
     path: '/home',
     summary: "The replies to the reads of the app's first screen, as JSON texts by their address",
     access: 'member',
-    input: nothing,
-    reply: z.object({ replies: z.record(z.string(), z.string()) }),
+    input: () => nothing,
+    reply: () => z.object({ replies: z.record(z.string(), z.string()) }),
   }),
 };
 

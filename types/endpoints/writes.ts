@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import { z } from 'zod';
 
-import { endpoint } from './endpoint';
+import { endpoint } from '../endpoint';
 
 export const writeEndpoints = {
   find: endpoint({
@@ -8,7 +8,7 @@ export const writeEndpoints = {
     path: '/me/writes/:key',
     summary: 'Whether the write that was sent with this Idempotency-Key took effect',
     access: 'user',
-    input: z.object({ key: z.string().regex(/^[\x21-\x7e]+$/) }),
-    reply: z.object({ saved: z.boolean() }),
+    input: () => z.object({ key: z.string().regex(/^[\x21-\x7e]+$/) }),
+    reply: () => z.object({ saved: z.boolean() }),
   }),
 };
