@@ -35,7 +35,11 @@ const SLIMMER_WEB_IMPORTS = [
   // zod's compiler, which needs `eval`, and its ways to store a schema or to make one from JSON.
   ['zod', /\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.c?js$/, EMPTY],
   // Its number and date formats, with a big-number library. The app has formats of its own.
-  ['i18n-js', /\/(\w*[nN]umber\w*|expandRoundMode|parseDate|strftime|timeAgoInWords)$/, EMPTY],
+  ['i18n-js', /\/(\w*[nN]umber\w*|camelCaseKeys|expandRoundMode|parseDate|strftime|timeAgoInWords)$/, EMPTY],
+  // It sends with XMLHttpRequest in every browser.
+  ['axios', /^\.\/fetch\.js$/, EMPTY],
+  // The router's own headers, toolbars and site map, and their colours. The app shows none of them.
+  ['expo-router', /^color$|\/(Header|HeaderBackButton|HeaderSearchBar|Sitemap|BottomTabItem|NativeTabTrigger)$/, EMPTY],
   // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.
   ['react-native-web', /\/Animated(Flat|Section)List$/, EMPTY],
   // The router requires the index, which runs every component. The app's own imports go to each one's file.

@@ -42,6 +42,8 @@ function securityHeaders(encrypted: boolean) {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        // The page starts the script that it carries from a blob, which only its own scripts can make.
+        scriptSrc: ["'self'", 'blob:'],
         // react-native-web writes its styles into the page, and a picked photo is a blob or data address.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],

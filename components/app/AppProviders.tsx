@@ -2,7 +2,7 @@
 import '@/lib/device/noEval';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import { AlertListener } from '@/components/notifications/AlertListener';
 import { queryClient } from '@/lib/client/queryClient';
@@ -24,6 +24,8 @@ function SignedInWork({ token }: { token: string }) {
 /** Server data, the saved session and the live channel, for everything inside. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const token = useSession((session) => (session.restored ? session.token : null));
+  // The first screen is drawn first.
+  const hasDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
     // The web app does this before its first render.
@@ -32,7 +34,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
 
   return (
     <QueryClientProvider client={queryClient}>
-      {token && <SignedInWork key={token} token={token} />}
+      {token && hasDrawn && <SignedInWork key={token} token={token} />}
       {children}
     </QueryClientProvider>
   );

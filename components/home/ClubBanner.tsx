@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { ClubLogo } from '@/components/ui/ClubLogo';
+import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Fill } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +12,6 @@ import { useText } from '@/lib/i18n';
 import { radius, space, tint, useAccent } from '@/lib/theme';
 
 import { useGreeting } from './Hello';
-
-const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 /** The head of Home: whose club this is. A tap leads to the member's other clubs. */
 export function ClubBanner() {
@@ -26,7 +24,7 @@ export function ClubBanner() {
       onPress={() => router.push('/clubs')}
       style={styles.banner}
     >
-      <LinearGradient {...ACROSS} colors={[tint(accent), tint(partner)]} style={styles.ground} />
+      <Gradient diagonal from={tint(accent)} to={tint(partner)} style={styles.ground} />
       <ClubLogo club={club} size={56} />
       <Fill>
         <Text variant="smallStrong" tone="accent" numberOfLines={1}>

@@ -1,12 +1,13 @@
 import { type ComponentType, createElement, useEffect } from 'react';
 import { create } from 'zustand';
 
+import { runScriptsOf } from '@/components/start/pageScripts';
 import { useOnline } from '@/lib/hooks/useOnline';
 
 import { WaitingScreen } from './WaitingScreen';
 
 interface LaterScreens {
-  routeAt?: (file: string) => { default: ComponentType };
+  routes?: { keys(): string[]; (file: string): { default: ComponentType } };
   hasFailed?: boolean;
 }
 
@@ -14,11 +15,17 @@ const useLaterScreens = create<LaterScreens>(() => ({}));
 
 export async function loadLaterScreens() {
   try {
-    const { allRoutes } = await import('./allRoutes');
-    useLaterScreens.setState({ routeAt: allRoutes });
+    const [{ allRoutes }] = await Promise.all([import('./allRoutes'), runScriptsOf('grid')]);
+    useLaterScreens.setState({ routes: allRoutes });
   } catch {
     useLaterScreens.setState({ hasFailed: true });
   }
+}
+
+/** If this fails, the screen waits for all the others, and tells of their failure. */
+export async function loadGridScreen() {
+  await runScriptsOf('grid');
+  useLaterScreens.setState({ routes: (await import('./gridRoute')).gridRoute });
 }
 
 function AwaitingScript() {
@@ -31,8 +38,8 @@ function AwaitingScript() {
   return <WaitingScreen problem={hasFailed ? problem : undefined} onRetry={retry} />;
 }
 
-/** A route of the second script. Unlike a `lazy` component, it never suspends once that has arrived. */
+/** A route of a later script. Unlike a `lazy` component, it never suspends once that has arrived. */
 export function LaterScreen({ file }: { file: string }) {
-  const routeAt = useLaterScreens((screens) => screens.routeAt);
-  return routeAt ? createElement(routeAt(file).default) : <AwaitingScript />;
+  const screen = useLaterScreens(({ routes }) => routes?.keys().includes(file) && routes(file).default);
+  return screen ? createElement(screen) : <AwaitingScript />;
 }

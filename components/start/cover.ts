@@ -1,14 +1,9 @@
-import {
-  afterPaint,
-  type SavedScreen,
-  savedScreenKey,
-  storedSession,
-  whenDrawn,
-} from '@/lib/device/savedScreen';
+import { type SavedScreen, savedScreenKey, storedSession, whenDrawn } from '@/lib/device/savedScreen';
 
-import { downloadDrawingScripts, runScriptsOf } from './pageScripts';
+import { showStartFailure } from './failure';
+import { downloadScriptsOf, opensOnGrid, runScriptsOf } from './pageScripts';
 
-// The built page's first script. It covers the page until the app has drawn, and starts the app after the first paint.
+// The built page's first script. It covers the page until the app has drawn, and starts the app.
 
 function showSavedScreen(cover: HTMLElement) {
   const stored = localStorage.getItem(savedScreenKey(location.pathname + location.search));
@@ -25,13 +20,11 @@ function showSavedScreen(cover: HTMLElement) {
   }
 }
 
-void afterPaint().then(() => {
-  runScriptsOf('data');
-  downloadDrawingScripts();
-});
-
 const [cover, root] = [document.getElementById('cover'), document.getElementById('root')];
 if (cover && root) {
   void whenDrawn(root).then(() => cover.remove());
   showSavedScreen(cover);
 }
+
+if (opensOnGrid()) downloadScriptsOf('grid');
+runScriptsOf('data').catch(() => showStartFailure(navigator.language));

@@ -1,18 +1,25 @@
 import { loadCatalogue } from '@/lib/i18n/catalogues';
 import { usePreferences } from '@/store/usePreferences';
 
-import { runScriptsOf } from './pageScripts';
+import { showStartFailure } from './failure';
+import { hasSteps, runScriptsOf } from './pageScripts';
 
-const texts = Promise.resolve(usePreferences.persist.rehydrate()).then(() =>
-  loadCatalogue(usePreferences.getState().language),
-);
-
-async function render() {
-  const [{ renderWeb }] = await Promise.all([import('./renderWeb'), texts]);
-  await renderWeb();
+async function loadLanguage() {
+  await usePreferences.persist.rehydrate();
+  await loadCatalogue(usePreferences.getState().language);
 }
 
-// Under Expo's own commands, the import fetches what the page does not name.
-const drawingScript = runScriptsOf('drawing');
-if (drawingScript) drawingScript.addEventListener('load', render);
-else document.addEventListener('DOMContentLoaded', render);
+/** They arrive before the first screen is laid out, which is then done only once. */
+const loadLatinFonts = () =>
+  document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
+
+async function draw() {
+  // Once the first reads have been sent.
+  setTimeout(loadLatinFonts);
+  await Promise.all([loadLanguage(), runScriptsOf('drawing')]);
+  await (await import('./renderWeb')).renderWeb();
+}
+
+// Under Expo's own commands, the page runs the shared script after this one, and the imports fetch the rest.
+if (hasSteps()) draw().catch(() => showStartFailure(usePreferences.getState().language));
+else document.addEventListener('DOMContentLoaded', draw);

@@ -1,17 +1,37 @@
-type Step = 'data' | 'drawing';
+type Step = 'data' | 'drawing' | 'grid';
 
-const linksOf = (step: Step) => [...document.querySelectorAll<HTMLLinkElement>(`link[data-step=${step}]`)];
+/** A link to this address draws its screen at once, from the grid's own script. */
+export const opensOnGrid = () => location.pathname === '/courts';
 
-/** Runs the scripts that the built page names for a step, in order. Gives the last, or none under Expo's own commands. */
-export function runScriptsOf(step: Step) {
-  const scripts = linksOf(step).map(({ href }) =>
-    Object.assign(document.createElement('script'), { src: href, async: false }),
-  );
-  document.body.append(...scripts);
-  return scripts.at(-1);
+const elementsOf = (step: Step) => [...document.querySelectorAll(`[data-step=${step}]`)];
+
+/** Expo's own commands write a page that names no steps. */
+export const hasSteps = () => elementsOf('drawing').length > 0;
+
+/** A script that the page carries as text gets an address too, since only then is it compiled off the main thread. */
+function addressOf(element: Element) {
+  if (element instanceof HTMLLinkElement) return element.href;
+  element.remove();
+  return URL.createObjectURL(new Blob([element.textContent], { type: 'text/javascript' }));
 }
 
-/** The page does not fetch these itself, so that the data script gets a head start, and runs while they download. */
-export function downloadDrawingScripts() {
-  for (const link of linksOf('drawing')) Object.assign(link, { as: 'script', rel: 'preload' });
+const run = (src: string) =>
+  new Promise((onload, onerror) => {
+    document.body.append(
+      Object.assign(document.createElement('script'), { src, async: false, onload, onerror }),
+    );
+  });
+
+const runs = new Map<Step, Promise<unknown>>();
+
+/** Runs the scripts that the built page names for a step, in order and once. After a failure it may be asked again. */
+export function runScriptsOf(step: Step) {
+  const running = runs.get(step) ?? Promise.all(elementsOf(step).map((element) => run(addressOf(element))));
+  runs.set(step, running);
+  running.catch(() => runs.delete(step));
+  return running;
+}
+
+export function downloadScriptsOf(step: Step) {
+  for (const link of elementsOf(step)) Object.assign(link, { as: 'script', rel: 'preload' });
 }

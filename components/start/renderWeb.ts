@@ -3,19 +3,19 @@ import '@/lib/device/browserPage';
 
 import { registerRootComponent } from 'expo';
 
-import { loadLaterScreens } from '@/components/navigation/LaterScreen';
+import { loadGridScreen, loadLaterScreens } from '@/components/navigation/LaterScreen';
 import { isFirstScreen, WebRoot } from '@/components/navigation/WebRoot';
 import { keepAppFiles } from '@/lib/device/appFiles';
 import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
 import { loadCatalogue } from '@/lib/i18n/catalogues';
 import { LANGUAGES } from '@/types/constants';
 
+import { opensOnGrid } from './pageScripts';
 import { saveScreens } from './saveScreens';
 
 export async function renderWeb() {
-  // The Latin fonts arrive while the router starts, so text is laid out only once.
-  document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
-  if (!isFirstScreen(location.pathname)) void loadLaterScreens();
+  if (opensOnGrid()) await loadGridScreen().catch(() => {});
+  else if (!isFirstScreen(location.pathname)) void loadLaterScreens();
   registerRootComponent(WebRoot);
 
   const root = document.getElementById('root');

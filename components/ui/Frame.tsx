@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, space, themedStyles, useAccent } from '@/lib/theme';
 
+import { Gradient } from './Gradient';
 import { AboveKeyboard, FormScroll } from './keyboard';
 import { Column, Fill } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -79,7 +79,7 @@ export function Frame({
 
   return (
     <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: homeBar }]}>
-      <LinearGradient colors={[`${accent}00`, `${accent}12`]} style={styles.wash} />
+      <Gradient from={`${accent}00`} to={`${accent}12`} style={styles.wash} />
       <View style={centred}>{header}</View>
       <OfflineBanner />
       <ScrollPadding value={padding}>

@@ -9,7 +9,7 @@ import { ROOT } from './run.mjs';
 export async function buildServiceWorker(webRoot) {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: webRoot,
-    globPatterns: ['index.html', 'app-icon.png', '_expo/**', 'assets/**'],
+    globPatterns: ['return.html', 'app-icon.png', '_expo/**', 'assets/**'],
     // The pictures inside libraries are never shown.
     globIgnores: ['assets/node_modules/**', '**/*.{br,gz,map}'],
     modifyURLPrefix: { '': '/' },

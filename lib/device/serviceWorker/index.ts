@@ -8,6 +8,10 @@ import type { WorkerScope } from './scope';
 
 declare const self: WorkerScope;
 
+/** The page without the scripts that it carries for a first visit. */
+const PAGE = '/return.html';
+/** The API, and files that are opened by their own address. */
+const NOT_SCREENS = [/^\/(api|health|\.well-known|_expo|assets)\b/, /^\/[\w-]+\.\w+(\?|$)/];
 const PAGE_WAIT_SECONDS = 4;
 /** Where the worker of release 0.1.0 kept its files. */
 const FORMER_CACHE = 'app-files';
@@ -20,13 +24,14 @@ const freshPage = new NetworkOnly({
   networkTimeoutSeconds: PAGE_WAIT_SECONDS,
   plugins: [
     {
+      requestWillFetch: async () => new Request(PAGE, { redirect: 'manual' }),
       fetchDidSucceed: async ({ response }) =>
         response.status < 500 ? response : Promise.reject(new Error(response.statusText)),
     },
-    new PrecacheFallbackPlugin({ fallbackURL: '/index.html' }),
+    new PrecacheFallbackPlugin({ fallbackURL: PAGE }),
   ],
 });
-registerRoute(new NavigationRoute(freshPage, { denylist: [/^\/(api|health|\.well-known)\b/] }));
+registerRoute(new NavigationRoute(freshPage, { denylist: NOT_SCREENS }));
 
 clientsClaim();
 self.addEventListener('install', () => void self.skipWaiting());
