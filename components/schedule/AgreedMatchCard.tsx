@@ -4,6 +4,7 @@ import { openAgreedMatch } from '@/components/invitations/openGame';
 import { Faces } from '@/components/people/Faces';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
+import { useCourtOfferAhead } from '@/lib/hooks/useAgreedMatches';
 import { useClubTime } from '@/lib/hooks/useClubTime';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
@@ -27,6 +28,7 @@ export function AgreedMatchCard({
   const { dayTime } = useClubTime();
   const me = useMe().user;
   const needsCourt = !hasPassed(start, useNow());
+  useCourtOfferAhead(start, needsCourt);
   return (
     <Card
       title={dayTime(start)}

@@ -1,3 +1,8 @@
+import { noop } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { queryClient } from '@/lib/client/queryClient';
+import { currentScope, pagedOptions } from '@/lib/client/reads';
 import { proposedLength } from '@/lib/rules/bookingWish';
 import { dayOf } from '@/lib/rules/clubTime';
 import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
@@ -5,7 +10,7 @@ import { minutesAfter } from '@/lib/rules/ranges';
 import { useLastLength } from '@/store/useLastLength';
 import { agreedMatchEndpoints } from '@/types/endpoints/agreedMatches';
 
-import { useAvailability } from './useAvailability';
+import { prefetchDay, useAvailability } from './useAvailability';
 import { usePagedRead, useRead, useWrite } from './useEndpoint';
 import { useClub, useMe } from './useMe';
 import { useNow } from './useNow';
@@ -50,6 +55,16 @@ export function useCourtOffer(start: string) {
     return { ...gap, end: minutes ? minutesAfter(start, minutes) : gap.end };
   });
   return { isKnown: true, offer: offers.sort((one, other) => other.end.localeCompare(one.end))[0] };
+}
+
+/** Loads what `useCourtOffer` reads, so that a match without a court opens with its offer. */
+export function useCourtOfferAhead(start: string, isWanted: boolean) {
+  const date = dayOf(start, useClub().timeZone);
+  useEffect(() => {
+    if (!isWanted) return;
+    prefetchDay(date);
+    queryClient.infiniteQuery(pagedOptions(agreedMatchEndpoints.list, {}, currentScope())).catch(noop);
+  }, [date, isWanted]);
 }
 
 export const useChooseTime = () => useWrite(agreedMatchEndpoints.chooseTime);

@@ -1,6 +1,7 @@
 import { en } from '@/lib/i18n/en';
 
-import { book, on } from '../support/courtClub';
+import { berlinTime, book, on } from '../support/courtClub';
+import { accept, propose } from '../support/social';
 import { expect, test } from './support/fixtures';
 
 const ADMIN_PAGES = ['courts', 'blocks', 'roster', 'links', 'usage', 'audit'];
@@ -29,4 +30,21 @@ test('a screen one tap away opens whole, with no answer from the server', async 
     }
     await page.unrouteAll();
   }
+});
+
+test('a match without a court opens with its offer of one', async ({ server, openApp }) => {
+  const { members } = await server.foundClub(['Ana', 'Bea'], { courts: 1 });
+  await accept(
+    members[1],
+    await propose(members[0], members[1], { proposedAt: berlinTime(18, '2027-03-05') }),
+  );
+  const page = await openApp(members[0], '/robots.txt');
+  const match = page.waitForResponse(/agreed-matches\/[\da-f-]{36}$/);
+  await page.goto('/schedule', { waitUntil: 'networkidle' });
+  await match;
+  await page.route('**/api/**', () => {});
+
+  await page.getByText(en.social.invitations.noCourt).click();
+
+  await expect(page.getByRole('button', { name: /Court 1/ })).toBeVisible();
 });
