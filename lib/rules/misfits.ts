@@ -32,5 +32,7 @@ function causesOf({ club, court }: Setup, range: BookedTime, now: Date) {
 
 /** Whether a change gives a booking a new cause not to fit. One that was kept for the same cause stays kept. */
 export function stopsFitting(before: Setup, after: Setup, range: BookedTime, now: Date) {
-  return causesOf(after, range, now).some((cause) => !causesOf(before, range, now).includes(cause));
+  const causes = causesOf(after, range, now);
+  const earlier = causes.length > 0 ? causesOf(before, range, now) : [];
+  return causes.some((cause) => !earlier.includes(cause));
 }

@@ -1,17 +1,16 @@
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import { personalData } from '../../platform/personalData';
-
-const namesOn = (seats: RawBuilder<unknown>) => sql`array(
-  select display_name from match_players join users on users.id = user_id
-  where match_id = m.id and ${seats} order by seat)`;
 
 export const matchesData = personalData({
   sections: (me) => ({
     matches: sql`select id, m.club_id, format, own.side, sets, winner, status, m.played_at, recorded_by,
-      ${namesOn(sql`side = own.side and user_id <> own.user_id`)} as partners,
-      ${namesOn(sql`side <> own.side`)} as opponents
-    from match_players own join matches m on id = match_id where user_id = ${me} order by m.played_at`,
+      coalesce(partners, '[]') as partners, coalesce(opponents, '[]') as opponents
+    from match_players own join matches m on id = match_id, lateral (
+      select json_agg(display_name order by seat) filter (where side = own.side) as partners,
+        json_agg(display_name order by seat) filter (where side <> own.side) as opponents
+      from match_players join users on users.id = user_id where match_id = m.id and user_id <> own.user_id) as others
+    where user_id = ${me} order by m.played_at`,
     matchesEnteredForOthers: sql`select id, club_id, sets, status, played_at from matches
     where recorded_by = ${me} and not exists (select from match_players where match_id = id and user_id = ${me})`,
     ratingChanges: sql`select match_id, rating_before, expected, k, change, applied_at from rating_changes
