@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { preferredLanguages } from '@/lib/device/languages';
 import type { AccentName, Scheme } from '@/lib/theme/colors';
-import { LANGUAGES } from '@/types/constants';
+import { languageAmong } from '@/types/constants';
 import type { Language } from '@/types/people';
 
 interface Preferences {
@@ -13,15 +13,13 @@ interface Preferences {
   theme: Scheme | 'system';
 }
 
-const phoneLanguage = () =>
-  preferredLanguages()
-    .map((code) => LANGUAGES.find((language) => language === code))
-    .find(Boolean) ?? 'en';
-
 /** Choices that belong to this phone and outlast a sign-out. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: phoneLanguage(), accent: 'sand', theme: 'dark' }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): Preferences => ({ language: languageAmong(preferredLanguages()), accent: 'sand', theme: 'dark' }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+    },
+  ),
 );

@@ -1,6 +1,10 @@
 // What the first screens read. Importing it from beside a schema would start zod before they are drawn.
 
 export const LANGUAGES = ['en', 'es', 'it'] as const;
+/** The first of these codes that the app speaks, or else English. */
+export const languageAmong = (codes: readonly unknown[]) =>
+  codes.map((code) => LANGUAGES.find((language) => language === code)).find(Boolean) ?? 'en';
+
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 
 export const PAGE_MAX = 200;

@@ -21,5 +21,5 @@ async function draw() {
 }
 
 // Under Expo's own commands, the page runs the shared script after this one, and the imports fetch the rest.
-if (hasSteps()) draw().catch(() => showStartFailure(usePreferences.getState().language));
+if (hasSteps()) draw().catch(showStartFailure);
 else document.addEventListener('DOMContentLoaded', draw);

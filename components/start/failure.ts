@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/types/constants';
+import { likelyLanguage } from './likelyLanguage';
 
 /** They stand here, since the script that failed may be the language's. */
 const TEXTS = {
@@ -7,8 +7,8 @@ const TEXTS = {
   it: { message: "L'app non si è caricata. Controlla la connessione.", retry: 'Riprova' },
 };
 
-export function showStartFailure(wanted: string) {
-  const language = LANGUAGES.find((known) => wanted.startsWith(known)) ?? 'en';
+export function showStartFailure() {
+  const language = likelyLanguage();
   const { message, retry } = TEXTS[language];
   const notice = Object.assign(document.createElement('div'), {
     id: 'start-failure',

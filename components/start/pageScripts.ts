@@ -1,9 +1,11 @@
+import type { Language } from '@/types/people';
+
 type Step = 'data' | 'drawing' | 'grid';
 
 /** A link to this address draws its screen at once, from the grid's own script. */
 export const opensOnGrid = () => location.pathname === '/courts';
 
-const elementsOf = (step: Step) => [...document.querySelectorAll(`[data-step=${step}]`)];
+const elementsOf = (step: Step | Language) => [...document.querySelectorAll(`[data-step=${step}]`)];
 
 /** Expo's own commands write a page that names no steps. */
 export const hasSteps = () => elementsOf('drawing').length > 0;
@@ -32,6 +34,6 @@ export function runScriptsOf(step: Step) {
   return running;
 }
 
-export function downloadScriptsOf(step: Step) {
+export function downloadScriptsOf(step: Step | Language) {
   for (const link of elementsOf(step)) Object.assign(link, { as: 'script', rel: 'preload' });
 }
