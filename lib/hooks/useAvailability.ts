@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 
 import { onLiveEvent } from '@/lib/client/liveEvents';
 import { patchRead, prefetch } from '@/lib/client/reads';
@@ -31,11 +31,12 @@ export function useAvailability(date: string) {
   return { data, error, refetch };
 }
 
-/** Loads the following day once this one is in, so that the two never compete on a weak signal. */
+/** Loads the following day once this one is in and drawn, so that the two never compete on a weak signal. */
 export function useNextDayPrefetch(date: string, isLoaded: boolean) {
+  const drawn = useDeferredValue(isLoaded && date, false);
   useEffect(() => {
-    if (isLoaded) prefetchDay(shiftDay(date, 1));
-  }, [date, isLoaded]);
+    if (drawn) prefetchDay(shiftDay(drawn, 1));
+  }, [drawn]);
 }
 
 /** Leaves the first screen's own reads and drawing to finish. */
