@@ -39,7 +39,11 @@ const SLIMMER_WEB_IMPORTS = [
   // It sends with XMLHttpRequest in every browser.
   ['axios', /^\.\/fetch\.js$/, EMPTY],
   // The router's own headers, toolbars and site map, and their colours. The app shows none of them.
-  ['expo-router', /^color$|\/(Header|HeaderBackButton|HeaderSearchBar|Sitemap|BottomTabItem|NativeTabTrigger)$/, EMPTY],
+  [
+    'expo-router',
+    /^color$|\/(Header|HeaderBackButton|HeaderSearchBar|Sitemap|BottomTabItem|NativeTabTrigger)$/,
+    EMPTY,
+  ],
   // Animated.FlatList and Animated.SectionList, which would load all the list code with the tab bar.
   ['react-native-web', /\/Animated(Flat|Section)List$/, EMPTY],
   // The router requires the index, which runs every component. The app's own imports go to each one's file.

@@ -1,7 +1,7 @@
 import { type ComponentType, createElement, useEffect } from 'react';
 import { create } from 'zustand';
 
-import { runScriptsOf } from '@/components/start/pageScripts';
+import { runScriptsOf } from '@/lib/device/pageScripts';
 import { useOnline } from '@/lib/hooks/useOnline';
 
 import { WaitingScreen } from './WaitingScreen';

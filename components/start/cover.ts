@@ -1,3 +1,4 @@
+import { downloadScriptsOf, opensOnGrid, runScriptsOf } from '@/lib/device/pageScripts';
 import {
   afterPaint,
   type SavedScreen,
@@ -8,7 +9,6 @@ import {
 
 import { showStartFailure } from './failure';
 import { likelyLanguage } from './likelyLanguage';
-import { downloadScriptsOf, opensOnGrid, runScriptsOf } from './pageScripts';
 
 // The built page's first script. It covers the page until the app has drawn, and starts the app.
 

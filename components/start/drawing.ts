@@ -1,8 +1,8 @@
+import { hasSteps, runScriptsOf } from '@/lib/device/pageScripts';
 import { loadCatalogue } from '@/lib/i18n/catalogues';
 import { usePreferences } from '@/store/usePreferences';
 
 import { showStartFailure } from './failure';
-import { hasSteps, runScriptsOf } from './pageScripts';
 
 async function loadLanguage() {
   await usePreferences.persist.rehydrate();
@@ -13,13 +13,14 @@ async function loadLanguage() {
 const loadLatinFonts = () =>
   document.fonts.forEach((font) => font.unicodeRange.startsWith('U+0-') && void font.load().catch(() => {}));
 
-async function draw() {
+const render = async () => (await import('./renderWeb')).renderWeb();
+
+function draw() {
   // Once the first reads have been sent.
   setTimeout(loadLatinFonts);
-  await Promise.all([loadLanguage(), runScriptsOf('drawing')]);
-  await (await import('./renderWeb')).renderWeb();
+  void Promise.all([loadLanguage(), runScriptsOf('drawing')]).then(render, showStartFailure);
 }
 
 // Under Expo's own commands, the page runs the shared script after this one, and the imports fetch the rest.
-if (hasSteps()) draw().catch(showStartFailure);
+if (hasSteps()) draw();
 else document.addEventListener('DOMContentLoaded', draw);

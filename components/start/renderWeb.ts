@@ -6,11 +6,11 @@ import { registerRootComponent } from 'expo';
 import { loadGridScreen, loadLaterScreens } from '@/components/navigation/LaterScreen';
 import { isFirstScreen, WebRoot } from '@/components/navigation/WebRoot';
 import { keepAppFiles } from '@/lib/device/appFiles';
+import { opensOnGrid } from '@/lib/device/pageScripts';
 import { afterPaint, whenDrawn } from '@/lib/device/savedScreen';
 import { loadCatalogue } from '@/lib/i18n/catalogues';
 import { LANGUAGES } from '@/types/constants';
 
-import { opensOnGrid } from './pageScripts';
 import { saveScreens } from './saveScreens';
 
 export async function renderWeb() {
