@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { onLiveEvent } from '@/lib/client/liveEvents';
 import { patchRead, prefetch } from '@/lib/client/reads';
@@ -33,10 +33,11 @@ export function useAvailability(date: string) {
 
 /** Loads the following day once this one is in and drawn, so that the two never compete on a weak signal. */
 export function useNextDayPrefetch(date: string, isLoaded: boolean) {
-  const drawn = useDeferredValue(isLoaded && date, false);
   useEffect(() => {
-    if (drawn) prefetchDay(shiftDay(drawn, 1));
-  }, [drawn]);
+    if (!isLoaded) return;
+    const timer = setTimeout(() => prefetchDay(shiftDay(date, 1)));
+    return () => clearTimeout(timer);
+  }, [date, isLoaded]);
 }
 
 /** Leaves the first screen's own reads and drawing to finish. */
