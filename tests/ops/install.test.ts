@@ -61,7 +61,7 @@ test.each(sources)(
       { id: courts[0].id },
     ]);
     const page = await (await fetch(server.origin)).text();
-    const files = page.match(/\/(_expo|assets)\/[^"]+/g);
+    const files = page.match(/(?<=(href=|src=|url\()")\/(_expo|assets)\/[^"]+/g);
     expect(files.filter((file) => file.endsWith('.woff2'))).toHaveLength(7);
     for (const file of files) expect((await fetch(server.origin + file)).status, file).toBe(200);
     const installed = readdirSync(path.join(home, 'lib/node_modules/beach-volleyball-club/node_modules'));
