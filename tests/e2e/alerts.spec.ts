@@ -29,7 +29,21 @@ async function deliverPush(context: BrowserContext, origin: string, payload: unk
   );
   await session.send('ServiceWorker.enable');
   const message = { origin, registrationId: await registered, data: JSON.stringify(payload) };
+  const [worker] = context.serviceWorkers();
+  await worker.evaluate(() => {
+    const { registration } = self as any;
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    (self as any).shown = new Promise((resolve) => {
+      registration.showNotification = (...alert) => {
+        const showing = showNotification.apply(registration, alert);
+        resolve(showing);
+        return showing;
+      };
+    });
+  });
   await session.send('ServiceWorker.deliverPushMessage', message);
+  // Listing the notifications while one is on its way can lose it.
+  await worker.evaluate(() => (self as any).shown);
 }
 
 const shownBy = (worker: Worker) =>
