@@ -38,7 +38,7 @@ const SLIMMER_WEB_IMPORTS = [
   ['i18n-js', /\/(\w*[nN]umber\w*|camelCaseKeys|expandRoundMode|parseDate|strftime|timeAgoInWords)$/, EMPTY],
   // It sends with XMLHttpRequest in every browser.
   ['axios', /^\.\/fetch\.js$/, EMPTY],
-  // The router's own headers, toolbars and site map, and their colours. The app shows none of them.
+  // The router's own headers, tab items and site map, and their colours. The app shows none of them.
   [
     'expo-router',
     /^color$|\/(Header|HeaderBackButton|HeaderSearchBar|Sitemap|BottomTabItem|NativeTabTrigger)$/,

@@ -25,7 +25,7 @@ function routeAt(file: string) {
 
 const routes = Object.assign(routeAt, routeNames);
 
-/** The router, started from the first script while the second downloads. */
+/** The router, which starts before the later screens have arrived. */
 export function WebRoot() {
   return <ExpoRoot context={routes} />;
 }

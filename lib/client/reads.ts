@@ -62,6 +62,14 @@ export function prefetch<E extends Endpoint>(endpoint: E, input: InputOf<E>, sco
   queryClient.query(readOptions(endpoint, input, scope)).catch(() => {});
 }
 
+/** The same for the first page of a list. */
+export function prefetchPaged<Input extends z.ZodType, Item>(
+  endpoint: PagedEndpoint<Input, Item>,
+  input: z.input<Input>,
+) {
+  queryClient.infiniteQuery(pagedOptions(endpoint, input, currentScope())).catch(() => {});
+}
+
 /**
  * Changes a cached reply in place. A reply still in flight gets the same change on arrival,
  * so an older reply never overwrites a newer event, and `update` must be safe to apply twice.

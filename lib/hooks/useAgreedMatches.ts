@@ -1,8 +1,6 @@
-import { noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryClient } from '@/lib/client/queryClient';
-import { currentScope, pagedOptions } from '@/lib/client/reads';
+import { prefetchPaged } from '@/lib/client/reads';
 import { proposedLength } from '@/lib/rules/bookingWish';
 import { dayOf } from '@/lib/rules/clubTime';
 import { durationsThatFit, freeGaps } from '@/lib/rules/freeGaps';
@@ -63,7 +61,7 @@ export function useCourtOfferAhead(start: string, isWanted: boolean) {
   useEffect(() => {
     if (!isWanted) return;
     prefetchDay(date);
-    queryClient.infiniteQuery(pagedOptions(agreedMatchEndpoints.list, {}, currentScope())).catch(noop);
+    prefetchPaged(agreedMatchEndpoints.list, {});
   }, [date, isWanted]);
 }
 
